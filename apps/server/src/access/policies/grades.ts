@@ -1,0 +1,63 @@
+import { sql } from 'kysely';
+import type { Grants, Policies, Predicate } from '../policy.ts';
+import {
+  allOf,
+  anyOf,
+  isActor,
+  isOwnStudent,
+  leadsClass,
+  teachesCourse,
+  wholeSchool,
+} from '../predicates.ts';
+
+const isCourseStudent: Predicate<'courseId' | 'studentId' | 'classId'> = (row, actor) => sql`
+  exists (
+    select from sis.course_student roster
+    where roster.school_id = ${actor.schoolId} and roster.course_id = ${row('courseId')}
+      and roster.student_id = ${row('studentId')} and roster.class_id = ${row('classId')})`;
+
+/** Keeps a grade readable even if the student's membership of its course is later withdrawn. */
+const hasGradeOfOwnStudent: Predicate<'id'> = (row, actor) => sql`
+  exists (
+    select from sis.grade own_grade
+    where own_grade.school_id = ${actor.schoolId} and own_grade.assessment_id = ${row('id')}
+      and own_grade.student_id = any(${actor.studentIds}))`;
+
+const isTaughtToOwnClass: Predicate<'courseId'> = (row, actor) => sql`
+  ${row('courseId')} in (
+    select course_id from sis.course_audience
+    where school_id = ${actor.schoolId} and class_id = any(${actor.homeroomClassIds}))`;
+
+const graders: Grants<'courseId'> = { admin: wholeSchool, teacher: teachesCourse };
+
+export const gradePolicies = {
+  assessment: {
+    select: {
+      admin: wholeSchool,
+      teacher: anyOf(teachesCourse, isTaughtToOwnClass, hasGradeOfOwnStudent),
+      student: hasGradeOfOwnStudent,
+      parent: hasGradeOfOwnStudent,
+    },
+    insert: { admin: isActor('teacherId'), teacher: allOf(isActor('teacherId'), teachesCourse) },
+    update: graders,
+    delete: graders,
+  },
+  grade: {
+    select: {
+      admin: wholeSchool,
+      teacher: anyOf(teachesCourse, isOwnStudent('studentId'), leadsClass),
+      student: isOwnStudent('studentId'),
+      parent: isOwnStudent('studentId'),
+    },
+    insert: {
+      admin: allOf(isActor('updatedBy'), isCourseStudent),
+      teacher: allOf(isActor('updatedBy'), teachesCourse, isCourseStudent),
+    },
+    update: graders,
+    delete: graders,
+    updatableColumns: {
+      admin: ['value', 'points', 'note', 'updatedBy', 'updatedAt'],
+      teacher: ['value', 'points', 'note', 'updatedBy', 'updatedAt'],
+    },
+  },
+} satisfies Partial<Policies>;

@@ -1,0 +1,59 @@
+import { sql } from 'kysely';
+import type { Grants, Policy, Predicate } from './policy.ts';
+
+/** Every row of the actor's school. */
+export const wholeSchool: Predicate<never> = () => sql`true`;
+
+export function anyOf<Column extends string>(
+  ...predicates: Predicate<NoInfer<Column>>[]
+): Predicate<Column> {
+  return (row, actor) => {
+    const conditions = predicates.map((predicate) => sql`(${predicate(row, actor)})`);
+    return sql.join(conditions, sql` or `);
+  };
+}
+
+export function allOf<Column extends string>(
+  ...predicates: Predicate<NoInfer<Column>>[]
+): Predicate<Column> {
+  return (row, actor) => {
+    const conditions = predicates.map((predicate) => sql`(${predicate(row, actor)})`);
+    return sql.join(conditions, sql` and `);
+  };
+}
+
+export function isActor<Column extends string>(column: Column): Predicate<Column> {
+  return (row, actor) => sql`${row(column)} = ${actor.userId}`;
+}
+
+/** `column` is the actor, their child, or a student of the class that they lead. */
+export function isOwnStudent<Column extends string>(column: Column): Predicate<Column> {
+  return (row, actor) => sql`${row(column)} = any(${actor.studentIds})`;
+}
+
+export const teachesCourse: Predicate<'courseId'> = (row, actor) =>
+  sql`${row('courseId')} = any(${actor.courseIds})`;
+
+export const leadsClass: Predicate<'classId'> = (row, actor) =>
+  sql`${row('classId')} = any(${actor.homeroomClassIds})`;
+
+export const ownStudentAttendsCourse: Predicate<'courseId'> = (row, actor) => sql`
+  ${row('courseId')} in (
+    select course_id from sis.course_student
+    where school_id = ${actor.schoolId} and student_id = any(${actor.studentIds}))`;
+
+export function grantToEveryRole<Column extends string>(
+  predicate: Predicate<Column>,
+): Grants<Column> {
+  return { admin: predicate, teacher: predicate, student: predicate, parent: predicate };
+}
+
+type WriteGrants = Pick<Policy<never>, 'insert' | 'update' | 'delete'>;
+
+export const NO_WRITES: WriteGrants = { insert: {}, update: {}, delete: {} };
+
+export const ADMIN_WRITES: WriteGrants = {
+  insert: { admin: wholeSchool },
+  update: { admin: wholeSchool },
+  delete: { admin: wholeSchool },
+};

@@ -1,0 +1,73 @@
+import { existsSync } from 'node:fs';
+import { userInfo } from 'node:os';
+import pg from 'pg';
+import { parseIntoClientConfig } from 'pg-connection-string';
+import { OperatorError } from '../operator-error.ts';
+
+const SOCKET_DIRECTORIES = ['/var/run/postgresql', '/tmp'];
+const DATE_ARRAY_OID = 1182;
+const TEXT_ARRAY_OID = 1009;
+
+export type ConnectionConfig = pg.PoolConfig;
+export type Pool = pg.Pool;
+
+/** Resolves `databaseUrl`. Without one it connects as psql does: `PG*` variables, then the socket. */
+export function resolveConnectionConfig(databaseUrl: string | undefined): ConnectionConfig {
+  if (databaseUrl) {
+    return parseIntoClientConfig(databaseUrl);
+  }
+  const socketName = `.s.PGSQL.${process.env.PGPORT ?? 5432}`;
+  const socketDirectory = SOCKET_DIRECTORIES.find((path) => existsSync(`${path}/${socketName}`));
+  return {
+    host: process.env.PGHOST ?? socketDirectory,
+    user: process.env.PGUSER ?? userInfo().username,
+  };
+}
+
+function createTypeParsers(): pg.CustomTypesConfig {
+  const { builtins } = pg.types;
+  const parsers = new pg.TypeOverrides();
+  parsers.setTypeParser(builtins.DATE, (text: string) => text);
+  parsers.setTypeParser(DATE_ARRAY_OID, pg.types.getTypeParser(TEXT_ARRAY_OID as number));
+  parsers.setTypeParser(builtins.TIME, (text: string) => text.slice(0, 'HH:MM'.length));
+  parsers.setTypeParser(builtins.NUMERIC, Number);
+  parsers.setTypeParser(builtins.INT8, Number);
+  return parsers;
+}
+
+/** Opens a pool and verifies that it can connect. */
+export async function openPool(config: ConnectionConfig): Promise<Pool> {
+  const pool = new pg.Pool({
+    max: 10,
+    connectionTimeoutMillis: 10_000,
+    types: createTypeParsers(),
+    // The explicit search_path keeps the tables unreachable even for a role named like their schema.
+    options: '-c search_path=public -c jit=off -c timezone=UTC -c datestyle=ISO',
+    ...config,
+  });
+  // A broken connection rejects its running query and leaves the pool. These events repeat that
+  // error, and an unhandled one would end the process.
+  pool.on('error', () => {});
+  pool.on('connect', (client) => client.on('error', () => {}));
+
+  try {
+    await pool.query('select 1');
+  } catch (cause) {
+    await pool.end();
+    throw new OperatorError(describeConnectionFailure(cause, config), { cause });
+  }
+  return pool;
+}
+
+function describeConnectionFailure(error: unknown, config: ConnectionConfig): string {
+  if (error instanceof pg.DatabaseError) {
+    return (
+      `PostgreSQL refused the connection: ${error.message}.\n` +
+      'Check DATABASE_URL, or create your role: sudo -u postgres createuser --createdb "$USER"'
+    );
+  }
+  return (
+    `Cannot reach PostgreSQL at ${config.host ?? 'localhost'}.\n` +
+    'Start the server, or set DATABASE_URL=postgres://user:password@host:5432/database'
+  );
+}

@@ -1,0 +1,26 @@
+import type { Kysely, Selectable } from 'kysely';
+import type { DB } from './tables.generated.ts';
+
+/** The catalogue reports every column of a view as nullable. This lists those that really are. */
+type View<Row, NullableColumn extends keyof Selectable<Row> = never> = {
+  [Column in keyof Selectable<Row>]: Column extends NullableColumn
+    ? Selectable<Row>[Column]
+    : NonNullable<Selectable<Row>[Column]>;
+};
+
+interface Views {
+  courseLabel: View<DB['courseLabel']>;
+  courseStudent: View<DB['courseStudent'], 'validTo'>;
+  resolvedAttendance: View<DB['resolvedAttendance'], 'lateMinutes'>;
+  userDirectory: View<DB['userDirectory'], 'shortCode'>;
+}
+
+export interface Tables extends Omit<DB, keyof Views>, Views {}
+export type TableName = keyof Tables;
+export type Database = Kysely<Tables>;
+
+export const SCHEMA_NAME = 'sis';
+
+export function toSnakeCase(identifier: string): string {
+  return identifier.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`);
+}

@@ -1,0 +1,65 @@
+import { createError } from '@sis/contract/errors';
+import { UUID_PATTERN } from '@sis/contract/fields';
+import { getRouteKey, HEADERS, type Route } from '@sis/contract/route';
+import type { FastifyRequest } from 'fastify';
+import type { ActorContext } from './handler.ts';
+
+const MAX_COMMAND_AGE_MS = 366 * 24 * 60 * 60_000;
+
+function readCommandHeaders({ headers }: FastifyRequest): { commandId: string; ageMs: number } {
+  const commandId = String(headers[HEADERS.commandId]);
+  if (!UUID_PATTERN.test(commandId)) {
+    throw createError('invalid_input', { field: HEADERS.commandId });
+  }
+  const ageMs = Number(headers[HEADERS.commandAge] ?? 0);
+  if (Number.isNaN(ageMs)) {
+    throw createError('invalid_input', { field: HEADERS.commandAge });
+  }
+  // A device whose clock was reset while the command waited reports an impossible age.
+  return { commandId, ageMs: Math.min(Math.max(ageMs, 0), MAX_COMMAND_AGE_MS) };
+}
+
+/**
+ * Runs `execute` once for each command id and returns the stored result on every replay. The
+ * receipt is the transaction's first write, so a concurrent duplicate waits on its primary key.
+ */
+export async function executeCommandOnce(
+  route: Route,
+  context: ActorContext,
+  execute: (context: ActorContext) => Promise<object>,
+): Promise<object> {
+  const { db, actor, now, request } = context;
+  const { commandId, ageMs } = readCommandHeaders(request);
+  const routeKey = getRouteKey(route);
+
+  const newReceipt = await db
+    .insertInto('commandReceipt')
+    .values({
+      schoolId: actor.schoolId,
+      userId: actor.userId,
+      commandId,
+      route: routeKey,
+      createdAt: now,
+    })
+    .onConflict((conflict) => conflict.doNothing())
+    .returning('commandId')
+    .executeTakeFirst();
+
+  if (!newReceipt) {
+    const receipt = await db
+      .selectFrom('commandReceipt')
+      .select('result')
+      .where('commandId', '=', commandId)
+      .where('route', '=', routeKey)
+      .executeTakeFirstOrThrow(() => createError('already_exists', { field: HEADERS.commandId }));
+    return receipt.result as object;
+  }
+
+  const result = await execute({ ...context, madeAt: new Date(now.getTime() - ageMs) });
+  await db
+    .updateTable('commandReceipt')
+    .set({ result: JSON.stringify(result) })
+    .where('commandId', '=', commandId)
+    .execute();
+  return result;
+}

@@ -1,0 +1,40 @@
+import { randomUUID } from 'node:crypto';
+import { ApiError } from '@sis/contract/errors';
+import { buildRequest } from '@sis/contract/request';
+import { HEADERS } from '@sis/contract/route';
+import { signAccessToken } from '../src/http/access-token.ts';
+import { createTestSession } from './test-accounts.ts';
+
+/** Calls routes through the whole HTTP stack, as `user` or anonymously. */
+export function createApiClient(fastify, services, user?) {
+  let session;
+
+  async function getAuthHeaders() {
+    if (!user) {
+      return {};
+    }
+    session ??= createTestSession(services, user);
+    const token = await signAccessToken(await session, services.config.secretKey, services.clock());
+    return { authorization: `Bearer ${token}`, [HEADERS.profileId]: user.id };
+  }
+
+  /** Returns the raw response. */
+  async function send(route, input = {}, headers = {}) {
+    const commandHeaders = route.isCommand ? { [HEADERS.commandId]: randomUUID() } : {};
+    return fastify.inject({
+      ...buildRequest(route, input),
+      headers: { ...(await getAuthHeaders()), ...commandHeaders, ...headers },
+    });
+  }
+
+  /** Returns the output, or throws an ApiError whose message contains the error code. */
+  async function call(route, input = {}, headers = {}) {
+    const response = await send(route, input, headers);
+    if (response.statusCode !== 200) {
+      throw new ApiError(response.statusCode, response.json());
+    }
+    return response.json();
+  }
+
+  return { call, send, getAuthHeaders };
+}

@@ -1,0 +1,77 @@
+import { randomBytes } from 'node:crypto';
+import { migrateDatabase } from '@sis/server/db/migrate';
+import {
+  type ConnectionConfig,
+  openPool,
+  type Pool,
+  resolveConnectionConfig,
+} from '@sis/server/db/pool';
+import { OperatorError } from '@sis/server/operator-error';
+import pg from 'pg';
+
+const INSUFFICIENT_PRIVILEGE = '42501';
+
+export interface TemporaryDatabase {
+  config: ConnectionConfig;
+  pool: Pool;
+  drop(): Promise<void>;
+}
+
+/** Returns the connection to `databaseName` on the server that `DATABASE_URL` or psql would use. */
+export function getConnectionConfig(databaseName: string): ConnectionConfig {
+  return { ...resolveConnectionConfig(process.env.DATABASE_URL), database: databaseName };
+}
+
+async function runMaintenance(callback: (pool: Pool) => Promise<unknown>): Promise<void> {
+  const pool = await openPool(getConnectionConfig('postgres'));
+  try {
+    await callback(pool);
+  } catch (cause) {
+    if (cause instanceof pg.DatabaseError && cause.code === INSUFFICIENT_PRIVILEGE) {
+      throw new OperatorError(
+        `PostgreSQL refused: ${cause.message}.\n` +
+          'Allow your role to create databases: sudo -u postgres psql -c "alter role \\"$USER\\" createdb"',
+        { cause },
+      );
+    }
+    throw cause;
+  } finally {
+    await pool.end();
+  }
+}
+
+export function createDatabaseIfMissing(databaseName: string): Promise<void> {
+  return runMaintenance(async (pool) => {
+    const { rowCount } = await pool.query('select from pg_database where datname = $1', [
+      databaseName,
+    ]);
+    if (rowCount === 0) {
+      await pool.query(
+        `create database ${pg.escapeIdentifier(databaseName)} template template0 encoding 'UTF8' locale 'C'`,
+      );
+    }
+  });
+}
+
+/** Creates a migrated database with a random name. */
+export async function createTemporaryDatabase(): Promise<TemporaryDatabase> {
+  const databaseName = `sis_temporary_${randomBytes(6).toString('hex')}`;
+  await createDatabaseIfMissing(databaseName);
+  const config = getConnectionConfig(databaseName);
+  const pool = await openPool(config);
+
+  async function drop(): Promise<void> {
+    await pool.end();
+    await runMaintenance((maintenancePool) =>
+      maintenancePool.query(`drop database ${databaseName} with (force)`),
+    );
+  }
+
+  try {
+    await migrateDatabase(pool);
+  } catch (error) {
+    await drop();
+    throw error;
+  }
+  return { config, pool, drop };
+}
