@@ -1,3 +1,4 @@
+import { defineErrors } from './errors.ts';
 import {
   boolean,
   createEnumField,
@@ -10,6 +11,8 @@ import {
   stringField,
 } from './fields.ts';
 import { defineRoute, ROLES } from './route.ts';
+
+export const createAccountError = defineErrors({ invalid_credentials: 400 });
 
 const profileSummarySchema = object({
   id: idField,

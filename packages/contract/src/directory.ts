@@ -1,12 +1,5 @@
-import {
-  createListField,
-  dateField,
-  idField,
-  number,
-  object,
-  stringField,
-  timeField,
-} from './fields.ts';
+import { createListField, dateField, idField, object, stringField } from './fields.ts';
+import { periodSchema } from './lessons.ts';
 import { defineRoute, type Output, STAFF_ROLES } from './route.ts';
 
 export const getDirectory = defineRoute({
@@ -31,15 +24,7 @@ export const getDirectory = defineRoute({
         teacherIds: createListField(idField),
       }),
     ),
-    periods: createListField(
-      object({
-        id: idField,
-        number: number().required(),
-        label: stringField,
-        startTime: timeField,
-        endTime: timeField,
-      }),
-    ),
+    periods: createListField(periodSchema),
     /** Management can teach too, so admins are listed. */
     teachers: createListField(
       object({ id: idField, givenName: stringField, familyName: stringField }),

@@ -1,0 +1,92 @@
+import type { ProfileSummary } from '@sis/contract/accounts';
+import type { Selectable } from 'kysely';
+import { getSystemDatabase } from '../../access/system-database.ts';
+import type { Database, Tables } from '../../db/tables.ts';
+import { runInTransaction } from '../../db/transaction.ts';
+
+export type Session = Selectable<Tables['session']>;
+
+const MINUTE_MS = 60_000;
+const DAY_MS = 24 * 60 * MINUTE_MS;
+const OWN_DEVICE_LIMITS = { idleMs: 90 * DAY_MS, absoluteMs: 365 * DAY_MS };
+const SHARED_DEVICE_LIMITS = { idleMs: 30 * MINUTE_MS, absoluteMs: DAY_MS / 2 };
+
+function computeExpiry(
+  { isOwnDevice, createdAt }: Pick<Session, 'isOwnDevice' | 'createdAt'>,
+  now: Date,
+): Date {
+  const { idleMs, absoluteMs } = isOwnDevice ? OWN_DEVICE_LIMITS : SHARED_DEVICE_LIMITS;
+  return new Date(Math.min(now.getTime() + idleMs, createdAt.getTime() + absoluteMs));
+}
+
+export function findAccountByEmail(
+  db: Database,
+  email: string,
+): Promise<Selectable<Tables['account']> | undefined> {
+  return getSystemDatabase(db)
+    .selectFrom('account')
+    .selectAll()
+    .where('email', '=', email)
+    .executeTakeFirst();
+}
+
+export function listProfiles(db: Database, accountId: string): Promise<ProfileSummary[]> {
+  return getSystemDatabase(db)
+    .selectFrom('user')
+    .innerJoin('school', 'school.id', 'user.schoolId')
+    .select(['user.id', 'user.role', 'user.displayName', 'school.name as schoolName'])
+    .where('user.authId', '=', accountId)
+    .where('user.status', '<>', 'removed')
+    .orderBy('user.role')
+    .orderBy('school.name')
+    .execute();
+}
+
+export function createSession(
+  db: Database,
+  accountId: string,
+  isOwnDevice: boolean,
+  now: Date,
+): Promise<Session> {
+  const session = { accountId, isOwnDevice, createdAt: now };
+  return getSystemDatabase(db)
+    .insertInto('session')
+    .values({ ...session, expiresAt: computeExpiry(session, now) })
+    .returningAll()
+    .executeTakeFirstOrThrow();
+}
+
+export async function deleteSession(db: Database, sessionId: string): Promise<void> {
+  await getSystemDatabase(db).deleteFrom('session').where('id', '=', sessionId).execute();
+}
+
+/**
+ * Advances a session to the generation after `presentedGeneration`. The previous generation gets
+ * the same successor again, which covers a lost reply and a second tab. An older one means that
+ * the token was copied, so the session ends.
+ */
+export function rotateSession(
+  db: Database,
+  sessionId: string,
+  presentedGeneration: number,
+  now: Date,
+): Promise<Session | undefined> {
+  return runInTransaction(getSystemDatabase(db), async (transaction) => {
+    const session = await transaction
+      .selectFrom('session')
+      .selectAll()
+      .where('id', '=', sessionId)
+      .forUpdate()
+      .executeTakeFirst();
+    if (!session || session.expiresAt <= now || presentedGeneration < session.tokenGeneration - 1) {
+      await deleteSession(transaction, sessionId);
+      return undefined;
+    }
+    return transaction
+      .updateTable('session')
+      .set({ tokenGeneration: presentedGeneration + 1, expiresAt: computeExpiry(session, now) })
+      .where('id', '=', sessionId)
+      .returningAll()
+      .executeTakeFirst();
+  });
+}

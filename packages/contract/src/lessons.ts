@@ -1,0 +1,49 @@
+import {
+  boolean,
+  createListField,
+  dateField,
+  idField,
+  type InferType,
+  number,
+  object,
+  stringField,
+  timeField,
+} from './fields.ts';
+
+export const periodSchema = object({
+  id: idField,
+  number: number().required(),
+  label: stringField,
+  startTime: timeField,
+  endTime: timeField,
+});
+
+const teacherListField = createListField(
+  object({ id: idField, name: stringField, shortName: stringField }),
+);
+const roomListField = createListField(object({ id: idField, name: stringField }));
+
+/** A timetable entry on one date, with that date's changes applied. */
+export const resolvedLessonSchema = object({
+  entryId: idField,
+  date: dateField,
+  period: periodSchema.required(),
+  semesterId: idField,
+  courseId: idField,
+  subjectId: idField,
+  subjectName: stringField,
+  subjectCode: stringField,
+  audienceName: stringField,
+  /** Who teaches and where on this date. */
+  teachers: teacherListField,
+  rooms: roomListField,
+  /** Who teaches and where without this date's changes. */
+  regularTeachers: teacherListField,
+  regularRooms: roomListField,
+  isCancelled: boolean().required(),
+  isAdded: boolean().required(),
+  hasSubstitute: boolean().required(),
+  hasRoomChange: boolean().required(),
+  changeNote: stringField,
+});
+export type ResolvedLesson = InferType<typeof resolvedLessonSchema>;
