@@ -1,0 +1,71 @@
+import type { Language } from '@sis/contract/fields';
+import { type ClockTime, type IsoDate } from '@sis/rules/dates';
+import { useLanguage } from './i18n.ts';
+
+const LOCALES: Record<Language, string> = { cs: 'cs-CZ', sk: 'sk-SK', en: 'en-GB' };
+
+/** Examples are Czech. */
+const DATE_STYLES = {
+  /** 11. 1. 2027 */
+  numeric: { day: 'numeric', month: 'numeric', year: 'numeric' },
+  /** 11. 1. */
+  dayMonth: { day: 'numeric', month: 'numeric' },
+  /** 11. ledna */
+  dayMonthName: { day: 'numeric', month: 'long' },
+  /** Leden 2027 */
+  monthYear: { month: 'long', year: 'numeric' },
+  /** Po */
+  shortWeekday: { weekday: 'short' },
+  /** Pondělí */
+  weekday: { weekday: 'long' },
+  /** Po 11. 1. */
+  shortWeekdayDate: { weekday: 'short', day: 'numeric', month: 'numeric' },
+  /** Pondělí 11. 1. */
+  weekdayDate: { weekday: 'long', day: 'numeric', month: 'numeric' },
+} satisfies Record<string, Intl.DateTimeFormatOptions>;
+
+type DateStyle = keyof typeof DATE_STYLES;
+
+export interface Formatters {
+  formatDate: (date: IsoDate, style?: DateStyle) => string;
+  formatNumber: (value: number) => string;
+  /** Formats hundredths with two decimals, and null as a dash. */
+  formatAverage: (hundredths: number | null) => string;
+}
+
+function createFormatters(language: Language): Formatters {
+  const locale = LOCALES[language];
+  const dateFormats: Partial<Record<DateStyle, Intl.DateTimeFormat>> = {};
+  const numberFormat = new Intl.NumberFormat(locale, { maximumFractionDigits: 2 });
+  const averageFormat = new Intl.NumberFormat(locale, { minimumFractionDigits: 2 });
+  return {
+    formatDate(date, style = 'numeric') {
+      // A date-only string parses as UTC midnight, so the device's time zone cannot shift the day.
+      dateFormats[style] ??= new Intl.DateTimeFormat(locale, {
+        ...DATE_STYLES[style],
+        timeZone: 'UTC',
+      });
+      const text = dateFormats[style].format(new Date(date));
+      return text.charAt(0).toUpperCase() + text.slice(1);
+    },
+    formatNumber: (value) => numberFormat.format(value),
+    formatAverage: (hundredths) =>
+      hundredths === null ? '—' : averageFormat.format(hundredths / 100),
+  };
+}
+
+const formattersByLanguage: Partial<Record<Language, Formatters>> = {};
+
+export function useFormatters(): Formatters {
+  return getFormatters(useLanguage());
+}
+
+function getFormatters(language: Language): Formatters {
+  formattersByLanguage[language] ??= createFormatters(language);
+  return formattersByLanguage[language];
+}
+
+/** Drops the leading zero, as bell schedules do: `08:00` becomes `8:00`. */
+export function formatTime(time: ClockTime): string {
+  return time.replace(/^0/, '');
+}

@@ -1,0 +1,21 @@
+import { Linking } from 'react-native';
+import type { Links } from './types.ts';
+
+export function createPhoneLinks(serverUrl: string): Links {
+  let currentUrl = Linking.getInitialURL();
+  Linking.addEventListener('url', ({ url }) => {
+    currentUrl = Promise.resolve(url);
+  });
+
+  return {
+    prefixes: ['skola://', serverUrl],
+    getCurrentUrl: async () => (await currentUrl) ?? null,
+    subscribe(listener) {
+      const subscription = Linking.addEventListener('url', ({ url }) => listener(url));
+      return () => subscription.remove();
+    },
+    clearCurrentUrl() {
+      currentUrl = Promise.resolve(null);
+    },
+  };
+}

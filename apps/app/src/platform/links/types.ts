@@ -1,0 +1,9 @@
+/** The address that the app was opened with, including its fragment. */
+export interface Links {
+  prefixes: string[];
+  getCurrentUrl(): Promise<string | null>;
+  /** Returns the function that unsubscribes. */
+  subscribe(listener: (url: string) => void): () => void;
+  /** Forgets the current address, so that the next navigator starts at Home. */
+  clearCurrentUrl(): void;
+}

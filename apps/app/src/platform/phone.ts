@@ -1,0 +1,19 @@
+import Constants from 'expo-constants';
+import { randomUUID } from 'expo-crypto';
+import { phoneRefreshTokenStore } from './credentials/phone.ts';
+import { PhoneDateInput } from './date-input/phone.tsx';
+import { createPhoneLinks } from './links/phone.ts';
+import type { Platform } from './platform.ts';
+import { phoneStorage } from './storage/phone.ts';
+
+const serverUrl: string = Constants.expoConfig?.extra?.serverUrl;
+
+export const phonePlatform: Platform = {
+  serverUrl,
+  fetch: (input, init) => fetch(input, init),
+  createId: randomUUID,
+  refreshTokenStore: phoneRefreshTokenStore,
+  DateInput: PhoneDateInput,
+  storage: phoneStorage,
+  links: createPhoneLinks(serverUrl),
+};

@@ -1,0 +1,26 @@
+import { type ComponentType, createContext } from 'react';
+import { useRequiredContext } from '../use-required-context.ts';
+import type { RefreshTokenStore } from './credentials/types.ts';
+import type { DateInputProps } from './date-input/types.ts';
+import type { Links } from './links/types.ts';
+import type { DeviceStorage } from './storage/types.ts';
+
+/** Everything that differs between a phone and a browser. The entry point hands it to the app. */
+export interface Platform {
+  /** An origin with no trailing slash. */
+  serverUrl: string;
+  fetch: typeof fetch;
+  /** Returns a random UUID. */
+  createId: () => string;
+  /** Null in the browser, where the server keeps the token in an HttpOnly cookie. */
+  refreshTokenStore: RefreshTokenStore | null;
+  DateInput: ComponentType<DateInputProps>;
+  storage: DeviceStorage;
+  links: Links;
+}
+
+export const PlatformContext = createContext<Platform | null>(null);
+
+export function usePlatform(): Platform {
+  return useRequiredContext(PlatformContext, 'PlatformContext');
+}

@@ -1,0 +1,14 @@
+import { createContext, useSyncExternalStore } from 'react';
+import { useRequiredContext } from '../use-required-context.ts';
+import type { Session, SessionState } from './session.ts';
+
+export const SessionContext = createContext<Session | null>(null);
+
+export function useSession(): Session {
+  return useRequiredContext(SessionContext, 'SessionContext');
+}
+
+export function useSessionState(): SessionState {
+  const session = useSession();
+  return useSyncExternalStore(session.subscribe, session.getState);
+}

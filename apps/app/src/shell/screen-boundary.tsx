@@ -1,0 +1,57 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import { Component, type ReactElement, type ReactNode, Suspense } from 'react';
+import { useCommonTexts } from '../i18n/common-texts.ts';
+import { getErrorMessage } from '../i18n/error-texts.ts';
+import { Button } from '../ui/button.tsx';
+import { EmptyState } from '../ui/empty-state.tsx';
+import { LoadingState } from '../ui/loading-state.tsx';
+import { Screen } from './screen.tsx';
+
+function LoadingScreen(): ReactNode {
+  const t = useCommonTexts();
+  return (
+    <Screen title={t('loading')}>
+      <LoadingState />
+    </Screen>
+  );
+}
+
+function FailedScreen({ error, onRetry }: { error: unknown; onRetry: () => void }): ReactNode {
+  const t = useCommonTexts();
+  return (
+    <Screen title={t('loadFailed')}>
+      <EmptyState
+        icon={CircleAlert}
+        tone="danger"
+        title={getErrorMessage(error)}
+        action={<Button variant="soft" label={t('retry')} onPress={onRetry} />}
+      />
+    </Screen>
+  );
+}
+
+interface BoundaryState {
+  error: unknown;
+}
+
+/** Confines a rendering error, or the download of a lazy screen, to that screen. */
+class ScreenBoundary extends Component<{ children: ReactNode }, BoundaryState> {
+  override state: BoundaryState = { error: null };
+
+  static getDerivedStateFromError(error: unknown): BoundaryState {
+    return { error };
+  }
+
+  override render(): ReactNode {
+    if (this.state.error) {
+      return (
+        <FailedScreen error={this.state.error} onRetry={() => this.setState({ error: null })} />
+      );
+    }
+    return <Suspense fallback={<LoadingScreen />}>{this.props.children}</Suspense>;
+  }
+}
+
+export function renderScreenBoundary({ children }: { children: ReactNode }): ReactElement {
+  return <ScreenBoundary>{children}</ScreenBoundary>;
+}

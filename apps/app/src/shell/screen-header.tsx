@@ -1,0 +1,54 @@
+import { useNavigation, useRoute } from '@react-navigation/native';
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import { type ReactNode, useEffect } from 'react';
+import { StyleSheet } from 'react-native';
+import { useCommonTexts } from '../i18n/common-texts.ts';
+import { IconButton } from '../ui/button.tsx';
+import { Row, Stack } from '../ui/layout.tsx';
+import { Text } from '../ui/text.tsx';
+import { isTabName } from './tabs.ts';
+
+export interface ScreenHeaderProps {
+  title: string;
+  subtitle?: string;
+  /** A switcher, or up to two icon buttons. */
+  headerRight?: ReactNode;
+}
+
+/** Names the browser tab and the history entry of the current screen. */
+export function useDocumentTitle(title: string): void {
+  const navigation = useNavigation();
+  useEffect(() => navigation.setOptions({ title }), [navigation, title]);
+}
+
+export function ScreenHeader({ title, subtitle, headerRight }: ScreenHeaderProps): ReactNode {
+  const t = useCommonTexts();
+  const navigation = useNavigation();
+  const isTab = isTabName(useRoute().name);
+  useDocumentTitle(title);
+
+  return (
+    <Row gap={4} style={styles.header}>
+      {!isTab && (
+        <IconButton icon={ArrowLeft} label={t('back')} onPress={() => navigation.goBack()} />
+      )}
+      <Stack gap={0} style={styles.titles}>
+        <Text role="heading" variant={isTab ? 'title' : 'heading'} numberOfLines={2}>
+          {title}
+        </Text>
+        {Boolean(subtitle) && (
+          <Text variant="caption" color="muted" numberOfLines={2}>
+            {subtitle}
+          </Text>
+        )}
+      </Stack>
+      <Row style={styles.actions}>{headerRight}</Row>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { minHeight: 48 },
+  titles: { flex: 1, paddingHorizontal: 4 },
+  actions: { maxWidth: '55%' },
+});

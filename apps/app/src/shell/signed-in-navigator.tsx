@@ -1,0 +1,103 @@
+import { type BottomTabBarProps, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import {
+  NavigationContainer,
+  type NavigationState,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { type ReactNode, useState } from 'react';
+import { usePlatform } from '../platform/platform.ts';
+import { Row, Stack } from '../ui/layout.tsx';
+import { useIsWideLayout } from '../ui/theme.ts';
+import { listScreens, useFeatures } from './feature.ts';
+import { createLinking, getScreenPaths, type RootParamList } from './linking.ts';
+import { useNavigationTheme } from './navigation-theme.ts';
+import { TABS_ROUTE_NAME } from './navigation.ts';
+import { useProfile } from './profile-context.ts';
+import { renderScreenBoundary } from './screen-boundary.tsx';
+import { Sidebar } from './sidebar.tsx';
+import { TabBar } from './tab-bar.tsx';
+import { isTabName } from './tabs.ts';
+import { useTabScreens } from './use-tab-screens.ts';
+
+const RootStack = createNativeStackNavigator();
+const Tabs = createBottomTabNavigator();
+
+function renderTabBar({ state }: BottomTabBarProps): ReactNode {
+  return <TabBar activeTabName={state.routes[state.index]?.name} />;
+}
+
+function TabsNavigator(): ReactNode {
+  const tabScreens = useTabScreens();
+  return (
+    <Tabs.Navigator
+      backBehavior="fullHistory"
+      tabBar={renderTabBar}
+      screenOptions={{ headerShown: false }}
+      screenLayout={renderScreenBoundary}
+    >
+      {tabScreens.map(({ name, component }) => (
+        <Tabs.Screen key={name} name={name} component={component} />
+      ))}
+    </Tabs.Navigator>
+  );
+}
+
+function getActiveTabName(rootState: NavigationState | undefined): string | undefined {
+  const tabsState = rootState?.routes[0]?.state;
+  return tabsState?.routes[tabsState.index ?? 0]?.name;
+}
+
+/** Tabs at the bottom of one stack. The sidebar stands outside it, so it stays beside every screen. */
+export function SignedInNavigator(): ReactNode {
+  const { links } = usePlatform();
+  const features = useFeatures();
+  const isWideLayout = useIsWideLayout();
+  const tabScreens = useTabScreens();
+  const stackScreens = listScreens(features, useProfile().user.role).filter(
+    ({ name }) => !isTabName(name),
+  );
+  const containerRef = useNavigationContainerRef<RootParamList>();
+  const [activeTabName, setActiveTabName] = useState<string>();
+  const [linking] = useState(() =>
+    createLinking(links, {
+      initialRouteName: TABS_ROUTE_NAME,
+      screens: {
+        [TABS_ROUTE_NAME]: { screens: getScreenPaths(tabScreens) },
+        ...getScreenPaths(stackScreens),
+      },
+    }),
+  );
+
+  function updateActiveTab(): void {
+    setActiveTabName(getActiveTabName(containerRef.getRootState()));
+  }
+
+  return (
+    <NavigationContainer
+      ref={containerRef}
+      linking={linking}
+      theme={useNavigationTheme()}
+      onReady={updateActiveTab}
+      onStateChange={updateActiveTab}
+    >
+      <Row flex={1} gap={0} align="stretch">
+        {isWideLayout && <Sidebar activeTabName={activeTabName} />}
+        <Stack flex={1} gap={0}>
+          <RootStack.Navigator
+            screenOptions={{ headerShown: false }}
+            screenLayout={renderScreenBoundary}
+          >
+            <RootStack.Screen name={TABS_ROUTE_NAME} component={TabsNavigator} />
+            {stackScreens.map(({ name, component }) => (
+              <RootStack.Screen key={name} name={name} component={component} />
+            ))}
+          </RootStack.Navigator>
+        </Stack>
+      </Row>
+      {features.map(
+        ({ ProfileEffects }, index) => ProfileEffects && <ProfileEffects key={index} />,
+      )}
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,7 @@
+import { useDraft } from './use-draft.ts';
+
+/** Remembers a choice of this profile on this device, such as the selected child. */
+export function usePreference(key: string): [string | undefined, (value: string) => void] {
+  const { value, save } = useDraft<string>(`preference:${key}`);
+  return [value, save];
+}

@@ -1,0 +1,98 @@
+import Check from 'lucide-react-native/icons/check';
+import type { ReactNode } from 'react';
+import { Switch, View } from 'react-native';
+import { Icon } from './icon.tsx';
+import { Stack } from './layout.tsx';
+import { Text } from './text.tsx';
+import { CONTROL_HEIGHT, defineStyles, RADIUS, useTheme } from './theme.ts';
+import { Touchable } from './touchable.tsx';
+
+interface ChoiceRowProps {
+  label: string;
+  hint?: string;
+  value: boolean;
+  onChange: (value: boolean) => void;
+  disabled?: boolean;
+}
+
+function ChoiceLabel({ label, hint }: Pick<ChoiceRowProps, 'label' | 'hint'>): ReactNode {
+  return (
+    <Stack flex={1} gap={0}>
+      <Text>{label}</Text>
+      {Boolean(hint) && (
+        <Text variant="caption" color="muted">
+          {hint}
+        </Text>
+      )}
+    </Stack>
+  );
+}
+
+/** A checkbox, or a radio button with `role="radio"`. */
+export function ChoiceRow({
+  label,
+  hint,
+  value,
+  onChange,
+  disabled,
+  role = 'checkbox',
+}: ChoiceRowProps & { role?: 'checkbox' | 'radio' }): ReactNode {
+  const styles = useStyles();
+  return (
+    <Touchable
+      role={role}
+      aria-checked={value}
+      disabled={disabled}
+      onPress={() => onChange(!value)}
+      style={styles.row}
+    >
+      <View
+        style={[styles.mark, role === 'radio' && styles.roundMark, value && styles.checkedMark]}
+      >
+        {value && <Icon icon={Check} color="onSolid" size={16} />}
+      </View>
+      <ChoiceLabel label={label} hint={hint} />
+    </Touchable>
+  );
+}
+
+export function SwitchRow({ label, hint, value, onChange, disabled }: ChoiceRowProps): ReactNode {
+  const styles = useStyles();
+  const { colors, tones } = useTheme();
+  // react-native-web has a separate property for the thumb of a switch that is on.
+  const thumbColors = { thumbColor: colors.card, activeThumbColor: colors.card };
+  return (
+    <View style={styles.row}>
+      <ChoiceLabel label={label} hint={hint} />
+      <Switch
+        {...thumbColors}
+        aria-label={label}
+        value={value}
+        onValueChange={onChange}
+        disabled={disabled}
+        trackColor={{ true: tones.primary.foreground, false: colors.controlBorder }}
+      />
+    </View>
+  );
+}
+
+const useStyles = defineStyles(({ colors, tones }) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    minHeight: CONTROL_HEIGHT,
+    paddingVertical: 4,
+  },
+  mark: {
+    width: 22,
+    height: 22,
+    borderRadius: 6,
+    borderWidth: 1.5,
+    borderColor: colors.controlBorder,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  roundMark: { borderRadius: RADIUS.pill },
+  checkedMark: { borderColor: tones.primary.foreground, backgroundColor: tones.primary.foreground },
+}));

@@ -1,0 +1,10 @@
+import { type Context, use } from 'react';
+
+/** Reads a context whose default value is null. `name` identifies it in the error. */
+export function useRequiredContext<Value>(context: Context<Value | null>, name: string): Value {
+  const value = use(context);
+  if (value === null) {
+    throw new Error(`${name} has no provider above this component`);
+  }
+  return value;
+}
