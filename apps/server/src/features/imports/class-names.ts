@@ -17,7 +17,9 @@ const LATIN_YEAR_PATTERNS = [
 function normalizeClassName(name: string): string {
   const upperCaseName = name.normalize('NFC').trim().toUpperCase();
   // In a name with a digit, such as V1.A or I 2, the letter is the code of a field of study.
-  if (/\d/u.test(upperCaseName)) return upperCaseName;
+  if (/\d/u.test(upperCaseName)) {
+    return upperCaseName;
+  }
   return upperCaseName.replace(/^[IVX]+(?=$|\P{L}|[A-H]$)/u, (numeral) => {
     const index = ROMAN_NUMERALS.indexOf(numeral);
     return index === -1 ? numeral : String(index + 1);
@@ -39,7 +41,9 @@ export function getClassKey(name: string): string {
 export function parseYearLevel(name: string): number | null {
   const normalizedName = normalizeClassName(name);
   const latinIndex = LATIN_YEAR_PATTERNS.findIndex((pattern) => pattern.test(normalizedName));
-  if (latinIndex !== -1) return latinIndex + 1;
+  if (latinIndex !== -1) {
+    return latinIndex + 1;
+  }
   const yearLevel = Number(/\d+/u.exec(normalizedName)?.[0]);
   return yearLevel >= 1 && yearLevel <= MAX_YEAR_LEVEL ? yearLevel : null;
 }

@@ -22,11 +22,13 @@ export class ImportError extends OperatorError implements ImportNotice {
     super(notice.message);
     this.code = notice.code;
     this.params = notice.params;
-    if (notice.row !== undefined) this.row = notice.row;
+    if (notice.row !== undefined) {
+      this.row = notice.row;
+    }
   }
 }
 
-type MessageFormatters = Record<string, (params: never) => string>;
+type MessageFormatter = (params: never) => string;
 
 type ParamsOf<Formatter> = Formatter extends (params: infer Params) => string
   ? Params & ImportParams
@@ -47,14 +49,14 @@ type NoticeFactory<Formatters, Result> = <Code extends keyof Formatters & string
  * });
  * throw createError('invalidDate', { value }, row);
  */
-export function defineImportNotices<Formatters extends MessageFormatters>(
+export function defineImportNotices<Formatters extends Record<keyof Formatters, MessageFormatter>>(
   formatters: Formatters,
 ): {
   createError: NoticeFactory<Formatters, ImportError>;
   createWarning: NoticeFactory<Formatters, ImportNotice>;
 } {
   const createWarning: NoticeFactory<Formatters, ImportNotice> = (code, params, row) => {
-    const text = formatters[code]!(params as never);
+    const text = formatters[code](params as never);
     return row === undefined
       ? { code, params, message: text }
       : { code, params, row, message: `Row ${row}: ${text}` };
