@@ -16,6 +16,8 @@ create table sis.timetable_entry (
   -- A lesson added for one day is an entry valid on that date only, so that every lesson is
   -- addressed by entry and date.
   is_added boolean not null default false,
+  -- Why the lesson was added.
+  note text not null default '',
   primary key (school_id, id),
   unique (school_id, id, course_id, period_id),
   foreign key (school_id, course_id) references sis.course,
