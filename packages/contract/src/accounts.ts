@@ -12,6 +12,8 @@ import {
 } from './fields.ts';
 import { defineRoute, ROLES } from './route.ts';
 
+export const INVITATION_LIFETIME_DAYS = 14;
+
 export const createAccountError = defineErrors({ invalid_credentials: 400 });
 
 const profileSummarySchema = object({

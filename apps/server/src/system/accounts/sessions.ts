@@ -3,11 +3,10 @@ import type { Selectable } from 'kysely';
 import { getSystemDatabase } from '../../access/system-database.ts';
 import type { Database, Tables } from '../../db/tables.ts';
 import { runInTransaction } from '../../db/transaction.ts';
+import { DAY_MS, MINUTE_MS } from './durations.ts';
 
 export type Session = Selectable<Tables['session']>;
 
-const MINUTE_MS = 60_000;
-const DAY_MS = 24 * 60 * MINUTE_MS;
 const OWN_DEVICE_LIMITS = { idleMs: 90 * DAY_MS, absoluteMs: 365 * DAY_MS };
 const SHARED_DEVICE_LIMITS = { idleMs: 30 * MINUTE_MS, absoluteMs: DAY_MS / 2 };
 
