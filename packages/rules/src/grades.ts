@@ -36,3 +36,40 @@ export function computeAverage(grades: readonly WeightedGrade[]): number | null 
 export function proposeFinalGrade(averageHundredths: number | null): number | null {
   return averageHundredths === null ? null : Math.floor((averageHundredths + 49) / 100);
 }
+
+export const ASSESSMENT_TYPES = ['test', 'oral', 'homework', 'project', 'other'] as const;
+
+export const MAX_WEIGHT = 10;
+
+/** What a teacher records for one student in one assessment. */
+export interface Mark {
+  value: GradeValue | null;
+  points: number | null;
+  note: string;
+}
+
+export const EMPTY_MARK: Mark = { value: null, points: null, note: '' };
+
+/** Copies the fields of `Mark` out of a wider object. */
+export function pickMark({ value, points, note }: Mark): Mark {
+  return { value, points, note };
+}
+
+/** A mark is stored only if it has a value, points or both. */
+export function hasResult({ value, points }: Pick<Mark, 'value' | 'points'>): boolean {
+  return value !== null || points !== null;
+}
+
+export function isMinusMark(value: GradeValue | null): boolean {
+  return value !== null && value.endsWith('-');
+}
+
+/** Lists the values that a school's teachers can give. */
+export function listGradeValues(allowsMinusMarks: boolean): GradeValue[] {
+  return GRADE_VALUES.filter((value) => allowsMinusMarks || !isMinusMark(value));
+}
+
+/** Schools of both countries write a missed assessment as N. */
+export function formatGradeValue(value: GradeValue): string {
+  return value === 'missed' ? 'N' : value;
+}

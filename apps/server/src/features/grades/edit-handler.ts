@@ -1,0 +1,163 @@
+import type { Conflict } from '@sis/contract/commands';
+import { createError } from '@sis/contract/errors';
+import { type AssessmentDetails, editAssessment } from '@sis/contract/grades';
+import type { Input } from '@sis/contract/route';
+import { applyEdit, type Edit, listChangedKeys } from '@sis/rules/edits';
+import { EMPTY_MARK, pickMark } from '@sis/rules/grades';
+import { sql } from 'kysely';
+import { isAnyOf } from '../../db/expressions.ts';
+import type { Database } from '../../db/tables.ts';
+import { type ActorContext, defineHandler } from '../../http/handler.ts';
+import { recordSupersededChanges } from '../../system/grades/superseded-changes.ts';
+import {
+  assertDistinctStudents,
+  assertValidResults,
+  assertValuesAllowed,
+  type AssessmentRow,
+  getAssessmentKeys,
+  lockAssessment,
+} from './assessments.ts';
+import {
+  getDisplayNames,
+  type GradeResolution,
+  reportGradeConflicts,
+  resolveEdit,
+  resolveGradeEdit,
+} from './conflicts.ts';
+import { updateGrades } from './update-grades.ts';
+
+type GradeEdits = Input<typeof editAssessment>['grades'];
+
+/** An edit of a deleted grade is dropped whenever it was made. The history names who deleted it. */
+async function resolveEditsOfDeletedGrades(
+  db: Database,
+  assessmentId: string,
+  edits: GradeEdits,
+): Promise<GradeResolution[]> {
+  if (edits.length === 0) {
+    return [];
+  }
+  const deletions = await db
+    .selectFrom('history')
+    .select(['recordId', 'studentId', 'actorId'])
+    .where(
+      isAnyOf(
+        'studentId',
+        edits.map(({ studentId }) => studentId),
+      ),
+    )
+    .where('tableName', '=', 'grade')
+    .where('newRow', 'is', null)
+    .where(sql`old_row ->> 'assessment_id'`, '=', assessmentId)
+    .orderBy('id', 'desc')
+    .execute();
+  return edits.map(({ studentId, edited }) => {
+    const deletion = deletions.find((row) => row.studentId === studentId);
+    if (!deletion) {
+      throw createError('not_found');
+    }
+    return {
+      isApplied: false,
+      isConflict: true,
+      gradeId: deletion.recordId,
+      studentId,
+      ownMark: edited,
+      otherMark: EMPTY_MARK,
+      otherAuthorId: deletion.actorId,
+    };
+  });
+}
+
+/** Applies `edit` unless a later one is stored, and returns the assessment as it then stands. */
+async function editDetails(
+  context: ActorContext,
+  stored: AssessmentRow,
+  edit: Edit<AssessmentDetails>,
+): Promise<{ assessment: AssessmentRow; conflicts: Conflict[] }> {
+  const { db, actor, madeAt } = context;
+  const { title, type, weight, date, maxPoints } = applyEdit(stored, edit);
+  const edited = { title, type, weight, date, maxPoints };
+  const { isApplied, isConflict } = resolveEdit(context, stored, { seen: edit.seen, edited });
+
+  if (isApplied) {
+    const { semesterId } = await getAssessmentKeys(db, stored.courseId, date);
+    await db
+      .updateTable('assessment')
+      .set({ ...edited, semesterId, updatedBy: actor.userId, updatedAt: madeAt })
+      .where('id', '=', stored.id)
+      .execute();
+  } else if (isConflict) {
+    await recordSupersededChanges(context, [
+      {
+        tableName: 'superseded_assessment',
+        recordId: stored.id,
+        courseId: stored.courseId,
+        studentId: null,
+        fields: edited,
+      },
+    ]);
+  }
+
+  const assessment = isApplied ? { ...stored, ...edited } : stored;
+  if (!isConflict) {
+    return { assessment, conflicts: [] };
+  }
+  const differingKeys = listChangedKeys<AssessmentDetails>({ seen: stored, edited });
+  const names = await getDisplayNames(db, [stored.updatedBy]);
+  const conflict: Conflict = {
+    kind: 'grade',
+    // The details belong to no single student, so the assessment's title names the record.
+    studentName: assessment.title || assessment.date,
+    ownValue: differingKeys.map((key) => edited[key] ?? '—').join(' · '),
+    otherValue: differingKeys.map((key) => stored[key] ?? '—').join(' · '),
+    otherAuthorName: names.get(stored.updatedBy) ?? '',
+    isOwnValueKept: isApplied,
+  };
+  return { assessment, conflicts: [conflict] };
+}
+
+export const editAssessmentHandler = defineHandler(
+  editAssessment,
+  async ({ assessmentId, details, grades: edits }, context) => {
+    const { db } = context;
+    const { gradesByStudent, ...stored } = await lockAssessment(context, assessmentId);
+    assertDistinctStudents(edits);
+    const newValues = edits
+      .filter(({ seen, edited }) => edited.value !== seen.value)
+      .map(({ edited }) => edited.value);
+    await assertValuesAllowed(db, newValues);
+
+    const { assessment, conflicts } = details
+      ? await editDetails(context, stored, details)
+      : { assessment: stored, conflicts: [] };
+
+    const resolutions = edits.flatMap((edit) => {
+      const grade = gradesByStudent.get(edit.studentId);
+      return grade
+        ? resolveGradeEdit(context, grade, {
+            seen: edit.seen,
+            edited: applyEdit(pickMark(grade), edit),
+          })
+        : [];
+    });
+    // A lowered maximum also constrains the grades that this command leaves alone.
+    const finalMarks = [...gradesByStudent.values()].map(
+      (grade) =>
+        resolutions.find(({ gradeId, isApplied }) => isApplied && gradeId === grade.id)?.ownMark ??
+        grade,
+    );
+    assertValidResults(finalMarks, assessment.maxPoints);
+    await updateGrades(context, resolutions);
+
+    const droppedEdits = await resolveEditsOfDeletedGrades(
+      db,
+      assessmentId,
+      edits.filter(({ studentId }) => !gradesByStudent.has(studentId)),
+    );
+    const gradeConflicts = await reportGradeConflicts(context, assessment, [
+      ...resolutions,
+      ...droppedEdits,
+    ]);
+    return { conflicts: [...conflicts, ...gradeConflicts] };
+  },
+);
