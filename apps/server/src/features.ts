@@ -6,6 +6,7 @@ import { directoryFeature } from './features/directory/feature.ts';
 import { gradesFeature } from './features/grades/feature.ts';
 import { profileFeature } from './features/profile/feature.ts';
 import { timetableFeature } from './features/timetable/feature.ts';
+import { updatesFeature } from './features/updates/feature.ts';
 
 export const features: Feature[] = [
   accountsFeature,
@@ -15,4 +16,5 @@ export const features: Feature[] = [
   gradesFeature,
   profileFeature,
   timetableFeature,
+  updatesFeature,
 ];

@@ -4,6 +4,7 @@ import { auditPolicies } from './policies/audit.ts';
 import { gradePolicies } from './policies/grades.ts';
 import { peoplePolicies } from './policies/people.ts';
 import { schoolPolicies } from './policies/school.ts';
+import { updatePolicies } from './policies/updates.ts';
 import type { Policies } from './policy.ts';
 
 /** A table or view that is missing here is a type error. */
@@ -14,4 +15,5 @@ export const policies: Policies = {
   ...gradePolicies,
   ...peoplePolicies,
   ...schoolPolicies,
+  ...updatePolicies,
 };
