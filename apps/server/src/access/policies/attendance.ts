@@ -56,7 +56,9 @@ export const attendancePolicies = {
     insert: { admin: wholeSchool, teacher: keepsClassBook },
     update: { admin: wholeSchool, teacher: keepsClassBook },
     delete: {},
-    updatableColumns: { teacher: ['topic', 'number', 'updatedBy', 'updatedAt'] },
+    updatableColumns: {
+      teacher: ['topic', 'topicEditedAt', 'number', 'numberEditedAt', 'updatedBy', 'updatedAt'],
+    },
   },
   attendance: {
     select: attendanceReaders,
@@ -67,8 +69,8 @@ export const attendancePolicies = {
     update: { admin: wholeSchool, teacher: anyOf(leadsClass, keepsClassBook) },
     delete: {},
     updatableColumns: {
-      admin: ['status', 'lateMinutes', 'updatedBy', 'updatedAt'],
-      teacher: ['status', 'lateMinutes', 'updatedBy', 'updatedAt'],
+      admin: ['status', 'lateMinutes', 'isDefault', 'updatedBy', 'updatedAt'],
+      teacher: ['status', 'lateMinutes', 'isDefault', 'updatedBy', 'updatedAt'],
     },
   },
   resolvedAttendance: { ...NO_WRITES, select: attendanceReaders },

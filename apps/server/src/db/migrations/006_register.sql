@@ -13,6 +13,9 @@ create table sis.lesson (
   semester_id uuid not null,
   topic text not null default '',
   number integer check (number > 0),
+  -- When a person last set the field. Null while it holds its default, which any edit replaces.
+  topic_edited_at timestamptz,
+  number_edited_at timestamptz,
   updated_by uuid not null,
   updated_at timestamptz not null,
   primary key (school_id, entry_id, date),
@@ -38,6 +41,8 @@ create table sis.attendance (
   date date not null,
   status sis.recorded_status not null,
   late_minutes smallint check (late_minutes > 0),
+  -- The author left the status as it was offered, so any mark that a person set replaces it.
+  is_default boolean not null default false,
   primary key (school_id, entry_id, date, student_id),
   foreign key (school_id, course_id, date, entry_id, period_id, semester_id)
     references sis.lesson (school_id, course_id, date, entry_id, period_id, semester_id),
@@ -71,7 +76,7 @@ create table sis.excused_range (
 create index on sis.excused_range (school_id, student_id, to_date);
 
 -- is_excused is derived on read, so it does not depend on whether the absence or the approval
--- committed first.
+-- committed first. A cancelled lesson has no rows here, even if it was recorded first.
 create view sis.resolved_attendance as
 select
   attendance.*,
@@ -87,7 +92,14 @@ select
       and (attendance.date < excused.to_date or period.number <= coalesce(excused.to_period, period.number))
   ) as is_excused
 from sis.attendance
-join sis.period on period.school_id = attendance.school_id and period.id = attendance.period_id;
+join sis.period on period.school_id = attendance.school_id and period.id = attendance.period_id
+where not exists (
+  select from sis.timetable_change change
+  where change.school_id = attendance.school_id
+    and change.entry_id = attendance.entry_id
+    and change.date = attendance.date
+    and change.kind = 'cancelled'
+);
 
 create table sis.assessment (
   school_id uuid not null,

@@ -1,0 +1,85 @@
+import { getClassAttendance, getCourseAttendance } from '@sis/contract/attendance';
+import { createError } from '@sis/contract/errors';
+import { groupBy } from '@sis/rules/collections';
+import { sortByName } from '@sis/rules/names';
+import { sql } from 'kysely';
+import { canSeeWholeRecord } from '../../access/actor.ts';
+import { isAnyOf } from '../../db/expressions.ts';
+import { defineHandler } from '../../http/handler.ts';
+import { attendanceStatus, isNotPresent, missedShareColumns } from './expressions.ts';
+import { countTotals, getThresholdHours } from './totals.ts';
+
+const isEnrolledDuringSemester = sql<boolean>`
+  daterange(enrollment.valid_from, enrollment.valid_to + 1)
+    && daterange(semester.start_date, semester.end_date, '[]')`;
+
+export const getClassAttendanceHandler = defineHandler(
+  getClassAttendance,
+  async ({ classId, semesterId }, { db, actor }) => {
+    if (actor.role !== 'admin' && !actor.homeroomClassIds.includes(classId)) {
+      throw createError('not_found');
+    }
+    const students = await db
+      .selectFrom('enrollment')
+      .innerJoin('semester', (join) => join.on(isEnrolledDuringSemester))
+      .innerJoin('userDirectory as student', 'student.id', 'enrollment.studentId')
+      .select(['student.id', 'student.givenName', 'student.familyName'])
+      .distinct()
+      .where('enrollment.classId', '=', classId)
+      .where('semester.id', '=', semesterId)
+      .execute();
+    const studentIds = students.map(({ id }) => id);
+    const [absences, thresholdHours] = await Promise.all([
+      db
+        .selectFrom('resolvedAttendance as attendance')
+        .select(['studentId', 'date', attendanceStatus])
+        .where('semesterId', '=', semesterId)
+        .where(isAnyOf('studentId', studentIds))
+        .where(isNotPresent)
+        .orderBy('date')
+        .execute(),
+      getThresholdHours(db),
+    ]);
+
+    const absencesByStudentId = groupBy(absences, ({ studentId }) => studentId);
+    return {
+      thresholdHours,
+      students: sortByName(students, actor.country).map((student) => {
+        const ownAbsences = absencesByStudentId.get(student.id) ?? [];
+        const totals = canSeeWholeRecord(actor, student.id) ? countTotals(ownAbsences) : null;
+        const absencesByDate = groupBy(ownAbsences, ({ date }) => date);
+        return {
+          ...student,
+          totals,
+          isAtThreshold: totals !== null && totals.unexcusedHours >= thresholdHours,
+          days: [...absencesByDate].map(([date, lessons]) => ({ date, ...countTotals(lessons) })),
+        };
+      }),
+    };
+  },
+);
+
+export const getCourseAttendanceHandler = defineHandler(
+  getCourseAttendance,
+  async ({ courseId, semesterId }, { db, actor }) => {
+    if (actor.role !== 'admin' && !actor.courseIds.includes(courseId)) {
+      throw createError('not_found');
+    }
+    const students = await db
+      .selectFrom('resolvedAttendance as attendance')
+      .innerJoin('userDirectory as student', 'student.id', 'attendance.studentId')
+      .select(['student.id', 'student.givenName', 'student.familyName', ...missedShareColumns])
+      .where('attendance.courseId', '=', courseId)
+      .where('attendance.semesterId', '=', semesterId)
+      // Attendance is indexed by entry, not by course.
+      .where('attendance.entryId', 'in', (eb) =>
+        eb
+          .selectFrom('timetableEntry as entry')
+          .select('entry.id')
+          .where('entry.courseId', '=', courseId),
+      )
+      .groupBy(['student.id', 'student.givenName', 'student.familyName'])
+      .execute();
+    return { students: sortByName(students, actor.country) };
+  },
+);

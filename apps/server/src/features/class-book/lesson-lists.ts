@@ -1,0 +1,126 @@
+import {
+  type ClassBookOwner,
+  getClassBookWeek,
+  getLessonId,
+  listUnrecordedLessons,
+} from '@sis/contract/class-book';
+import { createError } from '@sis/contract/errors';
+import type { ResolvedLesson } from '@sis/contract/lessons';
+import { getCountryRules } from '@sis/rules/country-rules';
+import { addDays, getWeekStart, type IsoDate } from '@sis/rules/dates';
+import { getLocalTime } from '@sis/rules/local-time';
+import type { Actor } from '../../access/actor.ts';
+import { isAnyOf } from '../../db/expressions.ts';
+import type { Database } from '../../db/tables.ts';
+import { defineHandler } from '../../http/handler.ts';
+import { resolveLessons } from '../timetable/resolve-lessons.ts';
+
+const MAX_LISTED_UNRECORDED_LESSONS = 50;
+
+/** The next week is searched first, then a range that spans the summer holidays. */
+const NEXT_LESSON_SEARCH_DAYS = [7, 77];
+
+/** An admin may list anyone's class book; a teacher their own and that of the class they lead. */
+function authorizeOwner(
+  actor: Actor,
+  { classId, teacherId = actor.userId }: ClassBookOwner,
+): ClassBookOwner {
+  const isOwn = classId ? actor.homeroomClassIds.includes(classId) : teacherId === actor.userId;
+  if (!isOwn && actor.role !== 'admin') {
+    throw createError('not_found');
+  }
+  return classId ? { classId } : { teacherId };
+}
+
+function listEntryIds(lessons: ResolvedLesson[]): string[] {
+  return [...new Set(lessons.map(({ entryId }) => entryId))];
+}
+
+async function findLessonAfter(
+  db: Database,
+  owner: ClassBookOwner,
+  date: IsoDate,
+): Promise<ResolvedLesson | null> {
+  for (const dayCount of NEXT_LESSON_SEARCH_DAYS) {
+    const range = { fromDate: addDays(date, 1), toDate: addDays(date, dayCount) };
+    const lessons = await resolveLessons(db, { ...owner, ...range });
+    const lesson = lessons.find(({ isCancelled }) => !isCancelled);
+    if (lesson) {
+      return lesson;
+    }
+  }
+  return null;
+}
+
+export const getClassBookWeekHandler = defineHandler(
+  getClassBookWeek,
+  async (input, { db, actor }) => {
+    const owner = authorizeOwner(actor, input);
+    const fromDate = getWeekStart(input.date);
+    const toDate = addDays(fromDate, 6);
+    const [lessons, nextLesson] = await Promise.all([
+      resolveLessons(db, { ...owner, fromDate, toDate }),
+      fromDate === getWeekStart(actor.today) ? findLessonAfter(db, owner, toDate) : null,
+    ]);
+    const records = await db
+      .selectFrom('lesson')
+      .leftJoin('attendance', (join) =>
+        join
+          .onRef('attendance.entryId', '=', 'lesson.entryId')
+          .onRef('attendance.date', '=', 'lesson.date'),
+      )
+      .select(['lesson.entryId', 'lesson.date', 'lesson.topic'])
+      .select(({ fn }) => [
+        fn.countAll<number>().filterWhere('status', '=', 'absent').as('absentCount'),
+        fn.countAll<number>().filterWhere('status', '=', 'late').as('lateCount'),
+      ])
+      .where(isAnyOf('lesson.entryId', listEntryIds(lessons)))
+      .where((eb) => eb.between('lesson.date', fromDate, toDate))
+      .groupBy(['lesson.entryId', 'lesson.date', 'lesson.topic'])
+      .execute();
+    const recordsById = new Map(records.map((record) => [getLessonId(record), record]));
+    return {
+      lessons: lessons.map((lesson) => ({
+        ...lesson,
+        record: recordsById.get(getLessonId(lesson)) ?? null,
+      })),
+      nextLesson,
+    };
+  },
+);
+
+export const listUnrecordedLessonsHandler = defineHandler(
+  listUnrecordedLessons,
+  async (input, { db, actor, now }) => {
+    const owner = authorizeOwner(actor, input);
+    const openSemesters = await db
+      .selectFrom('semester')
+      .select(['id', 'startDate'])
+      .where('state', '=', 'open')
+      .where((eb) => eb.between('startDate', addDays(actor.today, -365), actor.today))
+      .orderBy('startDate')
+      .execute();
+    const fromDate = openSemesters[0]?.startDate ?? actor.today;
+    const lessons = await resolveLessons(db, { ...owner, fromDate, toDate: actor.today });
+    const records = await db
+      .selectFrom('lesson')
+      .select(['entryId', 'date'])
+      .where(isAnyOf('entryId', listEntryIds(lessons)))
+      .where('date', '>=', fromDate)
+      .execute();
+
+    const recordedIds = new Set(records.map(getLessonId));
+    const { time } = getLocalTime(now, getCountryRules(actor.country).timeZone);
+    const unrecordedLessons = lessons.filter(
+      (lesson) =>
+        !lesson.isCancelled &&
+        !recordedIds.has(getLessonId(lesson)) &&
+        (lesson.date < actor.today || lesson.period.endTime <= time) &&
+        openSemesters.some(({ id }) => id === lesson.semesterId),
+    );
+    return {
+      totalCount: unrecordedLessons.length,
+      lessons: unrecordedLessons.slice(-MAX_LISTED_UNRECORDED_LESSONS).reverse(),
+    };
+  },
+);

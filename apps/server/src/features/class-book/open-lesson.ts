@@ -1,0 +1,55 @@
+import { getClassBookLesson } from '@sis/contract/class-book';
+import { sortByName } from '@sis/rules/names';
+import { jsonArrayFrom } from 'kysely/helpers/postgres';
+import { defineHandler } from '../../http/handler.ts';
+import { getAbsenceHints } from '../../system/class-book/absence-hints.ts';
+import { loadLesson } from './load-lesson.ts';
+
+export const getClassBookLessonHandler = defineHandler(getClassBookLesson, async (key, context) => {
+  const recordQuery = context.db
+    .selectFrom('lesson')
+    .select(['topic', 'number'])
+    .select((eb) =>
+      jsonArrayFrom(
+        eb
+          .selectFrom('attendance')
+          .innerJoin('userDirectory as student', 'student.id', 'attendance.studentId')
+          .select(['student.id', 'givenName', 'familyName', 'attendance.status', 'lateMinutes'])
+          .where('attendance.entryId', '=', key.entryId)
+          .where('attendance.date', '=', key.date),
+      ).as('marks'),
+    )
+    .where('entryId', '=', key.entryId)
+    .where('date', '=', key.date);
+  const [{ lesson, canRecord, proposedNumber, roster }, record] = await Promise.all([
+    loadLesson(context, key),
+    recordQuery.executeTakeFirst(),
+  ]);
+
+  const marks = record?.marks ?? [];
+  const marksByStudentId = new Map(marks.map((mark) => [mark.id, mark]));
+  // A backdated transfer removes a student from the roster, but their mark must stay correctable.
+  const formerStudents = marks.filter((mark) => !roster.some(({ id }) => id === mark.id));
+  const students = sortByName([...roster, ...formerStudents], context.actor.country);
+  const hints = await getAbsenceHints(
+    context,
+    lesson,
+    roster.map(({ id }) => id),
+  );
+
+  return {
+    lesson,
+    canRecord,
+    isRecorded: record !== undefined,
+    topic: record?.topic ?? '',
+    number: record ? record.number : proposedNumber,
+    students: students.map(({ id, givenName, familyName }) => ({
+      id,
+      givenName,
+      familyName,
+      mark: marksByStudentId.get(id) ?? null,
+      excusedUntil: hints.get(id)?.excusedUntil ?? null,
+      previousLesson: hints.get(id)?.previousLesson ?? null,
+    })),
+  };
+});
