@@ -17,6 +17,7 @@ export const periodSchema = object({
   startTime: timeField,
   endTime: timeField,
 });
+export type Period = InferType<typeof periodSchema>;
 
 const teacherListField = createListField(
   object({ id: idField, name: stringField, shortName: stringField }),

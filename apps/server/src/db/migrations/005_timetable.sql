@@ -27,6 +27,8 @@ create table sis.timetable_entry (
   check (not is_added or valid_to is not distinct from valid_from)
 );
 create index on sis.timetable_entry (school_id, course_id);
+create index on sis.timetable_entry (school_id, period_id, weekday);
+create index on sis.timetable_entry (school_id, valid_from) where week_pattern = 'cycle';
 
 create table sis.entry_teacher (
   school_id uuid not null,
@@ -56,15 +58,22 @@ create table sis.timetable_change (
   kind sis.timetable_change_kind not null,
   substitute_teacher_id uuid,
   room_id uuid,
+  -- A move is a cancellation that names the lesson added in its place.
+  moved_to_entry_id uuid,
   note text not null default '',
   primary key (school_id, id),
   unique (school_id, entry_id, date, kind),
   foreign key (school_id, entry_id) references sis.timetable_entry on delete cascade,
   foreign key (school_id, substitute_teacher_id) references sis.user,
   foreign key (school_id, room_id) references sis.room,
+  foreign key (school_id, moved_to_entry_id) references sis.timetable_entry
+    on delete set null (moved_to_entry_id),
+  check (kind = 'cancelled' or moved_to_entry_id is null),
   check ((kind = 'substitute') = (substitute_teacher_id is not null)),
   check ((kind = 'room') = (room_id is not null))
 );
 create index on sis.timetable_change (school_id, date);
 create index on sis.timetable_change (school_id, substitute_teacher_id, date)
   where substitute_teacher_id is not null;
+create index on sis.timetable_change (school_id, moved_to_entry_id)
+  where moved_to_entry_id is not null;

@@ -3,7 +3,7 @@ import { type Expression, expressionBuilder, sql, type SqlBool } from 'kysely';
 import { isRowValidOn, selectArray } from '../../db/expressions.ts';
 import type { Tables } from '../../db/tables.ts';
 
-/** Both dates are inclusive. A lesson must match every id that is given. */
+/** Both dates are inclusive. A lesson must match every field that is given. */
 export interface LessonFilter {
   fromDate: IsoDate;
   toDate: IsoDate;
@@ -16,6 +16,8 @@ export interface LessonFilter {
   teacherId?: string;
   /** Matches the regular rooms and the changed room. */
   roomId?: string;
+  periodId?: string;
+  weekday?: number;
 }
 
 interface LessonTables extends Tables {
@@ -87,7 +89,7 @@ function isInRoom(roomId: string, filter: LessonFilter): Condition {
 }
 
 export function buildLessonCondition(filter: LessonFilter): Condition {
-  const { entryId, courseId, classId, studentId, teacherId, roomId } = filter;
+  const { entryId, courseId, classId, studentId, teacherId, roomId, periodId, weekday } = filter;
   const conditions = [
     entryId !== undefined && lessonBuilder('entry.id', '=', entryId),
     courseId !== undefined && lessonBuilder('entry.courseId', '=', courseId),
@@ -95,6 +97,8 @@ export function buildLessonCondition(filter: LessonFilter): Condition {
     studentId !== undefined && isOfStudent(studentId),
     teacherId !== undefined && isOfTeacher(teacherId, filter),
     roomId !== undefined && isInRoom(roomId, filter),
+    periodId !== undefined && lessonBuilder('entry.periodId', '=', periodId),
+    weekday !== undefined && lessonBuilder('entry.weekday', '=', weekday),
   ];
   return lessonBuilder.and(conditions.filter((condition) => condition !== false));
 }

@@ -1,4 +1,6 @@
+import { createError } from '@sis/contract/errors';
 import type { ResolvedLesson } from '@sis/contract/lessons';
+import type { LessonKey } from '@sis/contract/timetable';
 import type { IsoDate } from '@sis/rules/dates';
 import { type AliasedRawBuilder, sql } from 'kysely';
 import type { Database } from '../../db/tables.ts';
@@ -158,4 +160,16 @@ export async function resolveLessons(
     hasRoomChange: row.changedRooms !== null,
     changeNote: row.changeNote ?? row.note,
   }));
+}
+
+/** Returns one lesson, or throws `not_found` if the entry has none on that date. */
+export async function resolveLesson(
+  db: Database,
+  { entryId, date }: LessonKey,
+): Promise<ResolvedLesson> {
+  const [lesson] = await resolveLessons(db, { entryId, fromDate: date, toDate: date });
+  if (!lesson) {
+    throw createError('not_found');
+  }
+  return lesson;
 }
