@@ -2,12 +2,19 @@ import { OperatorError } from '../../operator-error.ts';
 
 export type ImportParams = Record<string, string | number>;
 
+/** A row of a spreadsheet. `sheet` is set only for a workbook with several sheets. */
+export interface RowLocation {
+  row: number;
+  sheet?: string;
+}
+
 /** A refusal or a warning. Screens translate `code` and `params`; the CLI prints `message`. */
 export interface ImportNotice {
   code: string;
   params: ImportParams;
   /** The 1-based row of a sheet or line of a text file. */
   row?: number;
+  sheet?: string;
   /** English text, which includes the row. */
   message: string;
 }
@@ -17,14 +24,14 @@ export class ImportError extends OperatorError implements ImportNotice {
   readonly code: string;
   readonly params: ImportParams;
   readonly row?: number;
+  readonly sheet?: string;
 
   constructor(notice: ImportNotice) {
     super(notice.message);
     this.code = notice.code;
     this.params = notice.params;
-    if (notice.row !== undefined) {
-      this.row = notice.row;
-    }
+    this.row = notice.row;
+    this.sheet = notice.sheet;
   }
 }
 
@@ -37,7 +44,7 @@ type ParamsOf<Formatter> = Formatter extends (params: infer Params) => string
 type NoticeFactory<Formatters, Result> = <Code extends keyof Formatters & string>(
   code: Code,
   params: ParamsOf<Formatters[Code]>,
-  row?: number,
+  location?: number | RowLocation,
 ) => Result;
 
 /**
@@ -55,14 +62,18 @@ export function defineImportNotices<Formatters extends Record<keyof Formatters, 
   createError: NoticeFactory<Formatters, ImportError>;
   createWarning: NoticeFactory<Formatters, ImportNotice>;
 } {
-  const createWarning: NoticeFactory<Formatters, ImportNotice> = (code, params, row) => {
+  const createWarning: NoticeFactory<Formatters, ImportNotice> = (code, params, location) => {
     const text = formatters[code](params as never);
-    return row === undefined
-      ? { code, params, message: text }
-      : { code, params, row, message: `Row ${row}: ${text}` };
+    if (location === undefined) {
+      return { code, params, message: text };
+    }
+    const { row, sheet }: RowLocation = typeof location === 'number' ? { row: location } : location;
+    return sheet === undefined
+      ? { code, params, row, message: `Row ${row}: ${text}` }
+      : { code, params, row, sheet, message: `Sheet "${sheet}", row ${row}: ${text}` };
   };
   return {
     createWarning,
-    createError: (code, params, row) => new ImportError(createWarning(code, params, row)),
+    createError: (code, params, location) => new ImportError(createWarning(code, params, location)),
   };
 }

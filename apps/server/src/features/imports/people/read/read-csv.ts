@@ -1,0 +1,50 @@
+import Papa from 'papaparse';
+import { decodeText } from '../../decode-text.ts';
+import { scoreHeader } from './headings.ts';
+import { createError } from '../notices.ts';
+import { cleanCell, HEADER_SEARCH_ROW_COUNT, MAX_COLUMN_COUNT, MAX_ROW_COUNT, MAX_ROW_NUMBER, type Sheet, type SheetRow } from './sheet.ts';
+
+const DELIMITERS = [';', ',', '\t', '|'];
+const SAMPLE_LENGTH = 32_768;
+
+export function readCsv(bytes: Uint8Array): Sheet {
+  const text = decodeText(bytes).replaceAll(/\r\n?/g, '\n');
+  if (text.includes('\0') || /^\s*(<|%PDF)/.test(text)) {
+    throw createError('unsupportedFormat', {});
+  }
+
+  const rows: SheetRow[] = [];
+  let number = 0;
+  Papa.parse<string[]>(text.trimEnd(), {
+    delimiter: chooseDelimiter(text.slice(0, SAMPLE_LENGTH)),
+    newline: '\n',
+    // Fast mode splits the whole text into lines before the first limit can be checked.
+    fastMode: false,
+    step({ data, errors }) {
+      number += 1;
+      if (errors.length > 0) {
+        throw createError('unbalancedQuotes', {}, number);
+      }
+      if (rows.length >= MAX_ROW_COUNT + HEADER_SEARCH_ROW_COUNT || number > MAX_ROW_NUMBER) {
+        throw createError('tooManyRows', { limit: MAX_ROW_COUNT });
+      }
+      if (data.findLastIndex(Boolean) >= MAX_COLUMN_COUNT) {
+        throw createError('tooManyColumns', { limit: MAX_COLUMN_COUNT }, number);
+      }
+      const cells = data.slice(0, MAX_COLUMN_COUNT).map(cleanCell);
+      if (cells.some(Boolean)) {
+        rows.push({ number, cells });
+      }
+    },
+  });
+  return { name: '', rows };
+}
+
+/** Picks the delimiter that yields the best header. Title rows mislead Papa Parse's own guess. */
+function chooseDelimiter(sample: string): string | undefined {
+  const scores = DELIMITERS.map((delimiter) => {
+    const { data } = Papa.parse<string[]>(sample, { delimiter, skipEmptyLines: 'greedy' });
+    return Math.max(0, ...data.slice(0, HEADER_SEARCH_ROW_COUNT).map(scoreHeader));
+  });
+  return DELIMITERS[scores.indexOf(Math.max(...scores))];
+}

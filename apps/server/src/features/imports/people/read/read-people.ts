@@ -1,0 +1,60 @@
+import { type LayoutCorrection, resolveLayout, type SheetLayout } from './layout.ts';
+import { mergeRepeatedRows } from './merge-rows.ts';
+import type { Notices, PeopleModel } from '../model.ts';
+import { createError, createWarning } from '../notices.ts';
+import { readCsv } from './read-csv.ts';
+import { listDataRows, readSheet } from './read-sheet.ts';
+import { readXlsx } from './read-xlsx.ts';
+import { resolveSharedEmails } from './shared-emails.ts';
+import { BYTES_PER_MEGABYTE, MAX_FILE_MEGABYTES, MAX_ROW_COUNT, type Sheet } from './sheet.ts';
+
+const ZIP_SIGNATURE = '504b0304';
+const COMPOUND_FILE_SIGNATURE = 'd0cf11e0';
+
+/**
+ * Reads a CSV or XLSX list of people, or throws an `ImportError`. `layouts` tells how each sheet
+ * was read; `corrections` overrides that.
+ */
+export async function readPeople(
+  bytes: Uint8Array,
+  corrections: LayoutCorrection[] = [],
+): Promise<PeopleModel & { layouts: SheetLayout[] }> {
+  const sheets = (await readSheets(bytes)).filter(({ rows }) => rows.length > 0);
+  const notices: Notices = { leftOut: [], warnings: [] };
+  const lists = sheets.flatMap((sheet) => {
+    const correction = corrections.find((item) => (item.sheet ?? sheet.name) === sheet.name);
+    const layout = resolveLayout(sheet, correction);
+    if (!layout) {
+      notices.leftOut.push(createWarning('sheetWithoutHeader', { name: sheet.name }));
+    }
+    return layout ? [{ sheet, layout }] : [];
+  });
+  if (lists.length === 0) {
+    throw createError(sheets.length === 0 ? 'noPeople' : 'headerNotFound', {});
+  }
+  if (lists.flatMap(({ sheet, layout }) => listDataRows(sheet, layout)).length > MAX_ROW_COUNT) {
+    throw createError('tooManyRows', { limit: MAX_ROW_COUNT });
+  }
+
+  const people = mergeRepeatedRows(
+    lists.flatMap(({ sheet, layout }) =>
+      readSheet(sheet, layout, sheets.length > 1 ? sheet.name : undefined, notices),
+    ),
+  );
+  if (people.length === 0) {
+    throw createError('noPeople', {});
+  }
+  const sharedEmails = resolveSharedEmails(people, notices);
+  return { people, sharedEmails, ...notices, layouts: lists.map(({ layout }) => layout) };
+}
+
+async function readSheets(bytes: Uint8Array): Promise<Sheet[]> {
+  if (bytes.length > MAX_FILE_MEGABYTES * BYTES_PER_MEGABYTE) {
+    throw createError('fileTooLarge', { limit: MAX_FILE_MEGABYTES });
+  }
+  const signature = Buffer.from(bytes.subarray(0, 4)).toString('hex');
+  if (signature === COMPOUND_FILE_SIGNATURE) {
+    throw createError('legacyWorkbook', {});
+  }
+  return signature === ZIP_SIGNATURE ? readXlsx(bytes) : [readCsv(bytes)];
+}
