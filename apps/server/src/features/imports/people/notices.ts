@@ -1,6 +1,5 @@
 import { defineImportNotices } from '../import-error.ts';
 
-type NoParams = Record<string, never>;
 type Limit = { limit: number };
 type Value = { value: string };
 type Name = { name: string };
@@ -12,24 +11,24 @@ export const { createError } = defineImportNotices({
   unpackedTooLarge: ({ limit }: Limit) => `The workbook unpacks to more than ${limit} MB.`,
   tooManyRows: ({ limit }: Limit) => `The file has more than ${limit} rows.`,
   tooManyColumns: ({ limit }: Limit) => `The file has more than ${limit} columns.`,
-  legacyWorkbook: (_: NoParams) =>
+  legacyWorkbook: () =>
     'The file is an Excel 97-2003 or password-protected workbook. Save it as XLSX or CSV, without a password.',
-  damagedWorkbook: (_: NoParams) =>
+  damagedWorkbook: () =>
     'The file is damaged or is not an XLSX workbook. Save it again as XLSX or CSV.',
-  unsupportedFormat: (_: NoParams) =>
+  unsupportedFormat: () =>
     'The file is neither CSV text nor an XLSX workbook. Save it as XLSX or as CSV in UTF-8.',
-  unbalancedQuotes: (_: NoParams) => 'A quotation mark is misplaced or never closed.',
+  unbalancedQuotes: () => 'A quotation mark is misplaced or never closed.',
   extraCells: ({ value }: Value) =>
     `"${value}" is beyond the last heading. Quote any value that contains the separator.`,
-  noPeople: (_: NoParams) => 'The file lists no student or teacher.',
-  headerNotFound: (_: NoParams) =>
+  noPeople: () => 'The file lists no student or teacher.',
+  headerNotFound: () =>
     'No heading row was found. The list needs name headings such as "Příjmení" and "Jméno", "Priezvisko" and "Meno", or "Surname" and "First name".',
-  missingNameColumn: (_: NoParams) =>
+  missingNameColumn: () =>
     'The list needs a surname column and a given name column, or one column with the full name.',
   duplicateColumn: (params: { first: number; second: number; heading: string }) =>
     `Columns ${params.first} and ${params.second} ("${params.heading}") hold the same field. Rename or remove one.`,
   unknownColumn: ({ column }: { column: number }) => `The list has no column ${column}.`,
-  unknownRole: (_: NoParams) =>
+  unknownRole: () =>
     'Students cannot be told from teachers here. Fill in a "Class" or "Role" column, or choose the role (--role).',
   invalidName: ({ value }: Value) => `A given name and a surname are expected, found "${value}".`,
   invalidEmail: ({ value }: Value) => `"${value}" is not an e-mail address.`,
@@ -56,12 +55,14 @@ export const { createError } = defineImportNotices({
     `The student ${name} signs in with ${email}, so no parent or teacher can have that address.`,
   secondClassTeacher: ({ name, value, otherRow }: Name & Value & { otherRow: number }) =>
     `${name} and the teacher in row ${otherRow} are both class teacher of ${value}.`,
-  noSchoolYear: (_: NoParams) => 'The school has no current or future school year to import into.',
+  noSchoolYear: () => 'The school has no current or future school year to import into.',
 });
 
 /** What an import leaves out or assumes. */
 export const { createWarning } = defineImportNotices({
   sheetWithoutHeader: ({ name }: Name) => `The sheet "${name}" has no name headings.`,
+  unusedColumn: ({ column, heading }: { column: number; heading: string }) =>
+    `Column ${column} ("${heading}") is not used.`,
   rowWithoutPerson: ({ value }: Value) => `"${value}" is not a person.`,
   unsupportedRole: ({ value }: Value) => `The role "${value}" is neither student nor teacher.`,
   notLegalGuardian: ({ name }: Name) => `The contact ${name} is not a legal guardian.`,

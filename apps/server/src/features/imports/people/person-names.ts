@@ -2,7 +2,8 @@ import { formatRosterName, normalizeSearchText, type PersonName } from '@sis/rul
 
 export type NameOrder = 'familyNameFirst' | 'givenNameFirst';
 
-const DOTTED_TITLES = 'bca?|mg[ar]|ing|arch|art|doc|prof|dis|csc|drsc|artd|akad|mal|dipl|th\\.? ?d|thlic|(?:ph|rn|paed|ju|mu|mv|md?d|th|rs|pharm)?dr';
+const DOTTED_TITLES =
+  'bca?|mg[ar]|ing|arch|art|doc|prof|dis|csc|drsc|artd|akad|mal|dipl|th\\.? ?d|thlic|(?:ph|rn|paed|ju|mu|mv|md?d|th|rs|pharm)?dr';
 const UNDOTTED_TITLES = 'bc|mgr|ing|(?:ph|rn|paed|ju|mu)dr|ph\\.? ?d|mba|msc|ll\\.?m|et';
 const TITLE_PATTERN = new RegExp(
   `(?<!\\p{L})(?:(?:${DOTTED_TITLES})\\.|(?:${UNDOTTED_TITLES})(?!\\p{L})\\.?)`,
@@ -17,7 +18,9 @@ const SURNAME_PARTICLE = /^(van|von|der|den|de|del|di|da|la|al|el)$/i;
 const COMMON_GIVEN_NAMES = new Set(
   `adam adela alena anna barbora daniel david eliska eva filip frantisek hana jakub jan jana jiri josef
   jozef juraj karel katarina katerina lenka lucia lucie lukas marek maria marie martin martina matej
-  michal milan miroslav ondrej pavel pavol peter petr petra samuel tereza tomas vojtech zuzana`.split(/\s+/),
+  michal milan miroslav ondrej pavel pavol peter petr petra samuel tereza tomas vojtech zuzana`.split(
+    /\s+/,
+  ),
 );
 
 /** Removes academic titles and restores the case of words written in capitals. */
@@ -69,7 +72,10 @@ export function getSurnameStem({ familyName }: PersonName): string {
 }
 
 function splitWords(text: string): string[] {
-  return text.replaceAll(TITLE_PATTERN, ' ').split(/[\s,]+/).filter(Boolean);
+  return text
+    .replaceAll(TITLE_PATTERN, ' ')
+    .split(/[\s,]+/)
+    .filter(Boolean);
 }
 
 function restoreCase(word: string): string {
@@ -81,18 +87,23 @@ function restoreCase(word: string): string {
 function findGivenNameStart(words: string[]): number {
   const index = words.findIndex(
     (word, wordIndex) =>
-      wordIndex > 0 && !SURNAME_ENDING.test(word) && !SURNAME_PARTICLE.test(words[wordIndex - 1] ?? ''),
+      wordIndex > 0 &&
+      !SURNAME_ENDING.test(word) &&
+      !SURNAME_PARTICLE.test(words[wordIndex - 1] ?? ''),
   );
   return index === -1 ? Math.max(1, words.length - 1) : index;
 }
 
 function findSurnameStart(words: string[]): number {
   const index = words.findIndex(
-    (word, wordIndex) => wordIndex > 0 && (SURNAME_ENDING.test(word) || SURNAME_PARTICLE.test(word)),
+    (word, wordIndex) =>
+      wordIndex > 0 && (SURNAME_ENDING.test(word) || SURNAME_PARTICLE.test(word)),
   );
   return index === -1 ? words.length - 1 : index;
 }
 
 function scoreAsSurname(word: string): number {
-  return Number(SURNAME_ENDING.test(word)) - Number(COMMON_GIVEN_NAMES.has(normalizeSearchText(word)));
+  return (
+    Number(SURNAME_ENDING.test(word)) - Number(COMMON_GIVEN_NAMES.has(normalizeSearchText(word)))
+  );
 }

@@ -5,13 +5,16 @@ const HEADING_PATTERNS = {
   givenName: /^((krestni|krstne)?j?meno|(first|given|fore)?names?)$/,
   familyName: /^(prijmeni|priezvisko|surname|(last|family)name)$/,
   familyNameFirst: /^(prijmenijmeno|priezviskomeno|(surname|(last|family)name)(first|given)?name)$/,
-  givenNameFirst: /^(jmenoprijmeni|menopriezvisko|(first|given)?(name)?(surname|(last|family)name))$/,
+  givenNameFirst:
+    /^(jmenoprijmeni|menopriezvisko|(first|given)?(name)?(surname|(last|family)name))$/,
   /** A joined name whose order the heading does not give. */
   fullName: /^(celej?meno|fullname)$/,
-  email: /^(skolni|skolsky|pracovni|pracovny|kontaktni|kontaktny|school|work|contact)?e?mail(ovaadresa|adresa|address|y|s)?$/,
+  email:
+    /^(skolni|skolsky|pracovni|pracovny|kontaktni|kontaktny|school|work|contact)?e?mail(ovaadresa|adresa|address|y|s)?$/,
   class: /^((nazev|nazov)?trie?d[ay](arabsky|rimsky)?|class(name)?|form|homeroom)$/,
   yearLevel: /^(rocnik|(year|grade)(level)?)$/,
-  birthDate: /^((datum|dat)?nar(ozeni|odenia|ozena?|odeny|odenie)?|datebirth|birth(date|day)|dob|born)$/,
+  birthDate:
+    /^((datum|dat)?nar(ozeni|odenia|ozena?|odeny|odenie)?|datebirth|birth(date|day)|dob|born)$/,
   enrolledUntil: /^(eviddo|datum(odchodu|ukonceni|ukoncenia)|leavingdate|enrolleduntil)$/,
   sex: /^(pohlavie?|sex|gender)$/,
   groups: /^(skupin[ay]|groups?)$/,
@@ -38,7 +41,8 @@ export interface ColumnTarget {
 const MOTHER_WORD = /^(matk[ay]|mother)$/;
 const FATHER_WORD = /^(otec|otc[ea]|father)$/;
 const PARENT_WORD = /^(zastupc(e|a|u|i|ov)|zz|rodic(e|a|u|ia|ov)?|parents?|guardians?)$/;
-const PERSON_WORD = /^(zaka?|ziaka?|studenta?|pupil|ditete?|dite|dieta(ta)?|child|ucitel[ea]?|teacher)$/;
+const PERSON_WORD =
+  /^(zaka?|ziaka?|studenta?|pupil|ditete?|dite|dieta(ta)?|child|ucitel[ea]?|teacher)$/;
 const FILLER_WORD = /^(a|and|of|the|s|legal|zakonn\w+|\d+)$/;
 const IGNORED_WORDS = [MOTHER_WORD, FATHER_WORD, PARENT_WORD, PERSON_WORD, FILLER_WORD];
 const MAX_HEADING_LENGTH = 100;
@@ -57,12 +61,19 @@ export function guessTargets(headings: string[]): (ColumnTarget | null)[] {
     const earlierTargets = knownTargets.slice(0, index);
     // In "Matka; E-mail; Otec; E-mail" each address is that of the parent before it.
     const previousParent = earlierTargets.at(-1)?.parent;
-    if (target.field === 'email' && previousParent && !hasTarget(knownTargets, 'email', previousParent)) {
+    if (
+      target.field === 'email' &&
+      previousParent &&
+      !hasTarget(knownTargets, 'email', previousParent)
+    ) {
       target.parent ??= previousParent;
     }
     // A repeated set of parent headings describes the next parent.
     let parentNumber = 1;
-    while (target.parent?.startsWith('parent') && hasTarget(earlierTargets, target.field, target.parent)) {
+    while (
+      target.parent?.startsWith('parent') &&
+      hasTarget(earlierTargets, target.field, target.parent)
+    ) {
       parentNumber += 1;
       target.parent = `parent${parentNumber}`;
     }
@@ -76,7 +87,11 @@ export function guessTargets(headings: string[]): (ColumnTarget | null)[] {
   return targets;
 }
 
-export function hasTarget(targets: (ColumnTarget | null)[], field: Field, parent: string | null = null): boolean {
+export function hasTarget(
+  targets: (ColumnTarget | null)[],
+  field: Field,
+  parent: string | null = null,
+): boolean {
   return targets.some((target) => target?.field === field && target.parent === parent);
 }
 

@@ -1,6 +1,12 @@
 import { normalizeSearchText } from '@sis/rules/names';
 import type { RowLocation } from '../../import-error.ts';
-import { type ColumnTarget, guessTargets, hasTarget, JOINED_NAME_FIELDS, scoreHeader } from './headings.ts';
+import {
+  type ColumnTarget,
+  guessTargets,
+  hasTarget,
+  JOINED_NAME_FIELDS,
+  scoreHeader,
+} from './headings.ts';
 import type { ListedRole } from '../model.ts';
 import { createError } from '../notices.ts';
 import { HEADER_SEARCH_ROW_COUNT, type Sheet, type SheetRow } from './sheet.ts';
@@ -77,11 +83,16 @@ function findHeader({ rows }: Sheet): SheetRow | undefined {
 }
 
 /** Bare names and addresses could be parents, so only evidence makes a list one of teachers. */
-function guessRole(sheet: Sheet, header: SheetRow, targets: (ColumnTarget | null)[]): ListedRole | null {
+function guessRole(
+  sheet: Sheet,
+  header: SheetRow,
+  targets: (ColumnTarget | null)[],
+): ListedRole | null {
   const titleCells = sheet.rows.slice(0, sheet.rows.indexOf(header)).flatMap(({ cells }) => cells);
   const title = normalizeSearchText([sheet.name, ...titleCells].join(' '));
   const headings = normalizeSearchText(header.cells.join(' '));
-  const hasStudentColumns = hasTarget(targets, 'groups') || targets.some((target) => target?.parent);
+  const hasStudentColumns =
+    hasTarget(targets, 'groups') || targets.some((target) => target?.parent);
   if (hasStudentColumns || STUDENT_LIST_PATTERN.test(`${title} ${headings}`)) {
     return 'student';
   }

@@ -67,12 +67,16 @@ function compareStudents(left: ListedPerson, right: ListedPerson): Identity {
     const hasConflict = [identityByEmail, compareValues(left.sex, right.sex)].includes('different');
     return hasConflict ? 'ambiguous' : 'same';
   }
-  const areDifferent = identityByEmail === 'different' || areDifferentFamilies(left.parents, right.parents);
+  const areDifferent =
+    identityByEmail === 'different' || areDifferentFamilies(left.parents, right.parents);
   return areDifferent ? 'different' : 'ambiguous';
 }
 
 function compareTeachers(left: ListedPerson, right: ListedPerson): Identity {
-  const identities = [compareValues(left.email, right.email), compareValues(left.shortCode, right.shortCode)];
+  const identities = [
+    compareValues(left.email, right.email),
+    compareValues(left.shortCode, right.shortCode),
+  ];
   if (identities.includes('different')) {
     return 'different';
   }

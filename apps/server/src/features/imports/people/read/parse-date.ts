@@ -14,8 +14,18 @@ const TIME_SUFFIX_PATTERN = /[t ]\d\d?:\d\d.*$/;
 
 /** Czech, Slovak and English month names without diacritics, January first. */
 const MONTH_PATTERNS = [
-  /^(led|jan)/, /^(unor|feb)/, /^(brez|mar)/, /^(dub|apr)/, /^(kvet|ma[jy])/, /^(cerv(en|na)$|jun)/,
-  /^(cervenc|cervenec|jul)/, /^(srp|aug)/, /^(zar|sep)/, /^(rij|o[ck]t)/, /^(list|nov)/, /^(pros|dec)/,
+  /^(led|jan)/,
+  /^(unor|feb)/,
+  /^(brez|mar)/,
+  /^(dub|apr)/,
+  /^(kvet|ma[jy])/,
+  /^(cerv(en|na)$|jun)/,
+  /^(cervenc|cervenec|jul)/,
+  /^(srp|aug)/,
+  /^(zar|sep)/,
+  /^(rij|o[ck]t)/,
+  /^(list|nov)/,
+  /^(pros|dec)/,
 ];
 
 /** Infers the order from the values in which only one number can be a month. */

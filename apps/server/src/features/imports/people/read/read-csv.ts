@@ -2,7 +2,15 @@ import Papa from 'papaparse';
 import { decodeText } from '../../decode-text.ts';
 import { scoreHeader } from './headings.ts';
 import { createError } from '../notices.ts';
-import { cleanCell, HEADER_SEARCH_ROW_COUNT, MAX_COLUMN_COUNT, MAX_ROW_COUNT, MAX_ROW_NUMBER, type Sheet, type SheetRow } from './sheet.ts';
+import {
+  cleanCell,
+  HEADER_SEARCH_ROW_COUNT,
+  MAX_COLUMN_COUNT,
+  MAX_ROW_COUNT,
+  MAX_ROW_NUMBER,
+  type Sheet,
+  type SheetRow,
+} from './sheet.ts';
 
 const DELIMITERS = [';', ',', '\t', '|'];
 const SAMPLE_LENGTH = 32_768;

@@ -2,10 +2,19 @@ import { formatRosterName, normalizeSearchText } from '@sis/rules/names';
 import { parseYearLevel } from '../../class-names.ts';
 import type { ListedParent, ListedPerson, ListedRole } from '../model.ts';
 import { createError, createWarning } from '../notices.ts';
-import { type DataRow, readDate, readEmail, readEmails, readName, readText, readTexts } from './row-values.ts';
+import {
+  type DataRow,
+  readDate,
+  readEmail,
+  readEmails,
+  readName,
+  readText,
+  readTexts,
+} from './row-values.ts';
 
 const STUDENT_ROLE = /^(zak(yne)?|ziak|ziacka|student(ka)?|pupil)\b/;
-const TEACHER_ROLE = /^((tridni|triedn[ya]|class) )?(ucitel(ka)?|pedagog|vyucujuc[ia]+|vyucujici|teacher)\b/;
+const TEACHER_ROLE =
+  /^((tridni|triedn[ya]|class) )?(ucitel(ka)?|pedagog|vyucujuc[ia]+|vyucujici|teacher)\b/;
 const MALE = /^(m|muz(ske|sky)?|ch|chlapec|male|boy)$/;
 const FEMALE = /^(z|zena|zensk[ey]|d|divka|dievca|f|female|girl)$/;
 const NEGATIVE_ANSWER = /^(0|n|ne|nie|no|false|nepravda)$/;
@@ -17,7 +26,9 @@ export function readPerson(row: DataRow, defaultRole: ListedRole | null): Listed
     return null;
   }
   const name = readName(row);
-  if (![name.givenName, name.familyName].every((part) => /\p{L}/u.test(part) && !part.includes('@'))) {
+  if (
+    ![name.givenName, name.familyName].every((part) => /\p{L}/u.test(part) && !part.includes('@'))
+  ) {
     throw createError('invalidName', { value: formatRosterName(name) }, row);
   }
   const person: ListedPerson = {
@@ -37,7 +48,11 @@ export function readPerson(row: DataRow, defaultRole: ListedRole | null): Listed
     sheet: row.sheet,
   };
   if (role === 'teacher') {
-    return { ...person, shortCode: readText(row, 'shortCode'), homeroomClass: readText(row, 'homeroomClass') };
+    return {
+      ...person,
+      shortCode: readText(row, 'shortCode'),
+      homeroomClass: readText(row, 'homeroomClass'),
+    };
   }
 
   const className = readText(row, 'class');
@@ -50,7 +65,9 @@ export function readPerson(row: DataRow, defaultRole: ListedRole | null): Listed
     birthDate: readDate(row, 'birthDate'),
     parents: readParents(row),
     sex: readSex(row),
-    groups: readTexts(row, 'groups').flatMap((text) => text.split(/ ?[,;|] ?/)).filter(Boolean),
+    groups: readTexts(row, 'groups')
+      .flatMap((text) => text.split(/ ?[,;|] ?/))
+      .filter(Boolean),
     yearLevel: parseYearLevel(readText(row, 'yearLevel') ?? ''),
     enrolledUntil: readDate(row, 'enrolledUntil'),
   };

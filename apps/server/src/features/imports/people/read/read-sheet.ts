@@ -9,7 +9,8 @@ import { readParents, readPerson } from './read-row.ts';
 import type { Column, DataRow } from './row-values.ts';
 import type { Sheet, SheetRow } from './sheet.ts';
 
-const FOOTER_PATTERN = /^(#|(celkem|celkom|spolu|total|pocet|vytisteno|vytlacene|printed|generated|exported|zpracovano)\b)/;
+const FOOTER_PATTERN =
+  /^(#|(celkem|celkom|spolu|total|pocet|vytisteno|vytlacene|printed|generated|exported|zpracovano)\b)/;
 
 /** Reads the rows below the header. `sheetLabel` names the sheet in notices. */
 export function readSheet(
@@ -73,12 +74,22 @@ function isFooter(cells: string[]): boolean {
 }
 
 /** Settles what one value cannot tell: the order of joined names and of dates with slashes. */
-function resolveColumns(layout: SheetLayout, rows: SheetRow[], headerLocation: RowLocation, notices: Notices): Column[] {
+function resolveColumns(
+  layout: SheetLayout,
+  rows: SheetRow[],
+  headerLocation: RowLocation,
+  notices: Notices,
+): Column[] {
   return layout.columns.flatMap(({ heading, target }, index) => {
+    const values = rows.map(({ cells }) => cells[index] ?? '').filter(Boolean);
     if (target === null) {
+      if (values.length > 0) {
+        notices.leftOut.push(
+          createWarning('unusedColumn', { column: index + 1, heading }, headerLocation),
+        );
+      }
       return [];
     }
-    const values = rows.map(({ cells }) => cells[index] ?? '').filter(Boolean);
     const column = { ...target, index, heading, slashOrder: inferSlashOrder(values) };
     if (column.field === 'fullName' && values.length > 0) {
       const order = inferNameOrder(values);

@@ -2,10 +2,20 @@ import { strFromU8, unzipSync } from 'fflate';
 import readXlsxFile from 'read-excel-file/universal';
 import { ImportError } from '../../import-error.ts';
 import { createError } from '../notices.ts';
-import { BYTES_PER_MEGABYTE, cleanCell, HEADER_SEARCH_ROW_COUNT, MAX_COLUMN_COUNT, MAX_ROW_COUNT, MAX_ROW_NUMBER, MAX_UNPACKED_MEGABYTES, type Sheet } from './sheet.ts';
+import {
+  BYTES_PER_MEGABYTE,
+  cleanCell,
+  HEADER_SEARCH_ROW_COUNT,
+  MAX_COLUMN_COUNT,
+  MAX_ROW_COUNT,
+  MAX_ROW_NUMBER,
+  MAX_UNPACKED_MEGABYTES,
+  type Sheet,
+} from './sheet.ts';
 
 /** Matches the start tag of a row (`r="7"`) or a cell (`r="B7"`). */
-const ADDRESSED_TAG_PATTERN = /<(?:\w+:)?(?:row|c)(?=\s)(?=[^<>]*?\sr=["']([^"'\d<>]*)(\d[^"'<>]*))[^<>]*>/g;
+const ADDRESSED_TAG_PATTERN =
+  /<(?:\w+:)?(?:row|c)(?=\s)(?=[^<>]*?\sr=["']([^"'\d<>]*)(\d[^"'<>]*))[^<>]*>/g;
 
 export async function readXlsx(bytes: Uint8Array): Promise<Sheet[]> {
   try {

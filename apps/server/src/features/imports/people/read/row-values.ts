@@ -78,7 +78,8 @@ export function readName(row: DataRow, parent: string | null = null): PersonName
   }
   const { isAssumed, ...name } = splitName(joinedName, order);
   // "Nováková Jana, Novák Petr" and "Jana a Petr Novákovi" each name two people.
-  const hasTwoFullNames = !isAssumed && name.givenName.includes(' ') && name.familyName.includes(' ');
+  const hasTwoFullNames =
+    !isAssumed && name.givenName.includes(' ') && name.familyName.includes(' ');
   if (hasTwoFullNames || / (a|and) |[;/&+]/.test(joinedName)) {
     throw createError('invalidName', { value: joinedName }, row);
   }

@@ -1,0 +1,70 @@
+import { randomUUID } from 'node:crypto';
+import { addDays } from '@sis/rules/dates';
+import { formatRosterName } from '@sis/rules/names';
+import { createError } from '../notices.ts';
+import type { ClassResolver } from './class-resolver.ts';
+import type { PlannedStudent } from './plan-students.ts';
+import { type ImportPlan, reportChange } from './plan.ts';
+import { isValidOnOrAfter, type Row } from './snapshot.ts';
+
+export interface EnrolledStudent extends PlannedStudent {
+  schoolClass: Row<'class'>;
+  enrollment: Row<'enrollment'>;
+}
+
+/** A student's first enrolment of a year starts with the year; a later one is a transfer. */
+export function planEnrollments(
+  plan: ImportPlan,
+  students: PlannedStudent[],
+  resolver: ClassResolver,
+): EnrolledStudent[] {
+  const { classes, effectiveDate, enrollmentsByStudentId, schoolYear } = plan.school;
+  const classesById = new Map(classes.map((schoolClass) => [schoolClass.id, schoolClass]));
+
+  return students.map(({ person, user }) => {
+    const yearEnrollments = (enrollmentsByStudentId.get(user.id) ?? []).filter(({ classId }) =>
+      classesById.has(classId),
+    );
+    const openEnrollments = yearEnrollments
+      .filter((row) => isValidOnOrAfter(row, effectiveDate))
+      .sort((left, right) => left.validFrom.localeCompare(right.validFrom));
+    const currentClass = classesById.get(openEnrollments[0]?.classId ?? '');
+    const schoolClass =
+      person.class === null ? currentClass : resolver.resolveClass(person.class, person.yearLevel);
+    if (!schoolClass) {
+      throw createError('missingClass', { name: formatRosterName(person) }, person);
+    }
+
+    let enrollment = openEnrollments.find(({ classId }) => classId === schoolClass.id);
+    if (!enrollment) {
+      const validFrom = yearEnrollments.length === 0 ? schoolYear.startDate : effectiveDate;
+      enrollment = addEnrollment(plan, { studentId: user.id, classId: schoolClass.id, validFrom });
+      reportChange(plan, user, {
+        field: 'class',
+        from: currentClass?.name ?? null,
+        to: schoolClass.name,
+      });
+    }
+    return { person, user, schoolClass, enrollment };
+  });
+}
+
+/** Ends the enrolment that covers `validFrom`. The new one lasts until the next one, if any. */
+function addEnrollment(
+  plan: ImportPlan,
+  values: Pick<Row<'enrollment'>, 'studentId' | 'classId' | 'validFrom'>,
+): Row<'enrollment'> {
+  const { schoolId, enrollmentsByStudentId } = plan.school;
+  const enrollment: Row<'enrollment'> = { schoolId, id: randomUUID(), ...values, validTo: null };
+  const otherEnrollments = enrollmentsByStudentId.get(values.studentId) ?? [];
+  for (const other of otherEnrollments.filter((row) => isValidOnOrAfter(row, values.validFrom))) {
+    if (other.validFrom <= values.validFrom) {
+      other.validTo = addDays(values.validFrom, -1);
+      plan.enrollments.updated.add(other);
+    } else if (enrollment.validTo === null || other.validFrom <= enrollment.validTo) {
+      enrollment.validTo = addDays(other.validFrom, -1);
+    }
+  }
+  plan.enrollments.inserted.add(enrollment);
+  return enrollment;
+}

@@ -1,0 +1,96 @@
+import { groupBy } from '@sis/rules/collections';
+import type { IsoDate } from '@sis/rules/dates';
+import type { Selectable } from 'kysely';
+import type { Actor } from '../../../../access/actor.ts';
+import type { Database, Tables } from '../../../../db/tables.ts';
+import { createError } from '../notices.ts';
+
+export type Row<Table extends keyof Tables> = Selectable<Tables[Table]>;
+
+const USER_COLUMNS = [
+  'schoolId',
+  'id',
+  'authId',
+  'role',
+  'status',
+  'givenName',
+  'familyName',
+  'shortCode',
+  'email',
+  'birthDate',
+  'sex',
+] as const;
+export type User = Pick<Row<'user'>, (typeof USER_COLUMNS)[number]>;
+
+/** The school before the import. */
+export interface SchoolSnapshot {
+  schoolId: string;
+  schoolYear: Row<'schoolYear'>;
+  today: IsoDate;
+  /** The day on which changes take effect: today, or the first day of a future school year. */
+  effectiveDate: IsoDate;
+  users: User[];
+  classes: Row<'class'>[];
+  groups: Row<'studentGroup'>[];
+  enrollmentsByStudentId: Map<string, Row<'enrollment'>[]>;
+  membershipsByStudentId: Map<string, Row<'groupMember'>[]>;
+  parentLinksByStudentId: Map<string, Row<'parentLink'>[]>;
+}
+
+/** Without `schoolYearId`, takes the current school year or else the next one. */
+export async function loadSnapshot(
+  db: Database,
+  { schoolId, today }: Actor,
+  schoolYearId?: string,
+): Promise<SchoolSnapshot> {
+  const schoolYears = await db
+    .selectFrom('schoolYear')
+    .selectAll()
+    .where('endDate', '>=', today)
+    .orderBy('startDate')
+    .execute();
+  const schoolYear = schoolYears.find(({ id }) => id === (schoolYearId ?? id));
+  if (!schoolYear) {
+    throw createError('noSchoolYear', {});
+  }
+  return {
+    schoolId,
+    schoolYear,
+    today,
+    effectiveDate: today < schoolYear.startDate ? schoolYear.startDate : today,
+    users: await db.selectFrom('user').select(USER_COLUMNS).orderBy('id').execute(),
+    classes: await db
+      .selectFrom('class')
+      .selectAll()
+      .where('schoolYearId', '=', schoolYear.id)
+      .orderBy('name')
+      .execute(),
+    groups: await db
+      .selectFrom('studentGroup')
+      .selectAll()
+      .where('schoolYearId', '=', schoolYear.id)
+      .orderBy('name')
+      .execute(),
+    enrollmentsByStudentId: groupByStudentId(
+      await db.selectFrom('enrollment').selectAll().execute(),
+    ),
+    membershipsByStudentId: groupByStudentId(
+      await db.selectFrom('groupMember').selectAll().execute(),
+    ),
+    parentLinksByStudentId: groupByStudentId(
+      await db.selectFrom('parentLink').selectAll().execute(),
+    ),
+  };
+}
+
+function groupByStudentId<Item extends { studentId: string }>(items: Item[]): Map<string, Item[]> {
+  return groupBy(items, ({ studentId }) => studentId);
+}
+
+/** Tells whether a dated row is valid on `date` or on any later day. */
+export function isValidOnOrAfter(
+  { validFrom, validTo }: { validFrom: IsoDate; validTo: IsoDate | null },
+  date: IsoDate,
+): boolean {
+  return validTo === null || (validTo >= date && validTo >= validFrom);
+}
