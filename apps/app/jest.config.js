@@ -8,6 +8,9 @@ module.exports = {
       displayName: os,
       preset: `jest-expo/${os}`,
       setupFiles: ['@shopify/flash-list/jestSetup'],
+      setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
+      // Node's Request and Response need the real task queues.
+      fakeTimers: { enableGlobally: true, doNotFake: ['nextTick', 'queueMicrotask'] },
       transform: { '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
       transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
         pattern.replace('(?!(', `(?!(${ESM_PACKAGES}|`),

@@ -6,6 +6,7 @@ import { features } from './features.ts';
 import { type Platform, PlatformContext } from './platform/platform.ts';
 import { SessionContext, useSessionState } from './session/session-context.ts';
 import { Session } from './session/session.ts';
+import { useSessionMonitors } from './session/use-session-monitors.ts';
 import { FeaturesContext } from './shell/feature.ts';
 import { ProfileProvider } from './shell/profile-provider.tsx';
 import { SignedInNavigator } from './shell/signed-in-navigator.tsx';
@@ -18,19 +19,23 @@ import { ToastHost } from './ui/toast.tsx';
 
 function SessionView(): ReactNode {
   const state = useSessionState();
+  useSessionMonitors();
   switch (state.status) {
     case 'restoring':
       return <SplashView />;
     case 'signedOut':
       return <SignedOutNavigator />;
     case 'signedIn':
-      return (
-        <StoreProvider key={state.profileId} profileId={state.profileId}>
-          <ProfileProvider>
-            <SignedInNavigator />
-          </ProfileProvider>
+      // A profile that is not open has a store too, so that its outbox is sent.
+      return state.profiles.map(({ id }) => (
+        <StoreProvider key={`${state.signInId}/${id}`} profileId={id}>
+          {id === state.profileId && (
+            <ProfileProvider>
+              <SignedInNavigator />
+            </ProfileProvider>
+          )}
         </StoreProvider>
-      );
+      ));
   }
 }
 

@@ -1,7 +1,10 @@
 import { BrowserDateInput } from './date-input/browser.tsx';
 import { browserLinks } from './links/browser.ts';
+import { subscribeToNetwork } from './network/device.ts';
 import type { Platform } from './platform.ts';
-import { browserStorage } from './storage/browser.ts';
+import { browserStorage, browserTabStorage } from './storage/browser.ts';
+import { browserTabs } from './tabs/browser.ts';
+import { subscribeToUserActivity } from './user-activity/browser.ts';
 
 export const browserPlatform: Platform = {
   serverUrl: window.location.origin,
@@ -10,5 +13,8 @@ export const browserPlatform: Platform = {
   refreshTokenStore: null,
   DateInput: BrowserDateInput,
   storage: browserStorage,
+  sharedDevice: { tabStorage: browserTabStorage, subscribeToUserActivity },
+  tabs: browserTabs,
+  subscribeToNetwork,
   links: browserLinks,
 };

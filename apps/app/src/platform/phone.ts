@@ -3,8 +3,10 @@ import { randomUUID } from 'expo-crypto';
 import { phoneRefreshTokenStore } from './credentials/phone.ts';
 import { PhoneDateInput } from './date-input/phone.tsx';
 import { createPhoneLinks } from './links/phone.ts';
+import { subscribeToNetwork } from './network/device.ts';
 import type { Platform } from './platform.ts';
 import { phoneStorage } from './storage/phone.ts';
+import { createPhoneTabs } from './tabs/phone.ts';
 
 const serverUrl: string = Constants.expoConfig?.extra?.serverUrl;
 
@@ -15,5 +17,8 @@ export const phonePlatform: Platform = {
   refreshTokenStore: phoneRefreshTokenStore,
   DateInput: PhoneDateInput,
   storage: phoneStorage,
+  sharedDevice: null,
+  tabs: createPhoneTabs(),
+  subscribeToNetwork,
   links: createPhoneLinks(serverUrl),
 };

@@ -4,6 +4,10 @@ import type { RefreshTokenStore } from './credentials/types.ts';
 import type { DateInputProps } from './date-input/types.ts';
 import type { Links } from './links/types.ts';
 import type { DeviceStorage } from './storage/types.ts';
+import type { Tabs } from './tabs/types.ts';
+
+/** Returns the function that unsubscribes. */
+type Subscribe = (listener: () => void) => () => void;
 
 /** Everything that differs between a phone and a browser. The entry point hands it to the app. */
 export interface Platform {
@@ -16,6 +20,15 @@ export interface Platform {
   refreshTokenStore: RefreshTokenStore | null;
   DateInput: ComponentType<DateInputProps>;
   storage: DeviceStorage;
+  /** Null on phones, which always count as the user's own device. */
+  sharedDevice: {
+    /** Lasts as long as the browser tab. */
+    tabStorage: DeviceStorage;
+    subscribeToUserActivity: Subscribe;
+  } | null;
+  tabs: Tabs;
+  /** Reports that the device has gained, lost or changed its network. */
+  subscribeToNetwork: Subscribe;
   links: Links;
 }
 

@@ -12,3 +12,9 @@ export function useSessionState(): SessionState {
   const session = useSession();
   return useSyncExternalStore(session.subscribe, session.getState);
 }
+
+/** True while the server does not answer, whatever the device says about its network. */
+export function useIsOffline(): boolean {
+  const { isOffline } = useSession();
+  return useSyncExternalStore(isOffline.subscribe, isOffline.getValue);
+}

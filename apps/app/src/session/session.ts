@@ -1,109 +1,216 @@
-import {
-  type ProfileSummary,
-  refreshSession,
-  type SessionGrant,
-  signOut,
-} from '@sis/contract/accounts';
-import { buildRequest, type HttpRequest } from '@sis/contract/request';
+import type { ProfileSummary, SessionGrant } from '@sis/contract/accounts';
+import { getProfile } from '@sis/contract/profile';
+import { buildRequest } from '@sis/contract/request';
 import { HEADERS, type Input, type Output, type Route } from '@sis/contract/route';
 import type { Platform } from '../platform/platform.ts';
-import { createHttpClient, type RequestFailure, type SendRequest } from './http-client.ts';
+import {
+  type ClientRequest,
+  createHttpClient,
+  type RequestFailure,
+  type SendRequest,
+} from './http-client.ts';
+import { hasIdleTimeoutElapsed, recordActivity, removeActivityRecord } from './idle-timeout.ts';
+import { createObservable } from './observable.ts';
+import {
+  createProfileStorage,
+  type ProfileStorage,
+  removeCachesExcept,
+  removeProfileData,
+  type StorageArea,
+} from './profile-storage.ts';
+import { RefreshToken } from './refresh-token.ts';
+import {
+  readStoredSession,
+  removeStoredSession,
+  type StoredSession,
+  updateStoredSession,
+  writeStoredSession,
+} from './stored-session.ts';
 
-const PROFILE_ID_KEY = 'profile-id';
+const UNAUTHENTICATED: RequestFailure = { status: 401, code: 'unauthenticated' };
 
 export type SessionState =
   | { status: 'restoring' }
-  | { status: 'signedOut' }
-  | { status: 'signedIn'; profiles: ProfileSummary[]; profileId: string };
+  | { status: 'signedOut'; hasExpired: boolean }
+  | ({ status: 'signedIn'; profileId: string } & StoredSession);
+
+function listIds(profiles: ProfileSummary[]): string[] {
+  return profiles.map(({ id }) => id);
+}
 
 /** Holds who is signed in, and signs requests with their tokens. */
 export class Session {
+  /** True while the latest request got no answer from the server. */
+  readonly isOffline = createObservable(false);
+  readonly #state = createObservable<SessionState>({ status: 'restoring' });
+  readonly #cleanups = new Set<() => unknown>();
   readonly #platform: Platform;
   readonly #sendRequest: SendRequest;
-  readonly #listeners = new Set<() => void>();
-  #state: SessionState = { status: 'restoring' };
+  readonly #refreshToken: RefreshToken;
+  /** Aborts the requests and storage writes of the current sign-in. */
+  #abortController = new AbortController();
   #accessToken: string | null = null;
   #pendingRefresh: Promise<void> | null = null;
 
   constructor(platform: Platform) {
     this.#platform = platform;
-    this.#sendRequest = createHttpClient(platform);
+    this.#sendRequest = createHttpClient(platform, this.isOffline.setValue);
+    this.#refreshToken = new RefreshToken(platform, this.#sendRequest);
   }
 
-  readonly getState = (): SessionState => this.#state;
+  readonly getState = this.#state.getValue;
 
-  readonly subscribe = (listener: () => void): (() => void) => {
-    this.#listeners.add(listener);
-    return () => this.#listeners.delete(listener);
-  };
+  readonly subscribe = this.#state.subscribe;
 
   /** How this device wants to receive refresh tokens. */
   get tokenTransport(): 'body' | 'cookie' {
     return this.#platform.refreshTokenStore ? 'body' : 'cookie';
   }
 
+  /** Adopts the stored session without a request: at launch, and after another tab changed it. */
   async restore(): Promise<void> {
-    await this.refreshAccessToken().catch(() => this.#setState({ status: 'signedOut' }));
+    const stored = await readStoredSession(this.#platform).catch(() => null);
+    if (stored && !stored.isOwnDevice && (await hasIdleTimeoutElapsed(this.#platform))) {
+      await this.#endSession(stored, { hasExpired: true });
+      return;
+    }
+    const state = this.getState();
+    if (state.status === 'signedIn') {
+      if (state.signInId === stored?.signInId) {
+        return;
+      }
+      await this.#closeSignIn();
+      this.#platform.links.clearCurrentUrl();
+    }
+    if (stored) {
+      await this.#openProfile(stored, stored.lastProfileId);
+    } else if (state.status !== 'signedOut') {
+      this.#state.setValue({ status: 'signedOut', hasExpired: false });
+      await removeCachesExcept(this.#platform, []);
+      await this.checkConnection();
+    }
   }
 
   /** Begins the session of a successful sign-in or invitation, as `profileId` if that is given. */
   async start(
     grant: SessionGrant,
-    options: { isOwnDevice: boolean; profileId?: string },
+    { isOwnDevice, profileId }: { isOwnDevice: boolean; profileId?: string },
   ): Promise<void> {
-    if (options.profileId) {
-      await this.#platform.storage.setItem(PROFILE_ID_KEY, options.profileId);
+    const stored: StoredSession = {
+      signInId: this.#platform.createId(),
+      isOwnDevice: isOwnDevice || !this.#platform.sharedDevice,
+      profiles: grant.profiles,
+      knownProfileIds: listIds(grant.profiles),
+      lastProfileId: profileId,
+    };
+    if (this.getState().status === 'signedIn') {
+      await this.#closeSignIn();
     }
-    await this.#acceptGrant(grant);
+    await this.#refreshToken.saveGrant(grant);
+    await recordActivity(this.#platform);
+    await writeStoredSession(this.#platform, stored);
+    this.#accessToken = grant.accessToken;
+    this.#platform.tabs.broadcast({ type: 'sessionChanged' });
+    await this.#openProfile(stored, profileId);
   }
 
   async switchProfile(profileId: string): Promise<void> {
-    await this.#platform.storage.setItem(PROFILE_ID_KEY, profileId);
-    if (this.#state.status === 'signedIn') {
+    const state = this.getState();
+    if (state.status === 'signedIn') {
       this.#platform.links.clearCurrentUrl();
-      this.#setState({ ...this.#state, profileId });
+      this.#state.setValue({ ...state, profileId });
+      await updateStoredSession(this.#platform, state.signInId, { lastProfileId: profileId });
     }
   }
 
+  /** Ends the session and deletes all of the account's data, including unsent work. Works offline. */
   async signOut(): Promise<void> {
-    await this.callPublicRoute(signOut, { refreshToken: await this.#getRefreshToken() });
-    this.#platform.links.clearCurrentUrl();
-    await this.#clearCredentials();
+    const state = this.getState();
+    if (state.status === 'signedIn') {
+      await this.#endSession(state, { hasExpired: false });
+    }
   }
 
-  callPublicRoute<R extends Route>(route: R, input: Input<R>): Promise<Output<R>> {
+  /** Ends the session and deletes the cache. The outbox and drafts wait for their author. */
+  async expire(): Promise<void> {
+    const state = this.getState();
+    if (state.status === 'signedIn') {
+      await this.#endSession(state, { hasExpired: true });
+    }
+  }
+
+  /**
+   * Runs `cleanup` in each tab whenever a sign-in ends, for any reason. It can no longer send
+   * requests. Returns the function that unregisters it.
+   */
+  addCleanup(cleanup: () => unknown): () => void {
+    this.#cleanups.add(cleanup);
+    return () => this.#cleanups.delete(cleanup);
+  }
+
+  /** Returns storage that is writable until the current sign-in ends. */
+  openStorage(area: StorageArea, profileId: string): ProfileStorage {
+    const { storage, sharedDevice } = this.#platform;
+    const state = this.getState();
+    const isOwnDevice = state.status === 'signedIn' && state.isOwnDevice;
+    const target =
+      area === 'cache' && sharedDevice && !isOwnDevice ? sharedDevice.tabStorage : storage;
+    return createProfileStorage(target, area, profileId, this.#abortController.signal);
+  }
+
+  /** Updates `isOffline` with a request, and completes a sign-out that was made offline. */
+  async checkConnection(): Promise<void> {
+    const state = this.getState();
+    const request =
+      state.status === 'signedIn'
+        ? this.sendAsProfile(state.profileId, buildRequest(getProfile, {}))
+        : this.#refreshToken.completeRevocation();
+    // The HTTP client has already recorded a failure in `isOffline`.
+    await request.catch(() => {});
+  }
+
+  async callPublicRoute<R extends Route>(route: R, input: Input<R>): Promise<Output<R>> {
+    // A sign-in replaces the refresh token, which a pending revocation still needs.
+    await this.#refreshToken.completeRevocation();
     return this.#sendRequest(buildRequest(route, input));
   }
 
   /** Sends `request` as `profileId`. */
   sendAsProfile<Result>(
     profileId: string,
-    request: HttpRequest,
+    request: ClientRequest,
     headers?: Record<string, string>,
   ): Promise<Result> {
-    return this.runAuthenticated(profileId, (authHeaders) =>
-      this.#sendRequest(request, { ...headers, ...authHeaders }),
+    return this.runAuthenticated(profileId, (authHeaders, signal) =>
+      this.#sendRequest(request, { ...headers, ...authHeaders }, signal),
     );
   }
 
-  /** Calls `send` with the authentication headers, and once more with new ones after a 401. */
+  /**
+   * Calls `send` with the authentication headers, and once more with new ones after a 401.
+   * `signal` aborts when the sign-in ends.
+   */
   async runAuthenticated<Result>(
     profileId: string,
-    send: (authHeaders: Record<string, string>) => Promise<Result>,
+    send: (authHeaders: Record<string, string>, signal: AbortSignal) => Promise<Result>,
   ): Promise<Result> {
-    const sendWithToken = async (): Promise<Result> =>
-      send({
-        authorization: `Bearer ${await this.getAccessToken()}`,
-        [HEADERS.profileId]: profileId,
-      });
+    const { signal } = this.#abortController;
+    const sendWithToken = async (): Promise<Result> => {
+      const authorization = `Bearer ${await this.getAccessToken()}`;
+      return send({ authorization, [HEADERS.profileId]: profileId }, signal);
+    };
     try {
       return await sendWithToken();
-    } catch (failure) {
-      if ((failure as RequestFailure).status !== 401) {
-        throw failure;
+    } catch (error) {
+      const failure = error as RequestFailure;
+      if (failure.status === 401 && !signal.aborted) {
+        await this.refreshAccessToken();
+        return sendWithToken();
       }
-      await this.refreshAccessToken();
-      return sendWithToken();
+      if (failure.code === 'profile_unavailable') {
+        await this.refreshAccessToken();
+      }
+      throw failure;
     }
   }
 
@@ -123,41 +230,74 @@ export class Session {
   }
 
   async #rotateTokens(): Promise<void> {
+    const { signal } = this.#abortController;
+    if (this.getState().status !== 'signedIn') {
+      throw UNAUTHENTICATED;
+    }
     try {
-      const refreshToken = await this.#getRefreshToken();
-      await this.#acceptGrant(await this.callPublicRoute(refreshSession, { refreshToken }));
+      await this.#acceptGrant(await this.#refreshToken.exchangeForGrant(signal), signal);
     } catch (failure) {
-      if ((failure as RequestFailure).status === 401) {
-        await this.#clearCredentials();
+      if ((failure as RequestFailure).status === 401 && !signal.aborted) {
+        await this.expire();
       }
       throw failure;
     }
   }
 
-  async #acceptGrant({ accessToken, refreshToken, profiles }: SessionGrant): Promise<void> {
-    this.#accessToken = accessToken;
-    if (refreshToken) {
-      await this.#platform.refreshTokenStore?.setToken(refreshToken);
+  async #acceptGrant({ accessToken, profiles }: SessionGrant, signal: AbortSignal): Promise<void> {
+    const state = this.getState();
+    if (signal.aborted || state.status !== 'signedIn') {
+      throw UNAUTHENTICATED;
     }
-    const lastProfileId = await this.#platform.storage.getItem(PROFILE_ID_KEY);
-    const profile = profiles.find(({ id }) => id === lastProfileId) ?? profiles[0];
-    this.#setState(
-      profile ? { status: 'signedIn', profiles, profileId: profile.id } : { status: 'signedOut' },
-    );
+    this.#accessToken = accessToken;
+    const profileIds = listIds(profiles);
+    if (!profileIds.includes(state.profileId)) {
+      this.#platform.links.clearCurrentUrl();
+    }
+    const knownProfileIds = [...new Set([...state.knownProfileIds, ...profileIds])];
+    await this.#openProfile({ ...state, profiles, knownProfileIds }, state.profileId);
+    await updateStoredSession(this.#platform, state.signInId, { profiles, knownProfileIds });
   }
 
-  async #getRefreshToken(): Promise<string | null> {
-    return (await this.#platform.refreshTokenStore?.getToken()) ?? null;
+  /** Opens `preferredProfileId`, or the first profile if that one is unavailable. */
+  async #openProfile(stored: StoredSession, preferredProfileId: string | undefined): Promise<void> {
+    const profileIds = listIds(stored.profiles);
+    const profileId = profileIds.find((id) => id === preferredProfileId) ?? profileIds[0];
+    if (!profileId) {
+      await this.#endSession(stored, { hasExpired: true });
+      return;
+    }
+    this.#state.setValue({ ...stored, status: 'signedIn', profileId });
+    await removeCachesExcept(this.#platform, profileIds);
   }
 
-  async #clearCredentials(): Promise<void> {
+  /** Stops everything that this tab does for the current sign-in. */
+  async #closeSignIn(): Promise<void> {
+    const cleanups = [...this.#cleanups];
+    this.#abortController.abort();
+    this.#abortController = new AbortController();
     this.#accessToken = null;
-    await this.#platform.refreshTokenStore?.deleteToken();
-    this.#setState({ status: 'signedOut' });
+    this.#state.setValue({ status: 'restoring' });
+    await Promise.allSettled(cleanups.map(async (cleanup) => cleanup()));
   }
 
-  #setState(state: SessionState): void {
-    this.#state = state;
-    this.#listeners.forEach((listener) => listener());
+  async #endSession(stored: StoredSession, { hasExpired }: { hasExpired: boolean }): Promise<void> {
+    const platform = this.#platform;
+    await this.#closeSignIn();
+    try {
+      await removeStoredSession(platform, stored.signInId, async () => {
+        if (!hasExpired) {
+          platform.links.clearCurrentUrl();
+          await removeProfileData(platform, stored.knownProfileIds);
+        }
+        await removeActivityRecord(platform);
+        await this.#refreshToken.scheduleRevocation();
+      });
+      await removeCachesExcept(platform, []);
+    } finally {
+      platform.tabs.broadcast({ type: 'sessionChanged' });
+      this.#state.setValue({ status: 'signedOut', hasExpired });
+    }
+    await this.checkConnection();
   }
 }

@@ -2,6 +2,8 @@ import { useRoute } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 import { KeyboardAvoidingView, RefreshControl, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { OutboxBanner } from '../features/outbox/outbox-banner.tsx';
+import { OfflineBanner } from '../sync/offline-banner.tsx';
 import { useRefetchTopics } from '../sync/use-query.ts';
 import { defineStyles, useIsWideLayout } from '../ui/theme.ts';
 import { ScreenHeader, type ScreenHeaderProps } from './screen-header.tsx';
@@ -65,6 +67,8 @@ export function Screen({
     >
       <View style={[column, styles.header]}>
         <ScreenHeader {...headerProps} />
+        <OfflineBanner />
+        <OutboxBanner />
       </View>
       {isScrollable ? (
         <ScrollView

@@ -1,15 +1,27 @@
-import { type BaseQueryFn, createApi } from '@reduxjs/toolkit/query/react';
-import type { HttpRequest } from '@sis/contract/request';
+import { createApi, fakeBaseQuery } from '@reduxjs/toolkit/query/react';
 import type { Topic } from '@sis/contract/route';
-import type { RequestFailure, SendRequest } from '../session/http-client.ts';
+import {
+  type ClientRequest,
+  isRefusal,
+  type RequestFailure,
+  type SendRequest,
+} from '../session/http-client.ts';
+import type { CachedResponse, ReadCache } from './read-cache.ts';
+import type { ReadCall } from './read-call.ts';
 
 export interface StoreServices {
   /** Sends a request as the store's profile. */
   sendRequest: SendRequest;
+  cache: ReadCache;
 }
 
-interface ApiCall {
-  request: HttpRequest;
+/** A fresh response, a cached one with the failure that it stands in for, or only a refusal. */
+export interface ReadResult extends Partial<CachedResponse> {
+  failure?: RequestFailure;
+}
+
+interface WriteCall {
+  request: ClientRequest;
   topics: readonly Topic[];
   headers?: Record<string, string>;
 }
@@ -20,29 +32,63 @@ function toTags(topics: readonly Topic[]): { type: typeof TOPIC_TAG; id: Topic }
   return topics.map((id) => ({ type: TOPIC_TAG, id }));
 }
 
-const baseQuery: BaseQueryFn<ApiCall, unknown, RequestFailure> = async (
-  { request, headers },
-  { extra },
-) => {
+/** Requests `call` and saves the response. A refusal deletes the saved response. */
+export async function fetchIntoCache(
+  { sendRequest, cache }: StoreServices,
+  call: ReadCall,
+): Promise<CachedResponse> {
   try {
-    return { data: await (extra as StoreServices).sendRequest(request, headers) };
+    const body = await sendRequest({ method: 'GET', url: call.url });
+    const response = { body, fetchedAt: Date.now() };
+    await cache.saveResponse(call, response);
+    return response;
   } catch (failure) {
-    return { error: failure as RequestFailure };
+    if (isRefusal(failure as RequestFailure)) {
+      await cache.removeResponse(call);
+    }
+    throw failure;
   }
-};
+}
 
-/** Two generic endpoints serve every route of the contract; `useQuery` and `useMutation` type them. */
+/** Generic endpoints serve every route of the contract; `useQuery` and `useMutation` type them. */
 export const api = createApi({
-  baseQuery,
+  baseQuery: fakeBaseQuery<RequestFailure>(),
   tagTypes: [TOPIC_TAG],
   refetchOnMountOrArgChange: true,
+  // By default one slow request would hold back every refetch.
+  invalidationBehavior: 'immediately',
   endpoints: (builder) => ({
-    read: builder.query<unknown, ApiCall>({
-      query: (call) => call,
-      providesTags: (_result, _error, { topics }) => toTags(topics),
+    read: builder.query<ReadResult, ReadCall>({
+      async queryFn(call, { extra }) {
+        const services = extra as StoreServices;
+        try {
+          return { data: await fetchIntoCache(services, call) };
+        } catch (error) {
+          const failure = error as RequestFailure;
+          if (isRefusal(failure)) {
+            // As an `error`, it would leave the previous data in the store.
+            return { data: { failure } };
+          }
+          const cached = await services.cache.readResponse(call);
+          return cached ? { data: { ...cached, failure } } : { error: failure };
+        }
+      },
+      providesTags: (_result, _error, { topics }) => [TOPIC_TAG, ...toTags(topics)],
     }),
-    write: builder.mutation<unknown, ApiCall>({
-      query: (call) => call,
+    readCached: builder.query<ReadResult, ReadCall>({
+      queryFn: async (call, { extra }) => ({
+        data: (await (extra as StoreServices).cache.readResponse(call)) ?? {},
+      }),
+      keepUnusedDataFor: 0,
+    }),
+    write: builder.mutation<unknown, WriteCall>({
+      async queryFn({ request, headers }, { extra }) {
+        try {
+          return { data: await (extra as StoreServices).sendRequest(request, headers) };
+        } catch (failure) {
+          return { error: failure as RequestFailure };
+        }
+      },
       invalidatesTags: (_result, _error, { topics }) => toTags(topics),
     }),
   }),

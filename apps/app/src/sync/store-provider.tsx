@@ -1,36 +1,39 @@
-import { configureStore, type Store } from '@reduxjs/toolkit';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { Provider } from 'react-redux';
+import { usePlatform } from '../platform/platform.ts';
 import { useSession } from '../session/session-context.ts';
-import { api, type StoreServices } from './api.ts';
-import { draftsSlice } from './use-draft.ts';
-import { outboxSlice } from './use-queued-command.ts';
-
-function createStore(services: StoreServices): Store {
-  return configureStore({
-    reducer: {
-      [api.reducerPath]: api.reducer,
-      drafts: draftsSlice.reducer,
-      outbox: outboxSlice.reducer,
-    },
-    middleware: (getDefaultMiddleware) =>
-      getDefaultMiddleware({ thunk: { extraArgument: services } }).concat(api.middleware),
-    devTools: false,
-  });
-}
+import { SplashView } from '../shell/splash-view.tsx';
+import { showErrorToast } from '../ui/toast.tsx';
+import {
+  loadProfileSync,
+  type ProfileSync,
+  ProfileSyncContext,
+  startProfileSync,
+} from './profile-sync.ts';
 
 interface StoreProviderProps {
   profileId: string;
   children: ReactNode;
 }
 
-/** Gives one profile a store of its own. Key it by `profileId`. */
+/** Gives one profile a store of its own and keeps it in sync. Key it by sign-in and `profileId`. */
 export function StoreProvider({ profileId, children }: StoreProviderProps): ReactNode {
   const session = useSession();
-  const [store] = useState(() =>
-    createStore({
-      sendRequest: (request, headers) => session.sendAsProfile(profileId, request, headers),
-    }),
+  const { tabs } = usePlatform();
+  const [sync, setSync] = useState<ProfileSync>();
+
+  useEffect(() => {
+    loadProfileSync(session, tabs, profileId).then(setSync, showErrorToast);
+  }, [profileId, session, tabs]);
+
+  useEffect(() => sync && startProfileSync(session, tabs, sync), [session, sync, tabs]);
+
+  if (!sync) {
+    return children ? <SplashView /> : null;
+  }
+  return (
+    <ProfileSyncContext value={sync}>
+      <Provider store={sync.store}>{children}</Provider>
+    </ProfileSyncContext>
   );
-  return <Provider store={store}>{children}</Provider>;
 }

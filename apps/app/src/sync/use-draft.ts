@@ -1,31 +1,28 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { useMemo } from 'react';
-import { useDispatch, useSelector } from 'react-redux';
 import type { Draft } from '../ui/form.tsx';
+import { showErrorToast } from '../ui/toast.tsx';
+import { draftsSlice } from './drafts.ts';
+import { useProfileSync, useStoreSelector } from './profile-sync.ts';
 
-/** JSON text by draft key. */
-type DraftsState = Record<string, string | undefined>;
-
-export const draftsSlice = createSlice({
-  name: 'drafts',
-  initialState: {} as DraftsState,
-  reducers: {
-    setDraft(state, { payload }: PayloadAction<{ key: string; json: string | undefined }>) {
-      state[payload.key] = payload.json;
-    },
-  },
-});
-
-/** Keeps unsent input of this profile under `key`. The value must survive JSON. */
+/** Keeps unsent input of this profile under `key`, across restarts. The value must survive JSON. */
 export function useDraft<Value>(key: string): Draft<Value> {
-  const dispatch = useDispatch();
-  const json = useSelector((state: { drafts: DraftsState }) => state.drafts[key]);
-  return useMemo(
+  const { store, draftRecords } = useProfileSync();
+  const json = useStoreSelector((state) => state.drafts[key]);
+  const actions = useMemo(
     () => ({
-      value: json === undefined ? undefined : JSON.parse(json),
-      save: (value) => dispatch(draftsSlice.actions.setDraft({ key, json: JSON.stringify(value) })),
-      discard: () => dispatch(draftsSlice.actions.setDraft({ key, json: undefined })),
+      save(value: Value): void {
+        store.dispatch(draftsSlice.actions.setDraft({ key, json: JSON.stringify(value) }));
+        draftRecords.saveRecord(key, value).catch(showErrorToast);
+      },
+      discard(): void {
+        store.dispatch(draftsSlice.actions.setDraft({ key, json: undefined }));
+        draftRecords.removeRecord(key).catch(showErrorToast);
+      },
     }),
-    [dispatch, json, key],
+    [draftRecords, key, store],
+  );
+  return useMemo(
+    () => ({ value: json === undefined ? undefined : JSON.parse(json), ...actions }),
+    [actions, json],
   );
 }

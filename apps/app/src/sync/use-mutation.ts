@@ -27,7 +27,7 @@ export function useMutation<R extends Route>(route: R): Mutation<R> {
 
       const headers = route.isCommand ? { [HEADERS.commandId]: commandId } : undefined;
       const output = await write({
-        request: buildRequest(route, input),
+        request: { ...buildRequest(route, input), isIdempotent: route.isCommand },
         topics: route.topics,
         headers,
       }).unwrap();

@@ -1,68 +1,44 @@
 import type { queuedCommandOutput } from '@sis/contract/commands';
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { getRouteKey, type Input, type Route } from '@sis/contract/route';
-import { useMemo } from 'react';
-import { useDispatch, useSelector } from 'react-redux';
+import { shallowEqual } from 'react-redux';
 import { usePlatform } from '../platform/platform.ts';
-import { useMutation } from './use-mutation.ts';
-import { useRefetchTopics } from './use-query.ts';
+import { useSession } from '../session/session-context.ts';
+import { type CommandSummary, isOverlaid } from './command.ts';
+import { useProfileSync, useStoreSelector } from './profile-sync.ts';
+import { submitCommand, type SubmitOutcome } from './submit-command.ts';
+
+const OUTCOME_TIMEOUT_MS = 1200;
 
 type QueuedRoute = Route & { isCommand: true; output: typeof queuedCommandOutput };
 
-/** Tells the user what a command holds, in the lists of unsent and refused work. */
-interface CommandSummary {
-  title: string;
-  details: string;
-}
-
-interface PendingCommand {
-  id: string;
-  routeKey: string;
-  input: unknown;
-}
-
-export const outboxSlice = createSlice({
-  name: 'outbox',
-  initialState: [] as PendingCommand[],
-  reducers: {
-    addCommand: (state, { payload }: PayloadAction<PendingCommand>) => [...state, payload],
-    removeCommand: (state, { payload }: PayloadAction<string>) =>
-      state.filter(({ id }) => id !== payload),
-  },
-});
-
 /**
  * Returns a function that submits a command. It resolves to `sent` once the server has it, or to
- * `pending` if it waits on the device, and rejects with a `RequestFailure` if it is refused at once.
+ * `pending` if it waits on the device, and rejects with a `RequestFailure` if it is refused at once
+ * or cannot be stored.
  */
 export function useQueuedCommand<R extends QueuedRoute>(
   route: R,
-): (input: Input<R>, summary: CommandSummary) => Promise<'sent' | 'pending'> {
-  const dispatch = useDispatch();
+): (input: Input<R>, summary: CommandSummary) => Promise<SubmitOutcome> {
+  const sync = useProfileSync();
+  const { isOffline } = useSession();
   const { createId } = usePlatform();
-  const { mutate } = useMutation(route);
-  const refetchTopics = useRefetchTopics();
-  return async (input) => {
-    const id = createId();
-    dispatch(outboxSlice.actions.addCommand({ id, routeKey: getRouteKey(route), input }));
-    try {
-      await mutate(input);
-      await refetchTopics([]);
-      return 'sent';
-    } finally {
-      dispatch(outboxSlice.actions.removeCommand(id));
-    }
+  return (input, summary) => {
+    const timeoutMs = isOffline.getValue() ? 0 : OUTCOME_TIMEOUT_MS;
+    return submitCommand(sync, { id: createId(), route, input, summary }, timeoutMs);
   };
 }
 
-/** Lists the inputs of unconfirmed commands of `route`, oldest first, to lay over server data. */
+/**
+ * Lists the inputs of unconfirmed commands of `route`, oldest first, to lay over server data. That
+ * data can already hold an input's effect, so applying an input twice must change nothing.
+ */
 export function usePendingInputs<R extends QueuedRoute>(route: R): Input<R>[] {
-  const commands = useSelector((state: { outbox: PendingCommand[] }) => state.outbox);
-  return useMemo(
-    () =>
-      commands
-        .filter(({ routeKey }) => routeKey === getRouteKey(route))
+  const routeKey = getRouteKey(route);
+  return useStoreSelector(
+    (state) =>
+      state.outbox.commands
+        .filter((command) => isOverlaid(command) && getRouteKey(command.route) === routeKey)
         .map(({ input }) => input as Input<R>),
-    [commands, route],
+    shallowEqual,
   );
 }

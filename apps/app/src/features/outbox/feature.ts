@@ -1,3 +1,15 @@
+import { STAFF_ROLES } from '@sis/contract/route';
 import type { AppFeature } from '../../shell/feature.ts';
+import { DeliveryToast } from './delivery-toast.ts';
+import { OutboxScreen } from './outbox-screen.tsx';
 
-export const outboxFeature: AppFeature = { screens: [] };
+declare module '../../shell/navigation.ts' {
+  interface ScreenParams {
+    Outbox: undefined;
+  }
+}
+
+export const outboxFeature: AppFeature = {
+  screens: [{ name: 'Outbox', path: 'outbox', access: STAFF_ROLES, component: OutboxScreen }],
+  ProfileEffects: DeliveryToast,
+};

@@ -1,0 +1,36 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { ReadCall } from './read-call.ts';
+
+/** A mounted `useQuery`. */
+interface OpenRead {
+  call: ReadCall;
+  /** The navigation key of its screen. Undefined outside a screen. */
+  screenKey: string | undefined;
+  /** When the data that it shows was fetched. */
+  fetchedAt: number | undefined;
+  /** True if it shows saved data because the server answered with an error. */
+  hasServerError: boolean;
+}
+
+interface ReadsState {
+  openReadsById: Record<string, OpenRead>;
+  reconnectCount: number;
+}
+
+const initialState: ReadsState = { openReadsById: {}, reconnectCount: 0 };
+
+export const readsSlice = createSlice({
+  name: 'reads',
+  initialState,
+  reducers: {
+    openRead(state, { payload }: PayloadAction<{ id: string; read: OpenRead }>) {
+      state.openReadsById[payload.id] = payload.read;
+    },
+    closeRead(state, { payload: id }: PayloadAction<string>) {
+      delete state.openReadsById[id];
+    },
+    countReconnect(state) {
+      state.reconnectCount += 1;
+    },
+  },
+});
