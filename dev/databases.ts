@@ -22,6 +22,17 @@ export function getConnectionConfig(databaseName: string): ConnectionConfig {
   return { ...resolveConnectionConfig(process.env.DATABASE_URL), database: databaseName };
 }
 
+/** Like `getConnectionConfig`, as the `DATABASE_URL` of a child process. */
+export function getDatabaseUrl(databaseName: string, serverUrl: string | undefined): string {
+  const path = `/${encodeURIComponent(databaseName)}`;
+  if (serverUrl) {
+    // `URL` rejects the valid form postgres://user@/name, which has a user and no host.
+    return serverUrl.replace(/^(\w+:\/\/[^/?]*)[^?]*/, `$1${path}`);
+  }
+  const { host = 'localhost', user = '' } = resolveConnectionConfig(undefined);
+  return `postgres://${path}?${new URLSearchParams({ host, user }).toString()}`;
+}
+
 async function runMaintenance(callback: (pool: Pool) => Promise<unknown>): Promise<void> {
   const pool = await openPool(getConnectionConfig('postgres'));
   try {

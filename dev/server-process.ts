@@ -1,0 +1,80 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { createInterface } from 'node:readline';
+import { fileURLToPath } from 'node:url';
+import { OperatorError } from '@sis/server/operator-error';
+import { isPortOpen } from './ports.ts';
+import { waitUntil } from './wait-until.ts';
+
+export const ROOT_DIRECTORY = fileURLToPath(new URL('..', import.meta.url));
+export const API_ENTRY_PATH = 'apps/server/src/main.ts';
+/** The server's internal address, and its warning that there is no browser build to serve. */
+export const API_STARTUP_OUTPUT = [/^Listening on/, /root.* path .* must exist/];
+
+const START_TIMEOUT_MS = 120_000;
+const STOP_TIMEOUT_MS = 8000;
+
+interface ServerProcessOptions {
+  name: string;
+  nodeArguments: string[];
+  /** Added to this process's environment. An undefined value removes the variable. */
+  environment: NodeJS.ProcessEnv;
+  /** The loopback port that the process will listen on. */
+  port: number;
+  /** Output lines that match one of these are dropped. The others go to stderr. */
+  ignoredOutput: RegExp[];
+}
+
+export interface ServerProcess {
+  waitUntilListening(): Promise<void>;
+  /** Rejects when the process exits, and never resolves. */
+  watchForExit(): Promise<never>;
+  stop(): Promise<void>;
+}
+
+export function startServerProcess(options: ServerProcessOptions): ServerProcess {
+  const { name, nodeArguments, environment, port, ignoredOutput } = options;
+  const child = spawn(process.execPath, nodeArguments, {
+    cwd: ROOT_DIRECTORY,
+    env: { ...process.env, ...environment },
+    stdio: ['ignore', 'pipe', 'pipe'],
+  });
+  const exit = once(child, 'exit');
+  // Covers an uncaught exception, which skips `stop`.
+  process.once('exit', () => child.kill());
+  for (const input of [child.stdout, child.stderr]) {
+    createInterface({ input }).on('line', (line) => {
+      if (line.trim() && !ignoredOutput.some((pattern) => pattern.test(line))) {
+        console.error(`[${name}] ${line}`);
+      }
+    });
+  }
+
+  async function watchForExit(): Promise<never> {
+    const [exitCode, signal] = await exit;
+    throw new OperatorError(
+      `The ${name} process exited (${exitCode ?? signal}).\nIts output is above.`,
+    );
+  }
+
+  return {
+    watchForExit,
+    async waitUntilListening(): Promise<void> {
+      const isListening = await Promise.race([
+        waitUntil(() => isPortOpen(port), START_TIMEOUT_MS),
+        watchForExit(),
+      ]);
+      if (!isListening) {
+        throw new OperatorError(
+          `The ${name} process did not listen within ${START_TIMEOUT_MS / 1000} s.\nIts output is above.`,
+        );
+      }
+    },
+    async stop(): Promise<void> {
+      const killTimer = setTimeout(() => child.kill('SIGKILL'), STOP_TIMEOUT_MS);
+      child.kill();
+      await exit;
+      clearTimeout(killTimer);
+    },
+  };
+}
