@@ -30,6 +30,9 @@ export const { createError } = defineImportNotices({
   unknownColumn: ({ column }: { column: number }) => `The list has no column ${column}.`,
   unknownRole: () =>
     'Students cannot be told from teachers here. Fill in a "Class" or "Role" column, or choose the role (--role).',
+  missingName: () => 'The name is empty.',
+  severalNames: ({ value }: Value) =>
+    `"${value}" looks like several names. Give each person their own row or column.`,
   invalidName: ({ value }: Value) => `A given name and a surname are expected, found "${value}".`,
   invalidEmail: ({ value }: Value) => `"${value}" is not an e-mail address.`,
   invalidDate: ({ value }: Value) => `"${value}" is not a date. Write it as 31. 12. 2014.`,

@@ -44,6 +44,12 @@ export function splitName(text: string, order: NameOrder): PersonName & { isAssu
     : { givenName: head, familyName: tail, isAssumed };
 }
 
+/** True for "Nováková Jana, Novák Petr" and for "Jana a Petr Novákovi". */
+export function hasSeveralNames(text: string): boolean {
+  const fullNames = text.split(/[,\n]/).filter((part) => splitWords(part).length > 1);
+  return fullNames.length > 1 || / (a|and) |[;/&+]/.test(text);
+}
+
 /** Infers the order of a column of joined names, or returns null if they give no evidence. */
 export function inferNameOrder(names: string[]): NameOrder | null {
   let balance = 0;
@@ -71,10 +77,12 @@ export function getSurnameStem({ familyName }: PersonName): string {
   return normalizeSearchText(familyName).slice(0, SURNAME_STEM_LENGTH);
 }
 
+/** Drops titles and stray full stops. Initials and "ml." keep theirs. */
 function splitWords(text: string): string[] {
   return text
+    .normalize('NFKC')
     .replaceAll(TITLE_PATTERN, ' ')
-    .split(/[\s,]+/)
+    .split(/[\s,]+|(?<=\p{L}{3})\./u)
     .filter(Boolean);
 }
 

@@ -58,6 +58,7 @@ test('a refusal in a workbook names the sheet and the row', async () => {
 test.each([
   ['noPeople', Buffer.alloc(0)],
   ['headerNotFound', Buffer.from('6.A;Dvořák;Jan')],
+  ['missingNameColumn', Buffer.from('Role;E-mail\nučitel;iva@example.org')],
   ['duplicateColumn', Buffer.from(`Třída;${TEXT}`)],
   ['legacyWorkbook', Buffer.from('d0cf11e0a1b11ae1', 'hex')],
   ['damagedWorkbook', zipSync({ 'content.xml': strToU8('<a/>') })],

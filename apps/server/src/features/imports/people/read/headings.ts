@@ -47,10 +47,11 @@ const FILLER_WORD = /^(a|and|of|the|s|legal|zakonn\w+|\d+)$/;
 const IGNORED_WORDS = [MOTHER_WORD, FATHER_WORD, PARENT_WORD, PERSON_WORD, FILLER_WORD];
 const MAX_HEADING_LENGTH = 100;
 
-/** Counts the known headings of a row. A row without a name heading scores 0. */
+/** Counts the known headings of a row. A lone heading counts only if it is a name. */
 export function scoreHeader(cells: string[]): number {
   const targets = cells.map(parseHeading).filter((target) => target !== null);
-  return targets.some(({ field }) => NAME_FIELDS.includes(field)) ? targets.length : 0;
+  const hasName = targets.some(({ field }) => NAME_FIELDS.includes(field));
+  return hasName || targets.length > 1 ? targets.length : 0;
 }
 
 /** Guesses the target of each column from its heading and its neighbours. Null is unused. */

@@ -87,6 +87,20 @@ describe('headings', () => {
 });
 
 describe('values', () => {
+  test('commas and line breaks separate groups', async () => {
+    const { groups } = await readFirstPerson(`${HEADER};Skupiny`, '6.A;Dvořák;Jan;;"AJ 1, NJ\nTV"');
+    expect(groups).toEqual(['AJ 1', 'NJ', 'TV']);
+  });
+
+  test('a contact who is not a legal guardian is left out', async () => {
+    const { people, leftOut } = await readLines(
+      `${FAMILY_HEADER};JE_ZZ`,
+      '6.A;Dvořák;Jan;;;Malá Iva;iva@example.org;ne',
+    );
+    expect(people[0].parents).toEqual([]);
+    expect(leftOut).toMatchObject([{ code: 'notLegalGuardian', row: 2 }]);
+  });
+
   test.each([
     '9.3.2014',
     '09.03.14',
@@ -131,7 +145,9 @@ describe('values', () => {
     ['invalidDate', '6.A;Dvořák;Jan;31. 2. 2014'],
     ['ambiguousDate', '6.A;Dvořák;Jan;3/9/2014'],
     ['invalidName', '6.A;Dvořák;;'],
-    ['invalidName', '6.A;Dvořák;Jan;;;Dvořáková Iva, Dvořák Petr'],
+    ['missingName', '6.A;;;9. 3. 2014'],
+    ['severalNames', '6.A;Dvořák;Jan;;;Dvořáková Iva, Dvořák Petr'],
+    ['severalNames', '6.A;Dvořák;Jan;;;"Dvořáková Iva\nDvořák Petr"'],
     ['missingClass', ';Dvořák;Jan;'],
     ['invalidEmail', '6.A;Dvořák;Jan;;jan(at)example.org'],
     ['extraCells', '6.A;Dvořák;Jan;;;;;x'],

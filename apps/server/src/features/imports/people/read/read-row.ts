@@ -26,6 +26,9 @@ export function readPerson(row: DataRow, defaultRole: ListedRole | null): Listed
     return null;
   }
   const name = readName(row);
+  if (formatRosterName(name) === '') {
+    throw createError('missingName', {}, row);
+  }
   if (
     ![name.givenName, name.familyName].every((part) => /\p{L}/u.test(part) && !part.includes('@'))
   ) {
@@ -66,7 +69,7 @@ export function readPerson(row: DataRow, defaultRole: ListedRole | null): Listed
     parents: readParents(row),
     sex: readSex(row),
     groups: readTexts(row, 'groups')
-      .flatMap((text) => text.split(/ ?[,;|] ?/))
+      .flatMap((text) => text.split(/ ?[,;|\n] ?/))
       .filter(Boolean),
     yearLevel: parseYearLevel(readText(row, 'yearLevel') ?? ''),
     enrolledUntil: readDate(row, 'enrolledUntil'),

@@ -29,7 +29,10 @@ export function readSheet(
   for (const { number, cells } of rows) {
     const row: DataRow = { row: number, sheet: sheetLabel, cells, columns, notices };
     const filledColumns = columns.filter(({ index }) => cells[index]);
-    if (filledColumns.length === 0 || isFooter(cells)) {
+    if (
+      filledColumns.every(({ field }) => field === 'class' || field === 'role') ||
+      isFooter(cells)
+    ) {
       const value = cells.filter(Boolean).join(' ').slice(0, 80);
       notices.leftOut.push(createWarning('rowWithoutPerson', { value }, row));
       continue;

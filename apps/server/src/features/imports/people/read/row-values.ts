@@ -6,7 +6,7 @@ import type { ColumnTarget, Field } from './headings.ts';
 import type { Notices } from '../model.ts';
 import { createError, createWarning } from '../notices.ts';
 import { parseDate, type SlashOrder } from './parse-date.ts';
-import { cleanName, splitName } from '../person-names.ts';
+import { cleanName, hasSeveralNames, splitName } from '../person-names.ts';
 
 /** A column in use, with what its values revealed. */
 export interface Column extends ColumnTarget {
@@ -39,7 +39,7 @@ export function readTexts(row: DataRow, field: Field, parent: string | null = nu
 }
 
 export function readText(row: DataRow, field: Field, parent: string | null = null): string | null {
-  return readTexts(row, field, parent)[0] ?? null;
+  return readTexts(row, field, parent)[0]?.replaceAll('\n', ' ') ?? null;
 }
 
 export function readDate(row: DataRow, field: Field): IsoDate | null {
@@ -72,19 +72,16 @@ export function readName(row: DataRow, parent: string | null = null): PersonName
   const givenName = cleanName(readText(row, 'givenName', parent) ?? '');
   const familyName = cleanName(readText(row, 'familyName', parent) ?? '');
   const order = readText(row, 'givenNameFirst', parent) ? 'givenNameFirst' : 'familyNameFirst';
-  const joinedName = readText(row, order, parent);
-  if (joinedName === null || (givenName && familyName)) {
+  const [joinedName] = readTexts(row, order, parent);
+  if (joinedName === undefined || (givenName && familyName)) {
     return { givenName, familyName };
   }
-  const { isAssumed, ...name } = splitName(joinedName, order);
-  // "Nováková Jana, Novák Petr" and "Jana a Petr Novákovi" each name two people.
-  const hasTwoFullNames =
-    !isAssumed && name.givenName.includes(' ') && name.familyName.includes(' ');
-  if (hasTwoFullNames || / (a|and) |[;/&+]/.test(joinedName)) {
-    throw createError('invalidName', { value: joinedName }, row);
+  if (hasSeveralNames(joinedName)) {
+    throw createError('severalNames', { value: joinedName.replaceAll('\n', ', ') }, row);
   }
+  const { isAssumed, ...name } = splitName(joinedName, order);
   if (isAssumed) {
     row.notices.warnings.push(createWarning('nameSplitAssumed', name, row));
   }
-  return { givenName: name.givenName, familyName: name.familyName };
+  return name;
 }

@@ -21,11 +21,11 @@ export interface Sheet {
   rows: SheetRow[];
 }
 
-/** Composes accents, removes invisible characters and collapses white space. */
+/** Composes accents, removes invisible characters and collapses white space. Keeps line breaks. */
 export function cleanCell(text: string): string {
   return text
     .normalize('NFC')
     .replaceAll(/\p{Cf}/gu, '')
-    .replaceAll(/[\s\p{Cc}]+/gu, ' ')
+    .replaceAll(/[\s\p{Cc}]+/gu, (spaces) => (spaces.includes('\n') ? '\n' : ' '))
     .trim();
 }
