@@ -130,6 +130,23 @@ describe('a student', () => {
     expect(await listDatedRows('groupMember', school.eva)).toMatchObject([{ validTo: YESTERDAY }]);
   });
 
+  test('listed in the summer holidays joins the next school year', async () => {
+    const dates = { startDate: '2027-09-01', endDate: '2028-01-31' };
+    const nextYear = await school.insertRow('schoolYear', { name: '2027/28', ...dates });
+    await school.insertRow('semester', {
+      schoolYearId: nextYear.id,
+      number: 1,
+      name: '1',
+      ...dates,
+    });
+    server.setTime('2027-08-25T08:00:00Z');
+    await importStudents(`8.A;${EVA}`);
+    expect(await listDatedRows('enrollment', school.eva)).toMatchObject([
+      { validTo: '2027-08-31' },
+      { validFrom: '2027-09-01' },
+    ]);
+  });
+
   test('can be transferred back on the same day', async () => {
     await importStudents(`7.B;${EVA}`);
     await importStudents(`7.A;${EVA};AJ1`);

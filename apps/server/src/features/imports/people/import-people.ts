@@ -14,7 +14,7 @@ import { writePlan } from './store/write-plan.ts';
 import type { PeopleImportSummary } from './summary.ts';
 
 export interface PeopleImportOptions {
-  /** Defaults to the current school year or, between years, the next one. */
+  /** Defaults to the current school year or, in the summer holidays, the next one. */
   schoolYearId?: string;
   /** Returns the summary and writes nothing. */
   isPreview?: boolean;

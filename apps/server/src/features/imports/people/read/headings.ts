@@ -43,6 +43,7 @@ const FATHER_WORD = /^(otec|otc[ea]|father)$/;
 const PARENT_WORD = /^(zastupc(e|a|u|i|ov)|zz|rodic(e|a|u|ia|ov)?|parents?|guardians?)$/;
 const PERSON_WORD =
   /^(zaka?|ziaka?|studenta?|pupil|ditete?|dite|dieta(ta)?|child|ucitel[ea]?|teacher)$/;
+const SCHOOL_WORD = /^(skolni|skolsky|school)$/;
 const FILLER_WORD = /^(a|and|of|the|s|legal|zakonn\w+|\d+)$/;
 const IGNORED_WORDS = [MOTHER_WORD, FATHER_WORD, PARENT_WORD, PERSON_WORD, FILLER_WORD];
 const MAX_HEADING_LENGTH = 100;
@@ -60,15 +61,6 @@ export function guessTargets(headings: string[]): (ColumnTarget | null)[] {
   const knownTargets = targets.filter((target) => target !== null);
   for (const [index, target] of knownTargets.entries()) {
     const earlierTargets = knownTargets.slice(0, index);
-    // In "Matka; E-mail; Otec; E-mail" each address is that of the parent before it.
-    const previousParent = earlierTargets.at(-1)?.parent;
-    if (
-      target.field === 'email' &&
-      previousParent &&
-      !hasTarget(knownTargets, 'email', previousParent)
-    ) {
-      target.parent ??= previousParent;
-    }
     // A repeated set of parent headings describes the next parent.
     let parentNumber = 1;
     while (
@@ -85,7 +77,38 @@ export function guessTargets(headings: string[]): (ColumnTarget | null)[] {
       target.field = 'fullName';
     }
   }
-  return targets;
+  return assignUnlabelledEmails(headings, targets);
+}
+
+/**
+ * In "Matka; E-mail; Otec; E-mail" each address is that of the parent before it. In "Matka; Otec;
+ * E-mail" it could be anyone's, so the column is left unused.
+ */
+function assignUnlabelledEmails(
+  headings: string[],
+  targets: (ColumnTarget | null)[],
+): (ColumnTarget | null)[] {
+  const precedingParents = new Set<string>();
+  return targets.map((target, index) => {
+    if (target === null) {
+      return null;
+    }
+    if (target.parent !== null) {
+      if (!hasTarget(targets, 'email', target.parent)) {
+        precedingParents.add(target.parent);
+      }
+      return target;
+    }
+    const [parent, otherParent] = precedingParents;
+    precedingParents.clear();
+    const isLabelled = splitHeading(headings[index] ?? '').some(
+      (word) => PERSON_WORD.test(word) || SCHOOL_WORD.test(word),
+    );
+    if (target.field !== 'email' || isLabelled || parent === undefined) {
+      return target;
+    }
+    return otherParent === undefined ? { ...target, parent } : null;
+  });
 }
 
 export function hasTarget(
@@ -100,8 +123,7 @@ function parseHeading(heading: string): ColumnTarget | null {
   if (heading.length > MAX_HEADING_LENGTH) {
     return null;
   }
-  const spacedHeading = heading.replaceAll(/(?<=\p{Ll})(?=\p{Lu})/gu, ' ');
-  const words: string[] = normalizeSearchText(spacedHeading).match(/[a-z]+|\d+/g) ?? [];
+  const words = splitHeading(heading);
   if (words.join(' ').startsWith('class teacher')) {
     return words.at(-1) === 'of' ? { field: 'homeroomClass', parent: null } : null;
   }
@@ -114,6 +136,11 @@ function parseHeading(heading: string): ColumnTarget | null {
   }
   const field = FIELDS.find((candidate) => HEADING_PATTERNS[candidate].test(key));
   return field && (parent === null || PARENT_FIELDS.includes(field)) ? { field, parent } : null;
+}
+
+function splitHeading(heading: string): string[] {
+  const spacedHeading = heading.replaceAll(/(?<=\p{Ll})(?=\p{Lu})/gu, ' ');
+  return normalizeSearchText(spacedHeading).match(/[a-z]+|\d+/g) ?? [];
 }
 
 function parseParent(words: string[]): string | null {

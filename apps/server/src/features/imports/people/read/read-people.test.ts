@@ -43,6 +43,18 @@ describe('headings', () => {
     });
   });
 
+  test.each([
+    ['Matka;Poznámka;E-mail žáka', 'jan@example.org'],
+    ['Matka;Otec;E-mail', null],
+  ])('under "%s" no parent gets the address', async (header, email) => {
+    const student = await readFirstPerson(
+      `${HEADER};${header}`,
+      '6.A;Dvořák;Jan;;Iva Dvořáková;Petr Dvořák;jan@example.org',
+    );
+    expect(student.email).toBe(email);
+    expect(student.parents.filter((parent) => parent.email)).toEqual([]);
+  });
+
   test('titles, empty rows, repeated headers and footers are not people', async () => {
     const { people } = await readLines(
       'Seznam žáků, 2026/27',

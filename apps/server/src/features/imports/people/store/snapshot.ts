@@ -37,7 +37,7 @@ export interface SchoolSnapshot {
   parentLinksByStudentId: Map<string, Row<'parentLink'>[]>;
 }
 
-/** Without `schoolYearId`, takes the current school year or else the next one. */
+/** Without `schoolYearId`, takes the earliest school year whose teaching has not ended. */
 export async function loadSnapshot(
   db: Database,
   { schoolId, today }: Actor,
@@ -46,7 +46,11 @@ export async function loadSnapshot(
   const schoolYears = await db
     .selectFrom('schoolYear')
     .selectAll()
-    .where('endDate', '>=', today)
+    .where(
+      'id',
+      'in',
+      db.selectFrom('semester').select('schoolYearId').where('endDate', '>=', today),
+    )
     .orderBy('startDate')
     .execute();
   const schoolYear = schoolYears.find(({ id }) => id === (schoolYearId ?? id));
