@@ -1,3 +1,4 @@
+import type { IsoDate } from '@sis/rules/dates';
 import { ASSESSMENT_TYPES, GRADE_VALUES, MAX_WEIGHT } from '@sis/rules/grades';
 import { queuedCommandOutput } from './commands.ts';
 import { defineErrors } from './errors.ts';
@@ -122,6 +123,17 @@ const courseStudentSchema = object({
 });
 export type CourseStudent = InferType<typeof courseStudentSchema>;
 
+/** Tells whether the student is in the course on any day of the range, which defaults to one day. */
+export function attendsCourse(
+  { memberships }: CourseStudent,
+  fromDate: IsoDate,
+  toDate: IsoDate = fromDate,
+): boolean {
+  return memberships.some(
+    ({ validFrom, validTo }) => validFrom <= toDate && (validTo === null || validTo >= fromDate),
+  );
+}
+
 export const getGradedCourse = defineRoute({
   summary: 'A course with everyone who attends it at any time of its school year',
   method: 'GET',
@@ -151,6 +163,7 @@ export const getGradebook = defineRoute({
   output: object({
     students: createListField(
       courseStudentSchema.shape({
+        canSeeAllSubjects: boolean().required(),
         /**
          * Grades of the same subject and semester from other courses, which count in the average.
          * Null if the viewer may not see every input of the average, which is then not shown.
@@ -182,9 +195,15 @@ const newGradesField = createListField(markSchema.shape({ id: idField, studentId
   .min(1)
   .max(MAX_GRADES_PER_COMMAND);
 
-const seenGradesField = createListField(
-  object({ studentId: idField, seen: markSchema.required() }),
-).max(MAX_GRADES_PER_COMMAND);
+const seenGradeSchema = object({
+  /** Addresses the grade, because two devices can make two ids for one student's grade. */
+  studentId: idField,
+  /** Tells the app which grade a pending command applies to. The server ignores it. */
+  id: idField.optional(),
+  seen: markSchema.required(),
+});
+
+const seenGradesField = createListField(seenGradeSchema).max(MAX_GRADES_PER_COMMAND);
 
 export const createAssessment = defineRoute({
   ...gradeCommand,
@@ -219,9 +238,9 @@ export const editAssessment = defineRoute({
     })
       .defined()
       .nullable(),
-    grades: createListField(
-      object({ studentId: idField, seen: markSchema.required(), edited: markSchema.required() }),
-    ).max(MAX_GRADES_PER_COMMAND),
+    grades: createListField(seenGradeSchema.shape({ edited: markSchema.required() })).max(
+      MAX_GRADES_PER_COMMAND,
+    ),
   }),
 });
 

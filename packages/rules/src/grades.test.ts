@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { computeAverage, proposeFinalGrade } from './grades.ts';
+import { computeAverage, parseGradeValue, proposeFinalGrade } from './grades.ts';
 
 const createGrade = (value, weight = 1) => ({ value, weight });
 
@@ -34,4 +34,15 @@ test.each([
   [null, null],
 ])('an average of %s hundredths proposes %s', (average, expected) => {
   expect(proposeFinalGrade(average)).toBe(expected);
+});
+
+test.each([
+  [' 2 ', false, '2'],
+  ['n', false, 'missed'],
+  ['2 -', true, '2-'],
+  ['2-', false, undefined],
+  ['5-', true, undefined],
+  ['6', true, undefined],
+])('typed "%s" with allowsMinusMarks %s is %s', (text, allowsMinusMarks, expected) => {
+  expect(parseGradeValue(text, allowsMinusMarks)).toBe(expected);
 });

@@ -73,3 +73,21 @@ export function listGradeValues(allowsMinusMarks: boolean): GradeValue[] {
 export function formatGradeValue(value: GradeValue): string {
   return value === 'missed' ? 'N' : value;
 }
+
+/** The inverse of `formatGradeValue`, for typed text. Returns undefined for any other text. */
+export function parseGradeValue(text: string, allowsMinusMarks: boolean): GradeValue | undefined {
+  const normalizedText = text.replace(/\s/g, '').toUpperCase();
+  return listGradeValues(allowsMinusMarks).find(
+    (value) => formatGradeValue(value) === normalizedText,
+  );
+}
+
+/** Returns a copy of `mark` with `value`. A missed assessment has no points. */
+export function setMarkValue(mark: Mark, value: GradeValue | null): Mark {
+  return { ...mark, value, points: value === 'missed' ? null : mark.points };
+}
+
+/** Returns a copy of `mark` with `points`. Points replace "missed" and keep any other value. */
+export function setMarkPoints(mark: Mark, points: number | null): Mark {
+  return { ...mark, points, value: mark.value === 'missed' ? null : mark.value };
+}

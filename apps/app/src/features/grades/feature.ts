@@ -1,3 +1,79 @@
+import { FAMILY_ROLES, ROLES, STAFF_ROLES } from '@sis/contract/route';
+import { type ComponentType, lazy } from 'react';
 import type { AppFeature } from '../../shell/feature.ts';
+import './error-texts.ts';
+import { GradingPrefetch } from './grading-prefetch.ts';
+import {
+  FamilyGradesScreen,
+  StudentGradesScreen,
+  SubjectGradesScreen,
+} from './student/screens.tsx';
 
-export const gradesFeature: AppFeature = { screens: [] };
+declare module '../../shell/navigation.ts' {
+  interface ScreenParams {
+    Grades: { semesterId?: string; subjectId?: string } | undefined;
+    /** Without `studentId` it shows a family's selected student. */
+    SubjectGrades: { subjectId: string; studentId?: string; semesterId?: string };
+    StudentGrades: { courseId: string; studentId: string; semesterId?: string };
+    Gradebook: { courseId: string; semesterId?: string };
+    GradeEntry: {
+      courseId: string;
+      /** The default date of a new assessment, or any date in the semester of `assessmentId`. */
+      date?: string;
+      /** With `date`, the lesson whose absent students are marked. */
+      entryId?: string;
+      /** Opens an existing assessment. */
+      assessmentId?: string;
+      /** Shows one student instead of the roster. */
+      studentId?: string;
+      title?: string;
+      type?: string;
+    };
+  }
+}
+
+function createLazyStaffScreen(
+  name: keyof typeof import('./staff-screens.ts').staffScreens,
+): ComponentType {
+  return lazy(async () => {
+    const { staffScreens } = await import('./staff-screens.ts');
+    return { default: staffScreens[name] };
+  });
+}
+
+export const gradesFeature: AppFeature = {
+  screens: [
+    { name: 'Grades', path: 'grades', access: FAMILY_ROLES, component: FamilyGradesScreen },
+    {
+      name: 'Grades',
+      path: 'grades',
+      access: STAFF_ROLES,
+      component: createLazyStaffScreen('CourseListScreen'),
+    },
+    {
+      name: 'SubjectGrades',
+      path: 'grades/subjects/:subjectId',
+      access: ROLES,
+      component: SubjectGradesScreen,
+    },
+    {
+      name: 'StudentGrades',
+      path: 'grades/courses/:courseId/students/:studentId',
+      access: STAFF_ROLES,
+      component: StudentGradesScreen,
+    },
+    {
+      name: 'Gradebook',
+      path: 'grades/courses/:courseId',
+      access: STAFF_ROLES,
+      component: createLazyStaffScreen('GradebookScreen'),
+    },
+    {
+      name: 'GradeEntry',
+      path: 'grades/courses/:courseId/entry',
+      access: STAFF_ROLES,
+      component: createLazyStaffScreen('GradeEntryScreen'),
+    },
+  ],
+  ProfileEffects: GradingPrefetch,
+};

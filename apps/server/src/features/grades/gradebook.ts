@@ -1,7 +1,11 @@
 import { createError } from '@sis/contract/errors';
-import { type CourseStudent, getGradebook, getGradedCourse } from '@sis/contract/grades';
+import {
+  attendsCourse,
+  type CourseStudent,
+  getGradebook,
+  getGradedCourse,
+} from '@sis/contract/grades';
 import { groupBy } from '@sis/rules/collections';
-import type { IsoDate } from '@sis/rules/dates';
 import { sortByName } from '@sis/rules/names';
 import { canSeeWholeRecord } from '../../access/actor.ts';
 import { isAnyOf, selectArray } from '../../db/expressions.ts';
@@ -57,16 +61,6 @@ async function listCourseStudents(
   }));
 }
 
-function attendsBetween(
-  { memberships }: CourseStudent,
-  fromDate: IsoDate,
-  toDate: IsoDate,
-): boolean {
-  return memberships.some(
-    ({ validFrom, validTo }) => validFrom <= toDate && (validTo === null || validTo >= fromDate),
-  );
-}
-
 export const getGradedCourseHandler = defineHandler(
   getGradedCourse,
   async ({ courseId }, context) => {
@@ -106,7 +100,7 @@ export const getGradebookHandler = defineHandler(
     const students = (await listCourseStudents(context, course, gradedStudentIds)).filter(
       (student) =>
         gradedStudentIds.has(student.id) ||
-        attendsBetween(student, semester.startDate, semester.endDate),
+        attendsCourse(student, semester.startDate, semester.endDate),
     );
     const studentIds = students.map(({ id }) => id);
     const otherGrades = await listOtherCourseGrades(db, course, semesterId, studentIds);
@@ -118,11 +112,16 @@ export const getGradebookHandler = defineHandler(
       students: students.map((student) => {
         const otherCourseGrades = otherGradesByStudent.get(student.id) ?? [];
         // A former teacher does not learn what the student got after leaving their course.
-        const isCurrentStudent = attendsBetween(student, referenceDate, referenceDate);
+        const isCurrentStudent = attendsCourse(student, referenceDate);
+        const canSeeAllSubjects = canSeeWholeRecord(actor, student.id);
         const canSeeAverage =
-          canSeeWholeRecord(actor, student.id) ||
+          canSeeAllSubjects ||
           (course.canGrade && (isCurrentStudent || otherCourseGrades.length === 0));
-        return { ...student, otherCourseGrades: canSeeAverage ? otherCourseGrades : null };
+        return {
+          ...student,
+          canSeeAllSubjects,
+          otherCourseGrades: canSeeAverage ? otherCourseGrades : null,
+        };
       }),
       assessments: assessments.map((assessment) => ({
         ...assessment,

@@ -1,0 +1,114 @@
+import { type ComponentRef, type ReactNode, useRef } from 'react';
+import { RefreshControl, ScrollView, useWindowDimensions, View } from 'react-native';
+import { usePullToRefresh } from '../../../shell/screen.tsx';
+import { Card } from '../../../ui/card.tsx';
+import { defineStyles, useIsWideLayout } from '../../../ui/theme.ts';
+
+const SIZES = {
+  narrow: {
+    leadingWidth: 112,
+    columnWidth: 60,
+    trailingWidth: 60,
+    headerHeight: 68,
+    rowHeight: 48,
+  },
+  wide: { leadingWidth: 208, columnWidth: 84, trailingWidth: 84, headerHeight: 68, rowHeight: 44 },
+};
+
+interface FrozenTableProps<RowItem, ColumnItem> {
+  rows: RowItem[];
+  columns: ColumnItem[];
+  leadingHeader: ReactNode;
+  trailingHeader: ReactNode;
+  renderHeader: (column: ColumnItem) => ReactNode;
+  renderLeading: (row: RowItem) => ReactNode;
+  renderTrailing: (row: RowItem) => ReactNode;
+  renderCell: (row: RowItem, column: ColumnItem) => ReactNode;
+}
+
+/** A table whose header, first and last column stay fixed. It opens scrolled to its last columns. */
+export function FrozenTable<RowItem extends { id: string }, ColumnItem extends { id: string }>({
+  rows,
+  columns,
+  leadingHeader,
+  trailingHeader,
+  renderHeader,
+  renderLeading,
+  renderTrailing,
+  renderCell,
+}: FrozenTableProps<RowItem, ColumnItem>): ReactNode {
+  const styles = useStyles();
+  const pullToRefresh = usePullToRefresh();
+  const { fontScale } = useWindowDimensions();
+  const sizes = SIZES[useIsWideLayout() ? 'wide' : 'narrow'];
+  const headerScroll = useRef<ComponentRef<typeof ScrollView>>(null);
+  const bodyScroll = useRef<ComponentRef<typeof ScrollView>>(null);
+
+  const leadingStyle = [styles.leading, { width: sizes.leadingWidth }];
+  const trailingStyle = [styles.trailing, { width: sizes.trailingWidth * fontScale }];
+  const cellStyle = [styles.cell, { width: sizes.columnWidth * fontScale }];
+
+  function renderRows(renderContent: (row: RowItem) => ReactNode): ReactNode {
+    return rows.map((row) => (
+      <View key={row.id} style={[styles.row, { height: sizes.rowHeight * fontScale }]}>
+        {renderContent(row)}
+      </View>
+    ));
+  }
+
+  function renderColumns(renderContent: (column: ColumnItem) => ReactNode): ReactNode {
+    return columns.map((column) => (
+      <View key={column.id} style={cellStyle}>
+        {renderContent(column)}
+      </View>
+    ));
+  }
+
+  return (
+    <Card style={styles.card}>
+      <View style={[styles.row, { height: sizes.headerHeight * fontScale }]}>
+        <View style={[leadingStyle, styles.corner]}>{leadingHeader}</View>
+        <ScrollView
+          ref={headerScroll}
+          horizontal
+          scrollEnabled={false}
+          showsHorizontalScrollIndicator={false}
+        >
+          {renderColumns(renderHeader)}
+        </ScrollView>
+        <View style={[trailingStyle, styles.corner]}>{trailingHeader}</View>
+      </View>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        refreshControl={<RefreshControl {...pullToRefresh} />}
+        contentContainerStyle={styles.body}
+      >
+        <View style={leadingStyle}>{renderRows(renderLeading)}</View>
+        <ScrollView
+          ref={bodyScroll}
+          horizontal
+          bounces={false}
+          keyboardShouldPersistTaps="handled"
+          scrollEventThrottle={16}
+          onScroll={({ nativeEvent }) =>
+            headerScroll.current?.scrollTo({ x: nativeEvent.contentOffset.x, animated: false })
+          }
+          onContentSizeChange={() => bodyScroll.current?.scrollToEnd({ animated: false })}
+        >
+          <View>{renderRows((row) => renderColumns((column) => renderCell(row, column)))}</View>
+        </ScrollView>
+        <View style={trailingStyle}>{renderRows(renderTrailing)}</View>
+      </ScrollView>
+    </Card>
+  );
+}
+
+const useStyles = defineStyles(({ colors }) => ({
+  card: { flexShrink: 1, padding: 0, gap: 0 },
+  body: { flexDirection: 'row' },
+  row: { flexDirection: 'row', borderBottomWidth: 1, borderColor: colors.border },
+  cell: { borderRightWidth: 1, borderColor: colors.border },
+  leading: { borderRightWidth: 1, borderColor: colors.border },
+  trailing: { borderLeftWidth: 1, borderColor: colors.border },
+  corner: { justifyContent: 'flex-end', paddingBottom: 8 },
+}));

@@ -1,0 +1,73 @@
+import { getGradedCourse, getStudentGrades } from '@sis/contract/grades';
+import { formatRosterName } from '@sis/rules/names';
+import type { ReactNode } from 'react';
+import { ChildSwitcher, SelectedStudentView } from '../../../shell/child-switcher.tsx';
+import { useScreenParams } from '../../../shell/navigation.ts';
+import { useProfile } from '../../../shell/profile-context.ts';
+import { Screen } from '../../../shell/screen.tsx';
+import { SemesterSwitcher, useSemester } from '../../../shell/semester-switcher.tsx';
+import { QueryView } from '../../../sync/query-view.tsx';
+import { useQuery } from '../../../sync/use-query.ts';
+import { useIsWideLayout } from '../../../ui/theme.ts';
+import { useGradeTexts } from '../texts.ts';
+import { StudentGradesView } from './student-grades-view.tsx';
+import { SubjectDetail } from './subject-detail.tsx';
+
+export function FamilyGradesScreen(): ReactNode {
+  const t = useGradeTexts();
+  const isWideLayout = useIsWideLayout();
+  return (
+    <Screen
+      title={t('grades')}
+      width="wide"
+      isScrollable={!isWideLayout}
+      headerRight={<ChildSwitcher />}
+    >
+      <SelectedStudentView>{({ id }) => <StudentGradesView studentId={id} />}</SelectedStudentView>
+    </Screen>
+  );
+}
+
+/** Opens from a gradebook, whose course supplies the student's name. */
+export function StudentGradesScreen(): ReactNode {
+  const t = useGradeTexts();
+  const isWideLayout = useIsWideLayout();
+  const [{ courseId, studentId }] = useScreenParams<'StudentGrades'>();
+  const student = useQuery(getGradedCourse, { courseId }).data?.students.find(
+    ({ id }) => id === studentId,
+  );
+  return (
+    <Screen
+      title={t('grades')}
+      subtitle={student && formatRosterName(student)}
+      width="wide"
+      isScrollable={!isWideLayout}
+    >
+      <StudentGradesView studentId={studentId} />
+    </Screen>
+  );
+}
+
+export function SubjectGradesScreen(): ReactNode {
+  const t = useGradeTexts();
+  const { students, selectedStudent } = useProfile();
+  const [{ subjectId, semesterId, studentId = selectedStudent?.id }, setParams] =
+    useScreenParams<'SubjectGrades'>();
+  const semester = useSemester(semesterId);
+  const query = useQuery(
+    getStudentGrades,
+    studentId ? { studentId, semesterId: semester.id } : null,
+  );
+  const subject = query.data?.subjects.find(({ id }) => id === subjectId);
+  const student = students.find(({ id }) => id === studentId);
+  const detail = <SubjectDetail subject={subject} semester={semester} />;
+  return (
+    <Screen
+      title={subject?.name ?? t('grades')}
+      subtitle={student && `${student.givenName} ${student.familyName}`}
+    >
+      <SemesterSwitcher semester={semester} onChange={(id) => setParams({ semesterId: id })} />
+      {studentId ? <QueryView query={query}>{() => detail}</QueryView> : detail}
+    </Screen>
+  );
+}

@@ -1,0 +1,48 @@
+import type { GradedSubject } from '@sis/contract/grades';
+import type { Semester } from '@sis/contract/profile';
+import GraduationCap from 'lucide-react-native/icons/graduation-cap';
+import type { ReactNode } from 'react';
+import { useFormatters } from '../../../i18n/format.ts';
+import { ListCard } from '../../../ui/card.tsx';
+import { EmptyState } from '../../../ui/empty-state.tsx';
+import { Stack } from '../../../ui/layout.tsx';
+import { ListRow } from '../../../ui/list-row.tsx';
+import { Text } from '../../../ui/text.tsx';
+import { GradeRow, useGradeLabels } from '../grade-row.tsx';
+import { useGradeTexts } from '../texts.ts';
+import { joinParts } from '../use-grade-formatters.ts';
+import { useStudentGradeTexts } from './texts.ts';
+
+interface SubjectDetailProps {
+  subject: GradedSubject | undefined;
+  semester: Semester;
+}
+
+export function SubjectDetail({ subject, semester }: SubjectDetailProps): ReactNode {
+  const t = useStudentGradeTexts();
+  const gradeTexts = useGradeTexts();
+  const { formatAverage } = useFormatters();
+  const getLabel = useGradeLabels();
+  if (!subject || subject.grades.length === 0) {
+    return <EmptyState icon={GraduationCap} title={gradeTexts('noGrades')} />;
+  }
+  return (
+    <Stack>
+      <ListCard>
+        <ListRow
+          title={t('semesterAverage', { number: semester.number })}
+          subtitle={joinParts(
+            gradeTexts('gradeCount', { count: subject.grades.length }),
+            t('weightedAverage'),
+          )}
+          trailing={<Text variant="title">{formatAverage(subject.averageHundredths)}</Text>}
+        />
+      </ListCard>
+      <ListCard>
+        {[...subject.grades].reverse().map((grade) => (
+          <GradeRow key={grade.id} grade={grade} valueLabel={getLabel(grade.value)} />
+        ))}
+      </ListCard>
+    </Stack>
+  );
+}
