@@ -73,6 +73,8 @@ export const getClassBookWeek = defineRoute({
     ),
     /** The first lesson after this week. Given only for the current week. */
     nextLesson: resolvedLessonSchema.nullable(),
+    /** The last day with lessons. Given only for the current week, if no lesson follows it. */
+    lastLessonDate: dateField.nullable(),
   }),
 });
 export type ClassBookWeek = Output<typeof getClassBookWeek>;
@@ -102,6 +104,9 @@ export const getClassBookLesson = defineRoute({
     lesson: resolvedLessonSchema.required(),
     /** False for a class teacher who may only correct the recorded marks of their class. */
     canRecord: boolean().required(),
+    /** False for a substitute and anyone else who does not teach the course. */
+    canGrade: boolean().required(),
+    isInFuture: boolean().required(),
     isRecorded: boolean().required(),
     topic: stringField,
     /** The recorded running number, or the proposed one for an unrecorded lesson. */

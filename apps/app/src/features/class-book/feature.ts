@@ -1,3 +1,32 @@
+import type { ClassBookOwner, LessonKey } from '@sis/contract/class-book';
+import { STAFF_ROLES } from '@sis/contract/route';
+import { lazy } from 'react';
 import type { AppFeature } from '../../shell/feature.ts';
+// A queued save can be refused before any screen of this feature has loaded.
+import './error-texts.ts';
+import { LessonPrefetcher } from './lesson-prefetcher.ts';
 
-export const classBookFeature: AppFeature = { screens: [] };
+declare module '../../shell/navigation.ts' {
+  interface ScreenParams {
+    ClassBook: (ClassBookOwner & { date?: string }) | undefined;
+    ClassBookLesson: LessonKey;
+  }
+}
+
+export const classBookFeature: AppFeature = {
+  screens: [
+    {
+      name: 'ClassBook',
+      path: 'class-book',
+      access: STAFF_ROLES,
+      component: lazy(async () => ({ default: (await import('./screens.ts')).ClassBookScreen })),
+    },
+    {
+      name: 'ClassBookLesson',
+      path: 'class-book/:entryId/:date',
+      access: STAFF_ROLES,
+      component: lazy(async () => ({ default: (await import('./screens.ts')).LessonScreen })),
+    },
+  ],
+  ProfileEffects: LessonPrefetcher,
+};

@@ -17,8 +17,8 @@ import { resolveLessons } from '../timetable/resolve-lessons.ts';
 
 const MAX_LISTED_UNRECORDED_LESSONS = 50;
 
-/** The next week is searched first, then a range that spans the summer holidays. */
-const NEXT_LESSON_SEARCH_DAYS = [7, 77];
+/** Spans the summer holidays. */
+const MAX_SEARCH_DAYS = 77;
 
 /** An admin may list anyone's class book; a teacher their own and that of the class they lead. */
 function authorizeOwner(
@@ -41,7 +41,7 @@ async function findLessonAfter(
   owner: ClassBookOwner,
   date: IsoDate,
 ): Promise<ResolvedLesson | null> {
-  for (const dayCount of NEXT_LESSON_SEARCH_DAYS) {
+  for (const dayCount of [7, MAX_SEARCH_DAYS]) {
     const range = { fromDate: addDays(date, 1), toDate: addDays(date, dayCount) };
     const lessons = await resolveLessons(db, { ...owner, ...range });
     const lesson = lessons.find(({ isCancelled }) => !isCancelled);
@@ -52,15 +52,26 @@ async function findLessonAfter(
   return null;
 }
 
+async function findLastLessonDate(
+  db: Database,
+  owner: ClassBookOwner,
+  toDate: IsoDate,
+): Promise<IsoDate | null> {
+  const fromDate = addDays(toDate, -MAX_SEARCH_DAYS);
+  const lessons = await resolveLessons(db, { ...owner, fromDate, toDate });
+  return lessons.at(-1)?.date ?? null;
+}
+
 export const getClassBookWeekHandler = defineHandler(
   getClassBookWeek,
   async (input, { db, actor }) => {
     const owner = authorizeOwner(actor, input);
     const fromDate = getWeekStart(input.date);
     const toDate = addDays(fromDate, 6);
+    const isCurrentWeek = fromDate === getWeekStart(actor.today);
     const [lessons, nextLesson] = await Promise.all([
       resolveLessons(db, { ...owner, fromDate, toDate }),
-      fromDate === getWeekStart(actor.today) ? findLessonAfter(db, owner, toDate) : null,
+      isCurrentWeek ? findLessonAfter(db, owner, toDate) : null,
     ]);
     const records = await db
       .selectFrom('lesson')
@@ -85,6 +96,8 @@ export const getClassBookWeekHandler = defineHandler(
         record: recordsById.get(getLessonId(lesson)) ?? null,
       })),
       nextLesson,
+      lastLessonDate:
+        isCurrentWeek && !nextLesson ? await findLastLessonDate(db, owner, toDate) : null,
     };
   },
 );

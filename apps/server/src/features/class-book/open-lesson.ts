@@ -6,7 +6,8 @@ import { getAbsenceHints } from '../../system/class-book/absence-hints.ts';
 import { loadLesson } from './load-lesson.ts';
 
 export const getClassBookLessonHandler = defineHandler(getClassBookLesson, async (key, context) => {
-  const recordQuery = context.db
+  const { db, actor } = context;
+  const recordQuery = db
     .selectFrom('lesson')
     .select(['topic', 'number'])
     .select((eb) =>
@@ -30,7 +31,7 @@ export const getClassBookLessonHandler = defineHandler(getClassBookLesson, async
   const marksByStudentId = new Map(marks.map((mark) => [mark.id, mark]));
   // A backdated transfer removes a student from the roster, but their mark must stay correctable.
   const formerStudents = marks.filter((mark) => !roster.some(({ id }) => id === mark.id));
-  const students = sortByName([...roster, ...formerStudents], context.actor.country);
+  const students = sortByName([...roster, ...formerStudents], actor.country);
   const hints = await getAbsenceHints(
     context,
     lesson,
@@ -40,6 +41,8 @@ export const getClassBookLessonHandler = defineHandler(getClassBookLesson, async
   return {
     lesson,
     canRecord,
+    canGrade: actor.role === 'admin' || actor.courseIds.includes(lesson.courseId),
+    isInFuture: lesson.date > actor.today,
     isRecorded: record !== undefined,
     topic: record?.topic ?? '',
     number: record ? record.number : proposedNumber,

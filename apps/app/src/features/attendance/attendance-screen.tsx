@@ -1,0 +1,23 @@
+import { isStaffRole } from '@sis/contract/route';
+import { lazy, type ReactNode } from 'react';
+import { ChildSwitcher, SelectedStudentView } from '../../shell/child-switcher.tsx';
+import { useProfile } from '../../shell/profile-context.ts';
+import { Screen } from '../../shell/screen.tsx';
+import { useTabTexts } from '../../shell/tabs.ts';
+import { StudentAttendance } from './student-attendance.tsx';
+
+const StaffAttendanceScreen = lazy(async () => ({
+  default: (await import('./staff-attendance-screen.tsx')).StaffAttendanceScreen,
+}));
+
+export function AttendanceScreen(): ReactNode {
+  const tabTexts = useTabTexts();
+  if (isStaffRole(useProfile().user.role)) {
+    return <StaffAttendanceScreen />;
+  }
+  return (
+    <Screen title={tabTexts('Attendance')} headerRight={<ChildSwitcher />}>
+      <SelectedStudentView>{({ id }) => <StudentAttendance studentId={id} />}</SelectedStudentView>
+    </Screen>
+  );
+}

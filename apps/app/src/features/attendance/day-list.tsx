@@ -1,0 +1,58 @@
+import { listAttendanceDays } from '@sis/contract/attendance';
+import type { Input } from '@sis/contract/route';
+import { Fragment, type ReactNode, useState } from 'react';
+import { QueryView } from '../../sync/query-view.tsx';
+import { useQuery } from '../../sync/use-query.ts';
+import { Button } from '../../ui/button.tsx';
+import { Divider, ListCard } from '../../ui/card.tsx';
+import { DayRow } from './day-row.tsx';
+import { NoAbsencesState, NoRecordsState } from './empty-states.tsx';
+import { useAttendanceTexts } from './texts.ts';
+
+type DayListProps = Input<typeof listAttendanceDays>;
+
+/** Renders the next page itself, so that page's cursor follows when a new day shifts this one. */
+function DayPage(input: DayListProps): ReactNode {
+  const t = useAttendanceTexts();
+  const query = useQuery(listAttendanceDays, input);
+  const [isNextPageShown, setIsNextPageShown] = useState(false);
+  if (query.data?.days.length === 0) {
+    return input.isAbsenceOnly ? <NoAbsencesState /> : <NoRecordsState />;
+  }
+  return (
+    <QueryView query={query}>
+      {({ days, nextBeforeDate }) => (
+        <>
+          {days.map((day, index) => (
+            <Fragment key={day.date}>
+              {index > 0 && <Divider />}
+              <DayRow day={day} />
+            </Fragment>
+          ))}
+          {nextBeforeDate !== null && (
+            <>
+              <Divider />
+              {isNextPageShown ? (
+                <DayPage {...input} beforeDate={nextBeforeDate} />
+              ) : (
+                <Button
+                  variant="plain"
+                  label={t('showOlder')}
+                  onPress={() => setIsNextPageShown(true)}
+                />
+              )}
+            </>
+          )}
+        </>
+      )}
+    </QueryView>
+  );
+}
+
+export function DayList(props: DayListProps): ReactNode {
+  return (
+    <ListCard>
+      <DayPage {...props} />
+    </ListCard>
+  );
+}

@@ -1,0 +1,73 @@
+import { getStudentAttendance } from '@sis/contract/attendance';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useScreenParams } from '../../shell/navigation.ts';
+import { SemesterSwitcher, useSemester } from '../../shell/semester-switcher.tsx';
+import { QueryView } from '../../sync/query-view.tsx';
+import { useQuery } from '../../sync/use-query.ts';
+import { Banner } from '../../ui/banner.tsx';
+import { Row } from '../../ui/layout.tsx';
+import { SegmentedControl } from '../../ui/segmented-control.tsx';
+import { StatTile } from '../../ui/stat-tile.tsx';
+import { DayList } from './day-list.tsx';
+import { SubjectList } from './subject-list.tsx';
+import { useAttendanceTexts } from './texts.ts';
+
+const VIEWS = ['days', 'absences', 'subjects'] as const;
+
+/** One student's semester, as their family, their class teacher and management see it. */
+export function StudentAttendance({ studentId }: { studentId: string }): ReactNode {
+  const t = useAttendanceTexts();
+  const [params, setParams] = useScreenParams<'Attendance'>();
+  const semester = useSemester(params.semesterId);
+  const view = VIEWS.find((name) => name === params.view) ?? 'days';
+  const input = { studentId, semesterId: semester.id };
+  const query = useQuery(getStudentAttendance, input);
+  return (
+    <>
+      <SemesterSwitcher semester={semester} onChange={(semesterId) => setParams({ semesterId })} />
+      <QueryView query={query}>
+        {({ totals, thresholdHours, isAtThreshold, absences }) => (
+          <>
+            {isAtThreshold && (
+              <Banner
+                tone="danger"
+                title={t('unexcusedHours', { count: totals.unexcusedHours })}
+                message={t('threshold', { hours: thresholdHours })}
+              />
+            )}
+            <Row wrap align="stretch">
+              <View style={styles.tile}>
+                <StatTile label={t('excused')} value={totals.excusedHours} />
+              </View>
+              <View style={styles.tile}>
+                <StatTile
+                  label={t('unexcused')}
+                  value={totals.unexcusedHours}
+                  color={totals.unexcusedHours > 0 ? 'danger' : 'default'}
+                />
+              </View>
+              <View style={styles.tile}>
+                <StatTile label={t('late')} value={totals.lateCount} />
+              </View>
+            </Row>
+            <SegmentedControl
+              label={t('view')}
+              options={VIEWS.map((value) => ({ value, label: t(value) }))}
+              value={view}
+              onChange={(newView) => setParams({ view: newView })}
+            />
+            {view === 'subjects' ? (
+              <SubjectList {...input} absences={absences} />
+            ) : (
+              <DayList key={semester.id + view} {...input} isAbsenceOnly={view === 'absences'} />
+            )}
+          </>
+        )}
+      </QueryView>
+    </>
+  );
+}
+
+// Tiles start from their labels' widths: a third of a phone is too narrow for the Slovak ones.
+const styles = StyleSheet.create({ tile: { flexGrow: 1, minWidth: 76, minHeight: 72 } });

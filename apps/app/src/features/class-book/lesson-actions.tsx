@@ -1,0 +1,58 @@
+import { type ClassBookLesson, saveClassBookLesson } from '@sis/contract/class-book';
+import Check from 'lucide-react-native/icons/check';
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { useCommonTexts } from '../../i18n/common-texts.ts';
+import { usePendingInputs } from '../../sync/use-queued-command.ts';
+import { Button } from '../../ui/button.tsx';
+import { Icon } from '../../ui/icon.tsx';
+import { Row } from '../../ui/layout.tsx';
+import { Text } from '../../ui/text.tsx';
+import { CONTROL_HEIGHT } from '../../ui/theme.ts';
+import { joinDetails } from './lesson-labels.ts';
+import { filterLessonSaves, getDisplayedMark, hasChanges } from './lesson-state.ts';
+import { useClassBookTexts } from './texts.ts';
+import type { LessonEditor } from './use-lesson-editor.ts';
+
+interface LessonActionsProps {
+  record: ClassBookLesson;
+  editor: LessonEditor;
+}
+
+/** The footer of a lesson: Grade, and Save or the state of the last save. */
+export function LessonActions({ record, editor }: LessonActionsProps): ReactNode {
+  const t = useClassBookTexts();
+  const common = useCommonTexts();
+  const { lesson, students } = record;
+  const isPending = filterLessonSaves(usePendingInputs(saveClassBookLesson), lesson).length > 0;
+  const hasUnmarkedStudents = record.canRecord && students.some(({ mark }) => !mark);
+  const isSaveNeeded = !record.isRecorded || hasUnmarkedStudents || hasChanges(editor.draft);
+  const absentees = students.filter(
+    (student) => getDisplayedMark(student, editor.draft).status === 'absent',
+  );
+  const absentText = absentees.length > 0 && t('absentCount', { total: absentees.length });
+  const tone = isPending ? 'warning' : 'success';
+
+  return (
+    <>
+      {isSaveNeeded || editor.isSaving ? (
+        <Button
+          flex={1}
+          label={joinDetails([common('save'), absentText])}
+          isBusy={editor.isSaving}
+          onPress={editor.saveLesson}
+        />
+      ) : (
+        <Row role="status" flex={1} justify="center" style={styles.status}>
+          <Icon icon={isPending ? CloudUpload : Check} color={tone} />
+          <Text variant="strong" color={tone}>
+            {isPending ? common('pending') : joinDetails([t('recorded'), absentText])}
+          </Text>
+        </Row>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ status: { minHeight: CONTROL_HEIGHT } });

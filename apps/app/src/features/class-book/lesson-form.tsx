@@ -1,0 +1,109 @@
+import type { ClassBookLesson } from '@sis/contract/class-book';
+import { findSemesterOn } from '@sis/rules/semesters';
+import Users from 'lucide-react-native/icons/users';
+import type { ReactNode } from 'react';
+import { useProfile } from '../../shell/profile-context.ts';
+import { useToday } from '../../shell/school-time.ts';
+import { Screen } from '../../shell/screen.tsx';
+import { Banner } from '../../ui/banner.tsx';
+import { Button } from '../../ui/button.tsx';
+import { ListCard } from '../../ui/card.tsx';
+import { useConfirm } from '../../ui/confirm.tsx';
+import { EmptyState } from '../../ui/empty-state.tsx';
+import { LessonActions } from './lesson-actions.tsx';
+import { formatLessonTitle, joinDetails, useLessonRooms, useLessonTime } from './lesson-labels.ts';
+import { getDisplayedMark, hasChanges, setDraftMark } from './lesson-state.ts';
+import { ReadOnlyStudentRow, StudentRow } from './student-row.tsx';
+import { useClassBookTexts } from './texts.ts';
+import { ReadOnlyTopicCard, TopicCard } from './topic-card.tsx';
+import { useLessonEditor } from './use-lesson-editor.ts';
+
+type LockReason = 'cancelled' | 'closed' | 'future' | 'awaitingTeacher';
+
+function useLockReason({
+  lesson,
+  canRecord,
+  isRecorded,
+  isInFuture,
+}: ClassBookLesson): LockReason | null {
+  const today = useToday();
+  const { semesters } = useProfile();
+  if (lesson.isCancelled) {
+    return 'cancelled';
+  }
+  if (findSemesterOn(semesters, lesson.date)?.state === 'closed') {
+    return 'closed';
+  }
+  // The cached flag can be stale and the device's clock can be wrong, so both must agree.
+  if (isInFuture && lesson.date > today) {
+    return 'future';
+  }
+  return canRecord || isRecorded ? null : 'awaitingTeacher';
+}
+
+export function LessonForm({ record }: { record: ClassBookLesson }): ReactNode {
+  const t = useClassBookTexts();
+  const confirm = useConfirm();
+  const formatLessonTime = useLessonTime();
+  const formatRooms = useLessonRooms();
+  const editor = useLessonEditor(record);
+  const lockReason = useLockReason(record);
+  const { lesson, students } = record;
+  const { draft } = editor;
+
+  async function confirmDiscard(): Promise<void> {
+    const label = t('discardDraft');
+    if (
+      await confirm({
+        title: label,
+        message: t('discardMessage'),
+        confirmLabel: label,
+        isDestructive: true,
+      })
+    ) {
+      editor.discardDraft();
+    }
+  }
+
+  return (
+    <Screen
+      title={formatLessonTitle(lesson)}
+      subtitle={joinDetails([formatLessonTime(lesson), formatRooms(lesson)])}
+      footer={!lockReason && <LessonActions record={record} editor={editor} />}
+    >
+      {lockReason && (
+        <Banner
+          tone={lockReason === 'cancelled' ? 'danger' : 'primary'}
+          message={t(`${lockReason}Notice`)}
+        />
+      )}
+      {Boolean(lesson.changeNote) && <Banner message={lesson.changeNote} />}
+      {record.canRecord && !lockReason ? (
+        <TopicCard record={record} editor={editor} />
+      ) : (
+        record.isRecorded && <ReadOnlyTopicCard record={record} />
+      )}
+      {students.length === 0 ? (
+        <EmptyState icon={Users} title={t('emptyRosterTitle')} message={t('emptyRosterMessage')} />
+      ) : (
+        <ListCard>
+          {students.map((student) =>
+            lockReason || (!record.canRecord && !student.mark) ? (
+              <ReadOnlyStudentRow key={student.id} student={student} />
+            ) : (
+              <StudentRow
+                key={student.id}
+                student={student}
+                mark={getDisplayedMark(student, draft)}
+                onChange={(mark) => editor.setDraft(setDraftMark(draft, student, mark))}
+              />
+            ),
+          )}
+        </ListCard>
+      )}
+      {hasChanges(draft) && (
+        <Button variant="plain" tone="neutral" label={t('discardDraft')} onPress={confirmDiscard} />
+      )}
+    </Screen>
+  );
+}

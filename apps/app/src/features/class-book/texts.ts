@@ -1,0 +1,107 @@
+import { defineTexts } from '../../i18n/define-texts.ts';
+
+export const useClassBookTexts = defineTexts('classBook', {
+  owner: { cs: 'Zobrazit', sk: 'Zobraziť', en: 'Show' },
+  ownLessons: { cs: 'Moje hodiny', sk: 'Moje hodiny', en: 'My lessons' },
+  previousDay: { cs: 'Předchozí den', sk: 'Predchádzajúci deň', en: 'Previous day' },
+  nextDay: { cs: 'Další den', sk: 'Ďalší deň', en: 'Next day' },
+  chooseDay: { cs: 'Vybrat den', sk: 'Vybrať deň', en: 'Choose a day' },
+  date: { cs: 'Datum', sk: 'Dátum', en: 'Date' },
+  runningLesson: { cs: 'Právě probíhá', sk: 'Práve prebieha', en: 'In progress' },
+  nextLesson: { cs: 'Další hodina', sk: 'Ďalšia hodina', en: 'Next lesson' },
+  noLessonsTitle: {
+    cs: 'V tento den není výuka',
+    sk: 'V tento deň nie je vyučovanie',
+    en: 'No lessons on this day',
+  },
+  noLessonsMessage: {
+    cs: 'Šipkami přejdete na jiný den.',
+    sk: 'Šípkami prejdete na iný deň.',
+    en: 'Use the arrows to go to another day.',
+  },
+  recorded: { cs: 'Zapsáno', sk: 'Zapísané', en: 'Recorded' },
+  unrecorded: { cs: 'Nezapsáno', sk: 'Nezapísané', en: 'Not recorded' },
+  draft: { cs: 'Neuloženo', sk: 'Neuložené', en: 'Unsaved' },
+  cancelled: { cs: 'Odpadá', sk: 'Odpadá', en: 'Cancelled' },
+  substitution: { cs: 'suplování', sk: 'suplovanie', en: 'substitution' },
+  absentCount: { cs: 'chybí {{total}}', sk: 'chýba {{total}}', en: '{{total}} absent' },
+  lateCount: { cs: 'pozdě {{total}}', sk: 'neskoro {{total}}', en: '{{total}} late' },
+  unrecordedLessons: { cs: 'Nezapsané hodiny', sk: 'Nezapísané hodiny', en: 'Unrecorded lessons' },
+  allRecorded: {
+    cs: 'Všechny odučené hodiny jsou zapsané.',
+    sk: 'Všetky odučené hodiny sú zapísané.',
+    en: 'Every lesson taught so far is recorded.',
+  },
+  olderUnrecorded: {
+    cs: 'Starší hodiny se ukážou, až zapíšete tyto.',
+    sk: 'Staršie hodiny sa zobrazia, keď zapíšete tieto.',
+    en: 'Older lessons appear once these are recorded.',
+  },
+
+  room: { cs: 'učebna {{name}}', sk: 'učebňa {{name}}', en: 'room {{name}}' },
+  topic: { cs: 'Téma', sk: 'Téma', en: 'Topic' },
+  topicPlaceholder: { cs: 'Probírané učivo', sk: 'Preberané učivo', en: 'What the lesson covers' },
+  lessonNumber: { cs: 'Hodina č.', sk: 'Hodina č.', en: 'Lesson no.' },
+  absentEarlier: {
+    cs: 'Absence i v {{label}}. hodině',
+    sk: 'Absencia aj na {{label}}. hodine',
+    en: 'Also absent in period {{label}}',
+  },
+  arrivedSince: {
+    cs: 'Absence v {{label}}. hodině',
+    sk: 'Absencia na {{label}}. hodine',
+    en: 'Was absent in period {{label}}',
+  },
+  excusedUntil: {
+    cs: 'Omluveno do {{date}}',
+    sk: 'Ospravedlnené do {{date}}',
+    en: 'Excused until {{date}}',
+  },
+  addMinutes: { cs: 'Doplnit minuty', sk: 'Doplniť minúty', en: 'Add minutes' },
+  lateArrival: { cs: 'Pozdní příchod', sk: 'Neskorý príchod', en: 'Late arrival' },
+  minuteCount: { cs: 'Počet minut', sk: 'Počet minút', en: 'Minutes' },
+  minutes: { cs: '{{minutes}} min', sk: '{{minutes}} min', en: '{{minutes}} min' },
+  grade: { cs: 'Známkovat', sk: 'Známkovať', en: 'Grade' },
+  discardDraft: { cs: 'Zahodit změny', sk: 'Zahodiť zmeny', en: 'Discard changes' },
+  discardMessage: {
+    cs: 'Neuložené změny v této hodině se ztratí.',
+    sk: 'Neuložené zmeny v tejto hodine sa stratia.',
+    en: 'The unsaved changes to this lesson will be lost.',
+  },
+  sent: { cs: 'Hodina je zapsaná', sk: 'Hodina je zapísaná', en: 'The lesson is recorded' },
+  queued: {
+    cs: 'Zápis odešleme, jakmile bude připojení.',
+    sk: 'Zápis odošleme, len čo bude pripojenie.',
+    en: 'The record will be sent once there is a connection.',
+  },
+  emptyRosterTitle: {
+    cs: 'V této hodině nejsou žádní žáci',
+    sk: 'Na tejto hodine nie sú žiadni žiaci',
+    en: 'This lesson has no students',
+  },
+  emptyRosterMessage: {
+    cs: 'Požádejte vedení školy, aby žáky zařadilo do třídy nebo skupiny.',
+    sk: 'Požiadajte vedenie školy, aby žiakov zaradilo do triedy alebo skupiny.',
+    en: 'Ask the school’s management to add students to the class or group.',
+  },
+  cancelledNotice: {
+    cs: 'Hodina odpadá. Nezapisuje se a nepočítá se do absence.',
+    sk: 'Hodina odpadá. Nezapisuje sa a nepočíta sa do absencie.',
+    en: 'The lesson is cancelled. It takes no record and does not count as an absence.',
+  },
+  closedNotice: {
+    cs: 'Pololetí je uzavřené, zápis už nelze měnit.',
+    sk: 'Polrok je uzavretý, zápis už nemožno meniť.',
+    en: 'The semester is closed, so the record can no longer change.',
+  },
+  futureNotice: {
+    cs: 'Hodinu půjde zapsat až v den, kdy se koná.',
+    sk: 'Hodinu bude možné zapísať až v deň, keď sa koná.',
+    en: 'The lesson can be recorded from the day on which it takes place.',
+  },
+  awaitingTeacherNotice: {
+    cs: 'Vyučující hodinu ještě nezapsal. Potom v ní můžete opravit docházku své třídy.',
+    sk: 'Vyučujúci hodinu ešte nezapísal. Potom v nej môžete opraviť dochádzku svojej triedy.',
+    en: 'The teacher has not recorded this lesson yet. After that you can correct your class’s attendance.',
+  },
+});
