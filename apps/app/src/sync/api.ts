@@ -37,14 +37,15 @@ export async function fetchIntoCache(
   { sendRequest, cache }: StoreServices,
   call: ReadCall,
 ): Promise<CachedResponse> {
+  const updateCache = cache.beginUpdate(call);
   try {
     const body = await sendRequest({ method: 'GET', url: call.url });
     const response = { body, fetchedAt: Date.now() };
-    await cache.saveResponse(call, response);
+    await updateCache(response);
     return response;
   } catch (failure) {
     if (isRefusal(failure as RequestFailure)) {
-      await cache.removeResponse(call);
+      await updateCache(null);
     }
     throw failure;
   }

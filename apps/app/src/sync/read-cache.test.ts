@@ -17,9 +17,13 @@ beforeEach(() => {
   cache = new ReadCache(createProfileStorage(storage, 'cache', 'profile', signal));
 });
 
+function saveResponse(call, response) {
+  return cache.beginUpdate(call)(response);
+}
+
 async function overfillCache() {
   for (let page = 1; page <= PAGE_COUNT; page++) {
-    await cache.saveResponse(createPageCall(page), { body: 'x'.repeat(100_000), fetchedAt: page });
+    await saveResponse(createPageCall(page), { body: 'x'.repeat(100_000), fetchedAt: page });
   }
 }
 
@@ -34,7 +38,7 @@ test('the oldest responses are evicted at the size limit', async () => {
 
 test('the profile is never evicted', async () => {
   const call = createReadCall(getProfile, {});
-  await cache.saveResponse(call, { body: 'profile', fetchedAt: 0 });
+  await saveResponse(call, { body: 'profile', fetchedAt: 0 });
 
   await overfillCache();
 
@@ -42,10 +46,19 @@ test('the profile is never evicted', async () => {
 });
 
 test('a response that cannot be saved removes its outdated predecessor', async () => {
-  await cache.saveResponse(createPageCall(1), { body: 'outdated', fetchedAt: 1 });
+  await saveResponse(createPageCall(1), { body: 'outdated', fetchedAt: 1 });
   storage.setItem = () => Promise.reject(new Error('quota exceeded'));
 
-  await cache.saveResponse(createPageCall(1), { body: 'fresh', fetchedAt: 2 });
+  await saveResponse(createPageCall(1), { body: 'fresh', fetchedAt: 2 });
 
   expect(await cache.readResponse(createPageCall(1))).toBeNull();
+});
+
+test('a slow response does not replace the response to a later request', async () => {
+  const saveSlowResponse = cache.beginUpdate(createPageCall(1));
+  await saveResponse(createPageCall(1), { body: 'fresh', fetchedAt: 1 });
+
+  await saveSlowResponse({ body: 'outdated', fetchedAt: 2 });
+
+  expect(await cache.readResponse(createPageCall(1))).toMatchObject({ body: 'fresh' });
 });

@@ -28,6 +28,8 @@ interface EntryMetadata {
 /** The last response of each GET of one profile. It is disposable, so no method rejects. */
 export class ReadCache {
   readonly #storage: ProfileStorage;
+  readonly #lastRequestNumberByKey = new Map<string, number>();
+  #requestCount = 0;
   #sizeSinceEviction = SIZE_BETWEEN_EVICTIONS;
 
   constructor(storage: ProfileStorage) {
@@ -43,12 +45,26 @@ export class ReadCache {
     }
   }
 
-  async saveResponse(call: ReadCall, response: CachedResponse): Promise<void> {
+  /**
+   * Call it before requesting `call`. The returned function saves the response, or with null deletes
+   * the saved one, unless a later request has been answered first.
+   */
+  beginUpdate(call: ReadCall): (response: CachedResponse | null) => Promise<void> {
     const key = getCacheKey(call);
+    const requestNumber = ++this.#requestCount;
+    return async (response) => {
+      if (requestNumber > (this.#lastRequestNumberByKey.get(key) ?? 0)) {
+        this.#lastRequestNumberByKey.set(key, requestNumber);
+        await (response ? this.#saveEntry(key, response) : this.#removeEntries([key]));
+      }
+    };
+  }
+
+  async #saveEntry(key: string, response: CachedResponse): Promise<void> {
     const json = JSON.stringify(response);
     const size = Math.max(json.length, MIN_ENTRY_SIZE);
     if (size > MAX_ENTRY_SIZE) {
-      await this.removeResponse(call);
+      await this.#removeEntries([key]);
       return;
     }
     const metadata: EntryMetadata = { key, size, fetchedAt: response.fetchedAt };
@@ -64,12 +80,8 @@ export class ReadCache {
       }
     } catch {
       // The previous response is outdated now and must not be served in place of this one.
-      await this.removeResponse(call);
+      await this.#removeEntries([key]);
     }
-  }
-
-  async removeResponse(call: ReadCall): Promise<void> {
-    await this.#removeEntries([getCacheKey(call)]).catch(() => {});
   }
 
   async #evictOldestEntries(): Promise<void> {
@@ -91,8 +103,7 @@ export class ReadCache {
   }
 
   #removeEntries(keys: string[]): Promise<void> {
-    return this.#storage.removeItems(
-      keys.flatMap((key) => [RESPONSE_PREFIX + key, METADATA_PREFIX + key]),
-    );
+    const names = keys.flatMap((key) => [RESPONSE_PREFIX + key, METADATA_PREFIX + key]);
+    return this.#storage.removeItems(names).catch(() => {});
   }
 }
