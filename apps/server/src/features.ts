@@ -3,6 +3,7 @@ import { accountsFeature } from './features/accounts/feature.ts';
 import { attendanceFeature } from './features/attendance/feature.ts';
 import { classBookFeature } from './features/class-book/feature.ts';
 import { directoryFeature } from './features/directory/feature.ts';
+import { filesFeature } from './features/files/feature.ts';
 import { gradesFeature } from './features/grades/feature.ts';
 import { profileFeature } from './features/profile/feature.ts';
 import { timetableFeature } from './features/timetable/feature.ts';
@@ -13,6 +14,7 @@ export const features: Feature[] = [
   attendanceFeature,
   classBookFeature,
   directoryFeature,
+  filesFeature,
   gradesFeature,
   profileFeature,
   timetableFeature,

@@ -2,7 +2,9 @@ import fastifyCookie from '@fastify/cookie';
 import { fastify, type FastifyInstance } from 'fastify';
 import { features } from './features.ts';
 import { handleError } from './http/error-handler.ts';
+import { acceptUploads } from './http/file-transfer.ts';
 import { registerRoute } from './http/register-route.ts';
+import { registerLiveEndpoint } from './live/endpoint.ts';
 import type { Services } from './services.ts';
 
 const MAX_JSON_BODY_BYTES = 2 ** 20;
@@ -16,7 +18,13 @@ export async function createServer(services: Services): Promise<FastifyInstance>
     ajv: { customOptions: { coerceTypes: false, allowUnionTypes: true } },
   });
   server.setErrorHandler(handleError);
+  acceptUploads(server);
   await server.register(fastifyCookie);
+  await registerLiveEndpoint(
+    server,
+    services,
+    features.flatMap((feature) => feature.eventSources ?? []),
+  );
 
   for (const feature of features) {
     for (const handler of feature.handlers) {

@@ -8,7 +8,10 @@ export interface HttpRequest {
 }
 
 /** Splits a route's input into its path, query string and body. Query values must be scalars. */
-export function buildRequest(route: Pick<Route, 'method' | 'path'>, input: object): HttpRequest {
+export function buildRequest(
+  route: Pick<Route, 'method' | 'path' | 'transfer'>,
+  input: object,
+): HttpRequest {
   const fields: Record<string, unknown> = { ...input };
   const path = route.path.replace(/:(\w+)/g, (_, name: string) => {
     const segment = encodeURIComponent(String(fields[name]));

@@ -42,7 +42,9 @@ export interface Route {
   topics: readonly Topic[];
   /** Requires `HEADERS.commandId` and keeps a receipt, which makes retries safe. */
   isCommand?: true;
-  /** Path parameters plus the query string (GET, DELETE) or the JSON body. */
+  /** The body of the request (`upload`) or of the response (`download`) is a file, not JSON. */
+  transfer?: 'upload' | 'download';
+  /** Path parameters plus the query string (GET, DELETE, uploads) or the JSON body. */
   input: AnyObjectSchema;
   /** Fields that are not declared here are dropped from the response. */
   output: AnyObjectSchema;
@@ -59,8 +61,8 @@ export function getRouteKey({ method, path }: Pick<Route, 'method' | 'path'>): s
   return `${method} ${path}`;
 }
 
-export function hasJsonBody({ method }: Pick<Route, 'method'>): boolean {
-  return method !== 'GET' && method !== 'DELETE';
+export function hasJsonBody({ method, transfer }: Pick<Route, 'method' | 'transfer'>): boolean {
+  return method !== 'GET' && method !== 'DELETE' && transfer !== 'upload';
 }
 
 export function isStaffRole(role: Role): boolean {

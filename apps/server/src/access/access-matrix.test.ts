@@ -134,13 +134,12 @@ test('every table that has a policy is in the matrix', () => {
   expect(new Set(Object.keys(cases))).toEqual(new Set(reachableTables));
 });
 
-test.each(Object.keys(policies).filter((table) => policies[table] === null))(
-  '%s is unreachable even for an admin',
-  async (table) => {
-    const db = await server.getScopedDatabase(school.admin);
-    await expect(db.selectFrom(table).selectAll().execute()).rejects.toThrow('no policy');
-  },
-);
+const systemTables = Object.keys(policies).filter((table) => policies[table] === null);
+
+test.each(systemTables)('%s is unreachable even for an admin', async (table) => {
+  const db = await server.getScopedDatabase(school.admin);
+  await expect(db.selectFrom(table).selectAll().execute()).rejects.toThrow('no policy');
+});
 
 describe("PostgreSQL's catalogue", () => {
   const listNames = async (query) => (await query.execute(server.db)).rows.map(({ name }) => name);
@@ -158,7 +157,8 @@ describe("PostgreSQL's catalogue", () => {
       join pg_attribute school_id
         on school_id.attname = 'school_id'
         and school_id.attrelid = case contype when 'f' then confrelid else conrelid end
-      where contype in ('p', 'f') and (coalesce(confkey, conkey))[1] <> school_id.attnum`);
+      where contype in ('p', 'f') and (coalesce(confkey, conkey))[1] <> school_id.attnum
+        and school_id.attrelid <> all(${systemTables.map((table) => `sis.${toSnakeCase(table)}`)}::regclass[])`);
     expect(names).toEqual([]);
   });
 });

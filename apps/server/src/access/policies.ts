@@ -1,6 +1,9 @@
 import { accountPolicies } from './policies/accounts.ts';
+import { assignmentPolicies } from './policies/assignments.ts';
 import { attendancePolicies } from './policies/attendance.ts';
 import { auditPolicies } from './policies/audit.ts';
+import { excusePolicies } from './policies/excuses.ts';
+import { filePolicies } from './policies/files.ts';
 import { gradePolicies } from './policies/grades.ts';
 import { peoplePolicies } from './policies/people.ts';
 import { schoolPolicies } from './policies/school.ts';
@@ -10,8 +13,11 @@ import type { Policies } from './policy.ts';
 /** A table or view that is missing here is a type error. */
 export const policies: Policies = {
   ...accountPolicies,
+  ...assignmentPolicies,
   ...attendancePolicies,
   ...auditPolicies,
+  ...excusePolicies,
+  ...filePolicies,
   ...gradePolicies,
   ...peoplePolicies,
   ...schoolPolicies,

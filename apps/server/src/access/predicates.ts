@@ -1,4 +1,5 @@
-import { sql } from 'kysely';
+import { type RawBuilder, sql } from 'kysely';
+import { type TableName, toSnakeCase } from '../db/tables.ts';
 import type { Grants, Policy, Predicate } from './policy.ts';
 
 /** Every row of the actor's school. */
@@ -41,6 +42,33 @@ export const ownStudentAttendsCourse: Predicate<'courseId'> = (row, actor) => sq
   ${row('courseId')} in (
     select course_id from sis.course_student
     where school_id = ${actor.schoolId} and student_id = any(${actor.studentIds}))`;
+
+interface Reference<Column extends string, RelatedColumn extends string> {
+  table: TableName;
+  /** The grants of `table` to apply, usually its `select`. */
+  grants: Grants<RelatedColumn>;
+  /** The related row is the one whose `relatedColumn` equals this row's `column`. */
+  column: Column;
+  relatedColumn: string;
+}
+
+/** Defers to the policy of a related row, as a file does to the assignment that it is attached to. */
+export function hasAccessToRelatedRow<Column extends string, RelatedColumn extends string>({
+  table,
+  grants,
+  column,
+  relatedColumn,
+}: Reference<Column, RelatedColumn>): Predicate<Column> {
+  const tableName = toSnakeCase(table);
+  const alias = `related_${tableName}`;
+  const relatedRow = (name: string): RawBuilder<unknown> => sql.id(alias, toSnakeCase(name));
+  return (row, actor) => sql`
+    exists (
+      select from sis.${sql.id(tableName)} ${sql.id(alias)}
+      where ${relatedRow('schoolId')} = ${actor.schoolId}
+        and ${relatedRow(relatedColumn)} = ${row(column)}
+        and (${grants[actor.role]?.(relatedRow, actor) ?? sql`false`}))`;
+}
 
 export function grantToEveryRole<Column extends string>(
   predicate: Predicate<Column>,

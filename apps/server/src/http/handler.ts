@@ -3,6 +3,7 @@ import type { FastifyReply, FastifyRequest } from 'fastify';
 import type { Actor } from '../access/actor.ts';
 import type { Services } from '../services.ts';
 import type { AccessClaims } from './access-token.ts';
+import type { Download } from './file-transfer.ts';
 
 /** `db` is the anonymous handle and no transaction is open. */
 export interface PublicContext extends Services {
@@ -15,7 +16,7 @@ export interface AccountContext extends PublicContext {
   session: AccessClaims;
 }
 
-/** `db` is scoped to `actor` and, for any method but GET, in a transaction. */
+/** `db` is scoped to `actor` and, except for GET and uploads, in a transaction. */
 export interface ActorContext extends AccountContext {
   actor: Actor;
   /** When the user made the change: `now` minus the time that the command waited on the device. */
@@ -28,6 +29,8 @@ type ContextFor<R extends Route> = R['access'] extends 'public'
     ? AccountContext
     : ActorContext;
 
+type ResultFor<R extends Route> = R extends { transfer: 'download' } ? Download : Output<R>;
+
 export interface RouteHandler {
   route: Route;
   handle: (
@@ -38,7 +41,7 @@ export interface RouteHandler {
 
 export function defineHandler<R extends Route>(
   route: R,
-  handle: (input: Input<R>, context: ContextFor<R>) => Promise<NoInfer<Output<R>>>,
+  handle: (input: Input<R>, context: ContextFor<R>) => Promise<NoInfer<ResultFor<R>>>,
 ): RouteHandler {
   return { route, handle: handle as RouteHandler['handle'] };
 }

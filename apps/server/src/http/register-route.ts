@@ -4,6 +4,7 @@ import { runInTransaction } from '../db/transaction.ts';
 import type { Services } from '../services.ts';
 import { authenticateAccount, authenticateActor } from './authenticate.ts';
 import { executeCommandOnce } from './command-receipts.ts';
+import { type Download, prepareDownload } from './file-transfer.ts';
 import type { PublicContext, RouteHandler } from './handler.ts';
 import { toJsonSchema } from './json-schema.ts';
 import { validateInput } from './validate-input.ts';
@@ -18,9 +19,15 @@ export function registerRoute(
     method: route.method,
     url: API_PREFIX + route.path,
     schema: buildFastifySchema(route),
-    handler(request, reply): Promise<object> {
+    async handler(request, reply): Promise<object> {
       void reply.header('cache-control', 'no-store');
-      return dispatchRequest(handler, { ...services, now: services.clock(), request, reply });
+      const result = await dispatchRequest(handler, {
+        ...services,
+        now: services.clock(),
+        request,
+        reply,
+      });
+      return route.transfer === 'download' ? prepareDownload(reply, result as Download) : result;
     },
   });
 }
@@ -40,7 +47,8 @@ async function dispatchRequest(
 
   const context = await authenticateActor(publicContext, route.access);
   const input = readInput(route, request);
-  if (route.method === 'GET') {
+  // An upload must not hold a connection while its bytes arrive, so it opens its own transaction.
+  if (route.method === 'GET' || route.transfer === 'upload') {
     return handle(input, context);
   }
   return runInTransaction(context.db, (db) => {

@@ -23,12 +23,10 @@ beforeEach(async () => {
 });
 
 function readGradebook(user, course = 'math') {
-  return server
-    .actAs(user)
-    .call(getGradebook, {
-      courseId: school.courses[course].id,
-      semesterId: school.firstSemester.id,
-    });
+  return server.actAs(user).call(getGradebook, {
+    courseId: school.courses[course].id,
+    semesterId: school.firstSemester.id,
+  });
 }
 
 async function getEvaRow(user, course) {

@@ -64,7 +64,7 @@ async function buildGrade(context) {
 export const cases = {
   lesson: {
     buildRow: buildLesson,
-    select: [...CLASS_BOOK_KEEPERS, ...RECORD_READERS],
+    select: [...CLASS_BOOK_KEEPERS, ...RECORD_READERS, 'classmate', 'classmateParent'],
     insert: CLASS_BOOK_KEEPERS,
     update: CLASS_BOOK_KEEPERS,
   },
