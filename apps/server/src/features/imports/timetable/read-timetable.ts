@@ -1,0 +1,52 @@
+import { assertFileSize, assertRowCount } from '../limits.ts';
+import { createError } from './notices.ts';
+import { readAscTimetable } from './readers/asc.ts';
+import { readBakalariTimetable } from './readers/bakalari.ts';
+import { findUntisDialect, readUntisTimetable } from './readers/untis.ts';
+import { decodeDocument, parseXml } from './readers/xml.ts';
+import type { SourceTimetable } from './source-timetable.ts';
+
+function countMatches(text: string, pattern: RegExp): number {
+  return text.match(pattern)?.length ?? 0;
+}
+
+function readXmlTimetable(text: string): SourceTimetable {
+  assertRowCount(countMatches(text, /<(?:card|TimetableAtom)[\s/>]/g));
+  const document = parseXml(text);
+  const ascRoot = document.findChild('timetable');
+  if (ascRoot) {
+    return readAscTimetable(ascRoot);
+  }
+  const bakalariRoot = document.findChild('BakalariDataInterface');
+  if (bakalariRoot) {
+    return readBakalariTimetable(bakalariRoot);
+  }
+  throw createError('unknownTimetableFormat', {});
+}
+
+function readDelimitedTimetable(text: string): SourceTimetable {
+  const dialect = findUntisDialect(text);
+  if (!dialect) {
+    throw createError('unknownTimetableFormat', {});
+  }
+  assertRowCount(countMatches(text.trimEnd(), /\r\n?|\n/g) + 1);
+  return readUntisTimetable(text.trimEnd(), dialect);
+}
+
+/** Reads a timetable file, whose format is judged by its content. Throws an `ImportError`. */
+export function readTimetable(bytes: Uint8Array): SourceTimetable {
+  assertFileSize(bytes.length);
+  const text = decodeDocument(bytes);
+  const trimmedText = text.trim();
+  if (trimmedText === '') {
+    throw createError('emptyTimetableFile', {});
+  }
+  const timetable = trimmedText.startsWith('<')
+    ? readXmlTimetable(text)
+    : readDelimitedTimetable(text);
+  if (timetable.lessons.length === 0) {
+    throw createError('noLessons', {});
+  }
+  assertRowCount(timetable.lessons.length);
+  return timetable;
+}
