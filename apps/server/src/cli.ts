@@ -1,9 +1,21 @@
 import { Command } from 'commander';
+import { addCreateSchoolCommand } from './cli/create-school-command.ts';
+import { addInviteCommand } from './cli/invite-command.ts';
+import { addPeopleCommands } from './cli/people-commands.ts';
+import { addTimetableCommands } from './cli/timetable-commands.ts';
 import { runMain } from './operator-error.ts';
 
 const program = new Command('npm run cli --').description("The operator's commands.");
-program.command('inspect').description('show how a file is read, as JSON; needs no database');
-program.command('import').description("load a school's file, all or nothing");
+addCreateSchoolCommand(program);
+const fileCommands = {
+  inspectCommand: program
+    .command('inspect')
+    .description('show how a file is read, as JSON; needs no database'),
+  importCommand: program.command('import').description("load a school's file, all or nothing"),
+};
+addTimetableCommands(fileCommands);
+addPeopleCommands(fileCommands);
+addInviteCommand(program);
 
 await runMain(async () => {
   await program.parseAsync();
