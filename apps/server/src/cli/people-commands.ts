@@ -1,14 +1,11 @@
-import { createReadStream } from 'node:fs';
-import { buffer } from 'node:stream/consumers';
 import { type Command, InvalidArgumentError, Option } from 'commander';
 import { importPeople } from '../features/imports/people/import-people.ts';
 import { LISTED_ROLES } from '../features/imports/people/model.ts';
 import { FIELDS, PARENT_FIELDS } from '../features/imports/people/read/headings.ts';
 import type { LayoutCorrection } from '../features/imports/people/read/layout.ts';
 import { readPeople } from '../features/imports/people/read/read-people.ts';
-import { BYTES_PER_MEGABYTE, MAX_FILE_MEGABYTES } from '../features/imports/people/read/sheet.ts';
 import type { PeopleImportSummary } from '../features/imports/people/summary.ts';
-import { OperatorError } from '../operator-error.ts';
+import { readInputFile } from './read-input-file.ts';
 import { addAdminOptions, type AdminOptions, runAsAdmin } from './run-as-admin.ts';
 import { runWithServices } from './run-with-services.ts';
 
@@ -41,7 +38,7 @@ export function addPeopleCommands({
         );
         console.log(formatSummary(summary));
         if (options.dryRun) {
-          console.log('This was a dry run. Nothing was saved.');
+          console.log('Dry run: nothing was saved.');
         }
       });
     });
@@ -78,12 +75,7 @@ async function readPeopleFile(
   path: string,
   { role, headerRow, column }: ReadOptions,
 ): ReturnType<typeof readPeople> {
-  // `end` is inclusive, so this reads one byte past the limit and `readPeople` refuses the file.
-  const stream = createReadStream(path, { end: MAX_FILE_MEGABYTES * BYTES_PER_MEGABYTE });
-  const bytes = await buffer(stream).catch((error: Error) => {
-    throw new OperatorError(`Cannot read ${path}: ${error.message}`);
-  });
-  return readPeople(bytes, [{ role, headerRow, columns: column }]);
+  return readPeople(await readInputFile(path), [{ role, headerRow, columns: column }]);
 }
 
 function formatSummary({

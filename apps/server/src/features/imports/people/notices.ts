@@ -7,9 +7,8 @@ type NameAndEmail = { name: string; email: string };
 
 /** The causes for which a whole list is refused. */
 export const { createError } = defineImportNotices({
-  fileTooLarge: ({ limit }: Limit) => `The file is larger than ${limit} MB.`,
   unpackedTooLarge: ({ limit }: Limit) => `The workbook unpacks to more than ${limit} MB.`,
-  tooManyRows: ({ limit }: Limit) => `The file has more than ${limit} rows.`,
+  rowOutOfRange: ({ limit }: Limit) => `The file continues past row ${limit}.`,
   tooManyColumns: ({ limit }: Limit) => `The file has more than ${limit} columns.`,
   legacyWorkbook: () =>
     'The file is an Excel 97-2003 or password-protected workbook. Save it as XLSX or CSV, without a password.',

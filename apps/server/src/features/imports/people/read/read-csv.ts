@@ -1,12 +1,12 @@
 import Papa from 'papaparse';
 import { decodeText } from '../../decode-text.ts';
 import { scoreHeader } from './headings.ts';
+import { assertRowCount } from '../../limits.ts';
 import { createError } from '../notices.ts';
 import {
   cleanCell,
   HEADER_SEARCH_ROW_COUNT,
   MAX_COLUMN_COUNT,
-  MAX_ROW_COUNT,
   MAX_ROW_NUMBER,
   type Sheet,
   type SheetRow,
@@ -33,8 +33,9 @@ export function readCsv(bytes: Uint8Array): Sheet {
       if (errors.length > 0) {
         throw createError('unbalancedQuotes', {}, number);
       }
-      if (rows.length >= MAX_ROW_COUNT + HEADER_SEARCH_ROW_COUNT || number > MAX_ROW_NUMBER) {
-        throw createError('tooManyRows', { limit: MAX_ROW_COUNT });
+      assertRowCount(rows.length - HEADER_SEARCH_ROW_COUNT);
+      if (number > MAX_ROW_NUMBER) {
+        throw createError('rowOutOfRange', { limit: MAX_ROW_NUMBER });
       }
       if (data.findLastIndex(Boolean) >= MAX_COLUMN_COUNT) {
         throw createError('tooManyColumns', { limit: MAX_COLUMN_COUNT }, number);

@@ -1,3 +1,4 @@
+import { assertFileSize, assertRowCount } from '../../limits.ts';
 import { type LayoutCorrection, resolveLayout, type SheetLayout } from './layout.ts';
 import { mergeRepeatedRows } from './merge-rows.ts';
 import type { Notices, PeopleModel } from '../model.ts';
@@ -6,7 +7,7 @@ import { readCsv } from './read-csv.ts';
 import { listDataRows, readSheet } from './read-sheet.ts';
 import { readXlsx } from './read-xlsx.ts';
 import { resolveSharedEmails } from './shared-emails.ts';
-import { BYTES_PER_MEGABYTE, MAX_FILE_MEGABYTES, MAX_ROW_COUNT, type Sheet } from './sheet.ts';
+import type { Sheet } from './sheet.ts';
 
 const ZIP_SIGNATURE = '504b0304';
 const COMPOUND_FILE_SIGNATURE = 'd0cf11e0';
@@ -32,9 +33,7 @@ export async function readPeople(
   if (lists.length === 0) {
     throw createError(sheets.length === 0 ? 'noPeople' : 'headerNotFound', {});
   }
-  if (lists.flatMap(({ sheet, layout }) => listDataRows(sheet, layout)).length > MAX_ROW_COUNT) {
-    throw createError('tooManyRows', { limit: MAX_ROW_COUNT });
-  }
+  assertRowCount(lists.flatMap(({ sheet, layout }) => listDataRows(sheet, layout)).length);
 
   const people = mergeRepeatedRows(
     lists.flatMap(({ sheet, layout }) =>
@@ -49,9 +48,7 @@ export async function readPeople(
 }
 
 async function readSheets(bytes: Uint8Array): Promise<Sheet[]> {
-  if (bytes.length > MAX_FILE_MEGABYTES * BYTES_PER_MEGABYTE) {
-    throw createError('fileTooLarge', { limit: MAX_FILE_MEGABYTES });
-  }
+  assertFileSize(bytes.length);
   const signature = Buffer.from(bytes.subarray(0, 4)).toString('hex');
   if (signature === COMPOUND_FILE_SIGNATURE) {
     throw createError('legacyWorkbook', {});

@@ -1,17 +1,18 @@
 import { strFromU8, unzipSync } from 'fflate';
 import readXlsxFile from 'read-excel-file/universal';
 import { ImportError } from '../../import-error.ts';
+import { assertRowCount } from '../../limits.ts';
 import { createError } from '../notices.ts';
 import {
-  BYTES_PER_MEGABYTE,
   cleanCell,
   HEADER_SEARCH_ROW_COUNT,
   MAX_COLUMN_COUNT,
-  MAX_ROW_COUNT,
   MAX_ROW_NUMBER,
-  MAX_UNPACKED_MEGABYTES,
   type Sheet,
 } from './sheet.ts';
+
+const MAX_UNPACKED_MEGABYTES = 200;
+const BYTES_PER_MEGABYTE = 1024 * 1024;
 
 /** Matches the start tag of a row (`r="7"`) or a cell (`r="B7"`). */
 const ADDRESSED_TAG_PATTERN =
@@ -60,8 +61,9 @@ function assertSheetDimensions(bytes: Uint8Array): void {
         rowCount += Math.max(0, rowNumber - lastRowNumber);
         lastRowNumber = Math.max(lastRowNumber, rowNumber);
       }
-      if (rowCount > MAX_ROW_COUNT || rowNumber > MAX_ROW_NUMBER) {
-        throw createError('tooManyRows', { limit: MAX_ROW_COUNT });
+      assertRowCount(rowCount);
+      if (rowNumber > MAX_ROW_NUMBER) {
+        throw createError('rowOutOfRange', { limit: MAX_ROW_NUMBER });
       }
     }
   }

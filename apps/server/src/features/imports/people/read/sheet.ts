@@ -1,11 +1,7 @@
-export const BYTES_PER_MEGABYTE = 1024 * 1024;
-export const MAX_FILE_MEGABYTES = 20;
-export const MAX_UNPACKED_MEGABYTES = 200;
-export const MAX_ROW_COUNT = 50_000;
 export const MAX_COLUMN_COUNT = 256;
 /** The header is one of this many first non-empty rows. */
 export const HEADER_SEARCH_ROW_COUNT = 30;
-/** The last row of an Excel sheet. It bounds empty rows, which `MAX_ROW_COUNT` does not count. */
+/** The last row of an Excel sheet. It bounds empty rows, which `assertRowCount` is not given. */
 export const MAX_ROW_NUMBER = 1_048_576;
 
 export interface SheetRow {
