@@ -6,15 +6,38 @@ import {
   emailField,
   idField,
   type InferType,
+  LANGUAGES,
   object,
   string,
   stringField,
 } from './fields.ts';
+import { codeField } from './one-time-code.ts';
 import { defineRoute, ROLES } from './route.ts';
 
 export const INVITATION_LIFETIME_DAYS = 14;
+export const RESET_LIFETIME_MINUTES = 60;
+export const MIN_PASSWORD_LENGTH = 8;
 
-export const createAccountError = defineErrors({ invalid_credentials: 400 });
+const ACCOUNT_ERRORS = {
+  invalid_credentials: 400,
+  wrong_account_password: 400,
+  password_too_common: 400,
+  no_active_profile: 403,
+  invitation_not_found: 404,
+  account_just_created: 409,
+  account_not_shareable: 409,
+  invitation_used: 410,
+  invitation_expired: 410,
+  invitation_revoked: 410,
+  reset_code_invalid: 410,
+  too_many_attempts: 429,
+  sign_in_unavailable: 503,
+};
+export type AccountErrorCode = keyof typeof ACCOUNT_ERRORS;
+export const createAccountError = defineErrors(ACCOUNT_ERRORS);
+
+const passwordField = string().required().max(256);
+const newPasswordField = passwordField.min(MIN_PASSWORD_LENGTH);
 
 const profileSummarySchema = object({
   id: idField,
@@ -32,19 +55,33 @@ const sessionGrantSchema = object({
 });
 export type SessionGrant = InferType<typeof sessionGrantSchema>;
 
+/** What every route that starts a session needs to know about the device. */
+const deviceSchema = object({
+  tokenTransport: createEnumField(['cookie', 'body']),
+  isOwnDevice: boolean().required(),
+  /** From the previous `SignInGrant` on this device. */
+  deviceToken: string().optional().max(1024),
+  /** A language chosen before sign-in. It becomes the language of the account's profiles. */
+  language: createEnumField(LANGUAGES).optional(),
+});
+export type DeviceInput = InferType<typeof deviceSchema>;
+
+const signInGrantSchema = sessionGrantSchema.shape({
+  /** Proves that this device has signed in before. Absent when it travels in an HttpOnly cookie. */
+  deviceToken: stringField.optional(),
+});
+export type SignInGrant = InferType<typeof signInGrantSchema>;
+
+// Every route that starts a session is under /session, which is the path of the cookies.
+
 export const signIn = defineRoute({
   summary: 'Start a session with an e-mail address and a password',
   method: 'POST',
   path: '/session',
   access: 'public',
   topics: [],
-  input: object({
-    email: emailField,
-    password: string().required().max(256),
-    tokenTransport: createEnumField(['cookie', 'body']),
-    isOwnDevice: boolean().required(),
-  }),
-  output: sessionGrantSchema,
+  input: deviceSchema.shape({ email: emailField, password: passwordField }),
+  output: signInGrantSchema,
 });
 
 /** The token is null when it travels in the cookie. */
@@ -68,4 +105,62 @@ export const signOut = defineRoute({
   topics: [],
   input: refreshTokenInput,
   output: object({}),
+});
+
+export const previewInvitation = defineRoute({
+  summary: 'Describe the invitation of a code without using it',
+  method: 'POST',
+  path: '/session/invitation/preview',
+  access: 'public',
+  topics: [],
+  input: object({ code: codeField }),
+  output: object({
+    schoolName: stringField,
+    role: createEnumField(ROLES),
+    displayName: stringField,
+    email: stringField,
+    /** If true, `acceptInvitation` takes that account's password instead of a new one. */
+    hasAccount: boolean().required(),
+  }),
+});
+
+export const acceptInvitation = defineRoute({
+  summary: 'Use an invitation and start a session',
+  method: 'POST',
+  path: '/session/invitation',
+  access: 'public',
+  topics: [],
+  input: deviceSchema.shape({ code: codeField, password: newPasswordField }),
+  output: object({ grant: signInGrantSchema, profileId: idField }),
+});
+
+export const requestPasswordReset = defineRoute({
+  summary: 'Mail a reset code if the address has an account; the answer is the same if not',
+  method: 'POST',
+  path: '/session/password-reset/request',
+  access: 'public',
+  topics: [],
+  input: object({ email: emailField, language: createEnumField(LANGUAGES) }),
+  output: object({}),
+});
+
+export const previewPasswordReset = defineRoute({
+  summary: 'Name the account of a reset code without using it',
+  method: 'POST',
+  path: '/session/password-reset/preview',
+  access: 'public',
+  topics: [],
+  input: object({ code: codeField }),
+  output: object({ email: stringField }),
+});
+
+export const resetPassword = defineRoute({
+  summary: 'Set a new password, end every session of the account and start a new one',
+  method: 'POST',
+  path: '/session/password-reset',
+  access: 'public',
+  topics: [],
+  input: deviceSchema.shape({ code: codeField, password: newPasswordField }),
+  /** `grant` is null if the account has no active profile. */
+  output: object({ grant: signInGrantSchema.defined().nullable() }),
 });

@@ -1,3 +1,5 @@
+import { string } from './fields.ts';
+
 /** Crockford's Base32, which has no I, L, O or U. */
 export const CODE_ALPHABET = '0123456789ABCDEFGHJKMNPQRSTVWXYZ';
 
@@ -22,3 +24,8 @@ export function normalizeCode(text: string): string {
 export function formatCode(code: string): string {
   return code.replace(/(.{4})(?=.)/g, '$1-');
 }
+
+export const codeField = string()
+  .required()
+  .transform((value: unknown) => (typeof value === 'string' ? normalizeCode(value) : value))
+  .matches(new RegExp(`^[${CODE_ALPHABET}]{${CODE_LENGTH}}$`), `invalid_code:${CODE_LENGTH}`);

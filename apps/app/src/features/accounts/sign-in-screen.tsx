@@ -1,48 +1,96 @@
+import { useIsFocused } from '@react-navigation/native';
 import { signIn } from '@sis/contract/accounts';
-import type { ReactNode } from 'react';
+import MailOpen from 'lucide-react-native/icons/mail-open';
+import { type ReactNode, useRef } from 'react';
+import type { TextInputInstance } from 'react-native';
+import type { RequestFailure } from '../../session/http-client.ts';
 import { useSession } from '../../session/session-context.ts';
-import { useDocumentTitle } from '../../shell/screen-header.tsx';
+import { useNavigator } from '../../shell/navigation.ts';
 import { Button } from '../../ui/button.tsx';
-import { Card } from '../../ui/card.tsx';
-import { ChoiceRow } from '../../ui/choice-row.tsx';
 import { FormError, useForm } from '../../ui/form.tsx';
-import { TextField } from '../../ui/text-field.tsx';
+import { Stack } from '../../ui/layout.tsx';
+import { Text } from '../../ui/text.tsx';
+import { AccountFrame } from './account-frame.tsx';
+import {
+  EmailField,
+  OwnDeviceField,
+  PasswordField,
+  useIsInstalledApp,
+} from './credential-fields.tsx';
+import { ResetRequestButton } from './reset-request.tsx';
 import { useAccountTexts } from './texts.ts';
+import { useSessionStart } from './use-session-start.ts';
+
+const signInSchema = signIn.input.pick(['email', 'password', 'isOwnDevice']);
+
+/** Rethrows `failure`, as `sign_in_unavailable` if the server is unreachable or broken. */
+function rethrowSignInFailure(failure: RequestFailure): never {
+  const isOutage = failure.status === 0 || failure.status >= 500;
+  throw isOutage ? { ...failure, code: 'sign_in_unavailable' } : failure;
+}
+
+function InvitationOffer(): ReactNode {
+  const t = useAccountTexts();
+  const { navigate } = useNavigator();
+  return (
+    <Stack gap={8}>
+      <Text variant="caption" color="muted" align="center">
+        {t('invitationOnly')}
+      </Text>
+      <Button
+        variant="soft"
+        icon={MailOpen}
+        label={t('haveInvitation')}
+        onPress={() => navigate('Invitation')}
+      />
+    </Stack>
+  );
+}
 
 export function SignInScreen(): ReactNode {
   const t = useAccountTexts();
   const session = useSession();
-  useDocumentTitle(t('signInTitle'));
+  const isFocused = useIsFocused();
+  const isInstalledApp = useIsInstalledApp();
+  const { describeDevice, startSession } = useSessionStart();
+  const passwordInput = useRef<TextInputInstance>(null);
   const form = useForm({
-    schema: signIn.input,
-    initialValues: {
-      email: '',
-      password: '',
-      tokenTransport: session.tokenTransport,
-      isOwnDevice: session.tokenTransport === 'body',
+    schema: signInSchema,
+    initialValues: { email: '', password: '', isOwnDevice: isInstalledApp },
+    async onSubmit({ isOwnDevice, ...credentials }) {
+      const input = { ...credentials, ...(await describeDevice(isOwnDevice)) };
+      const grant = await session.callPublicRoute(signIn, input).catch(rethrowSignInFailure);
+      await startSession(grant, { isOwnDevice });
     },
-    onSubmit: async (input) => session.start(await session.callPublicRoute(signIn, input), input),
   });
+
+  // A browser's password manager would also fill this form while another screen covers it.
+  if (!isFocused && !isInstalledApp) {
+    return null;
+  }
   return (
-    <Card>
-      <TextField
-        label={t('email')}
-        {...form.bindField('email')}
-        inputMode="email"
-        autoCapitalize="none"
-        autoComplete="username"
-        onSubmitEditing={form.submit}
-      />
-      <TextField
-        label={t('password')}
-        {...form.bindField('password')}
-        secureTextEntry
-        autoComplete="current-password"
-        onSubmitEditing={form.submit}
-      />
-      <ChoiceRow label={t('ownDevice')} {...form.bindField('isOwnDevice')} />
-      <FormError message={form.error} />
-      <Button label={t('signIn')} isBusy={form.isSubmitting} onPress={form.submit} />
-    </Card>
+    <AccountFrame title={t('signInTitle')} footer={<InvitationOffer />}>
+      <Stack gap={4}>
+        <Stack role="form">
+          <EmailField
+            {...form.bindField('email')}
+            enterKeyHint="next"
+            onSubmitEditing={() =>
+              form.values.password ? form.submit() : passwordInput.current?.focus()
+            }
+          />
+          <PasswordField
+            ref={passwordInput}
+            label={t('password')}
+            {...form.bindField('password')}
+            onSubmitEditing={form.submit}
+          />
+          <OwnDeviceField {...form.bindField('isOwnDevice')} />
+          <FormError message={form.error} />
+          <Button label={t('signIn')} isBusy={form.isSubmitting} onPress={form.submit} />
+        </Stack>
+        <ResetRequestButton label={t('forgotPassword')} email={form.values.email} />
+      </Stack>
+    </AccountFrame>
   );
 }

@@ -7,6 +7,10 @@ export function createPhoneLinks(serverUrl: string): Links {
     currentUrl = Promise.resolve(url);
   });
 
+  function clearCurrentUrl(): void {
+    currentUrl = Promise.resolve(null);
+  }
+
   return {
     prefixes: ['skola://', serverUrl],
     getCurrentUrl: async () => (await currentUrl) ?? null,
@@ -14,8 +18,7 @@ export function createPhoneLinks(serverUrl: string): Links {
       const subscription = Linking.addEventListener('url', ({ url }) => listener(url));
       return () => subscription.remove();
     },
-    clearCurrentUrl() {
-      currentUrl = Promise.resolve(null);
-    },
+    clearCurrentUrl,
+    dismissLink: clearCurrentUrl,
   };
 }

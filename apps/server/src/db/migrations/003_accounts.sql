@@ -64,6 +64,6 @@ create index on sis.password_reset (account_id);
 create table sis.throttle (
   key text primary key,
   attempt_count integer not null,
-  blocked_until timestamptz not null,
+  blocked_until timestamptz,
   expires_at timestamptz not null
 );

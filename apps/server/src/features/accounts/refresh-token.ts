@@ -1,4 +1,4 @@
-import { createHmac, timingSafeEqual } from 'node:crypto';
+import { isSameSecret, signText } from './signatures.ts';
 
 export interface RefreshClaims {
   sessionId: string;
@@ -10,17 +10,12 @@ export function createRefreshToken(
   secretKey: string,
 ): string {
   const payload = `${sessionId}.${generation}`;
-  const signature = createHmac('sha256', secretKey)
-    .update(`refresh-token:${payload}`)
-    .digest('base64url');
-  return `${payload}.${signature}`;
+  return `${payload}.${signText('refresh-token', payload, secretKey)}`;
 }
 
 /** Returns null if `token` was not made by `createRefreshToken` with `secretKey`. */
 export function verifyRefreshToken(token: string, secretKey: string): RefreshClaims | null {
   const [sessionId = '', generation] = token.split('.');
   const claims = { sessionId, generation: Number(generation) };
-  const actual = Buffer.from(token);
-  const expected = Buffer.from(createRefreshToken(claims, secretKey));
-  return actual.length === expected.length && timingSafeEqual(actual, expected) ? claims : null;
+  return isSameSecret(token, createRefreshToken(claims, secretKey)) ? claims : null;
 }

@@ -1,22 +1,26 @@
-import { verify } from '@node-rs/argon2';
 import { createAccountError, refreshSession, signIn, signOut } from '@sis/contract/accounts';
 import { createError } from '@sis/contract/errors';
 import { defineHandler, type RouteHandler } from '../../http/handler.ts';
+import { listProfiles } from '../../system/accounts/accounts.ts';
+import { deleteSession, rotateSession } from '../../system/accounts/sessions.ts';
 import {
-  createSession,
-  deleteSession,
-  findAccountByEmail,
-  rotateSession,
-} from '../../system/accounts/sessions.ts';
-import { clearRefreshCookie, issueGrant, readRefreshClaims } from './session-grant.ts';
+  clearRefreshCookie,
+  issueGrant,
+  readRefreshClaims,
+  startSession,
+} from './session-grant.ts';
+import { verifyCredentials } from './verify-credentials.ts';
 
 const signInHandler = defineHandler(signIn, async (input, context) => {
-  const account = await findAccountByEmail(context.db, input.email);
-  if (!account || !(await verify(account.passwordHash, input.password))) {
+  const account = await verifyCredentials(context, input);
+  if (!account) {
     throw createAccountError('invalid_credentials');
   }
-  const session = await createSession(context.db, account.id, input.isOwnDevice, context.now);
-  return issueGrant(context, session, input.tokenTransport);
+  const profiles = await listProfiles(context.db, account.id);
+  if (profiles.length === 0) {
+    throw createAccountError('no_active_profile');
+  }
+  return startSession(context, account, input);
 });
 
 const refreshSessionHandler = defineHandler(refreshSession, async ({ refreshToken }, context) => {

@@ -1,8 +1,8 @@
-import type { ProfileSummary } from '@sis/contract/accounts';
 import type { Selectable } from 'kysely';
 import { getSystemDatabase } from '../../access/system-database.ts';
 import type { Database, Tables } from '../../db/tables.ts';
 import { runInTransaction } from '../../db/transaction.ts';
+import { type Account, lockUnchangedAccount } from './accounts.ts';
 import { DAY_MS, MINUTE_MS } from './durations.ts';
 
 export type Session = Selectable<Tables['session']>;
@@ -18,41 +18,22 @@ function computeExpiry(
   return new Date(Math.min(now.getTime() + idleMs, createdAt.getTime() + absoluteMs));
 }
 
-export function findAccountByEmail(
-  db: Database,
-  email: string,
-): Promise<Selectable<Tables['account']> | undefined> {
-  return getSystemDatabase(db)
-    .selectFrom('account')
-    .selectAll()
-    .where('email', '=', email)
-    .executeTakeFirst();
-}
-
-export function listProfiles(db: Database, accountId: string): Promise<ProfileSummary[]> {
-  return getSystemDatabase(db)
-    .selectFrom('user')
-    .innerJoin('school', 'school.id', 'user.schoolId')
-    .select(['user.id', 'user.role', 'user.displayName', 'school.name as schoolName'])
-    .where('user.authId', '=', accountId)
-    .where('user.status', '<>', 'removed')
-    .orderBy('user.role')
-    .orderBy('school.name')
-    .execute();
-}
-
+/** Throws `invalid_credentials` if the password has changed since `account` was read. */
 export function createSession(
   db: Database,
-  accountId: string,
+  account: Account,
   isOwnDevice: boolean,
   now: Date,
 ): Promise<Session> {
-  const session = { accountId, isOwnDevice, createdAt: now };
-  return getSystemDatabase(db)
-    .insertInto('session')
-    .values({ ...session, expiresAt: computeExpiry(session, now) })
-    .returningAll()
-    .executeTakeFirstOrThrow();
+  const session = { accountId: account.id, isOwnDevice, createdAt: now };
+  return runInTransaction(getSystemDatabase(db), async (transaction) => {
+    await lockUnchangedAccount(transaction, account);
+    return transaction
+      .insertInto('session')
+      .values({ ...session, expiresAt: computeExpiry(session, now) })
+      .returningAll()
+      .executeTakeFirstOrThrow();
+  });
 }
 
 export async function deleteSession(db: Database, sessionId: string): Promise<void> {

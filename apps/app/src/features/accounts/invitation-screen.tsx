@@ -1,0 +1,74 @@
+import { acceptInvitation, previewInvitation } from '@sis/contract/accounts';
+import type { Output } from '@sis/contract/route';
+import type { ReactNode } from 'react';
+import { useRoleTexts } from '../../i18n/common-texts.ts';
+import { useSession } from '../../session/session-context.ts';
+import { Avatar } from '../../ui/avatar.tsx';
+import { Badge } from '../../ui/badge.tsx';
+import { Banner } from '../../ui/banner.tsx';
+import { Divider } from '../../ui/card.tsx';
+import { Row, Stack } from '../../ui/layout.tsx';
+import { Text } from '../../ui/text.tsx';
+import { CodeScreen } from './code-screen.tsx';
+import { PasswordForm } from './password-form.tsx';
+import { ResetRequestButton } from './reset-request.tsx';
+import { useAccountTexts } from './texts.ts';
+import { useSessionStart } from './use-session-start.ts';
+
+export const INVITATION_PATH = 'invite';
+
+interface AcceptanceProps {
+  code: string;
+  invitation: Output<typeof previewInvitation>;
+}
+
+function Acceptance({ code, invitation }: AcceptanceProps): ReactNode {
+  const { schoolName, role, displayName, email, hasAccount } = invitation;
+  const t = useAccountTexts();
+  const roleTexts = useRoleTexts();
+  const session = useSession();
+  const { startSessionAtHome } = useSessionStart();
+  return (
+    <Stack>
+      <Text variant="heading" color="primary">
+        {schoolName}
+      </Text>
+      <Row gap={12}>
+        <Avatar name={displayName} />
+        <Stack flex={1}>
+          <Text variant="strong">{displayName}</Text>
+        </Stack>
+        <Badge tone="primary" label={roleTexts(role)} />
+      </Row>
+      <Divider />
+      {hasAccount && <Banner message={t('existingAccount')} />}
+      <PasswordForm
+        email={email}
+        isNewPassword={!hasAccount}
+        submitLabel={t('acceptInvitation')}
+        onSubmit={async (input) => {
+          const { grant, profileId } = await session.callPublicRoute(acceptInvitation, {
+            ...input,
+            code,
+          });
+          await startSessionAtHome(grant, { isOwnDevice: input.isOwnDevice, profileId });
+        }}
+      />
+      {hasAccount && <ResetRequestButton label={t('forgotPassword')} email={email} />}
+    </Stack>
+  );
+}
+
+export function InvitationScreen(): ReactNode {
+  const t = useAccountTexts();
+  const session = useSession();
+  return (
+    <CodeScreen
+      title={t('invitationTitle')}
+      path={INVITATION_PATH}
+      loadPreview={(code) => session.callPublicRoute(previewInvitation, { code })}
+    >
+      {(code, invitation) => <Acceptance code={code} invitation={invitation} />}
+    </CodeScreen>
+  );
+}
