@@ -1,7 +1,8 @@
-import { acceptInvitation, previewInvitation } from '@sis/contract/accounts';
+import { acceptInvitation, type DeviceInput, previewInvitation } from '@sis/contract/accounts';
 import type { Output } from '@sis/contract/route';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useRoleTexts } from '../../i18n/common-texts.ts';
+import type { RequestFailure } from '../../session/http-client.ts';
 import { useSession } from '../../session/session-context.ts';
 import { Avatar } from '../../ui/avatar.tsx';
 import { Badge } from '../../ui/badge.tsx';
@@ -23,11 +24,28 @@ interface AcceptanceProps {
 }
 
 function Acceptance({ code, invitation }: AcceptanceProps): ReactNode {
-  const { schoolName, role, displayName, email, hasAccount } = invitation;
+  const { schoolName, role, displayName, email } = invitation;
   const t = useAccountTexts();
   const roleTexts = useRoleTexts();
   const session = useSession();
   const { startSessionAtHome } = useSessionStart();
+  const [hasAccount, setHasAccount] = useState(invitation.hasAccount);
+
+  /** Another invitation may have created the account since the preview was loaded. */
+  function handleFailure(failure: RequestFailure): never {
+    if (failure.code === 'wrong_account_password' || failure.code === 'account_just_created') {
+      setHasAccount(true);
+    }
+    throw failure;
+  }
+
+  async function submitPassword(input: DeviceInput & { password: string }): Promise<void> {
+    const { grant, profileId } = await session
+      .callPublicRoute(acceptInvitation, { ...input, code })
+      .catch(handleFailure);
+    await startSessionAtHome(grant, { isOwnDevice: input.isOwnDevice, profileId });
+  }
+
   return (
     <Stack>
       <Text variant="heading" color="primary">
@@ -46,13 +64,7 @@ function Acceptance({ code, invitation }: AcceptanceProps): ReactNode {
         email={email}
         isNewPassword={!hasAccount}
         submitLabel={t('acceptInvitation')}
-        onSubmit={async (input) => {
-          const { grant, profileId } = await session.callPublicRoute(acceptInvitation, {
-            ...input,
-            code,
-          });
-          await startSessionAtHome(grant, { isOwnDevice: input.isOwnDevice, profileId });
-        }}
+        onSubmit={submitPassword}
       />
       {hasAccount && <ResetRequestButton label={t('forgotPassword')} email={email} />}
     </Stack>

@@ -30,11 +30,13 @@ export function PasswordForm({
   onSubmit,
 }: PasswordFormProps): ReactNode {
   const t = useAccountTexts();
-  const isSignedIn = useSessionState().status === 'signedIn';
+  const state = useSessionState();
+  const isSignedIn = state.status === 'signedIn';
+  const isInstalledApp = useIsInstalledApp();
   const { describeDevice } = useSessionStart();
   const form = useForm({
     schema: passwordSchema,
-    initialValues: { password: '', isOwnDevice: useIsInstalledApp() },
+    initialValues: { password: '', isOwnDevice: isSignedIn ? state.isOwnDevice : isInstalledApp },
     onSubmit: async ({ password, isOwnDevice }) =>
       onSubmit({ password, ...(await describeDevice(isOwnDevice)) }),
   });

@@ -4,8 +4,9 @@ import MailOpen from 'lucide-react-native/icons/mail-open';
 import { type ReactNode, useRef } from 'react';
 import type { TextInputInstance } from 'react-native';
 import type { RequestFailure } from '../../session/http-client.ts';
-import { useSession } from '../../session/session-context.ts';
+import { useSession, useSessionState } from '../../session/session-context.ts';
 import { useNavigator } from '../../shell/navigation.ts';
+import { Banner } from '../../ui/banner.tsx';
 import { Button } from '../../ui/button.tsx';
 import { FormError, useForm } from '../../ui/form.tsx';
 import { Stack } from '../../ui/layout.tsx';
@@ -50,6 +51,7 @@ function InvitationOffer(): ReactNode {
 export function SignInScreen(): ReactNode {
   const t = useAccountTexts();
   const session = useSession();
+  const state = useSessionState();
   const isFocused = useIsFocused();
   const isInstalledApp = useIsInstalledApp();
   const { describeDevice, startSession } = useSessionStart();
@@ -70,6 +72,7 @@ export function SignInScreen(): ReactNode {
   }
   return (
     <AccountFrame title={t('signInTitle')} footer={<InvitationOffer />}>
+      {state.status === 'signedOut' && state.hasExpired && <Banner message={t('sessionExpired')} />}
       <Stack gap={4}>
         <Stack role="form">
           <EmailField

@@ -46,10 +46,15 @@ export const useAccountTexts = defineTexts('accounts', {
     sk: 'Zostanete prihlásení a údaje uvidíte aj bez internetu. Na školskom alebo cudzom počítači nezaškrtávajte.',
     en: 'You stay signed in and can see your data offline. Leave this off on a school or shared computer.',
   },
+  sessionExpired: {
+    cs: 'Vaše přihlášení skončilo. Přihlaste se prosím znovu.',
+    sk: 'Vaše prihlásenie sa skončilo. Prihláste sa, prosím, znova.',
+    en: 'You have been signed out. Please sign in again.',
+  },
   invitationOnly: {
-    cs: 'Jste tu poprvé? Účet získáte jen na pozvánku od své školy.',
-    sk: 'Ste tu prvýkrát? Účet získate iba na pozvánku od svojej školy.',
-    en: 'First time here? Accounts come only by invitation from your school.',
+    cs: 'Účet získáte jen na pozvánku od své školy.',
+    sk: 'Účet získate iba na pozvánku od svojej školy.',
+    en: 'Accounts come only by your school’s invitation.',
   },
   haveInvitation: {
     cs: 'Mám kód z pozvánky',

@@ -23,7 +23,7 @@ export function useLinkCode(screenPath: string): string | undefined {
   }, [links, screenPath]);
 
   useEffect(
-    () => navigation.addListener('beforeRemove', () => links.dismissLink()),
+    () => navigation.addListener('beforeRemove', () => links.dismissLink?.()),
     [links, navigation],
   );
 

@@ -1,7 +1,6 @@
 import { type DeviceInput, type SignInGrant, signOut } from '@sis/contract/accounts';
 import { usePlatform } from '../../platform/platform.ts';
 import { useSession } from '../../session/session-context.ts';
-import { useNavigator } from '../../shell/navigation.ts';
 import { CHOSEN_LANGUAGE_KEY, readChosenLanguage } from './language-choice.tsx';
 
 /** Outlives sign-out: the token names nobody, and it spares this device from others' guesses. */
@@ -23,7 +22,6 @@ interface SessionStart {
 export function useSessionStart(): SessionStart {
   const session = useSession();
   const { storage, links, refreshTokenStore } = usePlatform();
-  const { goBack } = useNavigator();
 
   async function describeDevice(isOwnDevice: boolean): Promise<DeviceInput> {
     return {
@@ -32,11 +30,6 @@ export function useSessionStart(): SessionStart {
       deviceToken: (await storage.getItem(DEVICE_TOKEN_KEY)) ?? undefined,
       language: await readChosenLanguage(storage),
     };
-  }
-
-  function getProfileId(): string | undefined {
-    const state = session.getState();
-    return state.status === 'signedIn' ? state.profileId : undefined;
   }
 
   const startSession: StartSession = async ({ deviceToken, ...grant }, options) => {
@@ -53,13 +46,8 @@ export function useSessionStart(): SessionStart {
   };
 
   const startSessionAtHome: StartSession = async (grant, options) => {
-    const previousProfileId = getProfileId();
     links.clearCurrentUrl();
     await startSession(grant, options);
-    // Another profile gets a new navigator, but the same one keeps this screen open.
-    if (getProfileId() === previousProfileId) {
-      goBack();
-    }
   };
 
   return { describeDevice, startSession, startSessionAtHome };

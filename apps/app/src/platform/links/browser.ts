@@ -9,6 +9,4 @@ export const browserLinks: Links = {
     return () => window.removeEventListener('hashchange', handleHashChange);
   },
   clearCurrentUrl: () => window.history.replaceState(null, '', '/'),
-  // The address bar already follows navigation.
-  dismissLink() {},
 };

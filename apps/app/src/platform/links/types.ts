@@ -6,6 +6,9 @@ export interface Links {
   subscribe(listener: (url: string) => void): () => void;
   /** Forgets the current address, so that the next navigator starts at Home. */
   clearCurrentUrl(): void;
-  /** Reports that the user has left the screen of the opened link, so that it is not opened again. */
-  dismissLink(): void;
+  /**
+   * Reports that the user has left the screen of the opened link, so that it is not opened again.
+   * Absent in the browser, whose address follows navigation.
+   */
+  dismissLink?(): void;
 }
