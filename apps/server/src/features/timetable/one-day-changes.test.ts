@@ -96,6 +96,12 @@ test('undo restores the regular teacher and room', async () => {
   expect(await getLesson()).toEqual(regularLesson);
 });
 
+test('clearing the substitute restores the regular teacher', async () => {
+  await changeMath({ substituteTeacherId: school.otherTeacher.id });
+  await changeMath({ substituteTeacherId: null });
+  expect((await getLesson()).hasSubstitute).toBe(false);
+});
+
 test('a student cannot be a substitute', async () => {
   await expect(changeMath({ substituteTeacherId: school.eva.id })).rejects.toThrow('invalid_input');
 });

@@ -85,7 +85,11 @@ export async function applyLessonChange(
   const lesson = await lockLesson(db, input);
   const changes = buildChanges(lesson, input);
   if (changes.length === 0) {
-    throw createTimetableError('lesson_change_empty');
+    if (!lesson.hasSubstitute && !lesson.hasRoomChange) {
+      throw createTimetableError('lesson_change_empty');
+    }
+    await deleteChanges(db, lesson);
+    return;
   }
   if (input.isCancelled) {
     await assertNotRecorded(db, lesson);

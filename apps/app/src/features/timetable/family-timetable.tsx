@@ -1,0 +1,48 @@
+import { getTimetableWeek, type TimetableOwner } from '@sis/contract/timetable';
+import { addDays } from '@sis/rules/dates';
+import { type ReactNode, useEffect } from 'react';
+import { ChildSwitcher, SelectedStudentView } from '../../shell/child-switcher.tsx';
+import { Screen } from '../../shell/screen.tsx';
+import { useTabTexts } from '../../shell/tabs.ts';
+import { QueryView } from '../../sync/query-view.tsx';
+import { useFetchQuery } from '../../sync/use-query.ts';
+import { useSelectedWeek } from './use-selected-week.ts';
+import { WeekNavigator } from './week-navigator.tsx';
+import { useWeekQuery, WeekView } from './week-view.tsx';
+
+function usePrefetchAdjacentWeeks(studentId: string, isEnabled: boolean): void {
+  const fetchQuery = useFetchQuery();
+  const { weekStart } = useSelectedWeek();
+  useEffect(() => {
+    if (isEnabled) {
+      const weeks = [addDays(weekStart, 7), addDays(weekStart, -7)];
+      // A week that fails here is requested again, with its error shown, when it is opened.
+      void Promise.allSettled(
+        weeks.map((week) => fetchQuery(getTimetableWeek, { week, view: 'student', id: studentId })),
+      );
+    }
+  }, [fetchQuery, isEnabled, studentId, weekStart]);
+}
+
+function StudentWeek({ studentId }: { studentId: string }): ReactNode {
+  const owner: TimetableOwner = { view: 'student', id: studentId };
+  const query = useWeekQuery(owner);
+  usePrefetchAdjacentWeeks(studentId, query.data !== undefined);
+  return (
+    <>
+      <WeekNavigator cycle={query.data?.cycle} />
+      <QueryView query={query}>{(week) => <WeekView week={week} owner={owner} />}</QueryView>
+    </>
+  );
+}
+
+export function FamilyTimetable(): ReactNode {
+  const t = useTabTexts();
+  return (
+    <Screen title={t('Timetable')} width="wide" headerRight={<ChildSwitcher />}>
+      <SelectedStudentView>
+        {(student) => <StudentWeek studentId={student.id} />}
+      </SelectedStudentView>
+    </Screen>
+  );
+}
