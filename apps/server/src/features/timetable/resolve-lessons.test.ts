@@ -48,6 +48,18 @@ test('a student has only the lessons of their own groups', async () => {
   ]);
 });
 
+test('a student who attends a course through both class and group has its lesson once', async () => {
+  await school.insertRow('courseAudience', {
+    courseId: school.courses.english.id,
+    classId: school.classA.id,
+  });
+  expect(await listValues('subjectCode', { ...TODAY, studentId: school.eva.id })).toEqual([
+    'ČJ',
+    'M',
+    'AJ',
+  ]);
+});
+
 test('a transferred student has the lessons of the class of each date', async () => {
   await server.db
     .updateTable('enrollment')

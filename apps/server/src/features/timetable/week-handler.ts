@@ -8,7 +8,7 @@ import { isValidOn } from '@sis/rules/occurrence';
 import type { Database } from '../../db/tables.ts';
 import { defineHandler } from '../../http/handler.ts';
 import { type EmptyGroupCourse, loadWeekContext } from '../../system/timetable/week-context.ts';
-import type { LessonFilter } from './lesson-filter.ts';
+import type { LessonFilter } from './select-occurrences.ts';
 import { resolveLessons } from './resolve-lessons.ts';
 
 const FILTER_KEYS: Record<TimetableView, keyof LessonFilter> = {

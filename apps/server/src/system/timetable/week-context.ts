@@ -4,6 +4,7 @@ import type { Validity } from '@sis/rules/occurrence';
 import { sql } from 'kysely';
 import { getSystemDatabase } from '../../access/system-database.ts';
 import type { Database } from '../../db/tables.ts';
+import { queryJson } from './query-json.ts';
 
 /** A course taught to a group with no members. The validity is that of the student's enrolment. */
 export interface EmptyGroupCourse extends Validity {
@@ -27,11 +28,13 @@ interface WeekContextQuery {
  * Loads what a week's grid needs besides its lessons, in one round trip. It is unscoped because a
  * family cannot read other students' group memberships, and so cannot tell that a group is empty.
  */
-export async function loadWeekContext(
+export function loadWeekContext(
   db: Database,
   { schoolId, fromDate, toDate, studentId }: WeekContextQuery,
 ): Promise<WeekContext> {
-  const { rows } = await sql<{ json: string }>`
+  return queryJson(
+    getSystemDatabase(db),
+    sql`
     select json_build_object(
       'periods', array(
         select json_build_object(
@@ -70,10 +73,6 @@ export async function loadWeekContext(
       week (school_id, first_date, last_date)
     left join sis.semester on semester.school_id = week.school_id
       and semester.start_date <= last_date and semester.end_date >= first_date
-    limit 1`.execute(getSystemDatabase(db));
-  const [row] = rows;
-  if (!row) {
-    throw new Error(`The week context query returned no row for schoolId ${schoolId}`);
-  }
-  return JSON.parse(row.json) as WeekContext;
+    limit 1`,
+  );
 }

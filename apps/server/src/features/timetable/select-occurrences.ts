@@ -1,7 +1,15 @@
 import type { IsoDate } from '@sis/rules/dates';
-import { type Expression, expressionBuilder, sql, type SqlBool } from 'kysely';
+import {
+  type AliasedRawBuilder,
+  type Compilable,
+  type Expression,
+  expressionBuilder,
+  sql,
+  type SqlBool,
+} from 'kysely';
 import { isRowValidOn, selectArray } from '../../db/expressions.ts';
-import type { Tables } from '../../db/tables.ts';
+import type { Database, Tables } from '../../db/tables.ts';
+import type { Occurrence } from '../../system/timetable/lesson-data.ts';
 
 /** Both dates are inclusive. A lesson must match every field that is given. */
 export interface LessonFilter {
@@ -27,8 +35,34 @@ interface LessonTables extends Tables {
 
 type Condition = Expression<SqlBool>;
 
-/** Builds expressions over the `entry` and `occurrence` rows of the query in `resolveLessons`. */
-export const lessonBuilder = expressionBuilder<LessonTables, 'entry' | 'occurrence'>();
+/** Builds expressions over the `entry` and `occurrence` rows of `selectOccurrences`. */
+const lessonBuilder = expressionBuilder<LessonTables, 'entry' | 'occurrence'>();
+
+/** The SQL form of the week patterns of `occursOn`. A test keeps the two in agreement. */
+const matchesWeekPattern = sql<boolean>`
+  case entry.week_pattern
+    when 'every' then true
+    when 'odd' then extract(week from occurrence.date) % 2 = 1
+    when 'even' then extract(week from occurrence.date) % 2 = 0
+    when 'cycle' then substr(entry.cycle_mask, 1 + (
+      (occurrence.date - entry.weekday + 1 - date_trunc('week', entry.cycle_start_date)::date) / 7
+        % length(entry.cycle_mask) + length(entry.cycle_mask)) % length(entry.cycle_mask), 1) = '1'
+  end`;
+
+/** Lists the dates in the range on which the entry is valid and that fall on its weekday. */
+function selectEntryDates({
+  fromDate,
+  toDate,
+}: LessonFilter): AliasedRawBuilder<{ date: IsoDate }, 'occurrence'> {
+  return sql<{ date: IsoDate }>`(
+    select first_date + day_offset as date
+    from (select greatest(${fromDate}::date, entry.valid_from) as first_date) bounds,
+      generate_series(
+        (entry.weekday + 7 - extract(isodow from first_date)::integer) % 7,
+        least(${toDate}::date, entry.valid_to) - first_date,
+        7
+      ) day_offset)`.as('occurrence');
+}
 
 function isOfClass(classId: string): Condition {
   const courseIds = lessonBuilder
@@ -36,22 +70,6 @@ function isOfClass(classId: string): Condition {
     .select('courseAudience.courseId')
     .where('classId', '=', classId);
   return sql`entry.course_id = any(${selectArray(courseIds)})`;
-}
-
-function isOfStudent(studentId: string): Condition {
-  const courseIds = lessonBuilder
-    .selectFrom('courseStudent as roster')
-    .select('roster.courseId')
-    .where('roster.studentId', '=', studentId);
-  // The first condition selects entries by index; the second one tests each date.
-  return lessonBuilder.and([
-    sql<boolean>`entry.course_id = any(${selectArray(courseIds)})`,
-    lessonBuilder.exists(
-      courseIds
-        .whereRef('roster.courseId', '=', 'entry.courseId')
-        .where(isRowValidOn('roster', lessonBuilder.ref('occurrence.date'))),
-    ),
-  ]);
 }
 
 function isRegularOrChangedTo(
@@ -88,17 +106,46 @@ function isInRoom(roomId: string, filter: LessonFilter): Condition {
   return isRegularOrChangedTo(entryIds, 'roomId', roomId, filter);
 }
 
-export function buildLessonCondition(filter: LessonFilter): Condition {
-  const { entryId, courseId, classId, studentId, teacherId, roomId, periodId, weekday } = filter;
+function buildLessonCondition(filter: LessonFilter): Condition {
+  const { entryId, courseId, classId, teacherId, roomId, periodId, weekday } = filter;
   const conditions = [
     entryId !== undefined && lessonBuilder('entry.id', '=', entryId),
     courseId !== undefined && lessonBuilder('entry.courseId', '=', courseId),
     classId !== undefined && isOfClass(classId),
-    studentId !== undefined && isOfStudent(studentId),
     teacherId !== undefined && isOfTeacher(teacherId, filter),
     roomId !== undefined && isInRoom(roomId, filter),
     periodId !== undefined && lessonBuilder('entry.periodId', '=', periodId),
     weekday !== undefined && lessonBuilder('entry.weekday', '=', weekday),
   ];
   return lessonBuilder.and(conditions.filter((condition) => condition !== false));
+}
+
+/** Selects each entry that matches `filter` once for every date that it falls on, free or not. */
+export function selectOccurrences(
+  db: Database,
+  filter: LessonFilter,
+): Compilable<Occurrence & { schoolId: string }> {
+  const occurrences = db
+    .selectFrom('timetableEntry as entry')
+    .crossJoinLateral(selectEntryDates(filter))
+    .select([
+      'entry.schoolId',
+      'entry.id as entryId',
+      'occurrence.date',
+      'entry.courseId',
+      'entry.periodId',
+      'entry.isAdded',
+      'entry.note',
+    ])
+    .where(buildLessonCondition(filter))
+    .where(matchesWeekPattern);
+  if (filter.studentId === undefined) {
+    return occurrences;
+  }
+  // A student in two groups of one course has two roster rows.
+  return occurrences
+    .distinct()
+    .innerJoin('courseStudent as roster', 'roster.courseId', 'entry.courseId')
+    .where('roster.studentId', '=', filter.studentId)
+    .where(isRowValidOn('roster', lessonBuilder.ref('occurrence.date')));
 }
