@@ -42,6 +42,24 @@ test('a substitute shows on that date only @check-3', async ({ signInAs, school 
   await expect(page.getByText('Supl.', { exact: true })).toHaveCount(0);
 });
 
+test('a substitute opens the class book from the lesson that they cover', async ({
+  signInAs,
+  school,
+}) => {
+  await school.insertRow('timetableChange', {
+    entryId: school.entries.math[2].id,
+    date: '2027-01-12',
+    kind: 'substitute',
+    substituteTeacherId: school.otherTeacher.id,
+  });
+  const page = await signInAs(school.otherTeacher, TIMETABLE);
+  await getCell(page, 'Út 12. 1.', 2).click();
+
+  await clickButton(page, 'Otevřít třídní knihu');
+
+  await expect(page.getByText('Čermák Petr')).toBeVisible();
+});
+
 test('a permanent change applies from its date on', async ({ signInAs, school }) => {
   const page = await signInAs(school.admin, TIMETABLE);
   await startMathChange(page, 'Změnit ve stálém rozvrhu');

@@ -23,7 +23,7 @@ export function getGridMetrics(isWideLayout: boolean, fontScale: number): GridMe
     minCellWidth: scaleSize(45, 100),
     headerHeight: scaleSize(50, 44),
     rowHeight: scaleSize(76, 96),
-    parallelLessonHeight: scaleSize(TOUCH_TARGET + 2, 52),
+    parallelLessonHeight: scaleSize(TOUCH_TARGET + 8, 52),
   };
 }
 

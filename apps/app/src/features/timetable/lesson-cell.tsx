@@ -120,13 +120,13 @@ export function LessonCell({
   );
 }
 
-const useStyles = defineStyles(({ colors, tones }) => ({
+const useStyles = defineStyles(({ colors, scheme, tones }) => ({
   cell: {
     flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADIUS.small,
-    backgroundColor: colors.page,
+    backgroundColor: scheme === 'dark' ? colors.track : colors.page,
   },
   wideCell: { alignItems: 'stretch', paddingHorizontal: 8 },
   tentative: { borderWidth: 1, borderStyle: 'dashed', borderColor: colors.controlBorder },

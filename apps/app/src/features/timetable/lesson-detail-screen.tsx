@@ -1,12 +1,15 @@
 import { getLessonDetail } from '@sis/contract/timetable';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import { lazy, type ReactNode, Suspense } from 'react';
+import { StyleSheet } from 'react-native';
 import { useNavigator, useScreenParams } from '../../shell/navigation.ts';
 import { useProfile } from '../../shell/profile-context.ts';
 import { Screen } from '../../shell/screen.tsx';
 import { QueryView } from '../../sync/query-view.tsx';
 import { useQuery } from '../../sync/use-query.ts';
 import { Button } from '../../ui/button.tsx';
+import { Stack } from '../../ui/layout.tsx';
+import { useIsWideLayout } from '../../ui/theme.ts';
 import { useTimetableLabels } from './labels.ts';
 import { LessonFacts } from './lesson-facts.tsx';
 import { useTimetableTexts } from './texts.ts';
@@ -20,6 +23,7 @@ export function LessonDetailScreen(): ReactNode {
   const { navigate } = useNavigator();
   const { formatSlot } = useTimetableLabels();
   const isAdmin = useProfile().user.role === 'admin';
+  const hasTwoColumns = useIsWideLayout() && isAdmin;
   const [{ entryId, date }] = useScreenParams<'LessonDetail'>();
   const query = useQuery(getLessonDetail, { entryId, date });
   const lesson = query.data?.lesson;
@@ -41,16 +45,25 @@ export function LessonDetailScreen(): ReactNode {
     >
       <QueryView query={query}>
         {(detail) => (
-          <>
-            <LessonFacts detail={detail} />
+          <Stack style={hasTwoColumns && styles.columns}>
+            <Stack style={hasTwoColumns && styles.column}>
+              <LessonFacts detail={detail} />
+            </Stack>
             {isAdmin && (
-              <Suspense>
-                <LessonActions detail={detail} />
-              </Suspense>
+              <Stack style={hasTwoColumns && styles.column}>
+                <Suspense>
+                  <LessonActions detail={detail} />
+                </Suspense>
+              </Stack>
             )}
-          </>
+          </Stack>
         )}
       </QueryView>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  columns: { flexDirection: 'row' },
+  column: { flex: 1 },
+});

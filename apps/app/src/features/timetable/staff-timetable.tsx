@@ -7,7 +7,7 @@ import { Screen } from '../../shell/screen.tsx';
 import { useTabTexts } from '../../shell/tabs.ts';
 import { QueryView } from '../../sync/query-view.tsx';
 import { EmptyState } from '../../ui/empty-state.tsx';
-import { Stack } from '../../ui/layout.tsx';
+import { Row, Stack } from '../../ui/layout.tsx';
 import { SegmentedControl } from '../../ui/segmented-control.tsx';
 import { SelectPill } from '../../ui/select.tsx';
 import { useIsWideLayout } from '../../ui/theme.ts';
@@ -33,16 +33,7 @@ export function StaffTimetable(): ReactNode {
     <Screen
       title={tabTexts('Timetable')}
       width="wide"
-      headerRight={
-        <>
-          {view === 'student' && (
-            <View>
-              <SelectPill label={t('class')} {...pickers.class} />
-            </View>
-          )}
-          <SelectPill label={t(view)} {...pickers[view]} />
-        </>
-      }
+      headerRight={view !== 'student' && <SelectPill label={t(view)} {...pickers[view]} />}
     >
       <Stack style={isWideLayout && styles.wideToolbar}>
         <View style={isWideLayout && styles.wideViewPicker}>
@@ -53,6 +44,14 @@ export function StaffTimetable(): ReactNode {
             onChange={selectView}
           />
         </View>
+        {view === 'student' && (
+          <Row>
+            <View>
+              <SelectPill label={t('class')} {...pickers.class} />
+            </View>
+            <SelectPill label={t('student')} {...pickers.student} />
+          </Row>
+        )}
         <WeekNavigator cycle={weekQuery.data?.cycle} />
       </Stack>
       {owner ? (

@@ -78,6 +78,6 @@ export function WeekNavigator({ cycle }: { cycle: WeekCycle | null | undefined }
 }
 
 const styles = StyleSheet.create({
-  wideNavigator: { width: 400 },
+  wideNavigator: { width: 400, alignSelf: 'center' },
   todayButton: { minHeight: TOUCH_TARGET, paddingHorizontal: 12 },
 });

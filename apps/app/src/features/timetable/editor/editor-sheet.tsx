@@ -1,6 +1,7 @@
 import type { Directory } from '@sis/contract/directory';
 import type { ResolvedLesson } from '@sis/contract/lessons';
 import type { LessonDetail } from '@sis/contract/timetable';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
 import { useCommonTexts } from '../../../i18n/common-texts.ts';
 import { getErrorMessage } from '../../../i18n/error-texts.ts';
@@ -11,7 +12,9 @@ import { Sheet } from '../../../ui/sheet.tsx';
 import { joinParts, useTimetableLabels } from '../labels.ts';
 import { useEditorTexts } from './texts.ts';
 import type { ClashCheck } from './use-clash-check.ts';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
+
+/** The notice does not scroll, and must leave room for the form on a small phone. */
+const MAX_LISTED_CLASHES = 4;
 
 export interface LessonSheetProps {
   detail: LessonDetail;
@@ -32,7 +35,13 @@ function ClashNotice({ clashCheck: { query, messages } }: { clashCheck: ClashChe
     );
   }
   if (messages.length > 0) {
-    return <Banner tone="warning" title={t('clashes')} message={messages.join('\n')} />;
+    return (
+      <Banner
+        tone="warning"
+        title={t('clashes', { count: messages.length })}
+        message={messages.slice(0, MAX_LISTED_CLASHES).join('\n')}
+      />
+    );
   }
   return query.data ? <Banner tone="success" icon={CircleCheck} message={t('noClashes')} /> : null;
 }

@@ -85,7 +85,19 @@ export const useEditorTexts = defineTexts('timetableEditor', {
     sk: 'Kolízie sa nepodarilo overiť',
     en: 'Could not check for clashes',
   },
-  clashes: { cs: 'Kolize v rozvrhu', sk: 'Kolízia v rozvrhu', en: 'Timetable clash' },
+  clashes: {
+    cs: {
+      one: 'Kolize v rozvrhu',
+      few: '{{count}} kolize v rozvrhu',
+      other: '{{count}} kolizí v rozvrhu',
+    },
+    sk: {
+      one: 'Kolízia v rozvrhu',
+      few: '{{count}} kolízie v rozvrhu',
+      other: '{{count}} kolízií v rozvrhu',
+    },
+    en: { one: 'Timetable clash', other: '{{count}} timetable clashes' },
+  },
   teacherClash: {
     cs: '{{name}} už učí: {{lesson}}',
     sk: '{{name}} už učí: {{lesson}}',

@@ -8,7 +8,6 @@ import { useFormatters } from '../../../i18n/format.ts';
 import { type Query, useQuery } from '../../../sync/use-query.ts';
 import type { Option } from '../../../ui/option-sheet.tsx';
 import { toNamedOption, toPersonOption } from '../directory-options.ts';
-import { joinParts } from '../labels.ts';
 import { useEditorTexts } from './texts.ts';
 
 export interface ClashCheck {
@@ -43,7 +42,7 @@ export function useClashCheck(
   const bookings = query.data?.bookings ?? [];
 
   function describeBooking({ subjectName, audienceName, date }: LessonBooking): string {
-    return joinParts([subjectName, audienceName, formatDate(date, 'dayMonth')]);
+    return `${formatDate(date, 'dayMonth')} ${subjectName}, ${audienceName}`;
   }
 
   function markBusyOptions(
