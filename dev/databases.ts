@@ -12,6 +12,7 @@ import pg from 'pg';
 const INSUFFICIENT_PRIVILEGE = '42501';
 
 export interface TemporaryDatabase {
+  name: string;
   config: ConnectionConfig;
   pool: Pool;
   drop(): Promise<void>;
@@ -84,5 +85,5 @@ export async function createTemporaryDatabase(): Promise<TemporaryDatabase> {
     await drop();
     throw error;
   }
-  return { config, pool, drop };
+  return { name: databaseName, config, pool, drop };
 }

@@ -26,6 +26,7 @@ interface ServerProcessOptions {
 }
 
 export interface ServerProcess {
+  processId: number | undefined;
   waitUntilListening(): Promise<void>;
   /** Rejects when the process exits, and never resolves. */
   watchForExit(): Promise<never>;
@@ -58,6 +59,7 @@ export function startServerProcess(options: ServerProcessOptions): ServerProcess
   }
 
   return {
+    processId: child.pid,
     watchForExit,
     async waitUntilListening(): Promise<void> {
       const isListening = await Promise.race([

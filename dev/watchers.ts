@@ -22,7 +22,8 @@ export function startApiWatcher(port: number, settings: Record<string, string>):
       API_ENTRY_PATH,
     ],
     environment: { ...settings, HOST: LOOPBACK_HOST, PORT: String(port) },
-    ignoredOutput: API_STARTUP_OUTPUT,
+    // tsx reports a forced kill on Ctrl-C, which reaches it both directly and through `stop`.
+    ignoredOutput: [...API_STARTUP_OUTPUT, /Previous process hasn't exited/],
   });
 }
 

@@ -7,9 +7,12 @@ import type {
   SampleMark,
 } from '../model.ts';
 import type { AssessmentKind } from '../profiles/profile.ts';
-import { getItem } from '../random.ts';
+import { getItem, type Random } from '../random.ts';
 import type { YearContext } from './context.ts';
 
+const MIN_ASSESSMENT_COUNT = 2;
+const MAX_ASSESSMENT_COUNT = 9;
+const LESSONS_PER_ASSESSMENT = 16;
 const NOTE_RATE = 0.12;
 const PRACTICAL_KIND: AssessmentKind = { title: '', type: 'other', weight: 2 };
 
@@ -39,14 +42,32 @@ function generateResult(
   };
 }
 
-/** Splits one course's lessons of a semester into equal spans and picks a lesson from each. */
+/** Splits `lessons` into `spanCount` equal spans and picks a lesson from each. */
+function pickSpreadLessons(
+  lessons: SampleLesson[],
+  spanCount: number,
+  random: Random,
+): SampleLesson[] {
+  return Array.from({ length: spanCount }, (_, index) =>
+    getItem(
+      lessons,
+      Math.floor(((index + random.nextFloat(0.2, 0.9)) / spanCount) * lessons.length),
+    ),
+  );
+}
+
+/** `lessons` are those of one course in one semester. */
 function pickAssessedLessons(
-  { profile, random }: YearContext,
+  { profile, now, random }: YearContext,
   lessons: SampleLesson[],
 ): SampleLesson[] {
-  const length = profile.assessmentsPerSemester ?? Math.min(9, 2 + Math.round(lessons.length / 16));
-  return Array.from({ length }, (_, index) =>
-    getItem(lessons, Math.floor(((index + random.nextFloat(0.2, 0.9)) / length) * lessons.length)),
+  const hasEnded = ({ endsAt }: SampleLesson): boolean => endsAt <= now;
+  if (profile.assessmentsPerSemester) {
+    return pickSpreadLessons(lessons.filter(hasEnded), profile.assessmentsPerSemester, random);
+  }
+  const plannedCount = MIN_ASSESSMENT_COUNT + Math.round(lessons.length / LESSONS_PER_ASSESSMENT);
+  return pickSpreadLessons(lessons, Math.min(plannedCount, MAX_ASSESSMENT_COUNT), random).filter(
+    hasEnded,
   );
 }
 
@@ -56,7 +77,7 @@ function generateCourseAssessments(
   lessons: SampleLesson[],
   absentMarksByLesson: Map<SampleLesson, SampleMark[]>,
 ): SampleAssessment[] {
-  const { profile, now, random } = context;
+  const { profile, random } = context;
   const kinds = syllabus.isPractical ? [PRACTICAL_KIND] : profile.assessmentKinds;
   const abilities = students.map(({ id, meanGrade }) => ({
     studentId: id,
@@ -65,7 +86,6 @@ function generateCourseAssessments(
 
   return [...groupBy(lessons, ({ semesterId }) => semesterId).values()]
     .flatMap((semesterLessons) => pickAssessedLessons(context, semesterLessons))
-    .filter(({ endsAt }) => endsAt <= now)
     .map((lesson, index) => {
       const kind = getItem(kinds, index % kinds.length);
       const absentIds = new Set(absentMarksByLesson.get(lesson)?.map(({ studentId }) => studentId));

@@ -19,7 +19,7 @@ export interface SchoolProfile extends NewSchool {
   syllabuses: Syllabus[];
   /** Courses cycle through these. */
   assessmentKinds: AssessmentKind[];
-  /** The default grows with a course's weekly hours. */
+  /** A fixed count, even for an unfinished semester. The default grows with a course's weekly hours. */
   assessmentsPerSemester?: number;
   /** The probability that a lesson of the last days is missing from the class book. */
   unrecordedLessonRate: number;
