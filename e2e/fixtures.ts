@@ -22,12 +22,13 @@ export async function openTab(page, name) {
 }
 
 export const test = base.extend({
+  webBuildDirectory: [WEB_BUILD_DIRECTORY, { scope: 'worker', option: true }],
+
   /** The real server with its job worker and the browser build; one for each Playwright worker. */
   workerServer: [
-    // oxlint-disable-next-line no-empty-pattern -- Playwright requires a destructuring pattern here.
-    async ({}, provide) => {
+    async ({ webBuildDirectory }, provide) => {
       const server = await createTestServer();
-      await serveWebApp(server.fastify, WEB_BUILD_DIRECTORY);
+      await serveWebApp(server.fastify, webBuildDirectory);
       server.services.config.publicUrl = await server.fastify.listen({
         host: '127.0.0.1',
         port: 0,

@@ -3,7 +3,6 @@ import { enableScreens } from 'react-native-screens';
 import { createApp } from '../src/create-app.tsx';
 import { i18n } from '../src/i18n/i18n.ts';
 import { browserPlatform } from '../src/platform/browser.ts';
-import { createBrowserUpdates } from '../src/platform/updates/browser.ts';
 
 // Without this, inactive tabs stay laid out and the Tab key walks into them.
 enableScreens();
@@ -14,5 +13,4 @@ function setDocumentLanguage(language: string): void {
 setDocumentLanguage(i18n.language);
 i18n.on('languageChanged', setDocumentLanguage);
 
-createBrowserUpdates();
 registerRootComponent(createApp(browserPlatform));

@@ -45,6 +45,9 @@ export function createTestPlatform(
       subscribe: () => () => {},
       clearCurrentUrl() {},
     },
+    openSocket: () => ({ send() {}, close() {} }),
+    files: { sources: ['document', 'photoLibrary', 'camera'], deleteLocalCopies: async () => {} },
+    updates: { version: '1.0.0', isEnabled: false },
     ...overrides,
   };
 }

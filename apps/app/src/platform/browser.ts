@@ -1,9 +1,11 @@
 import { BrowserDateInput } from './date-input/browser.tsx';
+import { browserFiles } from './files/browser.ts';
 import { browserLinks } from './links/browser.ts';
 import { subscribeToNetwork } from './network/device.ts';
 import type { Platform } from './platform.ts';
 import { browserStorage, browserTabStorage } from './storage/browser.ts';
 import { browserTabs } from './tabs/browser.ts';
+import { createBrowserUpdates } from './updates/browser.ts';
 import { subscribeToUserActivity } from './user-activity/browser.ts';
 
 export const browserPlatform: Platform = {
@@ -17,4 +19,7 @@ export const browserPlatform: Platform = {
   tabs: browserTabs,
   subscribeToNetwork,
   links: browserLinks,
+  openSocket: (url) => new WebSocket(url),
+  files: browserFiles,
+  updates: createBrowserUpdates(),
 };

@@ -2,11 +2,13 @@ import Constants from 'expo-constants';
 import { randomUUID } from 'expo-crypto';
 import { phoneRefreshTokenStore } from './credentials/phone.ts';
 import { PhoneDateInput } from './date-input/phone.tsx';
+import { phoneFiles } from './files/phone.ts';
 import { createPhoneLinks } from './links/phone.ts';
 import { subscribeToNetwork } from './network/device.ts';
 import type { Platform } from './platform.ts';
 import { phoneStorage } from './storage/phone.ts';
 import { createPhoneTabs } from './tabs/phone.ts';
+import { phoneUpdates } from './updates/phone.ts';
 
 const serverUrl: string = Constants.expoConfig?.extra?.serverUrl;
 
@@ -21,4 +23,7 @@ export const phonePlatform: Platform = {
   tabs: createPhoneTabs(),
   subscribeToNetwork,
   links: createPhoneLinks(serverUrl),
+  openSocket: (url) => new WebSocket(url),
+  files: phoneFiles,
+  updates: phoneUpdates,
 };

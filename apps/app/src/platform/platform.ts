@@ -2,9 +2,11 @@ import { type ComponentType, createContext } from 'react';
 import { useRequiredContext } from '../use-required-context.ts';
 import type { RefreshTokenStore } from './credentials/types.ts';
 import type { DateInputProps } from './date-input/types.ts';
+import type { DeviceFiles } from './files/types.ts';
 import type { Links } from './links/types.ts';
 import type { DeviceStorage } from './storage/types.ts';
 import type { Tabs } from './tabs/types.ts';
+import type { AppUpdates } from './updates/types.ts';
 
 /** Returns the function that unsubscribes. */
 type Subscribe = (listener: () => void) => () => void;
@@ -30,6 +32,9 @@ export interface Platform {
   /** Reports that the device has gained, lost or changed its network. */
   subscribeToNetwork: Subscribe;
   links: Links;
+  openSocket: (url: string) => WebSocket;
+  files: DeviceFiles;
+  updates: AppUpdates;
 }
 
 export const PlatformContext = createContext<Platform | null>(null);

@@ -1,0 +1,35 @@
+import { useEffect } from 'react';
+import { AppState } from 'react-native';
+import { showToast } from '../../ui/toast.tsx';
+import { useUpdateTexts } from './texts.ts';
+import { useUpdateMonitor } from './update-monitor.ts';
+
+const CHECK_INTERVAL_MS = 60 * 60_000;
+
+/** Checks at start, on return to the foreground and hourly, and announces a downloaded version. */
+export function BackgroundUpdateCheck(): null {
+  const t = useUpdateTexts();
+  const { status, checkForUpdate } = useUpdateMonitor();
+
+  useEffect(() => {
+    void checkForUpdate();
+    const timer = setInterval(checkForUpdate, CHECK_INTERVAL_MS);
+    const subscription = AppState.addEventListener('change', (appState) => {
+      if (appState === 'active') {
+        void checkForUpdate();
+      }
+    });
+    return () => {
+      clearInterval(timer);
+      subscription.remove();
+    };
+  }, [checkForUpdate]);
+
+  useEffect(() => {
+    if (status === 'ready') {
+      showToast(t('readyToast'), 'info');
+    }
+  }, [status, t]);
+
+  return null;
+}

@@ -1,0 +1,42 @@
+import { useSyncExternalStore } from 'react';
+import { usePlatform } from '../../platform/platform.ts';
+import type { AppUpdates } from '../../platform/updates/types.ts';
+import { createObservable } from '../../session/observable.ts';
+
+export type UpdateStatus = 'unchecked' | 'checking' | 'upToDate' | 'ready' | 'failed';
+
+/** Shares one update check, and its result, among the screens and profiles of the running app. */
+class UpdateMonitor {
+  readonly status = createObservable<UpdateStatus>('unchecked');
+  readonly #updates: AppUpdates;
+
+  constructor(updates: AppUpdates) {
+    this.#updates = updates;
+  }
+
+  readonly checkForUpdate = async (): Promise<void> => {
+    if (!this.#updates.isEnabled || ['checking', 'ready'].includes(this.status.getValue())) {
+      return;
+    }
+    this.status.setValue('checking');
+    try {
+      const isReady = await this.#updates.downloadUpdate();
+      this.status.setValue(isReady ? 'ready' : 'upToDate');
+    } catch {
+      this.status.setValue('failed');
+    }
+  };
+}
+
+const monitors = new WeakMap<AppUpdates, UpdateMonitor>();
+
+function getMonitor(updates: AppUpdates): UpdateMonitor {
+  const monitor = monitors.get(updates) ?? new UpdateMonitor(updates);
+  monitors.set(updates, monitor);
+  return monitor;
+}
+
+export function useUpdateMonitor(): { status: UpdateStatus; checkForUpdate: () => Promise<void> } {
+  const { status, checkForUpdate } = getMonitor(usePlatform().updates);
+  return { status: useSyncExternalStore(status.subscribe, status.getValue), checkForUpdate };
+}

@@ -1,0 +1,49 @@
+import { execFile } from 'node:child_process';
+import { cp } from 'node:fs/promises';
+import { join } from 'node:path';
+import { promisify } from 'node:util';
+import { WEB_BUILD_DIRECTORY } from '@sis/server/http/web-app';
+import { expect, openTab, test } from './fixtures.ts';
+
+const DEPLOYMENT_DIRECTORY = join(WEB_BUILD_DIRECTORY, '../web-update-test');
+const BUILD_TIMEOUT_MS = 400_000;
+
+test.use({ webBuildDirectory: DEPLOYMENT_DIRECTORY });
+
+function deployNewBuild(version) {
+  return promisify(execFile)(
+    'npm',
+    ['run', 'build', '-w', '@sis/app', '--', DEPLOYMENT_DIRECTORY],
+    { env: { ...process.env, APP_VERSION: version } },
+  );
+}
+
+test(
+  'a downloaded update starts only after the tap, and a draft survives it',
+  { tag: '@check-12' },
+  async ({ signInAs, school }) => {
+    test.setTimeout(BUILD_TIMEOUT_MS);
+    await cp(WEB_BUILD_DIRECTORY, DEPLOYMENT_DIRECTORY, { recursive: true });
+    const page = await signInAs(school.mathTeacher, { serviceWorkers: 'allow' });
+    await page.waitForFunction(() => navigator.serviceWorker.controller !== null);
+    await page.getByRole('button', { name: 'Matematika' }).first().click();
+    await page.getByRole('textbox', { name: 'Téma' }).fill('Sčítání zlomků');
+    const lessonUrl = page.url();
+    await page.getByRole('button', { name: 'Zpět' }).click();
+    await openTab(page, 'Nastavení');
+    await page.getByRole('button', { name: 'Aktualizace aplikace' }).click();
+    const oldVersion = await page.getByText(/^Verze /).textContent();
+
+    await deployNewBuild('99.0.0');
+    await page.getByRole('button', { name: 'Zkontrolovat nyní' }).click();
+    const restartButton = page.getByRole('button', { name: 'Restartovat a použít' });
+    await expect(restartButton).toBeVisible();
+    await expect(page.getByText(oldVersion)).toBeVisible();
+    await page.screenshot({ path: '/tmp/s1.png' });
+
+    await restartButton.click();
+    await expect(page.getByText('Verze 99.0.0')).toBeVisible();
+    await page.goto(lessonUrl);
+    await expect(page.getByRole('textbox', { name: 'Téma' })).toHaveValue('Sčítání zlomků');
+  },
+);
