@@ -1,5 +1,5 @@
 import { execFile } from 'node:child_process';
-import { cp } from 'node:fs/promises';
+import { cp, mkdir } from 'node:fs/promises';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { WEB_BUILD_DIRECTORY } from '@sis/server/http/web-app';
@@ -8,6 +8,8 @@ import { expect, openTab, test } from './fixtures.ts';
 const DEPLOYMENT_DIRECTORY = join(WEB_BUILD_DIRECTORY, '../web-update-test');
 const BUILD_TIMEOUT_MS = 400_000;
 
+// The server starts before the test deploys its first build here.
+await mkdir(DEPLOYMENT_DIRECTORY, { recursive: true });
 test.use({ webBuildDirectory: DEPLOYMENT_DIRECTORY });
 
 function deployNewBuild(version) {
@@ -39,7 +41,6 @@ test(
     const restartButton = page.getByRole('button', { name: 'Restartovat a použít' });
     await expect(restartButton).toBeVisible();
     await expect(page.getByText(oldVersion)).toBeVisible();
-    await page.screenshot({ path: '/tmp/s1.png' });
 
     await restartButton.click();
     await expect(page.getByText('Verze 99.0.0')).toBeVisible();

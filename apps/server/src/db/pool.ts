@@ -11,16 +11,15 @@ const TEXT_ARRAY_OID = 1009;
 export type ConnectionConfig = pg.PoolConfig;
 export type Pool = pg.Pool;
 
-/** Resolves `databaseUrl`. Without one it connects as psql does: `PG*` variables, then the socket. */
+/** Resolves `databaseUrl`. What it leaves out follows psql: `PG*` variables, the socket, the OS user. */
 export function resolveConnectionConfig(databaseUrl: string | undefined): ConnectionConfig {
-  if (databaseUrl) {
-    return parseIntoClientConfig(databaseUrl);
-  }
-  const socketName = `.s.PGSQL.${process.env.PGPORT ?? 5432}`;
+  const config = databaseUrl ? parseIntoClientConfig(databaseUrl) : {};
+  const socketName = `.s.PGSQL.${config.port ?? process.env.PGPORT ?? 5432}`;
   const socketDirectory = SOCKET_DIRECTORIES.find((path) => existsSync(`${path}/${socketName}`));
   return {
-    host: process.env.PGHOST ?? socketDirectory,
-    user: process.env.PGUSER ?? userInfo().username,
+    ...config,
+    host: config.host || process.env.PGHOST || socketDirectory,
+    user: config.user || process.env.PGUSER || userInfo().username,
   };
 }
 
