@@ -1,22 +1,32 @@
 import type { Feature } from './feature.ts';
 import { accountsFeature } from './features/accounts/feature.ts';
+import { assignmentsFeature } from './features/assignments/feature.ts';
 import { attendanceFeature } from './features/attendance/feature.ts';
 import { classBookFeature } from './features/class-book/feature.ts';
 import { directoryFeature } from './features/directory/feature.ts';
+import { excusesFeature } from './features/excuses/feature.ts';
 import { filesFeature } from './features/files/feature.ts';
 import { gradesFeature } from './features/grades/feature.ts';
+import { messagesFeature } from './features/messages/feature.ts';
+import { notificationsFeature } from './features/notifications/feature.ts';
 import { profileFeature } from './features/profile/feature.ts';
+import { reportCardsFeature } from './features/report-cards/feature.ts';
 import { timetableFeature } from './features/timetable/feature.ts';
 import { updatesFeature } from './features/updates/feature.ts';
 
 export const features: Feature[] = [
   accountsFeature,
+  assignmentsFeature,
   attendanceFeature,
   classBookFeature,
   directoryFeature,
+  excusesFeature,
   filesFeature,
   gradesFeature,
+  messagesFeature,
+  notificationsFeature,
   profileFeature,
+  reportCardsFeature,
   timetableFeature,
   updatesFeature,
 ];

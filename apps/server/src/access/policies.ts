@@ -5,7 +5,10 @@ import { auditPolicies } from './policies/audit.ts';
 import { excusePolicies } from './policies/excuses.ts';
 import { filePolicies } from './policies/files.ts';
 import { gradePolicies } from './policies/grades.ts';
+import { messagePolicies } from './policies/messages.ts';
+import { notificationPolicies } from './policies/notifications.ts';
 import { peoplePolicies } from './policies/people.ts';
+import { reportCardPolicies } from './policies/report-cards.ts';
 import { schoolPolicies } from './policies/school.ts';
 import { updatePolicies } from './policies/updates.ts';
 import type { Policies } from './policy.ts';
@@ -19,7 +22,10 @@ export const policies: Policies = {
   ...excusePolicies,
   ...filePolicies,
   ...gradePolicies,
+  ...messagePolicies,
+  ...notificationPolicies,
   ...peoplePolicies,
+  ...reportCardPolicies,
   ...schoolPolicies,
   ...updatePolicies,
 };
