@@ -1,10 +1,7 @@
 import { groupBy } from '@sis/rules/collections';
+import type { LessonDescription } from '../features/imports/timetable/lesson-summary.ts';
 import type { LeftOutReason } from '../features/imports/timetable/plan/select-lessons.ts';
-import type {
-  LessonDescription,
-  NameChanges,
-  TimetableImportSummary,
-} from '../features/imports/timetable/summary.ts';
+import type { NameChanges, TimetableImportSummary } from '../features/imports/timetable/summary.ts';
 
 const WEEKDAY_NAMES = [
   'Monday',

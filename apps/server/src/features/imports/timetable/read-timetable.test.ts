@@ -154,6 +154,10 @@ describe('Untis', () => {
     ]);
   });
 
+  test('a first row with no lesson number is not taken for headings', () => {
+    expect(readFile(`${UNTIS_ROW.slice(1)}\n${UNTIS_ROW}`).lessons).toHaveLength(2);
+  });
+
   test('the rows of two classes and two teachers in one room are one lesson', () => {
     const rows = ['7.A;Nov', '7.B;Nov', '7.A;Dvo', '7.B;Dvo'].map(
       (fields) => `1;${fields};M;204;2;3`,

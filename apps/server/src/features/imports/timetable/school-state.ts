@@ -1,8 +1,9 @@
+import { groupBy } from '@sis/rules/collections';
 import type { Country } from '@sis/rules/country';
 import type { IsoDate } from '@sis/rules/dates';
 import type { Selectable } from 'kysely';
 import type { Actor } from '../../../access/actor.ts';
-import { isAnyOf, selectArray } from '../../../db/expressions.ts';
+import { isAnyOf } from '../../../db/expressions.ts';
 import type { Database, TableName, Tables } from '../../../db/tables.ts';
 import { createError } from './notices.ts';
 
@@ -30,7 +31,7 @@ export interface SchoolState {
   classes: Row<'class'>[];
   groups: Row<'studentGroup'>[];
   groupIdsWithMembers: Set<string>;
-  courses: Row<'courseLabel'>[];
+  courses: Row<'course'>[];
   audiences: Row<'courseAudience'>[];
   courseTeachers: Row<'courseTeacher'>[];
   entries: StoredEntry[];
@@ -59,28 +60,39 @@ async function findSchoolYear(
   return schoolYear;
 }
 
-function listEntries(db: Database, courseIds: string[]): Promise<StoredEntry[]> {
-  return db
-    .selectFrom('timetableEntry as entry')
+/**
+ * Reads each table on its own. The planner's statistics know nothing of a school that was just
+ * imported, and under them a join or correlated subquery takes quadratic time.
+ */
+async function listEntries(
+  db: Database,
+  courseIds: string[],
+  yearStartDate: IsoDate,
+): Promise<StoredEntry[]> {
+  const entries = await db
+    .selectFrom('timetableEntry')
     .selectAll()
-    .select((builder) => [
-      selectArray(
-        builder.selectFrom('entryTeacher').select('teacherId').whereRef('entryId', '=', 'entry.id'),
-      ).as('teacherIds'),
-      selectArray(
-        builder.selectFrom('entryRoom').select('roomId').whereRef('entryId', '=', 'entry.id'),
-      ).as('roomIds'),
-      builder
-        .selectFrom('lesson')
-        .select('date')
-        .whereRef('entryId', '=', 'entry.id')
-        .orderBy('date', 'desc')
-        .limit(1)
-        .as('lastRecordedDate'),
-    ])
-    .where(isAnyOf('entry.courseId', courseIds))
+    .where(isAnyOf('courseId', courseIds))
     .orderBy('validFrom')
     .execute();
+  const teachers = await db.selectFrom('entryTeacher').select(['entryId', 'teacherId']).execute();
+  const rooms = await db.selectFrom('entryRoom').select(['entryId', 'roomId']).execute();
+  const lastLessons = await db
+    .selectFrom('lesson')
+    .select(({ fn }) => ['entryId', fn.max('date').as('date')])
+    .where('date', '>=', yearStartDate)
+    .groupBy('entryId')
+    .execute();
+
+  const teachersByEntryId = groupBy(teachers, ({ entryId }) => entryId);
+  const roomsByEntryId = groupBy(rooms, ({ entryId }) => entryId);
+  const datesByEntryId = new Map(lastLessons.map(({ entryId, date }) => [entryId, date]));
+  return entries.map((entry) => ({
+    ...entry,
+    teacherIds: teachersByEntryId.get(entry.id)?.map(({ teacherId }) => teacherId) ?? [],
+    roomIds: roomsByEntryId.get(entry.id)?.map(({ roomId }) => roomId) ?? [],
+    lastRecordedDate: datesByEntryId.get(entry.id) ?? null,
+  }));
 }
 
 async function listGroupIdsWithMembers(db: Database, today: IsoDate): Promise<Set<string>> {
@@ -109,12 +121,7 @@ export async function loadSchoolState(
 ): Promise<SchoolState> {
   const schoolYear = await findSchoolYear(db, today, startDate);
   const isInYear = isAnyOf('schoolYearId', [schoolYear.id]);
-  const courses = await db
-    .selectFrom('courseLabel')
-    .selectAll()
-    .where(isInYear)
-    .orderBy('id')
-    .execute();
+  const courses = await db.selectFrom('course').selectAll().where(isInYear).orderBy('id').execute();
   const courseIds = courses.map(({ id }) => id);
   const isInCourses = isAnyOf('courseId', courseIds);
   return {
@@ -148,7 +155,7 @@ export async function loadSchoolState(
       .where(isInCourses)
       .orderBy('validFrom')
       .execute(),
-    entries: await listEntries(db, courseIds),
+    entries: await listEntries(db, courseIds, schoolYear.startDate),
     oneDayChanges: await db
       .selectFrom('timetableChange')
       .selectAll()

@@ -5,7 +5,6 @@ import { cleanText, DAYS_PER_WEEK, MAX_PERIOD_KEY, parseInteger } from './fields
 
 const DELIMITERS = [';', ',', '\t', '|'];
 const SAMPLE_LENGTH = 4096;
-const MIN_FIELD_COUNT = 7;
 
 /** The user picks both characters when exporting. */
 export interface UntisDialect {
@@ -20,6 +19,12 @@ function isInteger(text = ''): boolean {
 function isLessonRow(fields: string[]): boolean {
   const [lessonNumber, , , , , day, period] = fields;
   return isInteger(lessonNumber) && /^\s*[1-7]\s*$/.test(day ?? '') && isInteger(period);
+}
+
+/** Recognizes a title or headings that were added in a spreadsheet. */
+function isHeadingRow(fields: string[]): boolean {
+  const [lessonNumber, , , , , day, period] = fields;
+  return ![lessonNumber, day, period].some(isInteger);
 }
 
 /** Returns the dialect in which `text` starts with GPU001 rows, or undefined if there is none. */
@@ -58,10 +63,7 @@ export function readUntisTimetable(text: string, dialect: UntisDialect): SourceT
   if (error) {
     throw createError('malformedRow', { cause: error.message }, (error.row ?? 0) + 1);
   }
-  // Skips a title or headings that were added in a spreadsheet.
-  const firstIndex = data.findIndex(
-    (fields) => fields.length >= MIN_FIELD_COUNT && isInteger(fields[0]),
-  );
+  const firstIndex = data.findIndex((fields) => !isHeadingRow(fields));
   const lessons = data.flatMap((rawFields, index) => {
     const fields = rawFields.map(cleanText);
     return index >= firstIndex && fields.some(Boolean) ? [readRow(fields, index + 1)] : [];
