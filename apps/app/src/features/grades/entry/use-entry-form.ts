@@ -138,6 +138,10 @@ export function useEntryForm({ course, column, students, defaultDate }: EntryOpt
   }
 
   function setMark(student: CourseStudent, mark: Mark): void {
+    // The running save does not include this mark and then discards the draft.
+    if (form.isSubmitting) {
+      return;
+    }
     const change = findChange(student.id) ?? {
       studentId: student.id,
       studentName: formatRosterName(student),

@@ -71,11 +71,10 @@ function SemesterGrades({ studentId, semester, subjects }: SemesterGradesProps):
     .flatMap(({ name, grades }) => grades.map((grade) => ({ ...grade, subjectName: name })))
     .sort((left, right) => Date.parse(left.updatedAt) - Date.parse(right.updatedAt))
     .reverse();
-  const [newestGrade] = gradesNewestFirst;
-  const isNew = useNewGrades(`${studentId}:${semester.id}`, newestGrade?.updatedAt);
-  const newestGrades = gradesNewestFirst
-    .filter((grade) => grade === newestGrade || isNew(grade))
-    .slice(0, MAX_NEWEST_GRADE_COUNT);
+  const isNew = useNewGrades(`${studentId}:${semester.id}`, gradesNewestFirst);
+  const newGrades = gradesNewestFirst.filter(isNew).slice(0, MAX_NEWEST_GRADE_COUNT);
+  const newestGrades = newGrades.length > 0 ? newGrades : gradesNewestFirst.slice(0, 1);
+  const [newestGrade] = newestGrades;
   const selectedSubject =
     subjects.find(({ id }) => id === (params.subjectId ?? newestGrade?.subjectId)) ?? subjects[0];
 

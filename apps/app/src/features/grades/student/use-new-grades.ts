@@ -8,21 +8,25 @@ import { usePreference } from '../../../sync/use-preference.ts';
 /** On a device's first visit, grades of this many past days count as new. */
 const FIRST_VISIT_DAY_COUNT = 2;
 
-/** Returns a test for grades that were saved or changed since this device last showed `listKey`. */
-export function useNewGrades(
-  listKey: string,
-  latestUpdatedAt: string | undefined,
-): (grade: Grade) => boolean {
-  const today = useToday();
+/** A timestamp alone would miss a grade that was made offline and reached the server later. */
+function getVersionKey({ id, updatedAt }: Grade): string {
+  return `${id}@${updatedAt}`;
+}
+
+/** Returns a test for grades that were added or changed since this device last showed `listKey`. */
+export function useNewGrades(listKey: string, grades: Grade[]): (grade: Grade) => boolean {
+  const firstVisitCutoff = addDays(useToday(), -FIRST_VISIT_DAY_COUNT);
   const isFocused = useIsFocused();
-  const [seenUntil, setSeenUntil] = usePreference(`grades-seen:${listKey}`);
-  const [seenUntilAtMount] = useState(seenUntil ?? addDays(today, -FIRST_VISIT_DAY_COUNT));
+  const [storedKeys, setStoredKeys] = usePreference(`grades-seen:${listKey}`);
+  const [keysAtMount] = useState(() => storedKeys?.split(','));
+  const currentKeys = grades.map(getVersionKey).join(',');
 
   useEffect(() => {
-    if (isFocused && latestUpdatedAt && latestUpdatedAt > (seenUntil ?? '')) {
-      setSeenUntil(latestUpdatedAt);
+    if (isFocused && currentKeys !== storedKeys) {
+      setStoredKeys(currentKeys);
     }
-  }, [isFocused, latestUpdatedAt, seenUntil, setSeenUntil]);
+  }, [currentKeys, isFocused, setStoredKeys, storedKeys]);
 
-  return ({ updatedAt }) => updatedAt > seenUntilAtMount;
+  return (grade) =>
+    keysAtMount ? !keysAtMount.includes(getVersionKey(grade)) : grade.updatedAt > firstVisitCutoff;
 }
