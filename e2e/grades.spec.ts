@@ -174,3 +174,33 @@ test('in the holidays the date defaults to the last open day', async ({
   const page = await signInAs(school.mathTeacher, { path: getEntryPath(school) });
   await expect(page.getByRole('alert')).toContainText('nastaveno datum 30. 6. 2027');
 });
+
+test('a course never opened is graded and corrected offline', async ({
+  signInAs,
+  server,
+  school,
+}) => {
+  const page = await signInAs(school.mathTeacher, { path: '/grades' });
+  const prefetch = page.waitForEvent('requestfinished', (request) =>
+    request.url().includes('/gradebook'),
+  );
+  await page.reload();
+  await prefetch;
+  const courseButton = page.getByRole('button', { name: 'Matematika · 7.A', exact: true });
+  await expect(courseButton).toBeVisible();
+  await page.context().setOffline(true);
+
+  await courseButton.click();
+  await gradeEva(page, { value: '3', weight: 1, date: TEST_TODAY });
+  await getButton(page, `${EVA}, Písemná práce: 3 · Čeká na odeslání`).click();
+  await getValueButton(page, 'Známka', '2').click();
+  await getButton(page, 'Uložit').click();
+  await expect(getAverageCell(page, EVA)).toHaveText('2,00');
+
+  await page.context().setOffline(false);
+  const storedGrades = server.db
+    .selectFrom('grade')
+    .select('value')
+    .where('schoolId', '=', school.id);
+  await expect.poll(() => storedGrades.execute()).toEqual([{ value: '2' }]);
+});

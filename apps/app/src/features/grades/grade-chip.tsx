@@ -14,10 +14,11 @@ export function GradeChip({ text, isLarge, isHighlighted }: GradeChipProps): Rea
   return (
     <View style={[styles.chip, isLarge && styles.large, isHighlighted && styles.highlighted]}>
       <Text
+        align="center"
         variant={isLarge && text.length <= 2 ? 'heading' : 'label'}
         color={isHighlighted ? 'onSolid' : 'default'}
       >
-        {text}
+        {isLarge ? text.replace('/', '\n/') : text}
       </Text>
     </View>
   );

@@ -95,17 +95,20 @@ export function DetailsCard({ course, form, hint }: DetailsCardProps): ReactNode
   const { colors } = useTheme();
   return (
     <Card style={styles.card}>
-      <TextInput
-        aria-label={t('title')}
-        placeholder={t('titlePlaceholder')}
-        placeholderTextColor={colors.mutedText}
-        maxLength={MAX_TITLE_LENGTH}
-        enterKeyHint="done"
-        value={form.values.title}
-        onChangeText={(title) => form.setValue('title', title)}
-        style={[controlStyles.inputText, styles.title]}
-      />
-      <Row wrap gap={4}>
+      <Row gap={4}>
+        <TextInput
+          aria-label={t('title')}
+          placeholder={t('titlePlaceholder')}
+          placeholderTextColor={colors.mutedText}
+          maxLength={MAX_TITLE_LENGTH}
+          enterKeyHint="done"
+          value={form.values.title}
+          onChangeText={(title) => form.setValue('title', title)}
+          style={[controlStyles.inputText, styles.title]}
+        />
+        <DatePill {...form.bindField('date')} course={course} />
+      </Row>
+      <Row wrap>
         <SelectPill
           {...form.bindField('type')}
           label={t('type')}
@@ -119,7 +122,6 @@ export function DetailsCard({ course, form, hint }: DetailsCardProps): ReactNode
             label: t('weightNumber', { weight }),
           }))}
         />
-        <DatePill {...form.bindField('date')} course={course} />
       </Row>
       {Boolean(hint) && (
         <Text variant="caption" color="muted" style={styles.hint}>
@@ -131,8 +133,10 @@ export function DetailsCard({ course, form, hint }: DetailsCardProps): ReactNode
 }
 
 const styles = StyleSheet.create({
-  card: { padding: 8, paddingTop: 4, gap: 4 },
+  card: { padding: 8, gap: 4 },
   title: {
+    flex: 1,
+    minWidth: 0,
     minHeight: TOUCH_TARGET,
     paddingHorizontal: 8,
     borderRadius: RADIUS.small,

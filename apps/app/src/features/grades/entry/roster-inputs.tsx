@@ -61,7 +61,6 @@ export function PointsInput({
       inputMode="decimal"
       enterKeyHint="next"
       submitBehavior="submit"
-      selectTextOnFocus
       value={isTypedTextCurrent ? typedText : valueText}
       onChangeText={(newText) => {
         setTypedText(newText);

@@ -60,7 +60,12 @@ function RosterRow({
     <View style={styles.row}>
       <Row gap={0}>
         <Touchable tabIndex={-1} onPress={onOpen} style={styles.name}>
-          <Text numberOfLines={2} style={styles.familyName}>
+          <Text
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            minimumFontScale={0.8}
+            style={styles.familyName}
+          >
             {student.familyName}
           </Text>
           <Text variant="caption" color={isAbsent ? 'danger' : 'muted'}>

@@ -1,4 +1,4 @@
-import { type ComponentRef, type ReactNode, useRef } from 'react';
+import { type ComponentRef, type ReactNode, useRef, useState } from 'react';
 import { RefreshControl, ScrollView, useWindowDimensions, View } from 'react-native';
 import { usePullToRefresh } from '../../../shell/screen.tsx';
 import { Card } from '../../../ui/card.tsx';
@@ -7,13 +7,19 @@ import { defineStyles, useIsWideLayout } from '../../../ui/theme.ts';
 const SIZES = {
   narrow: {
     leadingWidth: 112,
-    columnWidth: 60,
+    columnWidth: 53,
     trailingWidth: 60,
     headerHeight: 68,
     rowHeight: 48,
   },
   wide: { leadingWidth: 208, columnWidth: 84, trailingWidth: 84, headerHeight: 68, rowHeight: 44 },
 };
+
+/** Fits a whole number of columns, because a clipped "14,5/20" would read as "4,5/20". */
+function fitColumnWidth(minWidth: number, viewportWidth: number): number {
+  const columnCount = Math.floor(viewportWidth / minWidth);
+  return columnCount === 0 ? minWidth : viewportWidth / columnCount;
+}
 
 interface FrozenTableProps<RowItem, ColumnItem> {
   rows: RowItem[];
@@ -43,10 +49,12 @@ export function FrozenTable<RowItem extends { id: string }, ColumnItem extends {
   const sizes = SIZES[useIsWideLayout() ? 'wide' : 'narrow'];
   const headerScroll = useRef<ComponentRef<typeof ScrollView>>(null);
   const bodyScroll = useRef<ComponentRef<typeof ScrollView>>(null);
+  const [viewportWidth, setViewportWidth] = useState(0);
 
   const leadingStyle = [styles.leading, { width: sizes.leadingWidth }];
   const trailingStyle = [styles.trailing, { width: sizes.trailingWidth * fontScale }];
-  const cellStyle = [styles.cell, { width: sizes.columnWidth * fontScale }];
+  const columnWidth = fitColumnWidth(sizes.columnWidth * fontScale, viewportWidth);
+  const cellStyle = [styles.cell, { width: columnWidth }];
 
   function renderRows(renderContent: (row: RowItem) => ReactNode): ReactNode {
     return rows.map((row) => (
@@ -88,6 +96,12 @@ export function FrozenTable<RowItem extends { id: string }, ColumnItem extends {
           ref={bodyScroll}
           horizontal
           bounces={false}
+          snapToInterval={columnWidth}
+          // A screen that is covered by another reports a width of 0.
+          onLayout={({ nativeEvent }) =>
+            setViewportWidth(nativeEvent.layout.width || viewportWidth)
+          }
+          contentContainerStyle={styles.fill}
           keyboardShouldPersistTaps="handled"
           scrollEventThrottle={16}
           onScroll={({ nativeEvent }) =>
@@ -95,7 +109,9 @@ export function FrozenTable<RowItem extends { id: string }, ColumnItem extends {
           }
           onContentSizeChange={() => bodyScroll.current?.scrollToEnd({ animated: false })}
         >
-          <View>{renderRows((row) => renderColumns((column) => renderCell(row, column)))}</View>
+          <View style={styles.fill}>
+            {renderRows((row) => renderColumns((column) => renderCell(row, column)))}
+          </View>
         </ScrollView>
         <View style={trailingStyle}>{renderRows(renderTrailing)}</View>
       </ScrollView>
@@ -105,6 +121,7 @@ export function FrozenTable<RowItem extends { id: string }, ColumnItem extends {
 
 const useStyles = defineStyles(({ colors }) => ({
   card: { flexShrink: 1, padding: 0, gap: 0 },
+  fill: { flexGrow: 1 },
   body: { flexDirection: 'row' },
   row: { flexDirection: 'row', borderBottomWidth: 1, borderColor: colors.border },
   cell: { borderRightWidth: 1, borderColor: colors.border },
