@@ -8,6 +8,7 @@ import {
 } from './server-process.ts';
 
 const require = createRequire(import.meta.url);
+const appRequire = createRequire(new URL('../apps/app/package.json', import.meta.url));
 
 /** Runs the production server, and restarts it when its source or a migration changes. */
 export function startApiWatcher(port: number, settings: Record<string, string>): ServerProcess {
@@ -35,7 +36,7 @@ export function startAppWatcher(port: number): ServerProcess {
     nodeArguments: [
       // Expo's reload server calls Promise.withResolvers, which Node 20 lacks.
       `--require=${require.resolve('promise.withresolvers/auto')}`,
-      require.resolve('expo/bin/cli'),
+      appRequire.resolve('expo/bin/cli'),
       'start',
       'apps/app',
       '--web',
@@ -49,12 +50,15 @@ export function startAppWatcher(port: number): ServerProcess {
       BROWSER: 'none',
       EXPO_OFFLINE: '1',
       EXPO_NO_TELEMETRY: '1',
+      // Bundles on-demand screens with the rest, so that opening one does not wait for the bundler.
+      EXPO_NO_METRO_LAZY: '1',
       // Prevents the download of React Native DevTools.
       EXPO_UNSTABLE_HEADLESS: '1',
     },
     // The announced address is the internal one, where the app cannot reach the API.
     ignoredOutput: [
       /Waiting on/,
+      /Download the React DevTools/,
       /Skipping web setup/,
       /Starting (project|Metro)/,
       /Logs for your project/,

@@ -14,7 +14,7 @@ const MIN_ASSESSMENT_COUNT = 2;
 const MAX_ASSESSMENT_COUNT = 9;
 const LESSONS_PER_ASSESSMENT = 16;
 const NOTE_RATE = 0.12;
-const PRACTICAL_KIND: AssessmentKind = { title: '', type: 'other', weight: 2 };
+const PRACTICAL_KIND: AssessmentKind = { type: 'other', weight: 2 };
 
 /** The share of the maximum points that earns each grade. */
 const GRADE_BANDS = [
@@ -97,7 +97,7 @@ function generateCourseAssessments(
       return {
         id: random.nextId(),
         lesson,
-        title: kind.title ? `${kind.title}: ${lesson.unit}` : lesson.unit,
+        title: kind.title ?? lesson.unit,
         type: kind.type,
         weight: kind.weight,
         maxPoints: kind.maxPoints ?? null,

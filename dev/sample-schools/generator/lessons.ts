@@ -1,13 +1,13 @@
 import { groupBy } from '@sis/rules/collections';
 import { getCountryRules } from '@sis/rules/country-rules';
-import { addDays, getWeekday } from '@sis/rules/dates';
+import { getWeekday } from '@sis/rules/dates';
 import { getInstant } from '@sis/rules/instants';
 import { occursOn } from '@sis/rules/occurrence';
 import type { SampleChange, SampleEntry, SampleLesson } from '../model.ts';
 import { getItem } from '../random.ts';
 import type { YearContext } from './context.ts';
 
-const UNRECORDED_WINDOW_DAYS = 7;
+const RECENT_SCHOOL_DAY_COUNT = 5;
 const PERSONA_UNRECORDED_COUNT = 2;
 
 type ScheduledLesson = Omit<SampleLesson, 'number' | 'unit' | 'topic' | 'isRecorded'>;
@@ -42,11 +42,14 @@ function scheduleLessons(
 
 /** Removes a few recent lessons from the class book, some of them the class teacher persona's. */
 function markUnrecorded(
-  { profile, people, today, random }: YearContext,
+  { profile, people, calendar, today, random }: YearContext,
   lessons: SampleLesson[],
 ): void {
-  const windowStart = addDays(today, -UNRECORDED_WINDOW_DAYS);
-  const recentLessons = lessons.filter(({ date }) => windowStart <= date && date < today);
+  const recentDates = calendar.schoolDays
+    .map(({ date }) => date)
+    .filter((date) => date < today)
+    .slice(-RECENT_SCHOOL_DAY_COUNT);
+  const recentLessons = lessons.filter(({ date }) => recentDates.includes(date));
   const personaLessons = recentLessons.filter(
     ({ teacherId }) => teacherId === people.personas.classTeacher.id,
   );

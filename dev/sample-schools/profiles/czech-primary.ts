@@ -19,7 +19,7 @@ export const czechPrimary: SchoolProfile = {
     yearLevel,
     letter: 'A',
   })),
-  classSize: { min: 16, max: 21 },
+  classSize: { min: 14, max: 17 },
   personaClassNames: { student: '7.A', sibling: '3.A', teacherChild: '4.A' },
   teacherSubjectCodes: [
     ...Array.from({ length: GENERALIST_COUNT }, () => []),
@@ -35,11 +35,11 @@ export const czechPrimary: SchoolProfile = {
   syllabuses: czechPrimarySyllabuses,
   assessmentKinds: [
     { title: 'Desetiminutovka', type: 'test', weight: 3, maxPoints: 10 },
-    { title: 'Domácí úkol', type: 'homework', weight: 1 },
-    { title: 'Písemná práce', type: 'test', weight: 8, maxPoints: 30 },
-    { title: 'Ústní zkoušení', type: 'oral', weight: 5, studentShare: 0.35 },
-    { title: 'Test', type: 'test', weight: 5 },
-    { title: 'Projekt', type: 'project', weight: 4 },
+    { type: 'homework', weight: 1 },
+    { type: 'test', weight: 8, maxPoints: 30 },
+    { type: 'oral', weight: 5, studentShare: 0.35 },
+    { type: 'test', weight: 5 },
+    { type: 'project', weight: 4 },
   ],
   unrecordedLessonRate: 0.03,
 };

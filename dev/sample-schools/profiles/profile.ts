@@ -50,7 +50,8 @@ export interface Syllabus {
 }
 
 export interface AssessmentKind {
-  title: string;
+  /** The default is the syllabus unit that is being taught. */
+  title?: string;
   type: AssessmentType;
   weight: number;
   maxPoints?: number;

@@ -17,7 +17,7 @@ export const slovakSecondary: SchoolProfile = {
     yearLevel: index + 1,
     letter: 'A',
   })),
-  classSize: { min: 20, max: 24 },
+  classSize: { min: 18, max: 21 },
   personaClassNames: { student: 'II.A', sibling: 'IV.A', teacherChild: 'I.A' },
   teacherSubjectCodes: [
     ['SJL', 'UKL'],
@@ -33,11 +33,11 @@ export const slovakSecondary: SchoolProfile = {
   syllabuses: slovakSecondarySyllabuses,
   assessmentKinds: [
     { title: 'Päťminútovka', type: 'test', weight: 2, maxPoints: 10 },
-    { title: 'Domáca úloha', type: 'homework', weight: 1 },
-    { title: 'Písomná práca', type: 'test', weight: 6, maxPoints: 40 },
-    { title: 'Ústna odpoveď', type: 'oral', weight: 4, studentShare: 0.3 },
-    { title: 'Test', type: 'test', weight: 4 },
-    { title: 'Projekt', type: 'project', weight: 3 },
+    { type: 'homework', weight: 1 },
+    { type: 'test', weight: 6, maxPoints: 40 },
+    { type: 'oral', weight: 4, studentShare: 0.3 },
+    { type: 'test', weight: 4 },
+    { type: 'project', weight: 3 },
   ],
   unrecordedLessonRate: 0.03,
 };
