@@ -65,6 +65,22 @@ export function createDatabaseIfMissing(databaseName: string): Promise<void> {
   });
 }
 
+/**
+ * Ends this role's sessions first. DROP DATABASE WITH (FORCE) would also try to end an autovacuum
+ * worker, which an ordinary role may not do; a plain DROP DATABASE cancels that worker itself.
+ */
+function dropDatabase(databaseName: string): Promise<void> {
+  const identifier = pg.escapeIdentifier(databaseName);
+  return runMaintenance(async (pool) => {
+    await pool.query(`alter database ${identifier} allow_connections false`);
+    await pool.query(
+      'select pg_terminate_backend(pid) from pg_stat_activity where datname = $1 and usename = current_user',
+      [databaseName],
+    );
+    await pool.query(`drop database ${identifier}`);
+  });
+}
+
 /** Creates a migrated database with a random name. */
 export async function createTemporaryDatabase(): Promise<TemporaryDatabase> {
   const databaseName = `sis_temporary_${randomBytes(6).toString('hex')}`;
@@ -74,9 +90,7 @@ export async function createTemporaryDatabase(): Promise<TemporaryDatabase> {
 
   async function drop(): Promise<void> {
     await pool.end();
-    await runMaintenance((maintenancePool) =>
-      maintenancePool.query(`drop database ${databaseName} with (force)`),
-    );
+    await dropDatabase(databaseName);
   }
 
   try {
