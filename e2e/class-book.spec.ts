@@ -1,3 +1,4 @@
+import { getLessonId } from '@sis/contract/class-book';
 import { cancelLesson, getLessonKey, insertExcusedRange } from '@sis/server/test/test-class-book';
 import { insertAttendance } from '@sis/server/test/test-records';
 import { expect, openTab, test } from './fixtures.ts';
@@ -137,6 +138,7 @@ test("a class teacher corrects a mark in a colleague's lesson", async ({
   school,
 }) => {
   await insertAttendance(server, school);
+  server.setTime('2027-01-12T08:20:00Z');
   const page = await signInAs(school.classTeacher);
   await page.getByRole('button', { name: /Moje hodiny/ }).click();
   await page.getByRole('radio', { name: '7.A' }).click();
@@ -147,4 +149,31 @@ test("a class teacher corrects a mark in a colleague's lesson", async ({
   await page.reload();
 
   await expect(getToggle(page, 'Horáková Eva', 'Přítomen')).toBeChecked();
+});
+
+test('Grade opens grade entry for the lesson', async ({ signInAs, school }) => {
+  const page = await signInAs(school.mathTeacher);
+  await openCurrentLesson(page);
+
+  await page.getByRole('button', { name: 'Známkovat' }).click();
+
+  await expect(page.getByRole('heading', { name: 'Nové známky' })).toBeVisible();
+});
+
+test('a lesson that was never opened can be saved offline', async ({ signInAs, school }) => {
+  const page = await signInAs(school.mathTeacher);
+  // Monday's roster is the last one that is fetched ahead.
+  const mondayId = getLessonId(getLessonKey(school, 'math', '2027-01-11'));
+  await page.reload({ waitUntil: 'commit' });
+  await page.waitForEvent('requestfinished', (request) => request.url().endsWith(mondayId));
+  const mondayLesson = page.getByRole('button', { name: 'Pondělí 11. 1.' });
+  await expect(mondayLesson).toBeVisible();
+  await page.context().setOffline(true);
+
+  await mondayLesson.click();
+  await getToggle(page, 'Chalupa Jan', 'Chybí').click();
+  await getSaveButton(page).click();
+
+  await expect(page.getByRole('status').filter({ hasText: /^Čeká na odeslání$/ })).toBeVisible();
+  await expect(getToggle(page, 'Chalupa Jan', 'Chybí')).toBeChecked();
 });

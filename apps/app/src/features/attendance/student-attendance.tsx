@@ -1,6 +1,5 @@
 import { getStudentAttendance } from '@sis/contract/attendance';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { useScreenParams } from '../../shell/navigation.ts';
 import { SemesterSwitcher, useSemester } from '../../shell/semester-switcher.tsx';
 import { QueryView } from '../../sync/query-view.tsx';
@@ -36,20 +35,14 @@ export function StudentAttendance({ studentId }: { studentId: string }): ReactNo
                 message={t('threshold', { hours: thresholdHours })}
               />
             )}
-            <Row wrap align="stretch">
-              <View style={styles.tile}>
-                <StatTile label={t('excused')} value={totals.excusedHours} />
-              </View>
-              <View style={styles.tile}>
-                <StatTile
-                  label={t('unexcused')}
-                  value={totals.unexcusedHours}
-                  color={totals.unexcusedHours > 0 ? 'danger' : 'default'}
-                />
-              </View>
-              <View style={styles.tile}>
-                <StatTile label={t('late')} value={totals.lateCount} />
-              </View>
+            <Row>
+              <StatTile label={t('excusedShort')} value={totals.excusedHours} />
+              <StatTile
+                label={t('unexcusedShort')}
+                value={totals.unexcusedHours}
+                color={totals.unexcusedHours > 0 ? 'danger' : 'default'}
+              />
+              <StatTile label={t('late')} value={totals.lateCount} />
             </Row>
             <SegmentedControl
               label={t('view')}
@@ -68,6 +61,3 @@ export function StudentAttendance({ studentId }: { studentId: string }): ReactNo
     </>
   );
 }
-
-// Tiles start from their labels' widths: a third of a phone is too narrow for the Slovak ones.
-const styles = StyleSheet.create({ tile: { flexGrow: 1, minWidth: 76, minHeight: 72 } });

@@ -6,6 +6,8 @@ export const useAttendanceTexts = defineTexts('attendance', {
   absent: { cs: 'Chybí', sk: 'Chýba', en: 'Absent' },
   excused: { cs: 'Omluveno', sk: 'Ospravedlnené', en: 'Excused' },
   unexcused: { cs: 'Neomluveno', sk: 'Neospravedlnené', en: 'Unexcused' },
+  excusedShort: { cs: 'Omluveno', sk: 'Osprav.', en: 'Excused' },
+  unexcusedShort: { cs: 'Neomluveno', sk: 'Neosprav.', en: 'Unexcused' },
   lateByMinutes: {
     cs: 'Pozdě {{minutes}} min',
     sk: 'Neskoro {{minutes}} min',

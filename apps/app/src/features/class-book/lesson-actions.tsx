@@ -1,9 +1,11 @@
 import { type ClassBookLesson, saveClassBookLesson } from '@sis/contract/class-book';
 import Check from 'lucide-react-native/icons/check';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useCommonTexts } from '../../i18n/common-texts.ts';
+import { useNavigator } from '../../shell/navigation.ts';
 import { usePendingInputs } from '../../sync/use-queued-command.ts';
 import { Button } from '../../ui/button.tsx';
 import { Icon } from '../../ui/icon.tsx';
@@ -24,6 +26,7 @@ interface LessonActionsProps {
 export function LessonActions({ record, editor }: LessonActionsProps): ReactNode {
   const t = useClassBookTexts();
   const common = useCommonTexts();
+  const { navigate } = useNavigator();
   const { lesson, students } = record;
   const isPending = filterLessonSaves(usePendingInputs(saveClassBookLesson), lesson).length > 0;
   const hasUnmarkedStudents = record.canRecord && students.some(({ mark }) => !mark);
@@ -36,6 +39,20 @@ export function LessonActions({ record, editor }: LessonActionsProps): ReactNode
 
   return (
     <>
+      {record.canGrade && (
+        <Button
+          variant="soft"
+          icon={GraduationCap}
+          label={t('grade')}
+          onPress={() =>
+            navigate('GradeEntry', {
+              courseId: lesson.courseId,
+              date: lesson.date,
+              entryId: lesson.entryId,
+            })
+          }
+        />
+      )}
       {isSaveNeeded || editor.isSaving ? (
         <Button
           flex={1}

@@ -4,7 +4,7 @@ import {
   saveClassBookLesson,
 } from '@sis/contract/class-book';
 import { formatRosterName } from '@sis/rules/names';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { getValidationMessage } from '../../i18n/validation-texts.ts';
 import { useDraft } from '../../sync/use-draft.ts';
 import { useQueuedCommand } from '../../sync/use-queued-command.ts';
@@ -41,15 +41,18 @@ export function useLessonEditor(record: ClassBookLesson): LessonEditor {
     ? undefined
     : getValidationMessage('invalid');
 
+  // A draft that the record has caught up with would otherwise stay listed as unsaved.
+  const isDraftObsolete = storedDraft.value !== undefined && !hasChanges(draft) && !isSaving;
+  useEffect(() => {
+    if (isDraftObsolete) {
+      storedDraft.discard();
+    }
+  }, [isDraftObsolete, storedDraft]);
+
   function setDraft(newDraft: LessonDraft): void {
     // The draft is discarded when the running save ends, which would lose this change.
-    if (isSaving) {
-      return;
-    }
-    if (hasChanges(pruneDraft(newDraft, record))) {
+    if (!isSaving) {
       storedDraft.save(newDraft);
-    } else {
-      storedDraft.discard();
     }
   }
 

@@ -50,6 +50,19 @@ test('a week of holidays names the first lesson after them', async () => {
   });
 });
 
+test('with no lesson ahead, the week names the last day with lessons', async () => {
+  await school.insertRow('freeDay', {
+    schoolYearId: school.schoolYear.id,
+    name: 'Prázdniny',
+    fromDate: '2027-01-11',
+    toDate: '2027-08-31',
+  });
+  expect(await getWeek(school.mathTeacher)).toMatchObject({
+    nextLesson: null,
+    lastLessonDate: '2027-01-08',
+  });
+});
+
 test("a class's week is for its class teacher", async () => {
   const owner = { classId: school.classA.id };
   expect((await getWeek(school.classTeacher, owner)).lessons).toHaveLength(15);

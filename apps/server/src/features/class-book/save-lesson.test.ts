@@ -135,6 +135,17 @@ describe('concurrent edits', () => {
     expect(await teacher.open()).toMatchObject({ topic: 'Procenta', number: 71 });
   });
 
+  test('the history keeps a topic that was replaced', async () => {
+    await admin.save({ topic: 'Procenta' });
+    await teacher.save({ topic: 'Zlomky' });
+    const history = await server.db
+      .selectFrom('history')
+      .selectAll()
+      .where('schoolId', '=', school.id)
+      .execute();
+    expect(history).toMatchObject([{ oldRow: { topic: 'Procenta' }, newRow: { topic: 'Zlomky' } }]);
+  });
+
   test('a topic written offline fills a record that a colleague left without one', async () => {
     await admin.save();
     await teacher.save({ topic: 'Zlomky' }, MADE_AN_HOUR_AGO);

@@ -168,7 +168,7 @@ export async function updateStoredMarks(
       supersededEdits.push({ tableName: 'attendance', studentId: edit.studentId, values });
     }
     const isCorrection = isKept && (hasSeenStored || isOwnMark);
-    if (!isCorrection && !isSameMark(mark, stored)) {
+    if (!isCorrection && mark.status !== stored.status) {
       conflicts.push({
         kind: 'attendance',
         studentName: stored.studentName,
