@@ -8,6 +8,7 @@ import { Screen } from '../../shell/screen.tsx';
 import { QueryView } from '../../sync/query-view.tsx';
 import { useQuery } from '../../sync/use-query.ts';
 import { Button } from '../../ui/button.tsx';
+import { Section } from '../../ui/card.tsx';
 import { Stack } from '../../ui/layout.tsx';
 import { useIsWideLayout } from '../../ui/theme.ts';
 import { useTimetableLabels } from './labels.ts';
@@ -47,7 +48,13 @@ export function LessonDetailScreen(): ReactNode {
         {(detail) => (
           <Stack style={hasTwoColumns && styles.columns}>
             <Stack style={hasTwoColumns && styles.column}>
-              <LessonFacts detail={detail} />
+              {hasTwoColumns ? (
+                <Section title={t('lesson')}>
+                  <LessonFacts detail={detail} />
+                </Section>
+              ) : (
+                <LessonFacts detail={detail} />
+              )}
             </Stack>
             {isAdmin && (
               <Stack style={hasTwoColumns && styles.column}>

@@ -41,7 +41,10 @@ export interface LessonData {
 function toScopedSubquery(query: Compilable): RawBuilder<unknown> {
   const { sql: text, parameters } = query.compile();
   const fragments = text.split(/\$\d+/);
-  return sql(Object.assign(fragments, { raw: fragments }), ...parameters);
+  const values = [...text.matchAll(/\$(\d+)/g)].map(
+    ([, position]) => parameters[Number(position) - 1],
+  );
+  return sql(Object.assign(fragments, { raw: fragments }), ...values);
 }
 
 /**
