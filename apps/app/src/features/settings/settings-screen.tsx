@@ -1,9 +1,9 @@
-import type { Language } from '@sis/contract/fields';
 import { setLanguage } from '@sis/contract/profile';
 import LogOut from 'lucide-react-native/icons/log-out';
 import type { ReactNode } from 'react';
 import { defineTexts } from '../../i18n/define-texts.ts';
 import { useLanguage } from '../../i18n/i18n.ts';
+import { LANGUAGE_OPTIONS } from '../../i18n/language-options.ts';
 import { useSignOut } from '../../session/use-sign-out.ts';
 import { useFeatures } from '../../shell/feature.ts';
 import { useProfile } from '../../shell/profile-context.ts';
@@ -16,12 +16,6 @@ import { Button } from '../../ui/button.tsx';
 import { Card, ListCard, Section } from '../../ui/card.tsx';
 import { SegmentedControl } from '../../ui/segmented-control.tsx';
 import { showErrorToast } from '../../ui/toast.tsx';
-
-const LANGUAGE_OPTIONS: { value: Language; label: string }[] = [
-  { value: 'cs', label: 'Čeština' },
-  { value: 'sk', label: 'Slovenčina' },
-  { value: 'en', label: 'English' },
-];
 
 const useTexts = defineTexts('settings', {
   language: { cs: 'Jazyk', sk: 'Jazyk', en: 'Language' },
