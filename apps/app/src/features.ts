@@ -2,14 +2,22 @@ import { accountsFeature } from './features/accounts/feature.ts';
 import { assignmentsFeature } from './features/assignments/feature.ts';
 import { attendanceFeature } from './features/attendance/feature.ts';
 import { classBookFeature } from './features/class-book/feature.ts';
+import { coverFeature } from './features/cover/feature.ts';
 import { excusesFeature } from './features/excuses/feature.ts';
+import { exportsFeature } from './features/exports/feature.ts';
 import { filesFeature } from './features/files/feature.ts';
 import { gradesFeature } from './features/grades/feature.ts';
+import { importsFeature } from './features/imports/feature.ts';
 import { liveFeature } from './features/live/feature.ts';
 import { messagesFeature } from './features/messages/feature.ts';
 import { notificationsFeature } from './features/notifications/feature.ts';
 import { outboxFeature } from './features/outbox/feature.ts';
+import { overviewFeature } from './features/overview/feature.ts';
+import { peopleFeature } from './features/people/feature.ts';
+import { privacyFeature } from './features/privacy/feature.ts';
 import { reportCardsFeature } from './features/report-cards/feature.ts';
+import { rolloverFeature } from './features/rollover/feature.ts';
+import { schoolSetupFeature } from './features/school-setup/feature.ts';
 import { settingsFeature } from './features/settings/feature.ts';
 import { timetableFeature } from './features/timetable/feature.ts';
 import { updatesFeature } from './features/updates/feature.ts';
@@ -20,14 +28,22 @@ export const features: AppFeature[] = [
   assignmentsFeature,
   attendanceFeature,
   classBookFeature,
+  coverFeature,
   excusesFeature,
+  exportsFeature,
   filesFeature,
   gradesFeature,
+  importsFeature,
   liveFeature,
   messagesFeature,
   notificationsFeature,
   outboxFeature,
+  overviewFeature,
+  peopleFeature,
+  privacyFeature,
   reportCardsFeature,
+  rolloverFeature,
+  schoolSetupFeature,
   settingsFeature,
   timetableFeature,
   updatesFeature,

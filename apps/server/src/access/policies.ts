@@ -2,12 +2,14 @@ import { accountPolicies } from './policies/accounts.ts';
 import { assignmentPolicies } from './policies/assignments.ts';
 import { attendancePolicies } from './policies/attendance.ts';
 import { auditPolicies } from './policies/audit.ts';
+import { coverPolicies } from './policies/cover.ts';
 import { excusePolicies } from './policies/excuses.ts';
 import { filePolicies } from './policies/files.ts';
 import { gradePolicies } from './policies/grades.ts';
 import { messagePolicies } from './policies/messages.ts';
 import { notificationPolicies } from './policies/notifications.ts';
 import { peoplePolicies } from './policies/people.ts';
+import { privacyPolicies } from './policies/privacy.ts';
 import { reportCardPolicies } from './policies/report-cards.ts';
 import { schoolPolicies } from './policies/school.ts';
 import { updatePolicies } from './policies/updates.ts';
@@ -19,12 +21,14 @@ export const policies: Policies = {
   ...assignmentPolicies,
   ...attendancePolicies,
   ...auditPolicies,
+  ...coverPolicies,
   ...excusePolicies,
   ...filePolicies,
   ...gradePolicies,
   ...messagePolicies,
   ...notificationPolicies,
   ...peoplePolicies,
+  ...privacyPolicies,
   ...reportCardPolicies,
   ...schoolPolicies,
   ...updatePolicies,
