@@ -1,4 +1,5 @@
 import { accountsFeature } from './features/accounts/feature.ts';
+import { adminFeature } from './features/admin/feature.ts';
 import { assignmentsFeature } from './features/assignments/feature.ts';
 import { attendanceFeature } from './features/attendance/feature.ts';
 import { classBookFeature } from './features/class-book/feature.ts';
@@ -25,6 +26,7 @@ import type { AppFeature } from './shell/feature.ts';
 
 export const features: AppFeature[] = [
   accountsFeature,
+  adminFeature,
   assignmentsFeature,
   attendanceFeature,
   classBookFeature,

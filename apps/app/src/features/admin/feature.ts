@@ -1,0 +1,24 @@
+import { lazy } from 'react';
+import type { AppFeature } from '../../shell/feature.ts';
+
+/** A section adds its own parameters with `declare module '../admin/feature.ts'`. */
+export interface AdminParams {
+  section?: string;
+}
+
+declare module '../../shell/navigation.ts' {
+  interface ScreenParams {
+    Admin: AdminParams | undefined;
+  }
+}
+
+export const adminFeature: AppFeature = {
+  screens: [
+    {
+      name: 'Admin',
+      path: 'admin',
+      access: ['admin'],
+      component: lazy(async () => ({ default: (await import('./admin-screen.tsx')).AdminScreen })),
+    },
+  ],
+};

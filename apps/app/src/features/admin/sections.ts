@@ -1,0 +1,27 @@
+import type { ComponentType } from 'react';
+
+/** In the order of the section strip. */
+export const SECTION_IDS = [
+  'setup',
+  'overview',
+  'people',
+  'classes',
+  'subjects',
+  'cover',
+  'invitations',
+  'report-cards',
+  'import',
+  'exports',
+  'school',
+] as const;
+
+export type SectionId = (typeof SECTION_IDS)[number];
+
+/**
+ * Each section's `lazy` component. It is the content of the Admin tab's scrolling `Screen`, so it
+ * renders no `Screen` itself.
+ */
+export const SECTION_COMPONENTS: Partial<Record<SectionId, ComponentType>> = {};
+
+/** Controls beside the tab's title in every section, by name. */
+export const HEADER_CONTROLS: Record<string, ComponentType> = {};

@@ -1,0 +1,176 @@
+import { type ComponentProps, type ReactNode, useState } from 'react';
+import { View } from 'react-native';
+import { useCommonTexts } from '../i18n/common-texts.ts';
+import { defineTexts } from '../i18n/define-texts.ts';
+import { ListCard } from './card.tsx';
+import { Row } from './layout.tsx';
+import { ListRow } from './list-row.tsx';
+import { Pager } from './pager.tsx';
+import { Text } from './text.tsx';
+import { defineStyles, TOUCH_TARGET, useIsWideLayout } from './theme.ts';
+import { Touchable } from './touchable.tsx';
+
+const DEFAULT_PAGE_SIZE = 40;
+
+const useTexts = defineTexts('dataTable', {
+  range: {
+    cs: '{{first}}–{{last}} z {{total}}',
+    sk: '{{first}}–{{last}} z {{total}}',
+    en: '{{first}}–{{last}} of {{total}}',
+  },
+  previousPage: { cs: 'Předchozí strana', sk: 'Predchádzajúca strana', en: 'Previous page' },
+  nextPage: { cs: 'Další strana', sk: 'Ďalšia strana', en: 'Next page' },
+});
+
+export interface DataColumn<Item> {
+  /** Unique within the table. */
+  title: string;
+  /** The column's share of the width; 1 by default. */
+  flex?: number;
+  /** A string or a number is wrapped in `Text`, which is bold in the first column. */
+  renderCell: (item: Item) => ReactNode;
+}
+
+interface DataTableProps<Item> {
+  title?: string;
+  /** Shown beside `title`. */
+  action?: ReactNode;
+  items: readonly Item[];
+  getKey: (item: Item) => string;
+  columns: readonly DataColumn<Item>[];
+  /** The `ListRow` that replaces the columns on a phone. */
+  getPhoneRow: (item: Item) => Omit<ComponentProps<typeof ListRow>, 'onPress'>;
+  /** Cells must hold no control when this is set. */
+  onItemPress?: (item: Item) => unknown;
+  /** Shown when `items` is empty; "Nothing found" by default. */
+  emptyState?: ReactNode;
+  pageSize?: number;
+}
+
+function HeaderRow<Item>({ columns }: Pick<DataTableProps<Item>, 'columns'>): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={[styles.row, styles.headerRow]}>
+      {columns.map(({ title, flex = 1 }) => (
+        <Text key={title} variant="label" color="muted" style={{ flex }}>
+          {title}
+        </Text>
+      ))}
+    </View>
+  );
+}
+
+interface TableRowProps<Item> {
+  item: Item;
+  columns: readonly DataColumn<Item>[];
+  onPress?: () => unknown;
+}
+
+function TableRow<Item>({ item, columns, onPress }: TableRowProps<Item>): ReactNode {
+  const styles = useStyles();
+  const cells = columns.map(({ title, flex = 1, renderCell }, index) => {
+    const content = renderCell(item);
+    const isText = typeof content === 'string' || typeof content === 'number';
+    return (
+      <Row key={title} flex={flex}>
+        {isText ? (
+          <Text variant={index === 0 ? 'strong' : 'body'} numberOfLines={2} style={styles.cellText}>
+            {content}
+          </Text>
+        ) : (
+          content
+        )}
+      </Row>
+    );
+  });
+  if (!onPress) {
+    return <View style={styles.row}>{cells}</View>;
+  }
+  return (
+    <Touchable onPress={onPress} style={styles.row}>
+      {cells}
+    </Touchable>
+  );
+}
+
+/** A paged card of items: a table in the wide layout and list rows on a phone. */
+export function DataTable<Item>({
+  title,
+  action,
+  items,
+  getKey,
+  columns,
+  getPhoneRow,
+  onItemPress,
+  emptyState,
+  pageSize = DEFAULT_PAGE_SIZE,
+}: DataTableProps<Item>): ReactNode {
+  const styles = useStyles();
+  const t = useTexts();
+  const common = useCommonTexts();
+  const isWideLayout = useIsWideLayout();
+  const [requestedOffset, setOffset] = useState(0);
+  // A filter can shorten `items` to less than the requested page.
+  const offset = requestedOffset < items.length ? requestedOffset : 0;
+  const pageItems = items.slice(offset, offset + pageSize);
+
+  function renderItem(item: Item): ReactNode {
+    const onPress = onItemPress && ((): unknown => onItemPress(item));
+    return isWideLayout ? (
+      <TableRow key={getKey(item)} item={item} columns={columns} onPress={onPress} />
+    ) : (
+      <ListRow key={getKey(item)} {...getPhoneRow(item)} onPress={onPress} />
+    );
+  }
+
+  return (
+    <ListCard role="group" aria-label={title}>
+      {Boolean(title) && (
+        <Row justify="space-between" style={styles.title}>
+          <Text role="heading" aria-level={2} variant="strong">
+            {title}
+          </Text>
+          {action}
+        </Row>
+      )}
+      {isWideLayout && items.length > 0 && <HeaderRow columns={columns} />}
+      {pageItems.map(renderItem)}
+      {items.length === 0 &&
+        (emptyState ?? (
+          <Text color="muted" style={styles.noResults}>
+            {common('noResults')}
+          </Text>
+        ))}
+      {items.length > pageSize && (
+        <Pager
+          title={t('range', {
+            first: offset + 1,
+            last: offset + pageItems.length,
+            total: items.length,
+          })}
+          previousLabel={t('previousPage')}
+          nextLabel={t('nextPage')}
+          hasPrevious={offset > 0}
+          hasNext={offset + pageSize < items.length}
+          onPrevious={() => setOffset(offset - pageSize)}
+          onNext={() => setOffset(offset + pageSize)}
+        />
+      )}
+    </ListCard>
+  );
+}
+
+const useStyles = defineStyles(() => ({
+  title: { minHeight: TOUCH_TARGET + 4, paddingHorizontal: 16, paddingVertical: 4 },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 16,
+    minHeight: TOUCH_TARGET,
+    paddingHorizontal: 16,
+    paddingVertical: 6,
+  },
+  headerRow: { minHeight: 36 },
+  cellText: { fontSize: 14, fontVariant: ['tabular-nums'] },
+  noResults: { padding: 16 },
+}));
