@@ -1,0 +1,25 @@
+// JavaScript, because a worker thread does not inherit the TypeScript loader of its parent.
+import pdfmake from 'pdfmake';
+import fonts from 'pdfmake/fonts/Roboto.js';
+
+const fontPaths = new Set(Object.values(fonts.Roboto));
+
+// Roboto has the Czech and Slovak letters, which the standard PDF fonts lack.
+pdfmake.setFonts(fonts);
+pdfmake.setUrlAccessPolicy(() => false);
+pdfmake.setLocalAccessPolicy((path) => fontPaths.has(path));
+pdfmake.addTableLayouts({
+  ruled: {
+    hLineWidth: () => 0.5,
+    vLineWidth: () => 0,
+    hLineColor: () => '#B9C1CE',
+    paddingLeft: () => 8,
+    paddingRight: () => 8,
+    paddingTop: () => 4,
+    paddingBottom: () => 4,
+  },
+});
+
+export default function renderDocument(definition) {
+  return pdfmake.createPdf(definition).getBuffer();
+}
