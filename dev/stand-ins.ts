@@ -1,3 +1,4 @@
+import { fileURLToPath } from 'node:url';
 import type { Database } from '@sis/server/db/tables';
 import type { RegisterCleanup } from './lifecycle.ts';
 import { describeMail } from './mailbox/describe-mail.ts';
@@ -16,5 +17,12 @@ export async function startStandIns(
 ): Promise<StandIns> {
   const mailbox = await startMailbox(async (mail) => console.log(await describeMail(db, mail)));
   registerCleanup(() => mailbox.close());
-  return { mailbox, settings: { SMTP_URL: mailbox.smtpUrl, MAIL_FROM: 'skola@example.org' } };
+  return {
+    mailbox,
+    settings: {
+      SMTP_URL: mailbox.smtpUrl,
+      MAIL_FROM: 'skola@example.org',
+      PUSH_SENDER_MODULE: fileURLToPath(new URL('push-stand-in.ts', import.meta.url)),
+    },
+  };
 }

@@ -1,4 +1,5 @@
 import type { Database } from './db/tables.ts';
+import type { PushSender } from './features/notifications/push-sender.ts';
 import type { Mailer } from './mail/mailer.ts';
 
 export type Clock = () => Date;
@@ -17,4 +18,6 @@ export interface Services {
   db: Database;
   clock: Clock;
   mailer: Mailer;
+  /** Absent unless the operator supplies one. */
+  pushSender?: PushSender;
 }

@@ -25,6 +25,8 @@ const settingsSchema = object({
   MAIL_FROM: requiredText,
   /** Holds uploaded files and published app updates. */
   DATA_DIRECTORY: requiredText,
+  /** The path of a module that exports `createPushSender`. */
+  PUSH_SENDER_MODULE: string(),
   HOST: string().default('127.0.0.1'),
   PORT: number().typeError('${path} must be a number').default(3000),
 });

@@ -4,6 +4,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { runOnce } from 'graphile-worker';
 import { createTemporaryDatabase } from '../../../dev/databases.ts';
+import { createPushSender } from '../../../dev/push-stand-in.ts';
 import { createAnonymousDatabase, scopeDatabase } from '../src/access/scoped-database.ts';
 import { getSystemDatabase } from '../src/access/system-database.ts';
 import { createWorkerOptions } from '../src/jobs/worker.ts';
@@ -23,6 +24,8 @@ export async function createTestServer(serviceOverrides = {}) {
   const smtp = await startSmtpListener();
   const dataDirectory = await mkdtemp(join(tmpdir(), 'sis-test-'));
   let now = new Date(TEST_NOW);
+  const db = createAnonymousDatabase(database.pool);
+  const pushSender = createPushSender({ db });
 
   const services = {
     config: {
@@ -30,9 +33,10 @@ export async function createTestServer(serviceOverrides = {}) {
       secretKey: randomBytes(32).toString('hex'),
       dataDirectory,
     },
-    db: createAnonymousDatabase(database.pool),
+    db,
     clock: () => now,
     mailer: createSmtpMailer(smtp.url, 'skola@example.org'),
+    pushSender,
     ...serviceOverrides,
   };
   const fastify = await createServer(services);
@@ -44,6 +48,8 @@ export async function createTestServer(serviceOverrides = {}) {
     /** Unscoped, for arranging and inspecting rows. */
     db: getSystemDatabase(services.db),
     mails: smtp.mails,
+    /** Lists the `{ token, title, data }` that the push stand-in has sent for `user`. */
+    listPushes: (user) => pushSender.listPushes(user.id),
     anonymous: createApiClient(fastify, services),
     /** Returns an API client that is signed in as `user`. */
     actAs: (user) => createApiClient(fastify, services, user),

@@ -14,6 +14,8 @@ const recipientGrants: Grants<'userId' | 'studentId'> = {
   admin: isActor('userId'),
 };
 
+const ownerGrants = grantToEveryRole(isActor('userId'));
+
 const READ_STATE = ['readAt'] as const;
 
 export const notificationPolicies = {
@@ -28,4 +30,12 @@ export const notificationPolicies = {
       parent: READ_STATE,
     },
   },
+  notificationPreference: {
+    select: ownerGrants,
+    insert: ownerGrants,
+    update: ownerGrants,
+    delete: {},
+  },
+  pushToken: null,
+  unreadMail: null,
 } satisfies Partial<Policies>;

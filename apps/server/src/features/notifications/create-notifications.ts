@@ -1,7 +1,6 @@
 import type { NotificationContent, NotificationSubject } from '@sis/contract/notifications';
-import { sql } from 'kysely';
-import type { Actor } from '../../access/actor.ts';
-import type { Database } from '../../db/tables.ts';
+import { type Expression, sql } from 'kysely';
+import { enqueueJobs } from '../../jobs/enqueue-jobs.ts';
 import { publishRefetchHint } from '../../live/refetch-hints.ts';
 import type { Audience } from '../../system/live/audience.ts';
 import {
@@ -9,6 +8,8 @@ import {
   type NotificationContext,
   type NotificationRequest,
 } from '../../system/notifications/insert-notifications.ts';
+import type { ReaderContext } from '../../system/notifications/reader-context.ts';
+import { sendPushJob } from './send-push-job.ts';
 
 /**
  * Notifies every user of `audience` except the actor, in the transaction of
@@ -34,21 +35,36 @@ export async function createNotificationsInBulk(
   }
   const userIds = [...new Set(notifications.map(({ userId }) => userId))];
   await publishRefetchHint(context, ['notifications'], { userIds });
+
+  const pushes = notifications.flatMap(({ id, userId, pushSessionIds }) =>
+    pushSessionIds.map((sessionId) => ({ notificationId: id, userId, sessionId })),
+  );
+  if (pushes.length > 0) {
+    await enqueueJobs(context.db, sendPushJob, pushes);
+  }
 }
 
-/** Marks the actor's notifications about `subject`, such as `{ conversationId }`, as read. */
-export async function markNotificationsRead(
-  context: { db: Database; actor: Actor; now: Date },
-  subject: NotificationSubject,
+/** Marks those of the actor's notifications that satisfy `condition` as read. */
+export async function markReadWhere(
+  context: ReaderContext,
+  condition: Expression<boolean>,
 ): Promise<void> {
   const { db, actor, now } = context;
   const { numUpdatedRows } = await db
     .updateTable('notification')
     .set({ readAt: now })
     .where('readAt', 'is', null)
-    .where(sql<boolean>`content @> ${JSON.stringify(subject)}::jsonb`)
+    .where(condition)
     .executeTakeFirstOrThrow();
   if (numUpdatedRows > 0) {
     await publishRefetchHint(context, ['notifications'], { userIds: [actor.userId] });
   }
+}
+
+/** Marks the actor's notifications about `subject`, such as `{ conversationId }`, as read. */
+export function markNotificationsRead(
+  context: ReaderContext,
+  subject: NotificationSubject,
+): Promise<void> {
+  return markReadWhere(context, sql`content @> ${JSON.stringify(subject)}::jsonb`);
 }

@@ -22,6 +22,8 @@ export interface NotificationRequest {
 interface InsertedNotification {
   id: string;
   userId: string;
+  /** The user's sessions that have a push token. */
+  pushSessionIds: string[];
 }
 
 /** Resolves the audience of every request and inserts its rows, all in one statement. */
@@ -36,7 +38,7 @@ export async function insertNotifications(
     dedupe_key: content.kind === 'message' ? `message:${content.conversationId}` : dedupeKey,
   }));
   const targets = requests.flatMap(({ audience }, index) =>
-    Object.entries({ ...audience }).flatMap(([field, values = []]) =>
+    Object.entries<readonly string[] | undefined>({ ...audience }).flatMap(([field, values = []]) =>
       values.map((value) => ({ index, field, [field === 'roles' ? 'role' : 'id']: value })),
     ),
   );
@@ -92,6 +94,11 @@ export async function insertNotifications(
       created_at = excluded.created_at,
       read_at = null
     where existing.kind = 'message'
-    returning id, user_id`.execute(getSystemDatabase(db));
+    returning id, user_id, array(
+      select session_id from sis.user
+      join sis.session on session.account_id = auth_id
+      join sis.push_token on session_id = session.id
+      where "user".id = existing.user_id
+    ) as push_session_ids`.execute(getSystemDatabase(db));
   return rows;
 }

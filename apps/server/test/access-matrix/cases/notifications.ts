@@ -12,4 +12,18 @@ export const cases = {
     select: ['parent'],
     update: ['parent'],
   },
+  notificationPreference: {
+    buildRow: ({ school }) => ({
+      isEnabled: true,
+      userId: school.eva.id,
+      isEmailEnabled: true,
+      mutedCategories: '{}',
+      hasQuietHours: false,
+      quietFrom: '21:00',
+      quietTo: '06:30',
+    }),
+    select: ['student'],
+    insert: ['student'],
+    update: ['student'],
+  },
 };
