@@ -1,8 +1,6 @@
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
-import { getErrorMessage } from '../i18n/error-texts.ts';
 import { usePlatform } from '../platform/platform.ts';
-import { showToast } from '../ui/toast.tsx';
 import { startIdleMonitor } from './idle-timeout.ts';
 import { useIsOffline, useSession, useSessionState } from './session-context.ts';
 
@@ -83,20 +81,9 @@ function useIdleTimeout(): void {
   }, [isSharedDevice, platform, session]);
 }
 
-function useExpiryToast(): void {
-  const state = useSessionState();
-  const hasExpired = state.status === 'signedOut' && state.hasExpired;
-  useEffect(() => {
-    if (hasExpired) {
-      showToast(getErrorMessage({ code: 'unauthenticated' }), 'info');
-    }
-  }, [hasExpired]);
-}
-
 /** Keeps the session in step with other tabs, the network and the user's activity. */
 export function useSessionMonitors(): void {
   useOtherTabs();
   useConnectionProbe();
   useIdleTimeout();
-  useExpiryToast();
 }

@@ -110,7 +110,7 @@ export function OfflineBanner(): ReactNode {
   return (
     <Row role="status" style={styles.banner}>
       <Icon icon={CloudOff} color="onSolid" size={18} />
-      <Row flex={1} wrap justify="space-between" style={styles.texts}>
+      <Row flex={1} gap={2} wrap justify="space-between">
         <Text variant="label" color="onSolid">
           {t(isOffline ? offlineTextKey : 'serverError')}
         </Text>
@@ -127,5 +127,4 @@ const useStyles = defineStyles(({ tones }) => ({
     paddingHorizontal: 12,
     paddingVertical: 8,
   },
-  texts: { rowGap: 0 },
 }));

@@ -13,8 +13,8 @@ import { Stack } from '../../ui/layout.tsx';
 import { Text } from '../../ui/text.tsx';
 import { RADIUS, type Tone, TOUCH_TARGET, useTheme } from '../../ui/theme.ts';
 import { Touchable } from '../../ui/touchable.tsx';
-import { describeConflict } from './describe-conflict.ts';
 import { useOutboxTexts } from './texts.ts';
+import { useConflictMessage } from './use-conflict-message.ts';
 
 interface Notice {
   text: string;
@@ -25,6 +25,7 @@ interface Notice {
 /** Lists what the outbox has to report, the most urgent first. */
 function useNotices(): Notice[] {
   const t = useOutboxTexts();
+  const describeConflict = useConflictMessage();
   const { pending, refused, conflicted } = useStoreSelector(selectListedCommands);
   const conflicts = conflicted.flatMap((command) => command.conflicts);
   const notices: Notice[] = [];
@@ -35,7 +36,7 @@ function useNotices(): Notice[] {
   if (conflicts[0]) {
     const text =
       conflicts.length === 1
-        ? describeConflict(t, conflicts[0])
+        ? describeConflict(conflicts[0])
         : t('conflictCount', { count: conflicts.length });
     notices.push({ text, tone: 'warning', icon: TriangleAlert });
   }

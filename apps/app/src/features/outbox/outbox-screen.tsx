@@ -17,12 +17,13 @@ import { IconTile } from '../../ui/icon.tsx';
 import { Stack } from '../../ui/layout.tsx';
 import { showErrorToast } from '../../ui/toast.tsx';
 import { CommandRow } from './command-row.tsx';
-import { describeConflict } from './describe-conflict.ts';
 import { useOutboxTexts } from './texts.ts';
+import { useConflictMessage } from './use-conflict-message.ts';
 
 /** A refused or conflicted command, with the reason. */
 function AttentionCard({ command }: { command: Command }): ReactNode {
   const t = useOutboxTexts();
+  const describeConflict = useConflictMessage();
   const { outbox } = useProfileSync();
   return (
     <ListCard>
@@ -32,7 +33,7 @@ function AttentionCard({ command }: { command: Command }): ReactNode {
           <Banner tone="danger" title={t('notSaved')} message={getErrorMessage(command.refusal)} />
         )}
         {command.conflicts.map((conflict, index) => (
-          <Banner key={index} tone="warning" message={describeConflict(t, conflict)} />
+          <Banner key={index} tone="warning" message={describeConflict(conflict)} />
         ))}
         <Button
           variant="soft"

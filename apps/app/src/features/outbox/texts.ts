@@ -87,8 +87,4 @@ export const useOutboxTexts = defineTexts('outbox', {
     sk: '{{student}}: vy „{{ownValue}}“, {{author}} „{{otherValue}}“. Platí neskorší zápis „{{keptValue}}“.',
     en: '{{student}}: you entered “{{ownValue}}”, {{author}} entered “{{otherValue}}”. The later entry, “{{keptValue}}”, stands.',
   },
-  present: { cs: 'přítomnost', sk: 'prítomnosť', en: 'present' },
-  late: { cs: 'pozdní příchod', sk: 'neskorý príchod', en: 'late' },
-  absent: { cs: 'absence', sk: 'absencia', en: 'absent' },
-  excused: { cs: 'omluvená absence', sk: 'ospravedlnená absencia', en: 'excused' },
 });
