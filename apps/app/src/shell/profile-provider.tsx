@@ -1,6 +1,8 @@
 import { getProfile, type Profile } from '@sis/contract/profile';
 import { type ReactNode, useEffect, useMemo } from 'react';
+import { useRoleTexts } from '../i18n/common-texts.ts';
 import { getDeviceLanguage, i18n } from '../i18n/i18n.ts';
+import { useSession, useSessionState } from '../session/session-context.ts';
 import { useSignOut } from '../session/use-sign-out.ts';
 import { QueryView } from '../sync/query-view.tsx';
 import { usePreference } from '../sync/use-preference.ts';
@@ -34,6 +36,27 @@ function LoadedProfile({
   return <ProfileContext value={value}>{children}</ProfileContext>;
 }
 
+/** Lets the user leave a profile that cannot load, such as one first opened offline. */
+function OtherProfileButtons(): ReactNode {
+  const t = useShellTexts();
+  const getRoleName = useRoleTexts();
+  const session = useSession();
+  const state = useSessionState();
+  if (state.status !== 'signedIn') {
+    return null;
+  }
+  return state.profiles
+    .filter(({ id }) => id !== state.profileId)
+    .map(({ id, role, schoolName }) => (
+      <Button
+        key={id}
+        variant="plain"
+        label={`${t('switchProfile')}: ${getRoleName(role)} · ${schoolName}`}
+        onPress={() => session.switchProfile(id)}
+      />
+    ));
+}
+
 /** Loads the profile and renders `children` once `useProfile` can answer. */
 export function ProfileProvider({ children }: { children: ReactNode }): ReactNode {
   const t = useShellTexts();
@@ -48,6 +71,7 @@ export function ProfileProvider({ children }: { children: ReactNode }): ReactNod
   return (
     <Stack flex={1} align="center" justify="center">
       <QueryView query={query}>{() => null}</QueryView>
+      <OtherProfileButtons />
       <Button variant="plain" label={t('signOut')} onPress={signOut} />
     </Stack>
   );
