@@ -5,6 +5,9 @@ import '@formatjs/intl-pluralrules/locale-data/en.js';
 import '@formatjs/intl-pluralrules/locale-data/sk.js';
 import { registerRootComponent } from 'expo';
 import { createApp } from '../src/create-app.tsx';
+import { checkAlertsInBackground } from '../src/features/notifications/alerts.ts';
+import { registerBackgroundCheck } from '../src/platform/notifications/phone.ts';
 import { phonePlatform } from '../src/platform/phone.ts';
 
+void registerBackgroundCheck(() => checkAlertsInBackground(phonePlatform));
 registerRootComponent(createApp(phonePlatform));

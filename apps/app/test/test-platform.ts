@@ -19,6 +19,23 @@ export function createMemoryStorage(): DeviceStorage {
   };
 }
 
+/** Records what is shown in `alerts`. A request for permission is granted. */
+export function createTestNotifications(permission = 'undetermined') {
+  const notifications = {
+    permission,
+    alerts: [],
+    requiresUserGesture: false,
+    getPermission: async () => notifications.permission,
+    requestPermission: async () => (notifications.permission = 'granted'),
+    openSettings: async () => {},
+    getPushToken: async () => null,
+    showAlert: async (alert) => void notifications.alerts.push(alert),
+    dismissAll: async () => void notifications.alerts.splice(0),
+    subscribeToTaps: () => () => {},
+  };
+  return notifications;
+}
+
 /** A phone that keeps everything in memory and talks to `server`. Nobody is signed in. */
 export function createTestPlatform(
   server: FakeServer,
@@ -45,6 +62,7 @@ export function createTestPlatform(
       subscribe: () => () => {},
       clearCurrentUrl() {},
     },
+    notifications: createTestNotifications(),
     openSocket: () => ({ send() {}, close() {} }),
     files: { sources: ['document', 'photoLibrary', 'camera'], deleteLocalCopies: async () => {} },
     updates: { version: '1.0.0', isEnabled: false },

@@ -19,7 +19,7 @@ import { defineRoute, ROLES } from './route.ts';
 export type AbsenceWarning = 'threshold' | 'monthly' | 'yearly' | 'doctorNote';
 
 export type TimetableChangeType =
-  'cancelled' | 'substitute' | 'room' | 'added' | 'restored' | 'permanent';
+  'cancelled' | 'substitute' | 'room' | 'added' | 'moved' | 'restored' | 'permanent';
 
 /** What a notification stores. Names of people and values of grades are joined on read. */
 export type NotificationContent =
@@ -113,16 +113,15 @@ const notificationSchema = object({
 });
 export type NotificationItem = InferType<typeof notificationSchema>;
 
-/** What a system notification shows and what its tap needs. It holds no personal content. */
-export const alertSchema = object({
-  title: stringField,
-  data: object({
-    /** Differs for each message of a collapsed notification. */
-    alertId: stringField,
-    notificationId: idField,
-    profileId: idField,
-  }),
+export const alertDataSchema = object({
+  /** Differs for each message of a collapsed notification. */
+  alertId: stringField,
+  notificationId: idField,
+  profileId: idField,
 });
+
+/** What a system notification shows and what its tap needs. It holds no personal content. */
+const alertSchema = object({ title: stringField, data: alertDataSchema });
 export type Alert = InferType<typeof alertSchema>;
 
 const preferencesSchema = object({

@@ -2,6 +2,7 @@ import { BrowserDateInput } from './date-input/browser.tsx';
 import { browserFiles } from './files/browser.ts';
 import { browserLinks } from './links/browser.ts';
 import { subscribeToNetwork } from './network/device.ts';
+import { browserNotifications } from './notifications/browser.ts';
 import type { Platform } from './platform.ts';
 import { browserStorage, browserTabStorage } from './storage/browser.ts';
 import { browserTabs } from './tabs/browser.ts';
@@ -19,6 +20,7 @@ export const browserPlatform: Platform = {
   tabs: browserTabs,
   subscribeToNetwork,
   links: browserLinks,
+  notifications: browserNotifications,
   openSocket: (url) => new WebSocket(url),
   files: browserFiles,
   updates: createBrowserUpdates(),

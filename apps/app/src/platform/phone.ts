@@ -5,6 +5,7 @@ import { PhoneDateInput } from './date-input/phone.tsx';
 import { phoneFiles } from './files/phone.ts';
 import { createPhoneLinks } from './links/phone.ts';
 import { subscribeToNetwork } from './network/device.ts';
+import { phoneNotifications } from './notifications/phone.ts';
 import type { Platform } from './platform.ts';
 import { phoneStorage } from './storage/phone.ts';
 import { createPhoneTabs } from './tabs/phone.ts';
@@ -23,6 +24,7 @@ export const phonePlatform: Platform = {
   tabs: createPhoneTabs(),
   subscribeToNetwork,
   links: createPhoneLinks(serverUrl),
+  notifications: phoneNotifications,
   openSocket: (url) => new WebSocket(url),
   files: phoneFiles,
   updates: phoneUpdates,

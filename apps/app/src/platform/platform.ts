@@ -4,6 +4,7 @@ import type { RefreshTokenStore } from './credentials/types.ts';
 import type { DateInputProps } from './date-input/types.ts';
 import type { DeviceFiles } from './files/types.ts';
 import type { Links } from './links/types.ts';
+import type { SystemNotifications } from './notifications/types.ts';
 import type { DeviceStorage } from './storage/types.ts';
 import type { Tabs } from './tabs/types.ts';
 import type { AppUpdates } from './updates/types.ts';
@@ -32,6 +33,7 @@ export interface Platform {
   /** Reports that the device has gained, lost or changed its network. */
   subscribeToNetwork: Subscribe;
   links: Links;
+  notifications: SystemNotifications;
   openSocket: (url: string) => WebSocket;
   files: DeviceFiles;
   updates: AppUpdates;

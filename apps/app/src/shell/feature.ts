@@ -19,6 +19,8 @@ export interface ScreenDefinition {
 /** What one directory under src/features adds to the app. */
 export interface AppFeature {
   screens: ScreenDefinition[];
+  /** An icon button at the end of every tab screen's header. */
+  HeaderAction?: ComponentType;
   /** A `ListRow` in Settings. */
   SettingsRow?: ComponentType;
   /** Stays mounted while a profile is open, for prefetching and subscriptions. It can navigate. */

@@ -6,6 +6,7 @@ import { useCommonTexts } from '../i18n/common-texts.ts';
 import { IconButton } from '../ui/button.tsx';
 import { Row, Stack } from '../ui/layout.tsx';
 import { Text } from '../ui/text.tsx';
+import { useFeatures } from './feature.ts';
 import { isTabName } from './tabs.ts';
 
 export interface ScreenHeaderProps {
@@ -25,6 +26,7 @@ export function ScreenHeader({ title, subtitle, headerRight }: ScreenHeaderProps
   const t = useCommonTexts();
   const navigation = useNavigation();
   const isTab = isTabName(useRoute().name);
+  const features = useFeatures();
   useDocumentTitle(title);
 
   return (
@@ -32,7 +34,7 @@ export function ScreenHeader({ title, subtitle, headerRight }: ScreenHeaderProps
       {!isTab && (
         <IconButton icon={ArrowLeft} label={t('back')} onPress={() => navigation.goBack()} />
       )}
-      <Stack gap={0} style={styles.titles}>
+      <Stack gap={0} style={[styles.titles, isTab && styles.tabTitles]}>
         <Text role="heading" variant={isTab ? 'title' : 'heading'} numberOfLines={2}>
           {title}
         </Text>
@@ -43,6 +45,8 @@ export function ScreenHeader({ title, subtitle, headerRight }: ScreenHeaderProps
         )}
       </Stack>
       <Row style={styles.actions}>{headerRight}</Row>
+      {isTab &&
+        features.map(({ HeaderAction }, index) => HeaderAction && <HeaderAction key={index} />)}
     </Row>
   );
 }
@@ -50,5 +54,7 @@ export function ScreenHeader({ title, subtitle, headerRight }: ScreenHeaderProps
 const styles = StyleSheet.create({
   header: { minHeight: 48 },
   titles: { flex: 1, paddingHorizontal: 4 },
-  actions: { maxWidth: '55%' },
+  // Fits the longest tab name, so that a long child's name is shortened instead.
+  tabTitles: { minWidth: 160 },
+  actions: { maxWidth: '55%', flexShrink: 1 },
 });

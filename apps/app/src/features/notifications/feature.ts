@@ -1,3 +1,39 @@
+import { ROLES } from '@sis/contract/route';
 import type { AppFeature } from '../../shell/feature.ts';
+import { NotificationBell } from './notification-bell.tsx';
+import { NotificationsScreen } from './notifications-screen.tsx';
+import { usePermissionMonitor } from './permission.ts';
+import { NotificationSettingsRow, NotificationSettingsScreen } from './settings-screen.tsx';
+import { useAlertTaps, usePushToken, useSystemAlerts } from './system-effects.ts';
+import { useReadOnVisit } from './use-open-notification.ts';
 
-export const notificationsFeature: AppFeature = { screens: [] };
+declare module '../../shell/navigation.ts' {
+  interface ScreenParams {
+    Notifications: undefined;
+    NotificationSettings: undefined;
+  }
+}
+
+function NotificationEffects(): null {
+  usePermissionMonitor();
+  usePushToken();
+  useSystemAlerts();
+  useAlertTaps();
+  useReadOnVisit();
+  return null;
+}
+
+export const notificationsFeature: AppFeature = {
+  screens: [
+    { name: 'Notifications', path: 'notifications', access: ROLES, component: NotificationsScreen },
+    {
+      name: 'NotificationSettings',
+      path: 'settings/notifications',
+      access: ROLES,
+      component: NotificationSettingsScreen,
+    },
+  ],
+  HeaderAction: NotificationBell,
+  SettingsRow: NotificationSettingsRow,
+  ProfileEffects: NotificationEffects,
+};

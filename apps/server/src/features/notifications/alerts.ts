@@ -63,7 +63,7 @@ export async function findAlerts(
     title: KINDS[content.kind].title[language],
     data: {
       ...getSubjectIds(content),
-      alertId: String(sequenceNumber),
+      alertId: `${id}:${sequenceNumber}`,
       notificationId: id,
       profileId: context.actor.userId,
     },

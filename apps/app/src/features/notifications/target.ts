@@ -1,0 +1,60 @@
+import type { NotificationItem } from '@sis/contract/notifications';
+import { isStaffRole, type Role } from '@sis/contract/route';
+import { getWeekStart } from '@sis/rules/dates';
+
+export interface Target {
+  name: string;
+  params?: Record<string, string | undefined>;
+}
+
+/** Returns the screen that shows the subject of `notification`. */
+export function getTarget({ content, student, grade }: NotificationItem, role: Role): Target {
+  switch (content.kind) {
+    case 'message':
+      return { name: 'Conversation', params: { conversationId: content.conversationId } };
+    case 'messageReported':
+      return { name: 'MessageReports' };
+    case 'grade':
+      return {
+        name: 'SubjectGrades',
+        params: {
+          subjectId: grade?.subjectId,
+          semesterId: grade?.semesterId,
+          studentId: content.studentId,
+        },
+      };
+    case 'absence':
+    case 'absenceWarning':
+      return isStaffRole(role) && student?.classId
+        ? { name: 'StudentAttendance', params: { classId: student.classId, studentId: student.id } }
+        : { name: 'Attendance' };
+    case 'timetableChange':
+      return { name: 'Timetable', params: { week: getWeekStart(content.date) } };
+    case 'assignment':
+    case 'assignmentReminder':
+      return { name: 'Assignment', params: { assignmentId: content.assignmentId } };
+    case 'excuseSubmitted':
+    case 'excuseDecided':
+      return { name: 'Excuse', params: { excuseId: content.excuseId } };
+    case 'reportCard':
+      return {
+        name: 'ReportCard',
+        params: { studentId: content.studentId, semesterId: content.semesterId },
+      };
+    case 'deletionRequested':
+      return { name: 'DeletionRequests' };
+    case 'deletionRejected':
+      return { name: 'Privacy' };
+  }
+}
+
+export function isTargetOpen({ name, params = {} }: Target, route: Target): boolean {
+  // A wide layout shows a subject inside the Grades tab.
+  if (name === 'SubjectGrades' && route.name === 'Grades') {
+    return route.params?.subjectId === params.subjectId;
+  }
+  return (
+    name === route.name &&
+    Object.entries(params).every(([key, value]) => route.params?.[key] === value)
+  );
+}
