@@ -1,4 +1,4 @@
-import type { ComponentType } from 'react';
+import { type ComponentType, lazy } from 'react';
 
 /** In the order of the section strip. */
 export const SECTION_IDS = [
@@ -21,7 +21,14 @@ export type SectionId = (typeof SECTION_IDS)[number];
  * Each section's `lazy` component. It is the content of the Admin tab's scrolling `Screen`, so it
  * renders no `Screen` itself.
  */
-export const SECTION_COMPONENTS: Partial<Record<SectionId, ComponentType>> = {};
+export const SECTION_COMPONENTS: Partial<Record<SectionId, ComponentType>> = {
+  people: lazy(async () => ({
+    default: (await import('../people/admin-bundle.ts')).PeopleSection,
+  })),
+  invitations: lazy(async () => ({
+    default: (await import('../people/admin-bundle.ts')).InvitationsSection,
+  })),
+};
 
 /** Controls beside the tab's title in every section, by name. */
 export const HEADER_CONTROLS: Record<string, ComponentType> = {};

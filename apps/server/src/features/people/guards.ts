@@ -1,0 +1,70 @@
+import { createPeopleError } from '@sis/contract/people';
+import { type Role, ROLES } from '@sis/contract/route';
+import type { Selectable } from 'kysely';
+import { isAnyOf } from '../../db/expressions.ts';
+import type { Database, Tables } from '../../db/tables.ts';
+import type { ActorContext } from '../../http/handler.ts';
+import { listEmailHolders } from '../../system/people/user-accounts.ts';
+
+export type User = Selectable<Tables['user']>;
+export type PeopleContext = Pick<ActorContext, 'db' | 'actor' | 'now'>;
+
+/** Serializes the changes to a school's people with each other and with imports. */
+export async function lockPeople(db: Database): Promise<void> {
+  await db.selectFrom('school').select('id').forNoKeyUpdate().execute();
+}
+
+/**
+ * Takes `lockPeople` and the user's row, which waits for uncommitted records that refer to the
+ * user. Throws `not_found` if the user is removed or has none of `roles`.
+ */
+export async function lockUser(
+  db: Database,
+  userId: string,
+  roles: readonly Role[] = ROLES,
+): Promise<User> {
+  await lockPeople(db);
+  return db
+    .selectFrom('user')
+    .selectAll()
+    .where('id', '=', userId)
+    .where('status', '<>', 'removed')
+    .where(isAnyOf('role', roles))
+    .forUpdate()
+    .executeTakeFirstOrThrow();
+}
+
+/** Throws if `user` is an admin and no other admin can sign in. The caller holds `lockPeople`. */
+export async function assertOtherAdminRemains(db: Database, user: User): Promise<void> {
+  if (user.role !== 'admin') {
+    return;
+  }
+  await db
+    .selectFrom('user')
+    .select('id')
+    .where('role', '=', 'admin')
+    .where('id', '<>', user.id)
+    .where('status', '<>', 'removed')
+    .where('authId', 'is not', null)
+    .executeTakeFirstOrThrow(() => createPeopleError('last_admin_required'));
+}
+
+/** An address belongs to one student, or to one user of each other role. The caller holds `lockPeople`. */
+export async function assertEmailAvailable(
+  { db, actor }: PeopleContext,
+  { id, role, email }: Pick<User, 'role' | 'email'> & { id?: string },
+): Promise<void> {
+  if (email === null) {
+    return;
+  }
+  const holders = await listEmailHolders(db, actor.schoolId, email);
+  for (const holder of holders.filter((other) => other.id !== id)) {
+    const details = { field: 'email', params: { name: holder.displayName } };
+    if (role === 'student' || holder.role === 'student') {
+      throw createPeopleError('student_email_shared', details);
+    }
+    if (role === holder.role) {
+      throw createPeopleError('email_in_use', details);
+    }
+  }
+}
