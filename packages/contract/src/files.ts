@@ -6,7 +6,11 @@ export const MAX_FILE_MEGABYTES = 20;
 export const MAX_FILE_BYTES = MAX_FILE_MEGABYTES * 2 ** 20;
 export const UPLOAD_CONTENT_TYPE = 'application/octet-stream';
 
-const FILE_ERRORS = { file_empty: 400, upload_quota_exceeded: 429 } as const;
+const FILE_ERRORS = {
+  file_empty: 400,
+  upload_interrupted: 400,
+  upload_quota_exceeded: 429,
+} as const;
 export type FileErrorCode = keyof typeof FILE_ERRORS;
 export const createFileError = defineErrors(FILE_ERRORS);
 

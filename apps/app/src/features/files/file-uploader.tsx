@@ -2,11 +2,14 @@ import { MAX_FILE_MEGABYTES, type StoredFile, uploadFile } from '@sis/contract/f
 import Camera from 'lucide-react-native/icons/camera';
 import Image from 'lucide-react-native/icons/image';
 import Paperclip from 'lucide-react-native/icons/paperclip';
+import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useState } from 'react';
+import { useCommonTexts } from '../../i18n/common-texts.ts';
 import { getErrorMessage } from '../../i18n/error-texts.ts';
-import type { FileSource } from '../../platform/files/types.ts';
+import type { FileSource, PickedFile } from '../../platform/files/types.ts';
 import { usePlatform } from '../../platform/platform.ts';
-import { Button } from '../../ui/button.tsx';
+import type { RequestFailure } from '../../session/http-client.ts';
+import { Button, IconButton } from '../../ui/button.tsx';
 import { FieldFrame, type FieldProps } from '../../ui/field.tsx';
 import { FormError } from '../../ui/form.tsx';
 import { Row, Stack } from '../../ui/layout.tsx';
@@ -14,44 +17,85 @@ import { ProgressBar } from '../../ui/progress-bar.tsx';
 import { Text } from '../../ui/text.tsx';
 import { FileRow } from './file-row.tsx';
 import { useFileTexts } from './texts.ts';
-import { useTransfer } from './use-transfer.ts';
+import { TRANSFER_CANCELLED, useTransfer } from './use-transfer.ts';
 
 const SOURCE_ICONS = { document: Paperclip, photoLibrary: Image, camera: Camera };
 
 interface FileUploaderProps {
   /** A failed request that it throws is shown under the buttons. */
   onUploaded: (file: StoredFile) => unknown;
+  /** Lets a form wait for the upload before it is saved. */
+  onBusyChange?: (isBusy: boolean) => void;
   variant?: 'solid' | 'soft';
 }
 
 /** Buttons that pick a file or a photo and upload it with progress. */
-export function FileUploader({ onUploaded, variant = 'soft' }: FileUploaderProps): ReactNode {
+export function FileUploader({
+  onUploaded,
+  onBusyChange,
+  variant = 'soft',
+}: FileUploaderProps): ReactNode {
   const t = useFileTexts();
+  const common = useCommonTexts();
   const { files } = usePlatform();
-  const { upload, progress } = useTransfer();
-  const [errorMessage, setErrorMessage] = useState<string>();
+  const { upload, cancelTransfer, progress } = useTransfer();
+  const [activeFile, setActiveFile] = useState<PickedFile>();
+  // Keeps the file for a retry, because a photo from the camera cannot be picked again.
+  const [failure, setFailure] = useState<{ message: string; retryFile?: PickedFile }>();
 
-  async function pickAndUpload(source: FileSource): Promise<void> {
-    setErrorMessage(undefined);
+  async function uploadPickedFile(file: PickedFile): Promise<void> {
+    setFailure(undefined);
+    setActiveFile(file);
+    onBusyChange?.(true);
     try {
-      const file = await files.pickFile(source);
-      if (file) {
-        await onUploaded(await upload(uploadFile, { name: file.name }, file));
-      }
+      await onUploaded(await upload(uploadFile, { name: file.name }, file));
     } catch (error) {
-      setErrorMessage(getErrorMessage(error));
+      if (error !== TRANSFER_CANCELLED) {
+        const { status } = error as RequestFailure;
+        const isTransient = status === 0 || status >= 500;
+        setFailure({ message: getErrorMessage(error), retryFile: isTransient ? file : undefined });
+      }
+    } finally {
+      setActiveFile(undefined);
+      onBusyChange?.(false);
     }
   }
 
-  if (progress !== null) {
-    const label = t('uploading', { percent: Math.round(progress * 100) });
+  async function pickAndUpload(source: FileSource): Promise<void> {
+    try {
+      const file = await files.pickFile(source);
+      if (file) {
+        await uploadPickedFile(file);
+      }
+    } catch (error) {
+      setFailure({ message: getErrorMessage(error) });
+    }
+  }
+
+  if (activeFile) {
+    const fraction = progress ?? 1;
+    const label = t('uploading', { percent: Math.round(fraction * 100) });
     return (
-      <Stack gap={8}>
-        <Text color="muted">{label}</Text>
-        <ProgressBar label={label} fraction={progress} />
-      </Stack>
+      <Row>
+        <Stack flex={1} gap={4}>
+          <Text variant="strong" numberOfLines={1}>
+            {activeFile.name}
+          </Text>
+          <ProgressBar label={label} fraction={fraction} />
+          <Text variant="caption" color="muted">
+            {label}
+          </Text>
+        </Stack>
+        <IconButton
+          icon={X}
+          label={t('cancelUpload')}
+          disabled={progress === null}
+          onPress={cancelTransfer}
+        />
+      </Row>
     );
   }
+  const retryFile = failure?.retryFile;
   return (
     <Stack gap={8}>
       <Row wrap>
@@ -66,7 +110,14 @@ export function FileUploader({ onUploaded, variant = 'soft' }: FileUploaderProps
           />
         ))}
       </Row>
-      <FormError message={errorMessage} />
+      <FormError message={failure?.message} />
+      {retryFile && (
+        <Button
+          variant="soft"
+          label={common('retry')}
+          onPress={() => uploadPickedFile(retryFile)}
+        />
+      )}
     </Stack>
   );
 }
@@ -78,7 +129,8 @@ export function FileField({
   onChange,
   error,
   hint,
-}: FieldProps<StoredFile | null>): ReactNode {
+  onBusyChange,
+}: FieldProps<StoredFile | null> & Pick<FileUploaderProps, 'onBusyChange'>): ReactNode {
   const t = useFileTexts();
   const defaultHint = value ? undefined : t('sizeLimit', { megabytes: MAX_FILE_MEGABYTES });
   return (
@@ -86,7 +138,7 @@ export function FileField({
       {value ? (
         <FileRow file={value} onRemove={() => onChange(null)} />
       ) : (
-        <FileUploader onUploaded={onChange} />
+        <FileUploader onUploaded={onChange} onBusyChange={onBusyChange} />
       )}
     </FieldFrame>
   );

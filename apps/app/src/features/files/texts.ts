@@ -11,6 +11,7 @@ export const useFileTexts = defineTexts('files', {
     sk: 'Nahráva sa… {{percent}} %',
     en: 'Uploading… {{percent}}%',
   },
+  cancelUpload: { cs: 'Zrušit nahrávání', sk: 'Zrušiť nahrávanie', en: 'Cancel the upload' },
   downloading: { cs: 'Stahování', sk: 'Sťahuje sa', en: 'Downloading' },
   download: { cs: 'Stáhnout {{name}}', sk: 'Stiahnuť {{name}}', en: 'Download {{name}}' },
   remove: { cs: 'Odebrat {{name}}', sk: 'Odobrať {{name}}', en: 'Remove {{name}}' },
@@ -23,6 +24,11 @@ export const useFileTexts = defineTexts('files', {
 
 addErrorTexts<FileErrorCode | 'camera_denied'>({
   file_empty: { cs: 'Soubor je prázdný.', sk: 'Súbor je prázdny.', en: 'The file is empty.' },
+  upload_interrupted: {
+    cs: 'Nahrávání se přerušilo. Zkuste to znovu.',
+    sk: 'Nahrávanie sa prerušilo. Skúste to znova.',
+    en: 'The upload was interrupted. Try again.',
+  },
   upload_quota_exceeded: {
     cs: 'Dnes už jste nahráli příliš mnoho dat. Zkuste to zítra.',
     sk: 'Dnes ste už nahrali priveľa dát. Skúste to zajtra.',

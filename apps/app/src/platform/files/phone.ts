@@ -30,6 +30,11 @@ async function pickPhoto(source: 'photoLibrary' | 'camera'): Promise<PickedFile 
     : null;
 }
 
+/** `totalBytes` is -1 for a streamed response, whose length is unknown. */
+function getFraction(transferredBytes: number, totalBytes: number): number {
+  return totalBytes > 0 ? transferredBytes / totalBytes : 0;
+}
+
 async function runCancellable(
   task: StatefulPromise<FetchBlobResponse>,
   signal: AbortSignal,
@@ -59,7 +64,7 @@ export const phoneFiles: DeviceFiles = {
     const path = decodeURIComponent((file.content as string).replace('file://', ''));
     const task = BlobUtil.config({ timeout: TRANSFER_TIMEOUT_MS })
       .fetch('POST', url, headers, BlobUtil.wrap(path))
-      .uploadProgress((sentBytes, totalBytes) => onProgress(sentBytes / totalBytes));
+      .uploadProgress((sentBytes, totalBytes) => onProgress(getFraction(sentBytes, totalBytes)));
     const response = await runCancellable(task, signal);
     return { status: response.info().status, bodyText: await response.text() };
   },
@@ -68,7 +73,7 @@ export const phoneFiles: DeviceFiles = {
     const task = BlobUtil.config({ timeout: TRANSFER_TIMEOUT_MS, path })
       .fetch('GET', url, headers)
       .progress((receivedBytes, totalBytes) =>
-        onProgress(Number(receivedBytes) / Number(totalBytes)),
+        onProgress(getFraction(Number(receivedBytes), Number(totalBytes))),
       );
     const response = await runCancellable(task, signal);
     const { status } = response.info();

@@ -24,7 +24,13 @@ async function assertWithinDailyQuota({ db, actor, now }: ActorContext): Promise
 
 const uploadFileHandler = defineHandler(uploadFile, async ({ name }, context) => {
   await assertWithinDailyQuota(context);
-  return saveFile(context, name, readUpload(context.request));
+  try {
+    return await saveFile(context, name, readUpload(context.request));
+  } catch (error) {
+    // A client that disconnects is not a server failure, so it must not be logged as one.
+    const isConnectionReset = (error as NodeJS.ErrnoException).code === 'ECONNRESET';
+    throw isConnectionReset ? createFileError('upload_interrupted') : error;
+  }
 });
 
 const downloadFileHandler = defineHandler(downloadFile, async ({ fileId }, { db, config }) => {

@@ -1,7 +1,9 @@
 import { randomBytes } from 'node:crypto';
+import { once } from 'node:events';
 import { readdir } from 'node:fs/promises';
+import { request } from 'node:http';
 import { Readable } from 'node:stream';
-import { downloadFile, MAX_FILE_BYTES, uploadFile } from '@sis/contract/files';
+import { downloadFile, MAX_FILE_BYTES, UPLOAD_CONTENT_TYPE, uploadFile } from '@sis/contract/files';
 import { afterEach, beforeEach, expect, test } from 'vitest';
 import { createTestSchool } from '../../../test/test-school.ts';
 import { createTestServer } from '../../../test/test-server.ts';
@@ -54,6 +56,24 @@ test('a stream that breaks leaves no file', async () => {
     'connection reset',
   );
   expect(await countFilesOnDisk()).toBe(0);
+});
+
+test('an upload cut off over a real socket leaves no row and no file', async () => {
+  const origin = await server.fastify.listen({ host: '127.0.0.1', port: 0 });
+  const upload = request(`${origin}/api/files?name=foto.jpg`, {
+    method: 'POST',
+    headers: {
+      ...(await student.getAuthHeaders()),
+      'content-type': UPLOAD_CONTENT_TYPE,
+      'content-length': 200_000,
+    },
+  });
+  upload.write(randomBytes(100_000));
+  await expect.poll(countFilesOnDisk, { timeout: 10_000 }).toBe(1);
+
+  await once(upload.destroy(), 'error');
+  await expect.poll(countFilesOnDisk, { timeout: 10_000 }).toBe(0);
+  expect(await server.db.selectFrom('file').selectAll().execute()).toEqual([]);
 });
 
 test('a page named like an image is served as a plain download', async () => {
