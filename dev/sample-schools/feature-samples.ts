@@ -1,8 +1,9 @@
 import type { Services } from '@sis/server/services';
+import { loadAssignmentSamples } from './features/assignments.ts';
 import type { SampleSchool } from './model.ts';
 
 /** Adds one feature's rows to a stored school. `services.db` is unscoped and in a transaction. */
 export type FeatureSample = (school: SampleSchool, services: Services) => Promise<void>;
 
 /** Each feature's sample data lives in features/<name>.ts. They run in this order. */
-export const featureSamples: FeatureSample[] = [];
+export const featureSamples: FeatureSample[] = [loadAssignmentSamples];

@@ -1,3 +1,51 @@
-import type { AppFeature } from '../../shell/feature.ts';
+import { FAMILY_ROLES, STAFF_ROLES } from '@sis/contract/route';
+import { lazy } from 'react';
+import type { AppFeature, ScreenDefinition } from '../../shell/feature.ts';
+import './error-texts.ts';
+import { FamilyAssignmentScreen, FamilyListScreen } from './family/screens.tsx';
 
-export const assignmentsFeature: AppFeature = { screens: [] };
+declare module '../../shell/navigation.ts' {
+  interface ScreenParams {
+    Assignments:
+      | {
+          filter?: string;
+          /** For staff: `own`, `all` or the id of a course. */
+          courses?: string;
+          /** The assignment that the wide layout shows beside the list. */
+          assignmentId?: string;
+          /** For families: the student from whose list `assignmentId` was selected. */
+          studentId?: string;
+        }
+      | undefined;
+    Assignment: { assignmentId: string };
+    NewAssignment: { courseId?: string } | undefined;
+    EditAssignment: { assignmentId: string };
+  }
+}
+
+function defineStaffScreen(
+  name: keyof typeof import('./staff/bundle.ts').staffScreens,
+  path: string,
+): ScreenDefinition {
+  const component = lazy(async () => {
+    const { staffScreens } = await import('./staff/bundle.ts');
+    return { default: staffScreens[name] };
+  });
+  return { name, path, component, access: STAFF_ROLES };
+}
+
+export const assignmentsFeature: AppFeature = {
+  screens: [
+    { name: 'Assignments', path: 'assignments', access: FAMILY_ROLES, component: FamilyListScreen },
+    {
+      name: 'Assignment',
+      path: 'assignments/:assignmentId',
+      access: FAMILY_ROLES,
+      component: FamilyAssignmentScreen,
+    },
+    defineStaffScreen('Assignments', 'assignments'),
+    defineStaffScreen('NewAssignment', 'assignments/new'),
+    defineStaffScreen('Assignment', 'assignments/:assignmentId'),
+    defineStaffScreen('EditAssignment', 'assignments/:assignmentId/edit'),
+  ],
+};

@@ -1,0 +1,75 @@
+import { type ReactNode, useEffect } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { useNavigator } from '../../shell/navigation.ts';
+import { Row, Stack } from '../../ui/layout.tsx';
+import { useIsWideLayout } from '../../ui/theme.ts';
+import { AssignmentPages, type ListSource, usePage } from './assignment-pages.tsx';
+
+interface AssignmentBrowserProps {
+  source: ListSource;
+  filters: ReactNode;
+  emptyState: ReactNode;
+  selectedId: string | undefined;
+  onSelect: (assignmentId: string) => void;
+  renderDetail: (assignmentId: string) => ReactNode;
+}
+
+/** A list of assignments. The wide layout shows the selected one beside it, and scrolls by itself. */
+export function AssignmentBrowser({
+  source,
+  filters,
+  emptyState,
+  selectedId,
+  onSelect,
+  renderDetail,
+}: AssignmentBrowserProps): ReactNode {
+  const isWideLayout = useIsWideLayout();
+  const { navigate } = useNavigator();
+  const { data: firstPage, isFetching } = usePage(source);
+  const defaultId = isWideLayout && !selectedId && !isFetching && firstPage?.assignments[0]?.id;
+
+  // Stores the default selection, so that the detail stays open when its row leaves the list.
+  useEffect(() => {
+    if (defaultId) {
+      onSelect(defaultId);
+    }
+  }, [defaultId, onSelect]);
+
+  const list =
+    firstPage?.assignments.length === 0 ? (
+      emptyState
+    ) : (
+      <AssignmentPages
+        key={JSON.stringify(source.input)}
+        source={source}
+        selectedId={isWideLayout ? selectedId : undefined}
+        onOpen={
+          isWideLayout ? onSelect : (assignmentId) => navigate('Assignment', { assignmentId })
+        }
+      />
+    );
+
+  if (!isWideLayout) {
+    return (
+      <>
+        {filters}
+        {list}
+      </>
+    );
+  }
+  return (
+    <Row flex={1} align="stretch" gap={20}>
+      <Stack flex={2}>
+        {filters}
+        <ScrollView contentContainerStyle={styles.paneContent}>{list}</ScrollView>
+      </Stack>
+      <Stack flex={3}>
+        <ScrollView key={selectedId} contentContainerStyle={styles.paneContent}>
+          {selectedId ? renderDetail(selectedId) : null}
+        </ScrollView>
+      </Stack>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ paneContent: { gap: 12, paddingBottom: 24 } });

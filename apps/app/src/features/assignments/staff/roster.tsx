@@ -1,0 +1,139 @@
+import {
+  type Assignment,
+  downloadSubmissions,
+  isMissingWork,
+  remindMissingStudents,
+  startAssignmentGrading,
+  type WorkStatus,
+} from '@sis/contract/assignments';
+import { getGradebook } from '@sis/contract/grades';
+import Bell from 'lucide-react-native/icons/bell';
+import GraduationCap from 'lucide-react-native/icons/graduation-cap';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { useNavigator } from '../../../shell/navigation.ts';
+import { useMutation } from '../../../sync/use-mutation.ts';
+import { useFetchQuery } from '../../../sync/use-query.ts';
+import { Banner } from '../../../ui/banner.tsx';
+import { Button } from '../../../ui/button.tsx';
+import { ListCard, Section } from '../../../ui/card.tsx';
+import { useConfirm } from '../../../ui/confirm.tsx';
+import { Row } from '../../../ui/layout.tsx';
+import { StatTile } from '../../../ui/stat-tile.tsx';
+import { showErrorToast, showToast } from '../../../ui/toast.tsx';
+import { DownloadButton } from '../../files/download-button.tsx';
+import { getStatusTextKey } from '../status.ts';
+import { useAssignmentTexts } from '../texts.ts';
+import { RosterRow } from './roster-row.tsx';
+import { useStaffTexts } from './texts.ts';
+
+function RemindButton({
+  assignment,
+  missingCount,
+}: {
+  assignment: Assignment;
+  missingCount: number;
+}): ReactNode {
+  const t = useStaffTexts();
+  const confirm = useConfirm();
+  const reminder = useMutation(remindMissingStudents);
+
+  async function confirmAndRemind(): Promise<void> {
+    const isConfirmed = await confirm({
+      title: assignment.title,
+      message: t('remindMessage', { count: missingCount }),
+      confirmLabel: t('sendReminder'),
+    });
+    if (isConfirmed) {
+      await reminder.mutate({ assignmentId: assignment.id });
+      showToast(t('reminderSent'));
+    }
+  }
+
+  return (
+    <Button
+      variant="soft"
+      icon={Bell}
+      label={t(assignment.isRemindedToday ? 'remindedToday' : 'remind')}
+      disabled={assignment.isRemindedToday}
+      isBusy={reminder.isPending}
+      style={styles.action}
+      onPress={() => confirmAndRemind().catch(showErrorToast)}
+    />
+  );
+}
+
+export function Roster({ assignment }: { assignment: Assignment }): ReactNode {
+  const { id: assignmentId, courseId, students, requiresFile, canManage } = assignment;
+  const t = useStaffTexts();
+  const assignmentTexts = useAssignmentTexts();
+  const { navigate } = useNavigator();
+  const fetchQuery = useFetchQuery();
+  const grading = useMutation(startAssignmentGrading);
+  const countStatus = (expected: WorkStatus): number =>
+    students.filter(({ status }) => status === expected).length;
+  const missingCount = students.filter(({ status }) => isMissingWork(status)).length;
+
+  async function openGradeEntry(studentId?: string): Promise<void> {
+    const { assessmentId, date, semesterId } = await grading.mutate({ assignmentId });
+    // GradeEntry renders the cached gradebook first, which must already hold a new column.
+    await fetchQuery(getGradebook, { courseId, semesterId });
+    navigate('GradeEntry', { courseId, assessmentId, date, studentId });
+  }
+
+  if (students.length === 0) {
+    return <Banner tone="warning" message={t('noStudents')} />;
+  }
+  return (
+    <>
+      <Row>
+        <StatTile
+          label={assignmentTexts(getStatusTextKey('submitted', requiresFile))}
+          value={countStatus('submitted')}
+        />
+        {requiresFile && <StatTile label={assignmentTexts('late')} value={countStatus('late')} />}
+        <StatTile
+          label={assignmentTexts('missing')}
+          value={missingCount}
+          color={countStatus('overdue') > 0 ? 'danger' : 'default'}
+        />
+      </Row>
+      <Row wrap>
+        {canManage && (
+          <Button
+            icon={GraduationCap}
+            label={t('grade')}
+            isBusy={grading.isPending}
+            style={styles.action}
+            onPress={() => openGradeEntry().catch(showErrorToast)}
+          />
+        )}
+        {canManage && missingCount > 0 && (
+          <RemindButton assignment={assignment} missingCount={missingCount} />
+        )}
+        {students.some(({ file }) => file) && (
+          <DownloadButton
+            route={downloadSubmissions}
+            input={{ assignmentId }}
+            label={t('downloadAll')}
+            style={styles.action}
+          />
+        )}
+      </Row>
+      <Section title={t('students')}>
+        <ListCard>
+          {students.map((student) => (
+            <RosterRow
+              key={student.id}
+              assignment={assignment}
+              student={student}
+              onGrade={() => openGradeEntry(student.id).catch(showErrorToast)}
+            />
+          ))}
+        </ListCard>
+      </Section>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ action: { flexGrow: 1 } });

@@ -1,0 +1,124 @@
+import {
+  listStudentAssignments,
+  type StudentWork,
+  type WorkFilter,
+} from '@sis/contract/assignments';
+import { createError } from '@sis/contract/errors';
+import type { IsoDate } from '@sis/rules/dates';
+import {
+  type Expression,
+  expressionBuilder,
+  type Nullable,
+  type SelectQueryBuilder,
+  sql,
+  type SqlBool,
+} from 'kysely';
+import { canSeeWholeRecord } from '../../access/actor.ts';
+import type { Tables } from '../../db/tables.ts';
+import { type ActorContext, defineHandler } from '../../http/handler.ts';
+import { IS_SUBMITTED, selectWorkStatus, SUMMARY_COLUMNS } from './expressions.ts';
+import { createPage, isAfterCursor, PAGE_ROW_LIMIT, type SortDirection } from './paging.ts';
+
+type ReadContext = Pick<ActorContext, 'db' | 'actor' | 'now'>;
+type WorkTables = Omit<Tables, 'submission'> & { submission: Nullable<Tables['submission']> };
+type WorkQuery = SelectQueryBuilder<
+  WorkTables,
+  'assignmentStudent' | 'assignment' | 'submission',
+  object
+>;
+
+interface WorkOptions {
+  conditions: Expression<SqlBool>[];
+  direction: SortDirection;
+  limit: number | null;
+}
+
+function selectWork({ db }: ReadContext, studentId: string): WorkQuery {
+  return db
+    .selectFrom('assignmentStudent')
+    .innerJoin('assignment', 'assignment.id', 'assignmentStudent.assignmentId')
+    .leftJoin('submission', (join) =>
+      join
+        .onRef('submission.assignmentId', '=', 'assignment.id')
+        .on('submission.studentId', '=', studentId),
+    )
+    .where('assignmentStudent.studentId', '=', studentId);
+}
+
+async function listWork(
+  context: ReadContext,
+  studentId: string,
+  { conditions, direction, limit }: WorkOptions,
+): Promise<StudentWork[]> {
+  const rows = await selectWork(context, studentId)
+    .innerJoin('courseLabel', 'courseLabel.id', 'assignment.courseId')
+    .select([...SUMMARY_COLUMNS, selectWorkStatus(context.now).as('status')])
+    .where((eb) => eb.and(conditions))
+    .orderBy('assignment.dueAt', direction)
+    .orderBy('assignment.id', direction)
+    .limit(limit)
+    .execute();
+  return rows.map((row) => ({ ...row, dueAt: row.dueAt.toISOString() }));
+}
+
+function matchesFilter({ actor, now }: ReadContext, filter: WorkFilter): Expression<SqlBool> {
+  if (filter === 'done') {
+    return IS_SUBMITTED;
+  }
+  if (filter === 'due') {
+    return sql`not ${IS_SUBMITTED} and assignment.due_at >= ${now}`;
+  }
+  // Missing work stops being listed when its school year ends.
+  const runningCourseIds = expressionBuilder<Tables>()
+    .selectFrom('course')
+    .innerJoin('schoolYear', 'schoolYear.id', 'course.schoolYearId')
+    .select('course.id')
+    .where('schoolYear.endDate', '>=', actor.today);
+  return sql`not ${IS_SUBMITTED} and assignment.due_at < ${now}
+    and assignment.course_id in ${runningCourseIds}`;
+}
+
+interface WorkRange {
+  fromDate: IsoDate;
+  toDate: IsoDate;
+  /** The date that must fall in the inclusive range. The default is `dueDate`. */
+  dateColumn?: 'dueDate' | 'assignedDate';
+}
+
+/** Lists a student's work that is due, or was set, in a range of dates, earliest due first. */
+export function listStudentWork(
+  context: ReadContext,
+  studentId: string,
+  { fromDate, toDate, dateColumn = 'dueDate' }: WorkRange,
+): Promise<StudentWork[]> {
+  const date = sql.ref(`assignment.${dateColumn}`);
+  return listWork(context, studentId, {
+    conditions: [sql`${date} between ${fromDate} and ${toDate}`],
+    direction: 'asc',
+    limit: null,
+  });
+}
+
+export const listStudentAssignmentsHandler = defineHandler(
+  listStudentAssignments,
+  async ({ studentId, filter, ...cursor }, context) => {
+    if (!canSeeWholeRecord(context.actor, studentId)) {
+      throw createError('not_found');
+    }
+    const direction = filter === 'due' ? 'asc' : 'desc';
+    const [work, counts] = await Promise.all([
+      listWork(context, studentId, {
+        conditions: [matchesFilter(context, filter), isAfterCursor(cursor, direction)],
+        direction,
+        limit: PAGE_ROW_LIMIT,
+      }),
+      selectWork(context, studentId)
+        .select(({ fn }) => [
+          fn.countAll<number>().filterWhere(matchesFilter(context, 'due')).as('due'),
+          fn.countAll<number>().filterWhere(matchesFilter(context, 'overdue')).as('overdue'),
+        ])
+        .executeTakeFirstOrThrow(),
+    ]);
+    return { ...createPage(work), counts };
+  },
+);
