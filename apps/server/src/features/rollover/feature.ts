@@ -1,3 +1,5 @@
 import type { Feature } from '../../feature.ts';
+import { previewRolloverHandler } from './preview-handler.ts';
+import { runRolloverHandler } from './run-handler.ts';
 
-export const rolloverFeature: Feature = { handlers: [] };
+export const rolloverFeature: Feature = { handlers: [previewRolloverHandler, runRolloverHandler] };

@@ -1,0 +1,60 @@
+import { getSetupProgress } from '@sis/contract/school-setup';
+import { sql } from 'kysely';
+import { defineHandler } from '../../http/handler.ts';
+import { countGroupMembers, countRows } from './row-counts.ts';
+import { clampToYear, getSchoolYear, isRowValidFrom } from './school-years.ts';
+
+export const getSetupProgressHandler = defineHandler(
+  getSetupProgress,
+  async ({ schoolYearId }, { db, actor }) => {
+    const year = await getSchoolYear(db, schoolYearId);
+    const date = clampToYear(year, actor.today);
+
+    const periods = db.selectFrom('period').select('id').where('schoolYearId', '=', year.id);
+    const freeDays = db.selectFrom('freeDay').select('id').where('schoolYearId', '=', year.id);
+    const classes = db.selectFrom('class').select('id').where('schoolYearId', '=', year.id);
+    const courses = db.selectFrom('course').select('id').where('schoolYearId', '=', year.id);
+    const groups = db.selectFrom('studentGroup').select('id').where('schoolYearId', '=', year.id);
+    const subjects = db.selectFrom('subject').select('id').where('isArchived', '=', false);
+    const users = db.selectFrom('user').select('id').where('status', '<>', 'removed');
+    const students = db
+      .selectFrom('enrollment')
+      .select('studentId')
+      .distinct()
+      .where('classId', 'in', classes)
+      .where(isRowValidFrom('enrollment', date));
+    const entries = db
+      .selectFrom('timetableEntry')
+      .select('id')
+      .where('courseId', 'in', courses)
+      .where('isAdded', '=', false)
+      .where(isRowValidFrom('timetableEntry', year.startDate));
+    const invitations = db.selectFrom('invitation').select('id').where('role', '<>', 'admin');
+    const accountHolders = users.where('role', '<>', 'admin').where('authId', 'is not', null);
+    const lessons = db
+      .selectFrom('lesson')
+      .select('date')
+      .where((eb) => eb.between('date', year.startDate, year.endDate));
+
+    const progress = await db
+      .selectFrom('school')
+      .select([
+        sql<boolean>`region is not null`.as('hasRegion'),
+        countRows(periods).as('periodCount'),
+        countRows(freeDays).as('freeDayCount'),
+        countRows(subjects).as('subjectCount'),
+        countRows(users.where('role', '=', 'teacher')).as('teacherCount'),
+        countRows(classes).as('classCount'),
+        countRows(classes.where('classTeacherId', 'is', null)).as('classWithoutTeacherCount'),
+        countRows(students).as('studentCount'),
+        countRows(groups.where(countGroupMembers(date), '=', 0)).as('emptyGroupCount'),
+        countRows(courses).as('courseCount'),
+        sql<boolean>`exists ${entries}`.as('hasTimetable'),
+        sql<boolean>`exists ${invitations} or exists ${accountHolders}`.as('hasInvitedUsers'),
+        sql<boolean>`exists ${lessons}`.as('hasRecordedLesson'),
+      ])
+      .executeTakeFirstOrThrow();
+    const isReady = progress.studentCount > 0 && progress.hasTimetable && progress.hasInvitedUsers;
+    return { ...progress, isRunning: isReady || progress.hasRecordedLesson };
+  },
+);

@@ -1,0 +1,47 @@
+import { createSetupError } from '@sis/contract/school-setup';
+import type { IsoDate } from '@sis/rules/dates';
+import { type RawBuilder, type Selectable, sql } from 'kysely';
+import type { Database, Tables } from '../../db/tables.ts';
+
+export type SchoolYear = Selectable<Tables['schoolYear']>;
+
+export function getSchoolYear(db: Database, schoolYearId: string): Promise<SchoolYear> {
+  return db
+    .selectFrom('schoolYear')
+    .selectAll()
+    .where('id', '=', schoolYearId)
+    .executeTakeFirstOrThrow();
+}
+
+/** Returns the calendar year in which the school year starts. */
+export function getStartYear({ startDate }: SchoolYear): number {
+  return Number(startDate.slice(0, 4));
+}
+
+export function clampToYear({ startDate, endDate }: SchoolYear, date: IsoDate): IsoDate {
+  if (date < startDate) {
+    return startDate;
+  }
+  return date > endDate ? endDate : date;
+}
+
+/** Refuses a date outside `year`, as an error of the input field that is its key in `datesByField`. */
+export function assertWithinYear(year: SchoolYear, datesByField: Record<string, IsoDate>): void {
+  for (const [field, date] of Object.entries(datesByField)) {
+    if (clampToYear(year, date) !== date) {
+      throw createSetupError('date_outside_school_year', { field, params: { name: year.name } });
+    }
+  }
+}
+
+/** Tests that the dated row of `tableAlias` is valid on `date` or on some later day. */
+export function isRowValidFrom(tableAlias: string, date: IsoDate): RawBuilder<boolean> {
+  const validFrom = sql.ref(`${tableAlias}.validFrom`);
+  const validTo = sql.ref(`${tableAlias}.validTo`);
+  return sql`coalesce(${validTo}, 'infinity') >= greatest(${validFrom}, ${date}::date)`;
+}
+
+/** The `validTo` of a dated row that must not apply from `date` on, even if it starts later. */
+export function buildValidToBefore(date: IsoDate): RawBuilder<IsoDate> {
+  return sql`greatest(valid_from, ${date}::date) - 1`;
+}
