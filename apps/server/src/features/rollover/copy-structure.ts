@@ -28,13 +28,14 @@ export async function copyGroups(
     .where('schoolYearId', '=', year.id)
     .execute();
   const copies = groups
-    .map((source) => ({
-      source,
-      id: randomUUID(),
-      classId: source.classId === null ? null : plan.successorIds.get(source.classId),
-      studentIds: source.studentIds.filter((id) => plan.promotedStudentIds.has(id)),
-    }))
-    .filter(({ classId, studentIds }) => classId !== undefined && studentIds.length > 0);
+    .map((source) => {
+      const classId = source.classId === null ? null : plan.successorIds.get(source.classId);
+      const studentIds = source.studentIds
+        .filter((id) => plan.promotedClassIds.has(id))
+        .filter((id) => classId === null || plan.promotedClassIds.get(id) === classId);
+      return { source, id: randomUUID(), classId, studentIds };
+    })
+    .filter(({ studentIds }) => studentIds.length > 0);
 
   const groupRows = copies.map(({ id, classId, source }) => ({
     schoolId,

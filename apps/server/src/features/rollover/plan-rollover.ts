@@ -13,8 +13,8 @@ export interface RolloverPlan {
   newEnrollments: Insertable<Tables['enrollment']>[];
   /** The class that each continuing class becomes, by the id of the old one. */
   successorIds: Map<string, string>;
-  /** The students who stay with their class. */
-  promotedStudentIds: Set<string>;
+  /** The new class of each student who stays with their classmates, by student id. */
+  promotedClassIds: Map<string, string>;
 }
 
 function assertNamesDistinct(classPlans: ClassPlan[]): void {
@@ -39,7 +39,7 @@ export function planRollover(
     newClasses: [],
     newEnrollments: [],
     successorIds: new Map(),
-    promotedStudentIds: new Set(),
+    promotedClassIds: new Map(),
   };
   const classIdsByKey = new Map(state.nextClasses.map(({ id, name }) => [getClassKey(name), id]));
   const exceptions = new Map(
@@ -104,7 +104,7 @@ export function planRollover(
       validTo,
     });
     if (nextClassId === plan.successorIds.get(classId)) {
-      plan.promotedStudentIds.add(studentId);
+      plan.promotedClassIds.set(studentId, nextClassId);
     }
   }
   return plan;
