@@ -1,9 +1,10 @@
 import type { Services } from '@sis/server/services';
 import { loadAssignmentSamples } from './features/assignments.ts';
+import { loadExcuseSamples } from './features/excuses.ts';
 import type { SampleSchool } from './model.ts';
 
 /** Adds one feature's rows to a stored school. `services.db` is unscoped and in a transaction. */
 export type FeatureSample = (school: SampleSchool, services: Services) => Promise<void>;
 
 /** Each feature's sample data lives in features/<name>.ts. They run in this order. */
-export const featureSamples: FeatureSample[] = [loadAssignmentSamples];
+export const featureSamples: FeatureSample[] = [loadAssignmentSamples, loadExcuseSamples];

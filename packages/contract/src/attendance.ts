@@ -77,7 +77,12 @@ export const listAttendanceDays = defineRoute({
       object({
         date: dateField,
         lessons: createListField(
-          attendedLessonSchema.shape({ subjectName: stringField, topic: stringField }),
+          attendedLessonSchema.shape({
+            subjectName: stringField,
+            topic: stringField,
+            /** An unexcused absence that a pending excuse covers. */
+            isAwaitingDecision: boolean().required(),
+          }),
         ),
       }),
     ),

@@ -4,6 +4,8 @@ import { ChildSwitcher, SelectedStudentView } from '../../shell/child-switcher.t
 import { useProfile } from '../../shell/profile-context.ts';
 import { Screen } from '../../shell/screen.tsx';
 import { useTabTexts } from '../../shell/tabs.ts';
+import { NewExcuseButton } from '../excuses/excuse-button.tsx';
+import { ParentViewNotice } from '../excuses/parent-view.tsx';
 import { StudentAttendance } from './student-attendance.tsx';
 
 const StaffAttendanceScreen = lazy(async () => ({
@@ -17,7 +19,10 @@ export function AttendanceScreen(): ReactNode {
   }
   return (
     <Screen title={tabTexts('Attendance')} headerRight={<ChildSwitcher />}>
-      <SelectedStudentView>{({ id }) => <StudentAttendance studentId={id} />}</SelectedStudentView>
+      <ParentViewNotice />
+      <SelectedStudentView>
+        {({ id }) => <StudentAttendance studentId={id} excuseButton={<NewExcuseButton />} />}
+      </SelectedStudentView>
     </Screen>
   );
 }

@@ -13,6 +13,8 @@ import { useQuery } from '../../sync/use-query.ts';
 import { Banner } from '../../ui/banner.tsx';
 import { EmptyState } from '../../ui/empty-state.tsx';
 import { Pager } from '../../ui/pager.tsx';
+import { ClassWarnings } from '../excuses/warnings/class-warnings.tsx';
+import { MonthlyReportLink } from '../excuses/warnings/monthly-report.tsx';
 import { ClassGrid } from './class-grid.tsx';
 import { useAttendanceTexts } from './texts.ts';
 
@@ -65,6 +67,7 @@ export function ClassOverview({ classId, semester }: ClassOverviewProps): ReactN
               message={studentsAtThreshold.map(formatRosterName).join(', ')}
             />
           )}
+          <ClassWarnings classId={classId} semesterId={semester.id} />
           <Pager
             title={`${formatDate(fromDate, 'dayMonthName')} – ${formatDate(toDate, 'dayMonthName')}`}
             previousLabel={t('earlierDays')}
@@ -81,6 +84,7 @@ export function ClassOverview({ classId, semester }: ClassOverviewProps): ReactN
               navigate('StudentAttendance', { classId, studentId, semesterId: semester.id })
             }
           />
+          <MonthlyReportLink classId={classId} schoolYearId={semester.schoolYearId} />
         </>
       )}
     </QueryView>

@@ -1,18 +1,18 @@
-import { listAttendanceDays } from '@sis/contract/attendance';
+import { listAttendanceDays, type StudentSemester } from '@sis/contract/attendance';
 import type { Input } from '@sis/contract/route';
 import { Fragment, type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { QueryView } from '../../sync/query-view.tsx';
 import { useQuery } from '../../sync/use-query.ts';
 import { Button } from '../../ui/button.tsx';
 import { Divider, ListCard } from '../../ui/card.tsx';
+import { ChoiceRow } from '../../ui/choice-row.tsx';
 import { DayRow } from './day-row.tsx';
 import { NoAbsencesState, NoRecordsState } from './empty-states.tsx';
 import { useAttendanceTexts } from './texts.ts';
 
-type DayListProps = Input<typeof listAttendanceDays>;
-
 /** Renders the next page itself, so that page's cursor follows when a new day shifts this one. */
-function DayPage(input: DayListProps): ReactNode {
+function DayPage(input: Input<typeof listAttendanceDays>): ReactNode {
   const t = useAttendanceTexts();
   const query = useQuery(listAttendanceDays, input);
   const [isNextPageShown, setIsNextPageShown] = useState(false);
@@ -49,10 +49,17 @@ function DayPage(input: DayListProps): ReactNode {
   );
 }
 
-export function DayList(props: DayListProps): ReactNode {
+export function DayList(props: StudentSemester): ReactNode {
+  const t = useAttendanceTexts();
+  const [isAbsenceOnly, setIsAbsenceOnly] = useState(false);
   return (
     <ListCard>
-      <DayPage {...props} />
+      <View style={styles.filter}>
+        <ChoiceRow label={t('absencesOnly')} value={isAbsenceOnly} onChange={setIsAbsenceOnly} />
+      </View>
+      <DayPage key={String(isAbsenceOnly)} {...props} isAbsenceOnly={isAbsenceOnly} />
     </ListCard>
   );
 }
+
+const styles = StyleSheet.create({ filter: { paddingHorizontal: 14 } });

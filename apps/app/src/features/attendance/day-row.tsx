@@ -1,4 +1,4 @@
-import type { AttendanceDay, AttendedLesson } from '@sis/contract/attendance';
+import type { AttendanceDay } from '@sis/contract/attendance';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useFormatters } from '../../i18n/format.ts';
@@ -8,14 +8,25 @@ import { ListRow } from '../../ui/list-row.tsx';
 import { Sheet } from '../../ui/sheet.tsx';
 import { Text } from '../../ui/text.tsx';
 import { Touchable } from '../../ui/touchable.tsx';
+import { StateBadge } from '../excuses/labels.tsx';
 import { PeriodChip, StatusBadge } from './status.tsx';
 
-const STATUSES_BY_SEVERITY = ['absent', 'late', 'excused'];
+type DayLesson = AttendanceDay['lessons'][number];
 
-function findMostSevereLesson(lessons: AttendedLesson[]): AttendedLesson | undefined {
-  return STATUSES_BY_SEVERITY.flatMap((status) =>
-    lessons.filter((lesson) => lesson.status === status),
-  )[0];
+function findMostSevereLesson(lessons: DayLesson[]): DayLesson | undefined {
+  return (
+    lessons.find(({ status, isAwaitingDecision }) => status === 'absent' && !isAwaitingDecision) ??
+    lessons.find(({ isAwaitingDecision }) => isAwaitingDecision) ??
+    lessons.find(({ status }) => status === 'late') ??
+    lessons.find(({ status }) => status === 'excused')
+  );
+}
+
+function LessonBadge({ lesson }: { lesson: DayLesson }): ReactNode {
+  if (lesson.isAwaitingDecision) {
+    return <StateBadge state="pending" />;
+  }
+  return <StatusBadge status={lesson.status} lateMinutes={lesson.lateMinutes} />;
 }
 
 /** One day with a chip for each lesson. It opens the day's subjects and topics. */
@@ -28,9 +39,7 @@ export function DayRow({ day }: { day: AttendanceDay }): ReactNode {
       <Touchable style={styles.row} onPress={() => setIsOpen(true)}>
         <Row justify="space-between">
           <Text variant="strong">{title}</Text>
-          {severeLesson && (
-            <StatusBadge status={severeLesson.status} lateMinutes={severeLesson.lateMinutes} />
-          )}
+          {severeLesson && <LessonBadge lesson={severeLesson} />}
         </Row>
         <Row wrap gap={4}>
           {day.lessons.map(({ entryId, status, periodLabel }) => (
@@ -51,7 +60,7 @@ export function DayRow({ day }: { day: AttendanceDay }): ReactNode {
                     {lesson.periodLabel}.
                   </Text>
                 }
-                trailing={<StatusBadge status={lesson.status} lateMinutes={lesson.lateMinutes} />}
+                trailing={<LessonBadge lesson={lesson} />}
               />
             ))}
           </ListCard>

@@ -1,5 +1,6 @@
 import { ROLES, STAFF_ROLES } from '@sis/contract/route';
 import type { AppFeature } from '../../shell/feature.ts';
+import { PendingExcusesBadge } from '../excuses/queue-link.tsx';
 import { AttendanceScreen } from './attendance-screen.tsx';
 import { StudentAttendanceScreen } from './student-attendance-screen.tsx';
 
@@ -13,7 +14,13 @@ declare module '../../shell/navigation.ts' {
 
 export const attendanceFeature: AppFeature = {
   screens: [
-    { name: 'Attendance', path: 'attendance', access: ROLES, component: AttendanceScreen },
+    {
+      name: 'Attendance',
+      path: 'attendance',
+      access: ROLES,
+      component: AttendanceScreen,
+      TabBadge: PendingExcusesBadge,
+    },
     {
       name: 'StudentAttendance',
       path: 'attendance/:classId/:studentId',

@@ -14,6 +14,7 @@ import { useQuery } from '../../sync/use-query.ts';
 import { ListCard } from '../../ui/card.tsx';
 import { EmptyState } from '../../ui/empty-state.tsx';
 import { SelectPill } from '../../ui/select.tsx';
+import { QueueLink } from '../excuses/queue-link.tsx';
 import { ClassOverview } from './class-overview.tsx';
 import { NoRecordsState } from './empty-states.tsx';
 import { MissedShareRow } from './missed-share-row.tsx';
@@ -82,6 +83,7 @@ export function StaffAttendanceScreen(): ReactNode {
         )
       }
     >
+      <QueueLink />
       <SemesterSwitcher semester={semester} onChange={(semesterId) => setParams({ semesterId })} />
       <QueryView query={directory}>{renderOverview}</QueryView>
     </Screen>

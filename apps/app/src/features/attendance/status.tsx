@@ -38,24 +38,31 @@ export function StatusBadge({ status, lateMinutes }: StatusProps): ReactNode {
   return <Badge tone={STATUS_STYLES[status].tone} label={label} />;
 }
 
-export function PeriodChip({
-  status,
-  periodLabel,
-}: StatusProps & { periodLabel: string }): ReactNode {
+interface PeriodChipProps {
+  /** Null for a lesson that is not recorded yet. */
+  status: AttendanceStatus | null;
+  periodLabel: string;
+  subject?: { name: string; code: string };
+}
+
+export function PeriodChip({ status, periodLabel, subject }: PeriodChipProps): ReactNode {
   const t = useAttendanceTexts();
-  const { tone, icon } = STATUS_STYLES[status];
+  const tone = status ? STATUS_STYLES[status].tone : 'neutral';
   const backgroundColor = useTheme().tones[tone].background;
+  const lessonName = [t('period', { label: periodLabel }), subject?.name]
+    .filter(Boolean)
+    .join(', ');
   return (
     <Row
       role="img"
-      aria-label={`${t('period', { label: periodLabel })}: ${t(status)}`}
+      aria-label={`${lessonName}: ${t(status ?? 'notRecorded')}`}
       gap={4}
       style={[styles.chip, { backgroundColor }]}
     >
       <Text variant="label" color={tone}>
-        {periodLabel}.
+        {subject ? `${periodLabel}. ${subject.code}` : `${periodLabel}.`}
       </Text>
-      <Icon icon={icon} color={tone} size={14} />
+      {status && <Icon icon={STATUS_STYLES[status].icon} color={tone} size={14} />}
     </Row>
   );
 }

@@ -6,6 +6,7 @@ import { Screen } from '../../shell/screen.tsx';
 import { useSemester } from '../../shell/semester-switcher.tsx';
 import { useTabTexts } from '../../shell/tabs.ts';
 import { useQuery } from '../../sync/use-query.ts';
+import { PaperExcuseButton } from '../excuses/excuse-button.tsx';
 import { StudentAttendance } from './student-attendance.tsx';
 
 export function StudentAttendanceScreen(): ReactNode {
@@ -17,7 +18,10 @@ export function StudentAttendanceScreen(): ReactNode {
   const student = data?.students.find(({ id }) => id === studentId);
   return (
     <Screen title={student ? formatRosterName(student) : tabTitle} subtitle={student && tabTitle}>
-      <StudentAttendance studentId={studentId} />
+      <StudentAttendance
+        studentId={studentId}
+        excuseButton={<PaperExcuseButton classId={classId} studentId={studentId} />}
+      />
     </Screen>
   );
 }

@@ -1,40 +1,48 @@
 import { getStudentAttendance } from '@sis/contract/attendance';
+import { getAbsenceNotices } from '@sis/contract/excuses-absence';
 import type { ReactNode } from 'react';
 import { useScreenParams } from '../../shell/navigation.ts';
 import { SemesterSwitcher, useSemester } from '../../shell/semester-switcher.tsx';
 import { QueryView } from '../../sync/query-view.tsx';
 import { useQuery } from '../../sync/use-query.ts';
-import { Banner } from '../../ui/banner.tsx';
 import { Row } from '../../ui/layout.tsx';
 import { SegmentedControl } from '../../ui/segmented-control.tsx';
 import { StatTile } from '../../ui/stat-tile.tsx';
+import { StudentExcuseList } from '../excuses/excuse-list.tsx';
+import { StudentNotices } from '../excuses/warnings/student-notices.tsx';
 import { DayList } from './day-list.tsx';
 import { SubjectList } from './subject-list.tsx';
 import { useAttendanceTexts } from './texts.ts';
 
-const VIEWS = ['days', 'absences', 'subjects'] as const;
+const VIEWS = ['days', 'subjects', 'excuses'] as const;
+
+interface StudentAttendanceProps {
+  studentId: string;
+  excuseButton: ReactNode;
+}
 
 /** One student's semester, as their family, their class teacher and management see it. */
-export function StudentAttendance({ studentId }: { studentId: string }): ReactNode {
+export function StudentAttendance({ studentId, excuseButton }: StudentAttendanceProps): ReactNode {
   const t = useAttendanceTexts();
   const [params, setParams] = useScreenParams<'Attendance'>();
   const semester = useSemester(params.semesterId);
   const view = VIEWS.find((name) => name === params.view) ?? 'days';
   const input = { studentId, semesterId: semester.id };
   const query = useQuery(getStudentAttendance, input);
+  const noticesQuery = useQuery(getAbsenceNotices, input);
+  // The totals wait for the notices above them, so that the button does not move under a finger.
+  const isLoadingNotices = !noticesQuery.data && !noticesQuery.error;
   return (
     <>
       <SemesterSwitcher semester={semester} onChange={(semesterId) => setParams({ semesterId })} />
-      <QueryView query={query}>
-        {({ totals, thresholdHours, isAtThreshold, absences }) => (
+      <QueryView query={isLoadingNotices ? { ...query, data: undefined } : query}>
+        {({ totals, absences }) => (
           <>
-            {isAtThreshold && (
-              <Banner
-                tone="danger"
-                title={t('unexcusedHours', { count: totals.unexcusedHours })}
-                message={t('threshold', { hours: thresholdHours })}
-              />
-            )}
+            <QueryView query={noticesQuery}>
+              {(notices) => (
+                <StudentNotices notices={notices} isSemesterOpen={semester.state === 'open'} />
+              )}
+            </QueryView>
             <Row>
               <StatTile label={t('excusedShort')} value={totals.excusedHours} />
               <StatTile
@@ -44,17 +52,16 @@ export function StudentAttendance({ studentId }: { studentId: string }): ReactNo
               />
               <StatTile label={t('late')} value={totals.lateCount} />
             </Row>
+            {excuseButton}
             <SegmentedControl
               label={t('view')}
               options={VIEWS.map((value) => ({ value, label: t(value) }))}
               value={view}
               onChange={(newView) => setParams({ view: newView })}
             />
-            {view === 'subjects' ? (
-              <SubjectList {...input} absences={absences} />
-            ) : (
-              <DayList key={semester.id + view} {...input} isAbsenceOnly={view === 'absences'} />
-            )}
+            {view === 'days' && <DayList key={semester.id} {...input} />}
+            {view === 'subjects' && <SubjectList {...input} absences={absences} />}
+            {view === 'excuses' && <StudentExcuseList {...input} />}
           </>
         )}
       </QueryView>

@@ -6,6 +6,7 @@ export const useAttendanceTexts = defineTexts('attendance', {
   absent: { cs: 'Chybí', sk: 'Chýba', en: 'Absent' },
   excused: { cs: 'Omluveno', sk: 'Ospravedlnené', en: 'Excused' },
   unexcused: { cs: 'Neomluveno', sk: 'Neospravedlnené', en: 'Unexcused' },
+  notRecorded: { cs: 'Zatím nezapsáno', sk: 'Zatiaľ nezapísané', en: 'Not recorded yet' },
   excusedShort: { cs: 'Omluveno', sk: 'Osprav.', en: 'Excused' },
   unexcusedShort: { cs: 'Neomluveno', sk: 'Neosprav.', en: 'Unexcused' },
   lateByMinutes: {
@@ -35,7 +36,12 @@ export const useAttendanceTexts = defineTexts('attendance', {
   view: { cs: 'Zobrazení', sk: 'Zobrazenie', en: 'View' },
   days: { cs: 'Dny', sk: 'Dni', en: 'Days' },
   subjects: { cs: 'Předměty', sk: 'Predmety', en: 'Subjects' },
-  absences: { cs: 'Absence', sk: 'Absencie', en: 'Absences' },
+  excuses: { cs: 'Omluvenky', sk: 'Ospravedlnenky', en: 'Excuses' },
+  absencesOnly: {
+    cs: 'Jen dny s absencí',
+    sk: 'Len dni s absenciou',
+    en: 'Only days with an absence',
+  },
   showOlder: { cs: 'Zobrazit starší', sk: 'Zobraziť staršie', en: 'Show older' },
   noRecordsTitle: {
     cs: 'Zatím žádná docházka',

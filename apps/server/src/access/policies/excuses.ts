@@ -1,6 +1,64 @@
+import { ADULT_AGE_YEARS } from '@sis/rules/excuses';
 import { sql } from 'kysely';
-import type { Policies, Predicate } from '../policy.ts';
+import type { Grants, Policies, Predicate } from '../policy.ts';
+import {
+  allOf,
+  grantToEveryRole,
+  hasAccessToRelatedRow,
+  isActor,
+  isOwnStudent,
+  wholeSchool,
+} from '../predicates.ts';
 
-export const isReadableExcuseFile: Predicate<'id'> = () => sql`false`;
+/** A reason is often health data. Having submitted it gives no access once the link has ended. */
+const excuseReaders: Grants<'studentId'> = {
+  ...grantToEveryRole(isOwnStudent('studentId')),
+  admin: wholeSchool,
+};
 
-export const excusePolicies = {} satisfies Partial<Policies>;
+export const isReadableExcuseFile: Predicate<'id'> = hasAccessToRelatedRow({
+  table: 'excuse',
+  grants: excuseReaders,
+  column: 'id',
+  relatedColumn: 'fileId',
+});
+
+const isActorAdult: Predicate<never> = (_row, actor) => sql`
+  exists (
+    select from sis.user adult
+    where adult.school_id = ${actor.schoolId} and adult.id = ${actor.userId}
+      and adult.birth_date <= ${actor.today}::date - make_interval(years => ${ADULT_AGE_YEARS}))`;
+
+const hasOwnFileOrNone: Predicate<'fileId'> = (row, actor) => sql`
+  ${row('fileId')} is null or ${row('fileId')} in (
+    select id from sis.file where school_id = ${actor.schoolId} and owner_id = ${actor.userId})`;
+
+const isUndecided: Predicate<'state'> = (row) => sql`${row('state')} in ('pending', 'withdrawn')`;
+
+const isOwnRequest = allOf<'submittedBy' | 'studentId' | 'state'>(
+  isActor('submittedBy'),
+  isOwnStudent('studentId'),
+  isUndecided,
+);
+
+const DECISION_COLUMNS = ['state', 'decidedBy', 'decidedAt', 'rejectReason'] as const;
+
+export const excusePolicies = {
+  excuse: {
+    select: excuseReaders,
+    insert: {
+      admin: allOf(isActor('submittedBy'), hasOwnFileOrNone),
+      teacher: allOf(isActor('submittedBy'), isOwnStudent('studentId'), hasOwnFileOrNone),
+      student: allOf(isOwnRequest, hasOwnFileOrNone, isActorAdult),
+      parent: allOf(isOwnRequest, hasOwnFileOrNone),
+    },
+    update: { ...excuseReaders, student: isOwnRequest, parent: isOwnRequest },
+    delete: {},
+    updatableColumns: {
+      admin: DECISION_COLUMNS,
+      teacher: DECISION_COLUMNS,
+      student: ['state'],
+      parent: ['state'],
+    },
+  },
+} satisfies Partial<Policies>;

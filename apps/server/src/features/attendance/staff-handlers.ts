@@ -2,32 +2,18 @@ import { getClassAttendance, getCourseAttendance } from '@sis/contract/attendanc
 import { createError } from '@sis/contract/errors';
 import { groupBy } from '@sis/rules/collections';
 import { sortByName } from '@sis/rules/names';
-import { sql } from 'kysely';
 import { canSeeWholeRecord } from '../../access/actor.ts';
 import { isAnyOf } from '../../db/expressions.ts';
 import { defineHandler } from '../../http/handler.ts';
+import { listSemesterStudents } from './class-students.ts';
 import { attendanceStatus, isNotPresent, missedShareColumns } from './expressions.ts';
 import { countTotals, getThresholdHours } from './totals.ts';
 
-const isEnrolledDuringSemester = sql<boolean>`
-  daterange(enrollment.valid_from, enrollment.valid_to + 1)
-    && daterange(semester.start_date, semester.end_date, '[]')`;
-
 export const getClassAttendanceHandler = defineHandler(
   getClassAttendance,
-  async ({ classId, semesterId }, { db, actor }) => {
-    if (actor.role !== 'admin' && !actor.homeroomClassIds.includes(classId)) {
-      throw createError('not_found');
-    }
-    const students = await db
-      .selectFrom('enrollment')
-      .innerJoin('semester', (join) => join.on(isEnrolledDuringSemester))
-      .innerJoin('userDirectory as student', 'student.id', 'enrollment.studentId')
-      .select(['student.id', 'student.givenName', 'student.familyName'])
-      .distinct()
-      .where('enrollment.classId', '=', classId)
-      .where('semester.id', '=', semesterId)
-      .execute();
+  async ({ classId, semesterId }, context) => {
+    const { db, actor } = context;
+    const students = await listSemesterStudents(context, classId, semesterId);
     const studentIds = students.map(({ id }) => id);
     const [absences, thresholdHours] = await Promise.all([
       db

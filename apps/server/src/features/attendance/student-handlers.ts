@@ -12,6 +12,7 @@ import { canSeeWholeRecord } from '../../access/actor.ts';
 import { isAnyOf } from '../../db/expressions.ts';
 import type { Tables } from '../../db/tables.ts';
 import { type ActorContext, defineHandler } from '../../http/handler.ts';
+import { isAwaitingDecision } from '../excuses/expressions.ts';
 import { attendanceStatus, isNotPresent, missedShareColumns } from './expressions.ts';
 import { countTotals, getThresholdHours } from './totals.ts';
 
@@ -93,6 +94,7 @@ export const listAttendanceDaysHandler = defineHandler(
       .select(LESSON_COLUMNS)
       .select((eb) => [
         'subject.name as subjectName',
+        isAwaitingDecision.as('isAwaitingDecision'),
         eb.fn.coalesce('lesson.topic', eb.val('')).as('topic'),
       ])
       .where(isAnyOf('attendance.date', dates))

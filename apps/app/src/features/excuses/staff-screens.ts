@@ -1,0 +1,2 @@
+export { PaperExcuseScreen } from './form/paper-excuse-screen.tsx';
+export { QueueScreen } from './queue-screen.tsx';

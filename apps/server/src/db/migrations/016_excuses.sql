@@ -1,0 +1,51 @@
+create type sis.excuse_state as enum ('pending', 'approved', 'rejected', 'withdrawn');
+
+create table sis.excuse (
+  school_id uuid not null,
+  id uuid not null default gen_random_uuid(),
+  student_id uuid not null,
+  from_date date not null,
+  to_date date not null,
+  -- Period numbers, as in excused_range.
+  from_period smallint check (from_period between 0 and 99),
+  to_period smallint check (to_period between 0 and 99),
+  reason text not null check (length(reason) <= 500),
+  file_id uuid,
+  -- True without a file if the class teacher saw the note on paper.
+  has_doctor_note boolean not null default false,
+  is_paper boolean not null default false,
+  submitted_by uuid not null,
+  submitted_at timestamptz not null,
+  state sis.excuse_state not null default 'pending',
+  decided_by uuid,
+  decided_at timestamptz,
+  reject_reason text,
+  primary key (school_id, id),
+  foreign key (school_id, student_id) references sis.user,
+  foreign key (school_id, submitted_by) references sis.user,
+  foreign key (school_id, decided_by) references sis.user,
+  foreign key (school_id, file_id) references sis.file,
+  check (to_date - from_date between 0 and 30),
+  check ((state = 'rejected') = (reject_reason is not null)),
+  -- The range numbers 100 periods a day, so two parts of one day do not overlap.
+  constraint excuse_no_pending_overlap exclude using gist (
+    student_id with =,
+    int4range(
+      (from_date - date '2000-01-01') * 100 + coalesce(from_period, 0),
+      (to_date - date '2000-01-01') * 100 + coalesce(to_period, 99),
+      '[]') with &&
+  ) where (state = 'pending')
+);
+create index on sis.excuse (school_id, student_id, to_date);
+create index excuse_pending on sis.excuse (school_id, submitted_at) where state = 'pending';
+create index on sis.excuse (school_id, decided_at);
+create index on sis.excuse (school_id, file_id) where file_id is not null;
+
+-- An approved excuse has one range for each semester that was open at its approval.
+alter table sis.excused_range
+  add column excuse_id uuid,
+  add foreign key (school_id, excuse_id) references sis.excuse,
+  add unique (school_id, excuse_id, semester_id);
+
+create trigger history after insert or delete on sis.excused_range
+for each row execute function sis.record_history();
