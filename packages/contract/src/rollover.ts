@@ -22,11 +22,14 @@ export type RolloverErrorCode = keyof typeof ROLLOVER_ERRORS;
 export const createRolloverError = defineErrors(ROLLOVER_ERRORS);
 
 /** What the class `classId` becomes. The students of a final class leave the school. */
-const classPlanSchema = classSchema.shape({ classId: idField, isFinal: boolean().required() });
+export const classPlanSchema = classSchema.shape({
+  classId: idField,
+  isFinal: boolean().required(),
+});
 export type ClassPlan = InferType<typeof classPlanSchema>;
 
 /** A student who does not follow their class. */
-const studentExceptionSchema = object({
+export const studentExceptionSchema = object({
   studentId: idField,
   /** Their class in the new year, created at their present level if missing. Null leaves the school. */
   className: createTextField(60).min(1).nullable(),

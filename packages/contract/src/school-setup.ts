@@ -86,8 +86,6 @@ export const getSetupProgress = defineRoute({
   input: object({ schoolYearId: idField }),
   output: object({
     hasRegion: boolean().required(),
-    periodCount: countField,
-    freeDayCount: countField,
     subjectCount: countField,
     teacherCount: countField,
     classCount: countField,

@@ -1,17 +1,25 @@
+import { getSetupProgress } from '@sis/contract/school-setup';
 import { type ReactNode, Suspense } from 'react';
 import { useScreenParams } from '../../shell/navigation.ts';
 import { Screen } from '../../shell/screen.tsx';
+import { useQuery } from '../../sync/use-query.ts';
 import { LoadingState } from '../../ui/loading-state.tsx';
 import { SectionStrip } from './section-strip.tsx';
 import { HEADER_CONTROLS, SECTION_COMPONENTS, SECTION_IDS } from './sections.ts';
 import { useAdminTexts } from './texts.ts';
-
-const sectionIds = SECTION_IDS.filter((id) => id in SECTION_COMPONENTS);
+import { useSchoolYearId } from './use-school-year-id.ts';
 
 export function AdminScreen(): ReactNode {
   const t = useAdminTexts();
   const [{ section }, setParams] = useScreenParams<'Admin'>();
-  const selectedId = sectionIds.find((id) => id === section) ?? sectionIds[0];
+  const progress = useQuery(getSetupProgress, { schoolYearId: useSchoolYearId() });
+  const showsChecklist = section === 'setup' || progress.data?.isRunning === false;
+  const sectionIds = SECTION_IDS.filter((id) =>
+    id === 'setup' ? showsChecklist : id in SECTION_COMPONENTS,
+  );
+  // Which section comes first is unknown until `progress` has loaded or failed.
+  const defaultId = (progress.data ?? progress.error) && sectionIds[0];
+  const selectedId = sectionIds.find((id) => id === section) ?? defaultId;
   const Section = selectedId && SECTION_COMPONENTS[selectedId];
 
   return (
@@ -27,7 +35,7 @@ export function AdminScreen(): ReactNode {
         selectedId={selectedId}
         onSelect={(id) => setParams({ section: id })}
       />
-      <Suspense fallback={<LoadingState />}>{Section && <Section />}</Suspense>
+      <Suspense fallback={<LoadingState />}>{Section ? <Section /> : <LoadingState />}</Suspense>
     </Screen>
   );
 }

@@ -25,6 +25,18 @@ export const SECTION_COMPONENTS: Partial<Record<SectionId, ComponentType>> = {
   people: lazy(async () => ({
     default: (await import('../people/admin-bundle.ts')).PeopleSection,
   })),
+  setup: lazy(async () => ({
+    default: (await import('../school-setup/screens.ts')).ChecklistSection,
+  })),
+  classes: lazy(async () => ({
+    default: (await import('../school-setup/screens.ts')).ClassesSection,
+  })),
+  subjects: lazy(async () => ({
+    default: (await import('../school-setup/screens.ts')).SubjectsSection,
+  })),
+  school: lazy(async () => ({
+    default: (await import('../school-setup/screens.ts')).SchoolSection,
+  })),
   invitations: lazy(async () => ({
     default: (await import('../people/admin-bundle.ts')).InvitationsSection,
   })),

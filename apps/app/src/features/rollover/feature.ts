@@ -1,3 +1,22 @@
+import { lazy } from 'react';
 import type { AppFeature } from '../../shell/feature.ts';
 
-export const rolloverFeature: AppFeature = { screens: [] };
+declare module '../../shell/navigation.ts' {
+  interface ScreenParams {
+    /** `schoolYearId` is the year that ends. */
+    Rollover: { schoolYearId: string };
+  }
+}
+
+export const rolloverFeature: AppFeature = {
+  screens: [
+    {
+      name: 'Rollover',
+      path: 'admin/years/:schoolYearId/rollover',
+      access: ['admin'],
+      component: lazy(async () => ({
+        default: (await import('../school-setup/screens.ts')).RolloverScreen,
+      })),
+    },
+  ],
+};

@@ -1,3 +1,34 @@
+import { lazy } from 'react';
 import type { AppFeature } from '../../shell/feature.ts';
 
-export const schoolSetupFeature: AppFeature = { screens: [] };
+declare module '../admin/feature.ts' {
+  interface AdminParams {
+    schoolYearId?: string;
+    /** The list that a section with several of them shows. */
+    list?: string;
+  }
+}
+
+declare module '../../shell/navigation.ts' {
+  interface ScreenParams {
+    ClassSetup: { schoolYearId: string; classId: string };
+    GroupSetup: { schoolYearId: string; groupId: string };
+  }
+}
+
+export const schoolSetupFeature: AppFeature = {
+  screens: [
+    {
+      name: 'ClassSetup',
+      path: 'admin/years/:schoolYearId/classes/:classId',
+      access: ['admin'],
+      component: lazy(async () => ({ default: (await import('./screens.ts')).ClassScreen })),
+    },
+    {
+      name: 'GroupSetup',
+      path: 'admin/years/:schoolYearId/groups/:groupId',
+      access: ['admin'],
+      component: lazy(async () => ({ default: (await import('./screens.ts')).GroupScreen })),
+    },
+  ],
+};

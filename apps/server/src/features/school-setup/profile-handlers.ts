@@ -2,6 +2,7 @@ import { createError } from '@sis/contract/errors';
 import { getSchool, updateSchool } from '@sis/contract/school-setup';
 import { COUNTRIES, type Country } from '@sis/rules/country';
 import { getCountryRules } from '@sis/rules/country-rules';
+import { sortByText } from '@sis/rules/names';
 import { getSchoolCalendar } from '@sis/rules/school-year-plan';
 import type { Database } from '../../db/tables.ts';
 import { defineHandler } from '../../http/handler.ts';
@@ -16,7 +17,11 @@ const getSchoolHandler = defineHandler(getSchool, async (_input, { db }) => {
   const regions = COUNTRIES.flatMap((country) =>
     getSchoolCalendar(country).regions.map((name) => ({ country, name })),
   );
-  return { school, isCountryLocked: grade !== undefined, regions };
+  return {
+    school,
+    isCountryLocked: grade !== undefined,
+    regions: sortByText(regions, ({ name }) => name, school.country),
+  };
 });
 
 async function renameOpenSemesters(db: Database, country: Country): Promise<void> {

@@ -10,8 +10,6 @@ export const getSetupProgressHandler = defineHandler(
     const year = await getSchoolYear(db, schoolYearId);
     const date = clampToYear(year, actor.today);
 
-    const periods = db.selectFrom('period').select('id').where('schoolYearId', '=', year.id);
-    const freeDays = db.selectFrom('freeDay').select('id').where('schoolYearId', '=', year.id);
     const classes = db.selectFrom('class').select('id').where('schoolYearId', '=', year.id);
     const courses = db.selectFrom('course').select('id').where('schoolYearId', '=', year.id);
     const groups = db.selectFrom('studentGroup').select('id').where('schoolYearId', '=', year.id);
@@ -40,8 +38,6 @@ export const getSetupProgressHandler = defineHandler(
       .selectFrom('school')
       .select([
         sql<boolean>`region is not null`.as('hasRegion'),
-        countRows(periods).as('periodCount'),
-        countRows(freeDays).as('freeDayCount'),
         countRows(subjects).as('subjectCount'),
         countRows(users.where('role', '=', 'teacher')).as('teacherCount'),
         countRows(classes).as('classCount'),

@@ -145,6 +145,7 @@ export const getSchoolStructureHandler = defineHandler(
       ({ name, shortCode }) =>
         !subjectKeys.has(getNameKey(name)) && !subjectKeys.has(getNameKey(shortCode)),
     );
+    const classNames = new Map(classes.map(({ id, name }) => [id, name]));
     const sortNamed = <Item extends { name: string }>(items: Item[]): Item[] =>
       sortByText(items, ({ name }) => name, country);
 
@@ -152,7 +153,11 @@ export const getSchoolStructureHandler = defineHandler(
       year,
       date,
       classes: sortNamed(classes),
-      groups: sortNamed(groups),
+      groups: sortByText(
+        groups,
+        ({ name, classId }) => `${classNames.get(classId ?? '') ?? name} ${name}`,
+        country,
+      ),
       courses: sortByText(
         courses,
         (course) => `${course.audienceName} ${course.subjectName}`,

@@ -1,0 +1,81 @@
+import { defineTexts } from '../../../i18n/define-texts.ts';
+
+export const useClassTexts = defineTexts('setupClasses', {
+  addClass: { cs: 'Přidat třídu', sk: 'Pridať triedu', en: 'Add class' },
+  editClass: { cs: 'Upravit třídu', sk: 'Upraviť triedu', en: 'Edit class' },
+  classTitle: { cs: 'Třída {{name}}', sk: 'Trieda {{name}}', en: 'Class {{name}}' },
+  yearLevelNumber: { cs: '{{number}}. ročník', sk: '{{number}}. ročník', en: 'Year {{number}}' },
+  yearLevelHint: {
+    cs: 'Když ho nevyplníte, určí se podle názvu.',
+    sk: 'Ak ho nevyplníte, určí sa podľa názvu.',
+    en: 'If left empty, it is read from the name.',
+  },
+  noClasses: { cs: 'Zatím žádná třída', sk: 'Zatiaľ žiadna trieda', en: 'No classes yet' },
+  noClassesHint: {
+    cs: 'Přidejte první třídu, nebo importujte rozvrh či seznam žáků.',
+    sk: 'Pridajte prvú triedu alebo importujte rozvrh či zoznam žiakov.',
+    en: 'Add the first class, or import a timetable or a student list.',
+  },
+  noStudents: { cs: 'Třída nemá žáky', sk: 'Trieda nemá žiakov', en: 'The class has no students' },
+  noStudentsHint: {
+    cs: 'Žáky přidáte nebo přeřadíte v oddílu Lidé.',
+    sk: 'Žiakov pridáte alebo preradíte v časti Ľudia.',
+    en: 'Add or transfer students under People.',
+  },
+  openPeople: { cs: 'Otevřít Lidé', sk: 'Otvoriť Ľudia', en: 'Open People' },
+  group: { cs: 'Skupina', sk: 'Skupina', en: 'Group' },
+  addGroup: { cs: 'Přidat skupinu', sk: 'Pridať skupinu', en: 'Add group' },
+  editGroup: { cs: 'Upravit skupinu', sk: 'Upraviť skupinu', en: 'Edit group' },
+  severalClasses: { cs: 'Více tříd', sk: 'Viac tried', en: 'Several classes' },
+  noGroups: { cs: 'Žádné skupiny', sk: 'Žiadne skupiny', en: 'No groups' },
+  noGroupsHint: {
+    cs: 'Skupiny dělí třídu, třeba na jazyky nebo tělocvik.',
+    sk: 'Skupiny delia triedu, napríklad na jazyky alebo telesnú výchovu.',
+    en: 'Groups split a class, for example for languages or PE.',
+  },
+  emptyGroup: { cs: 'Bez žáků', sk: 'Bez žiakov', en: 'No students' },
+  emptyGroups: {
+    cs: {
+      one: '{{count}} skupina bez žáků',
+      few: '{{count}} skupiny bez žáků',
+      other: '{{count}} skupin bez žáků',
+    },
+    sk: {
+      one: '{{count}} skupina bez žiakov',
+      few: '{{count}} skupiny bez žiakov',
+      other: '{{count}} skupín bez žiakov',
+    },
+    en: { one: '{{count}} group has no students', other: '{{count}} groups have no students' },
+  },
+  emptyGroupsHint: {
+    cs: 'Hodiny prázdné skupiny žáci nevidí v rozvrhu.',
+    sk: 'Hodiny prázdnej skupiny žiaci nevidia v rozvrhu.',
+    en: 'Students do not see the lessons of an empty group.',
+  },
+  fill: { cs: 'Naplnit', sk: 'Naplniť', en: 'Fill' },
+  quickFill: { cs: 'Rychlý výběr', sk: 'Rýchly výber', en: 'Quick selection' },
+  firstHalf: { cs: 'První polovina', sk: 'Prvá polovica', en: 'First half' },
+  secondHalf: { cs: 'Druhá polovina', sk: 'Druhá polovica', en: 'Second half' },
+  girls: { cs: 'Dívky', sk: 'Dievčatá', en: 'Girls' },
+  boys: { cs: 'Chlapci', sk: 'Chlapci', en: 'Boys' },
+  everyone: { cs: 'Všichni', sk: 'Všetci', en: 'Everyone' },
+  nobody: { cs: 'Nikdo', sk: 'Nikto', en: 'Nobody' },
+  restOfClass: { cs: 'Zbytek třídy', sk: 'Zvyšok triedy', en: 'Rest of the class' },
+  restOfClassTitle: {
+    cs: 'Všichni, kdo nejsou ve skupině',
+    sk: 'Všetci, ktorí nie sú v skupine',
+    en: 'Everyone who is not in the group',
+  },
+  sameAsGroup: { cs: 'Jako jiná skupina', sk: 'Ako iná skupina', en: 'Same as another group' },
+  selectedCount: {
+    cs: 'Vybráno {{selected}} z {{total}}',
+    sk: 'Vybraných {{selected}} z {{total}}',
+    en: '{{selected}} of {{total}} selected',
+  },
+  chooseClasses: {
+    cs: 'Vyberte třídy, ze kterých jsou žáci skupiny.',
+    sk: 'Vyberte triedy, z ktorých sú žiaci skupiny.',
+    en: 'Choose the classes that the group draws from.',
+  },
+  saveAndNext: { cs: 'Uložit a další', sk: 'Uložiť a ďalšia', en: 'Save and next' },
+});
