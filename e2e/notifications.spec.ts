@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
+import { createAssessment } from '@sis/contract/grades';
 import { getNotificationPreferences, NOTIFICATION_PAGE_SIZE } from '@sis/contract/notifications';
 import { ensureTestAccount } from '@sis/server/test/test-accounts';
+import { createAssessmentInput } from '@sis/server/test/test-grades';
 import { notifyUser } from '@sis/server/test/test-notifications';
 import { TEST_TODAY } from '@sis/server/test/test-server';
 import { expect, openTab, test } from './fixtures.ts';
@@ -34,6 +36,24 @@ async function waitForPushToken({ db }, user) {
     .where('user.id', '=', user.id);
   await expect.poll(() => tokens.execute()).toHaveLength(1);
 }
+
+test('an open Grades screen shows a new grade, and its notification opens the subject', async ({
+  signInAs,
+  server,
+  school,
+}) => {
+  const page = await signInAs(school.parent, { path: '/grades' });
+  await waitForPushToken(server, school.parent);
+  await expect(getBell(page, 0)).toBeVisible();
+
+  await server.actAs(school.mathTeacher).call(createAssessment, createAssessmentInput(school));
+
+  await expect(page.getByRole('button', { name: /Matematika.*2,00/ })).toBeVisible();
+  await getBell(page, 1).click();
+  await page.getByRole('button', { name: /Nová známka.*Matematika · Zlomky/ }).click();
+  await expect(page.getByRole('heading', { name: 'Matematika' })).toBeVisible();
+  await expect(page).toHaveURL(new RegExp(`/grades/subjects/${school.subjects.math.id}`));
+});
 
 test('opening a notification about a child selects that child', async ({
   signInAs,

@@ -34,7 +34,10 @@ export function ScreenHeader({ title, subtitle, headerRight }: ScreenHeaderProps
       {!isTab && (
         <IconButton icon={ArrowLeft} label={t('back')} onPress={() => navigation.goBack()} />
       )}
-      <Stack gap={0} style={[styles.titles, isTab && styles.tabTitles]}>
+      <Stack
+        gap={0}
+        style={[styles.titles, isTab && !subtitle ? styles.fixedTitles : styles.flexibleTitles]}
+      >
         <Text role="heading" variant={isTab ? 'title' : 'heading'} numberOfLines={2}>
           {title}
         </Text>
@@ -53,8 +56,9 @@ export function ScreenHeader({ title, subtitle, headerRight }: ScreenHeaderProps
 
 const styles = StyleSheet.create({
   header: { minHeight: 48 },
-  titles: { flex: 1, paddingHorizontal: 4 },
-  // Fits the longest tab name, so that a long child's name is shortened instead.
-  tabTitles: { minWidth: 160 },
+  titles: { paddingHorizontal: 4 },
+  flexibleTitles: { flex: 1, minWidth: 140 },
+  // A tab's name stays whole, and a long child's name beside it is shortened.
+  fixedTitles: { flexGrow: 1, maxWidth: '60%' },
   actions: { maxWidth: '55%', flexShrink: 1 },
 });

@@ -6,6 +6,7 @@ import {
 import { createError } from '@sis/contract/errors';
 import type { Actor } from '../../access/actor.ts';
 import { defineHandler } from '../../http/handler.ts';
+import { announceLessonSave } from './announce-lesson.ts';
 import { type LoadedLesson, loadLesson } from './load-lesson.ts';
 import { insertLessonRecord, updateLessonRecord } from './save-lesson-record.ts';
 import { getStoredMarks, insertMissingMarks, updateStoredMarks } from './save-marks.ts';
@@ -35,12 +36,15 @@ export const saveClassBookLessonHandler = defineHandler(
     const isFirstSave = loaded.canRecord && (await insertLessonRecord(context, loaded, save));
     if (isFirstSave) {
       await insertMissingMarks(context, loaded, save, new Map());
+      await announceLessonSave(context, loaded, save);
       return { conflicts: [] };
     }
 
     await updateLessonRecord(context, loaded, save);
     const storedMarks = await getStoredMarks(context, save);
     await insertMissingMarks(context, loaded, save, storedMarks);
-    return { conflicts: await updateStoredMarks(context, loaded.lesson, save.marks, storedMarks) };
+    const conflicts = await updateStoredMarks(context, loaded.lesson, save.marks, storedMarks);
+    await announceLessonSave(context, loaded, save);
+    return { conflicts };
   },
 );

@@ -5,6 +5,7 @@ import { insertRows } from '../../db/expressions.ts';
 import type { Database } from '../../db/tables.ts';
 import { type ActorContext, defineHandler } from '../../http/handler.ts';
 import { listCourseRoster } from '../directory/roster.ts';
+import { announceGrades } from './announce-grades.ts';
 import {
   assertDistinctStudents,
   assertValidResults,
@@ -85,6 +86,8 @@ export const createAssessmentHandler = defineHandler(
       .returningAll()
       .executeTakeFirstOrThrow();
     await insertGrades(context, assessment, grades);
+    const studentIds = grades.map(({ studentId }) => studentId);
+    await announceGrades(context, { courseId, studentIds, insertedGrades: grades });
     return { conflicts: [] };
   },
 );
@@ -104,11 +107,14 @@ export const addGradesHandler = defineHandler(
         : [];
     });
     await updateGrades(context, resolutions);
-    await insertGrades(
-      context,
-      assessment,
-      grades.filter(({ studentId }) => !gradesByStudent.has(studentId)),
-    );
+    const insertedGrades = grades.filter(({ studentId }) => !gradesByStudent.has(studentId));
+    await insertGrades(context, assessment, insertedGrades);
+    await announceGrades(context, {
+      courseId: assessment.courseId,
+      studentIds: grades.map(({ studentId }) => studentId),
+      insertedGrades,
+      edits: resolutions,
+    });
     return { conflicts: await reportGradeConflicts(context, assessment, resolutions) };
   },
 );

@@ -3,12 +3,14 @@ import type { Input } from '@sis/contract/route';
 import { EMPTY_MARK } from '@sis/rules/grades';
 import { isAnyOf } from '../../db/expressions.ts';
 import { type ActorContext, defineHandler } from '../../http/handler.ts';
+import { announceGrades } from './announce-grades.ts';
 import { type GradeRow, lockAssessment } from './assessments.ts';
 import { type GradeResolution, reportGradeConflicts, resolveGradeEdit } from './conflicts.ts';
 
 /** Deletes those of `storedGrades` that were not changed after the command was made. */
 async function deleteStoredGrades(
   context: ActorContext,
+  courseId: string,
   storedGrades: GradeRow[],
   seenGrades: Input<typeof deleteGrades>['grades'],
 ): Promise<GradeResolution[]> {
@@ -21,6 +23,8 @@ async function deleteStoredGrades(
   );
   const gradeIds = resolutions.filter(({ isApplied }) => isApplied).map(({ gradeId }) => gradeId);
   await context.db.deleteFrom('grade').where(isAnyOf('id', gradeIds)).execute();
+  const studentIds = storedGrades.map(({ studentId }) => studentId);
+  await announceGrades(context, { courseId, studentIds });
   return resolutions;
 }
 
@@ -31,7 +35,12 @@ export const deleteGradesHandler = defineHandler(
     const storedGrades = grades.flatMap(
       ({ studentId }) => assessment.gradesByStudent.get(studentId) ?? [],
     );
-    const resolutions = await deleteStoredGrades(context, storedGrades, grades);
+    const resolutions = await deleteStoredGrades(
+      context,
+      assessment.courseId,
+      storedGrades,
+      grades,
+    );
     return { conflicts: await reportGradeConflicts(context, assessment, resolutions) };
   },
 );
@@ -42,6 +51,7 @@ export const deleteAssessmentHandler = defineHandler(
     const assessment = await lockAssessment(context, assessmentId);
     const resolutions = await deleteStoredGrades(
       context,
+      assessment.courseId,
       [...assessment.gradesByStudent.values()],
       grades,
     );

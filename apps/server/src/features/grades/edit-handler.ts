@@ -9,6 +9,7 @@ import { isAnyOf } from '../../db/expressions.ts';
 import type { Database } from '../../db/tables.ts';
 import { type ActorContext, defineHandler } from '../../http/handler.ts';
 import { recordSupersededChanges } from '../../system/grades/superseded-changes.ts';
+import { announceGrades } from './announce-grades.ts';
 import {
   assertDistinctStudents,
   assertValidResults,
@@ -148,6 +149,13 @@ export const editAssessmentHandler = defineHandler(
     );
     assertValidResults(finalMarks, assessment.maxPoints);
     await updateGrades(context, resolutions);
+    await announceGrades(context, {
+      courseId: assessment.courseId,
+      studentIds: details
+        ? [...gradesByStudent.keys()]
+        : resolutions.map(({ studentId }) => studentId),
+      edits: resolutions,
+    });
 
     const droppedEdits = await resolveEditsOfDeletedGrades(
       db,

@@ -3,6 +3,7 @@ import { type Expression, sql } from 'kysely';
 import { enqueueJobs } from '../../jobs/enqueue-jobs.ts';
 import { publishRefetchHint } from '../../live/refetch-hints.ts';
 import type { Audience } from '../../system/live/audience.ts';
+import { deleteNotificationsByKey } from '../../system/notifications/delete-notifications.ts';
 import {
   insertNotifications,
   type NotificationContext,
@@ -13,7 +14,7 @@ import { sendPushJob } from './send-push-job.ts';
 
 /**
  * Notifies every user of `audience` except the actor, in the transaction of
- * `context.db`. Messages of one conversation collapse into one row and ignore `dedupeKey`.
+ * `context.db`. Events of one conversation or grade share one row and ignore `dedupeKey`.
  */
 export function createNotifications(
   context: NotificationContext,
@@ -41,6 +42,17 @@ export async function createNotificationsInBulk(
   );
   if (pushes.length > 0) {
     await enqueueJobs(context.db, sendPushJob, pushes);
+  }
+}
+
+/** Deletes every user's notifications that were created with one of `dedupeKeys`. */
+export async function withdrawNotifications(
+  context: NotificationContext,
+  dedupeKeys: readonly string[],
+): Promise<void> {
+  const userIds = dedupeKeys.length > 0 ? await deleteNotificationsByKey(context, dedupeKeys) : [];
+  if (userIds.length > 0) {
+    await publishRefetchHint(context, ['notifications'], { userIds });
   }
 }
 

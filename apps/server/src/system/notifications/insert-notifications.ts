@@ -26,6 +26,14 @@ interface InsertedNotification {
   pushSessionIds: string[];
 }
 
+/** A user has one row for each conversation and each grade, which later events renew. */
+function getCollapseKey(content: NotificationContent): string | undefined {
+  if (content.kind === 'message') {
+    return `message:${content.conversationId}`;
+  }
+  return content.kind === 'grade' ? `grade:${content.gradeId}` : undefined;
+}
+
 /** Resolves the audience of every request and inserts its rows, all in one statement. */
 export async function insertNotifications(
   { db, actor, now }: NotificationContext,
@@ -35,7 +43,7 @@ export async function insertNotifications(
   const items = requests.map(({ content, dedupeKey }, index) => ({
     index,
     content,
-    dedupe_key: content.kind === 'message' ? `message:${content.conversationId}` : dedupeKey,
+    dedupe_key: getCollapseKey(content) ?? dedupeKey,
   }));
   const targets = requests.flatMap(({ audience }, index) =>
     Object.entries<readonly string[] | undefined>({ ...audience }).flatMap(([field, values = []]) =>
@@ -93,7 +101,7 @@ export async function insertNotifications(
       event_count = case when existing.read_at is null then existing.event_count + 1 else 1 end,
       created_at = excluded.created_at,
       read_at = null
-    where existing.kind = 'message'
+    where existing.kind = 'message' or (existing.kind = 'grade' and existing.read_at is not null)
     returning id, user_id, array(
       select session_id from sis.user
       join sis.session on session.account_id = auth_id
