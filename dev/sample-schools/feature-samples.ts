@@ -1,10 +1,15 @@
 import type { Services } from '@sis/server/services';
 import { loadAssignmentSamples } from './features/assignments.ts';
 import { loadExcuseSamples } from './features/excuses.ts';
+import { addSampleNotifications } from './features/notifications.ts';
 import type { SampleSchool } from './model.ts';
 
 /** Adds one feature's rows to a stored school. `services.db` is unscoped and in a transaction. */
 export type FeatureSample = (school: SampleSchool, services: Services) => Promise<void>;
 
 /** Each feature's sample data lives in features/<name>.ts. They run in this order. */
-export const featureSamples: FeatureSample[] = [loadAssignmentSamples, loadExcuseSamples];
+export const featureSamples: FeatureSample[] = [
+  addSampleNotifications,
+  loadAssignmentSamples,
+  loadExcuseSamples,
+];
