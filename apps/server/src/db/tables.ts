@@ -9,8 +9,14 @@ type View<Row, NullableColumn extends keyof Selectable<Row> = never> = {
 };
 
 interface Views {
+  announcementAudience: View<DB['announcementAudience'], 'validTo'>;
+  classMember: View<DB['classMember'], 'validTo'>;
+  contact: View<DB['contact']>;
   courseLabel: View<DB['courseLabel']>;
   courseStudent: View<DB['courseStudent'], 'validTo'>;
+  namedMessage: View<DB['namedMessage']>;
+  namedParticipant: View<DB['namedParticipant'], 'confirmedAt'>;
+  reportedMessage: View<DB['reportedMessage'], 'resolvedAt'>;
   resolvedAttendance: View<DB['resolvedAttendance'], 'lateMinutes'>;
   userDirectory: View<DB['userDirectory'], 'shortCode'>;
 }
