@@ -1,0 +1,61 @@
+import { type Conversation, type Person, removeParticipant } from '@sis/contract/messages';
+import UserMinus from 'lucide-react-native/icons/user-minus';
+import type { ReactNode } from 'react';
+import { useProfile } from '../../../shell/profile-context.ts';
+import { useMutation } from '../../../sync/use-mutation.ts';
+import { Avatar } from '../../../ui/avatar.tsx';
+import { IconButton } from '../../../ui/button.tsx';
+import { ListCard, Section } from '../../../ui/card.tsx';
+import { useConfirm } from '../../../ui/confirm.tsx';
+import { ListRow } from '../../../ui/list-row.tsx';
+import { showErrorToast } from '../../../ui/toast.tsx';
+import { useDescribePerson } from '../people.ts';
+import { useMessageTexts } from '../texts.ts';
+
+export function ParticipantList({ conversation }: { conversation: Conversation }): ReactNode {
+  const t = useMessageTexts();
+  const confirm = useConfirm();
+  const { user } = useProfile();
+  const describePerson = useDescribePerson();
+  const { mutate: remove } = useMutation(removeParticipant);
+  const { kind, createdBy, participants } = conversation;
+  const canRemove = kind === 'group' && createdBy === user.id;
+
+  async function confirmRemoval({ id, name }: Person): Promise<void> {
+    if (
+      await confirm({
+        title: t('removePerson', { name }),
+        message: t('removeWarning'),
+        confirmLabel: t('remove'),
+        isDestructive: true,
+      })
+    ) {
+      await remove({ conversationId: conversation.id, userId: id });
+    }
+  }
+
+  return (
+    <Section title={t('participantCount', { count: participants.length })}>
+      <ListCard>
+        {participants.map((person) => (
+          <ListRow
+            key={person.id}
+            title={person.name}
+            subtitle={person.id === user.id ? t('you') : describePerson(person)}
+            leading={<Avatar name={person.name} />}
+            trailing={
+              canRemove &&
+              person.id !== user.id && (
+                <IconButton
+                  icon={UserMinus}
+                  label={t('removePerson', { name: person.name })}
+                  onPress={() => confirmRemoval(person).catch(showErrorToast)}
+                />
+              )
+            }
+          />
+        ))}
+      </ListCard>
+    </Section>
+  );
+}

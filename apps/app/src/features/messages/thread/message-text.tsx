@@ -1,0 +1,37 @@
+import { type ReactNode, useMemo } from 'react';
+import { Linking, Platform, StyleSheet } from 'react-native';
+import { Text } from '../../../ui/text.tsx';
+import { showErrorToast } from '../../../ui/toast.tsx';
+import { splitLinks } from './split-links.ts';
+
+function getLinkProps(url: string): object {
+  // react-native-web renders `href` as an anchor, which the keyboard and context menu can use.
+  return Platform.OS === 'web'
+    ? { href: url, hrefAttrs: { target: '_blank', rel: 'noopener noreferrer' } }
+    : { onPress: () => Linking.openURL(url).catch(showErrorToast) };
+}
+
+export function MessageText({ body, isOnSolid }: { body: string; isOnSolid: boolean }): ReactNode {
+  const parts = useMemo(() => splitLinks(body), [body]);
+  return (
+    <Text selectable color={isOnSolid ? 'onSolid' : 'default'}>
+      {parts.map(({ text, url }, index) =>
+        url ? (
+          <Text
+            key={index}
+            role="link"
+            color={isOnSolid ? 'onSolid' : 'primary'}
+            style={styles.link}
+            {...getLinkProps(url)}
+          >
+            {text}
+          </Text>
+        ) : (
+          text
+        ),
+      )}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({ link: { textDecorationLine: 'underline' } });
