@@ -5,7 +5,7 @@ import { addErrorTexts } from '../../i18n/error-texts.ts';
 export const useMessageTexts = defineTexts('messages', {
   title: { cs: 'Zprávy', sk: 'Správy', en: 'Messages' },
   newConversation: { cs: 'Nová zpráva', sk: 'Nová správa', en: 'New message' },
-  newAnnouncement: { cs: 'Nové oznámení', sk: 'Nový oznam', en: 'New announcement' },
+  newAnnouncement: { cs: 'Nové sdělení', sk: 'Nový oznam', en: 'New announcement' },
   searchConversations: {
     cs: 'Hledat konverzaci',
     sk: 'Hľadať konverzáciu',
@@ -14,8 +14,8 @@ export const useMessageTexts = defineTexts('messages', {
   show: { cs: 'Zobrazit', sk: 'Zobraziť', en: 'Show' },
   all: { cs: 'Vše', sk: 'Všetko', en: 'All' },
   unread: { cs: 'Nepřečtené', sk: 'Neprečítané', en: 'Unread' },
-  announcements: { cs: 'Oznámení', sk: 'Oznamy', en: 'Announcements' },
-  announcement: { cs: 'Oznámení', sk: 'Oznam', en: 'Announcement' },
+  announcements: { cs: 'Sdělení', sk: 'Oznamy', en: 'Announcements' },
+  announcement: { cs: 'Sdělení', sk: 'Oznam', en: 'Announcement' },
   noConversations: { cs: 'Zatím žádné zprávy', sk: 'Zatiaľ žiadne správy', en: 'No messages yet' },
   noConversationsHint: {
     cs: 'Vyberte, komu chcete napsat.',
@@ -60,7 +60,7 @@ export const useMessageTexts = defineTexts('messages', {
   message: { cs: 'Zpráva', sk: 'Správa', en: 'Message' },
   messagePlaceholder: { cs: 'Napište zprávu…', sk: 'Napíšte správu…', en: 'Write a message…' },
   followUpPlaceholder: {
-    cs: 'Doplňte oznámení…',
+    cs: 'Doplňte sdělení…',
     sk: 'Doplňte oznam…',
     en: 'Add to the announcement…',
   },
@@ -215,7 +215,7 @@ export const useMessageTexts = defineTexts('messages', {
   audience: { cs: 'Komu', sk: 'Komu', en: 'To' },
   wholeSchool: { cs: 'Celá škola', sk: 'Celá škola', en: 'Whole school' },
   subject: { cs: 'Předmět', sk: 'Predmet', en: 'Subject' },
-  announcementBody: { cs: 'Text oznámení', sk: 'Text oznamu', en: 'Text' },
+  announcementBody: { cs: 'Text sdělení', sk: 'Text oznamu', en: 'Text' },
   requireConfirmation: {
     cs: 'Vyžádat potvrzení',
     sk: 'Vyžiadať potvrdenie',
@@ -231,14 +231,14 @@ export const useMessageTexts = defineTexts('messages', {
     sk: 'Príjemcovia sa navzájom nevidia a nemôžu odpovedať.',
     en: 'Recipients do not see each other and cannot reply.',
   },
-  sendAnnouncement: { cs: 'Odeslat oznámení', sk: 'Odoslať oznam', en: 'Send the announcement' },
+  sendAnnouncement: { cs: 'Odeslat sdělení', sk: 'Odoslať oznam', en: 'Send the announcement' },
   sendToSchoolQuestion: {
     cs: 'Odeslat celé škole?',
     sk: 'Odoslať celej škole?',
     en: 'Send to the whole school?',
   },
   sendToSchoolWarning: {
-    cs: 'Odeslané oznámení nelze vzít zpět.',
+    cs: 'Odeslané sdělení nelze vzít zpět.',
     sk: 'Odoslaný oznam nemožno vziať späť.',
     en: 'An announcement cannot be taken back.',
   },

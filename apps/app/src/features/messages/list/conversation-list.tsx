@@ -1,16 +1,18 @@
 import { CONVERSATION_FILTERS, listConversations } from '@sis/contract/messages';
 import type { Input } from '@sis/contract/route';
 import CheckCheck from 'lucide-react-native/icons/check-check';
+import Flag from 'lucide-react-native/icons/flag';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { type ReactNode, useEffect, useState } from 'react';
 import { RefreshControl, ScrollView } from 'react-native';
 import { useNavigator } from '../../../shell/navigation.ts';
+import { useProfile } from '../../../shell/profile-context.ts';
 import { usePullToRefresh } from '../../../shell/screen.tsx';
 import { QueryView } from '../../../sync/query-view.tsx';
 import { useQuery } from '../../../sync/use-query.ts';
-import { Button } from '../../../ui/button.tsx';
+import { Button, IconButton } from '../../../ui/button.tsx';
 import { EmptyState } from '../../../ui/empty-state.tsx';
-import { Stack } from '../../../ui/layout.tsx';
+import { Row, Stack } from '../../../ui/layout.tsx';
 import { SegmentedControl } from '../../../ui/segmented-control.tsx';
 import { SearchField } from '../../../ui/text-field.tsx';
 import { NextPage } from '../next-page.tsx';
@@ -93,6 +95,8 @@ function ConversationPage({
 
 export function ConversationList(props: ConversationListProps): ReactNode {
   const t = useMessageTexts();
+  const { user } = useProfile();
+  const { navigate } = useNavigator();
   const pullToRefresh = usePullToRefresh();
   const [filter, setFilter] = useState<NonNullable<ListInput['filter']>>('all');
   const [typedSearch, setTypedSearch] = useState('');
@@ -105,7 +109,23 @@ export function ConversationList(props: ConversationListProps): ReactNode {
 
   return (
     <Stack flex={1} gap={8}>
-      <SearchField label={t('searchConversations')} value={typedSearch} onChange={setTypedSearch} />
+      <Row>
+        <Stack flex={1}>
+          <SearchField
+            label={t('searchConversations')}
+            value={typedSearch}
+            onChange={setTypedSearch}
+          />
+        </Stack>
+        {user.role === 'admin' && (
+          <IconButton
+            variant="card"
+            icon={Flag}
+            label={t('reports')}
+            onPress={() => navigate('MessageReports')}
+          />
+        )}
+      </Row>
       <SegmentedControl
         label={t('show')}
         options={CONVERSATION_FILTERS.map((value) => ({ value, label: t(value) }))}

@@ -1,5 +1,4 @@
 import { isStaffRole } from '@sis/contract/route';
-import Flag from 'lucide-react-native/icons/flag';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import SquarePen from 'lucide-react-native/icons/square-pen';
@@ -23,23 +22,15 @@ function HeaderActions(): ReactNode {
   const { role } = useProfile().user;
   return (
     <>
-      {role === 'admin' && (
-        <IconButton
-          variant="card"
-          icon={Flag}
-          label={t('reports')}
-          onPress={() => navigate('MessageReports')}
-        />
-      )}
       {isStaffRole(role) && (
-        <HeaderAction
+        <ComposeButton
           variant="soft"
           icon={Megaphone}
           label={t('newAnnouncement')}
           onPress={() => navigate('NewAnnouncement')}
         />
       )}
-      <HeaderAction
+      <ComposeButton
         variant="solid"
         icon={SquarePen}
         label={t('newConversation')}
@@ -49,7 +40,7 @@ function HeaderActions(): ReactNode {
   );
 }
 
-function HeaderAction(props: ComponentProps<typeof IconButton>): ReactNode {
+function ComposeButton(props: ComponentProps<typeof IconButton>): ReactNode {
   return useIsWideLayout() ? <Button {...props} /> : <IconButton tone="primary" {...props} />;
 }
 
