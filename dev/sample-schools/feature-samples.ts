@@ -2,6 +2,7 @@ import type { Services } from '@sis/server/services';
 import { loadAssignmentSamples } from './features/assignments.ts';
 import { loadExcuseSamples } from './features/excuses.ts';
 import { addSampleNotifications } from './features/notifications.ts';
+import { loadSampleMessages } from './features/messages.ts';
 import type { SampleSchool } from './model.ts';
 
 /** Adds one feature's rows to a stored school. `services.db` is unscoped and in a transaction. */
@@ -9,6 +10,7 @@ export type FeatureSample = (school: SampleSchool, services: Services) => Promis
 
 /** Each feature's sample data lives in features/<name>.ts. They run in this order. */
 export const featureSamples: FeatureSample[] = [
+  loadSampleMessages,
   addSampleNotifications,
   loadAssignmentSamples,
   loadExcuseSamples,
