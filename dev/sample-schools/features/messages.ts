@@ -169,7 +169,7 @@ async function insertScript(db: Database, school: SampleSchool, script: Script):
     })
     .returningAll()
     .executeTakeFirstOrThrow();
-  await insertParticipants(db, conversation, authorIds);
+  await insertParticipants(db, { ...conversation, activeAt: conversation.createdAt }, authorIds);
   await addMissingRecipients(db, { schoolId, today }, 'conversationId', conversationId);
   await insertRows(db, 'message', messages).execute();
 

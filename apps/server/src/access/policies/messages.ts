@@ -143,7 +143,7 @@ export const messagePolicies = {
         anyOf(isActor('userId'), isCreatedByActor),
       ),
     ),
-    updatableColumns: limitEveryRoleTo(['lastReadAt', 'isMuted', 'confirmedAt']),
+    updatableColumns: limitEveryRoleTo(['lastReadAt', 'hasOpened', 'isMuted', 'confirmedAt']),
   },
   message: {
     ...NO_WRITES,

@@ -34,6 +34,8 @@ create table sis.participant (
   -- The participant reads only messages with a later stamp.
   visible_after timestamptz(3) not null,
   last_read_at timestamptz(3) not null,
+  -- A direct conversation without messages is listed only for those who have opened it.
+  has_opened boolean not null default false,
   is_muted boolean not null default false,
   confirmed_at timestamptz,
   primary key (school_id, conversation_id, user_id),

@@ -54,7 +54,8 @@ function containsEveryWord(text: Expression<string>, search: string): RawBuilder
   const patterns = normalizeSearchText(search)
     .split(' ')
     .map((word) => `%${word.replace(/[\\%_]/g, '\\$&')}%`);
-  return sql`regexp_replace(normalize(${text}, NFD), ${COMBINING_MARKS_PATTERN}, '', 'g') ilike all(${patterns})`;
+  return sql`regexp_replace(normalize(${text}, NFD), ${COMBINING_MARKS_PATTERN}, '', 'g')
+    collate "und-x-icu" ilike all(${patterns})`;
 }
 
 const listConversationsHandler = defineHandler(
@@ -88,7 +89,7 @@ const listConversationsHandler = defineHandler(
         ).as('lastMessage'),
       ])
       // Opening a direct conversation is invisible to the other person until the first message.
-      .where(sql<boolean>`(kind <> 'direct' or created_by = user_id or active_at > created_at)`)
+      .where(sql<boolean>`(kind <> 'direct' or has_opened or active_at > created_at)`)
       .orderBy('activeAt', 'desc')
       .orderBy('conversation.id', 'desc')
       .limit(PAGE_SIZE + 1);

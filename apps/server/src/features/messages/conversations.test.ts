@@ -88,6 +88,12 @@ describe('direct conversations', () => {
     ]);
   });
 
+  test('an empty conversation is listed for each person who has opened it', async () => {
+    await actAs(school.eva).openDirect(school.jan);
+    await actAs(school.jan).openDirect(school.eva);
+    expect(await actAs(school.jan).listConversations()).toHaveLength(1);
+  });
+
   test('a parent whose link has ended can no longer write to the child', async () => {
     const parent = actAs(school.parent);
     const direct = await parent.openDirect(school.eva);
@@ -175,10 +181,12 @@ describe('the list', () => {
   test.each([
     ['CERMAK petr', ['Petr Čermák']],
     ['vylet', ['Výlet']],
+    ['Друзі', ['Друзі']],
     ['%', []],
   ])('a search for "%s" finds %j', async (search, expectedTitles) => {
     const eva = actAs(school.eva);
     await eva.openDirect(school.petr);
+    await eva.createGroup([school.jan], 'Друзі');
     await eva.createGroup([school.jan]);
     expect((await eva.listConversations({ search })).map(({ title }) => title)).toEqual(
       expectedTitles,

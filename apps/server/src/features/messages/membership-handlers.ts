@@ -74,13 +74,18 @@ const openDirectHandler = defineHandler(openDirectConversation, async ({ userId 
     .executeTakeFirst();
   if (created) {
     await insertParticipants(db, created, userIds);
-    return { conversationId: created.id };
   }
-  return db
+  const { conversationId } = await db
     .selectFrom('conversation')
     .select('id as conversationId')
     .where('directKey', '=', directKey)
     .executeTakeFirstOrThrow();
+  await db
+    .updateTable('participant')
+    .set({ hasOpened: true })
+    .where('conversationId', '=', conversationId)
+    .execute();
+  return { conversationId };
 });
 
 const createGroupHandler = defineHandler(createGroup, async ({ title, userIds }, context) => {

@@ -120,7 +120,7 @@ export function ThreadView({ conversation }: { conversation: Conversation }): Re
   return (
     <Stack flex={1} gap={0}>
       <Stack flex={1}>
-        <QueryView query={query}>{() => (items.length > 0 ? messageList : emptyState)}</QueryView>
+        {items.length > 0 ? messageList : <QueryView query={query}>{() => emptyState}</QueryView>}
       </Stack>
       <Stack gap={8} style={{ paddingHorizontal, paddingTop: 8, paddingBottom: 12 }}>
         {announcement && (
