@@ -3,11 +3,24 @@ import type { PermissionState, SystemNotifications } from './types.ts';
 const tapListeners = new Set<(data: unknown) => void>();
 const openNotifications = new Set<Notification>();
 
+/** Chrome on Android has the API but refuses its constructor. Without permission nothing shows. */
+function canConstructNotification(): boolean {
+  try {
+    new Notification('').close();
+    return true;
+  } catch {
+    return false;
+  }
+}
+
 async function getPermission(): Promise<PermissionState> {
   if (!('Notification' in window)) {
     return 'unsupported';
   }
-  return Notification.permission === 'default' ? 'undetermined' : Notification.permission;
+  if (Notification.permission !== 'default') {
+    return Notification.permission;
+  }
+  return canConstructNotification() ? 'undetermined' : 'unsupported';
 }
 
 export const browserNotifications: SystemNotifications = {
