@@ -1,7 +1,7 @@
 import type { Services } from '@sis/server/services';
 import { loadAssignmentSamples } from './features/assignments.ts';
 import { loadExcuseSamples } from './features/excuses.ts';
-import { addSampleNotifications } from './features/notifications.ts';
+import { loadNotificationSamples } from './features/notifications.ts';
 import { loadSampleMessages } from './features/messages.ts';
 import type { SampleSchool } from './model.ts';
 
@@ -11,7 +11,7 @@ export type FeatureSample = (school: SampleSchool, services: Services) => Promis
 /** Each feature's sample data lives in features/<name>.ts. They run in this order. */
 export const featureSamples: FeatureSample[] = [
   loadSampleMessages,
-  addSampleNotifications,
+  loadNotificationSamples,
   loadAssignmentSamples,
   loadExcuseSamples,
 ];

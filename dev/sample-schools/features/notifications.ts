@@ -53,7 +53,7 @@ function listStudentNotifications(
 }
 
 /** Notifies the personas' family of its recent grades and absences, and of coming changes. */
-export async function addSampleNotifications(
+export async function loadNotificationSamples(
   school: SampleSchool,
   { db }: Services,
 ): Promise<void> {

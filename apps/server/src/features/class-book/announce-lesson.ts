@@ -2,6 +2,7 @@ import type { LessonSave } from '@sis/contract/class-book';
 import type { ActorContext } from '../../http/handler.ts';
 import { publishRefetchHint } from '../../live/refetch-hints.ts';
 import { listAbsencesOn } from '../../system/notifications/absences.ts';
+import { enqueueAbsenceCheck } from '../excuses/check-absences-job.ts';
 import {
   createNotificationsInBulk,
   withdrawNotifications,
@@ -42,6 +43,10 @@ export async function announceLessonSave(
   const studentIds = roster.map(({ id }) => id);
   const defaultAbsentIds = save.defaultAbsentIds.filter((id) => studentIds.includes(id));
   await updateAbsenceNotifications(context, { ...save, defaultAbsentIds });
+  const markedAbsentIds = save.marks
+    .filter(({ status }) => status === 'absent')
+    .map(({ studentId }) => studentId);
+  await enqueueAbsenceCheck(context, lesson.semesterId, [...markedAbsentIds, ...defaultAbsentIds]);
   await publishRefetchHint(context, ['attendance'], {
     userIds: lesson.teachers.map(({ id }) => id),
     familiesOf: studentIds,

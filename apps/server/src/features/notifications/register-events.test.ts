@@ -129,6 +129,15 @@ describe('attendance', () => {
     expect(await listNotifications(school.parent)).toEqual([]);
   });
 
+  test("a save that reaches the school's threshold warns the class teacher", async () => {
+    school = await createTestSchool(server, { unexcusedThresholdHours: 1 });
+    await saveMark(school.mathTeacher, 'math', 'absent');
+    await server.runJobs();
+    expect(await listNotifications(school.classTeacher)).toMatchObject([
+      { content: { kind: 'absenceWarning', warning: 'threshold' }, student: { id: school.eva.id } },
+    ]);
+  });
+
   test("a save refreshes the parent's open screens", () =>
     expectRefetchHint(school.parent, 'attendance', () =>
       saveMark(school.mathTeacher, 'math', 'late'),
