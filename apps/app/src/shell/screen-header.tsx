@@ -59,6 +59,6 @@ const styles = StyleSheet.create({
   titles: { paddingHorizontal: 4 },
   flexibleTitles: { flex: 1, minWidth: 140 },
   // A tab's name stays whole, and a long child's name beside it is shortened.
-  fixedTitles: { flexGrow: 1, maxWidth: '60%' },
+  fixedTitles: { maxWidth: '60%', marginRight: 'auto' },
   actions: { maxWidth: '55%', flexShrink: 1 },
 });
