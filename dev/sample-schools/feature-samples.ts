@@ -3,6 +3,7 @@ import { loadAssignmentSamples } from './features/assignments.ts';
 import { loadExcuseSamples } from './features/excuses.ts';
 import { loadNotificationSamples } from './features/notifications.ts';
 import { loadSampleMessages } from './features/messages.ts';
+import { loadReportCardSample } from './features/report-cards.ts';
 import type { SampleSchool } from './model.ts';
 
 /** Adds one feature's rows to a stored school. `services.db` is unscoped and in a transaction. */
@@ -14,4 +15,5 @@ export const featureSamples: FeatureSample[] = [
   loadNotificationSamples,
   loadAssignmentSamples,
   loadExcuseSamples,
+  loadReportCardSample,
 ];

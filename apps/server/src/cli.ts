@@ -2,6 +2,8 @@ import { Command } from 'commander';
 import { addCreateSchoolCommand } from './cli/create-school-command.ts';
 import { addInviteCommand } from './cli/invite-command.ts';
 import { addPeopleCommands } from './cli/people-commands.ts';
+import { addPublishUpdateCommand } from './cli/publish-update-command.ts';
+import { addReopenSemesterCommand } from './cli/reopen-semester-command.ts';
 import { addTimetableCommands } from './cli/timetable-commands.ts';
 import { runMain } from './operator-error.ts';
 
@@ -16,6 +18,8 @@ const fileCommands = {
 addTimetableCommands(fileCommands);
 addPeopleCommands(fileCommands);
 addInviteCommand(program);
+addReopenSemesterCommand(program);
+addPublishUpdateCommand(program);
 
 await runMain(async () => {
   await program.parseAsync();

@@ -12,11 +12,13 @@ import { Screen, usePullToRefresh } from '../../shell/screen.tsx';
 import { SemesterSwitcher, useSemester } from '../../shell/semester-switcher.tsx';
 import { QueryView } from '../../sync/query-view.tsx';
 import { useQuery } from '../../sync/use-query.ts';
+import { Button } from '../../ui/button.tsx';
 import { ListCard, Section } from '../../ui/card.tsx';
 import { EmptyState } from '../../ui/empty-state.tsx';
 import { IconTile } from '../../ui/icon.tsx';
 import { ListRow } from '../../ui/list-row.tsx';
 import { SearchField } from '../../ui/text-field.tsx';
+import { useReportCardTexts } from '../report-cards/texts.ts';
 import { useGradeTexts } from './texts.ts';
 import { joinParts } from './use-grade-formatters.ts';
 
@@ -24,11 +26,23 @@ const MIN_SEARCHABLE_COURSE_COUNT = 12;
 
 export function CourseListScreen(): ReactNode {
   const t = useGradeTexts();
+  const reportCardTexts = useReportCardTexts();
+  const { navigate } = useNavigator();
   const [{ semesterId }, setParams] = useScreenParams<'Grades'>();
   const semester = useSemester(semesterId);
   const query = useQuery(getDirectory, { schoolYearId: semester.schoolYearId });
   return (
-    <Screen title={t('grades')} isScrollable={false}>
+    <Screen
+      title={t('grades')}
+      isScrollable={false}
+      headerRight={
+        <Button
+          variant="soft"
+          label={reportCardTexts('reportCards')}
+          onPress={() => navigate('ReportCards', { semesterId: semester.id })}
+        />
+      }
+    >
       <SemesterSwitcher semester={semester} onChange={(id) => setParams({ semesterId: id })} />
       <QueryView query={query}>
         {(directory) => <CourseList directory={directory} semesterId={semester.id} />}

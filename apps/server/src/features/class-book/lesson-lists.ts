@@ -12,8 +12,9 @@ import { getLocalTime } from '@sis/rules/local-time';
 import type { Actor } from '../../access/actor.ts';
 import { isAnyOf } from '../../db/expressions.ts';
 import type { Database } from '../../db/tables.ts';
-import { defineHandler } from '../../http/handler.ts';
+import { type ActorContext, defineHandler } from '../../http/handler.ts';
 import { resolveLessons } from '../timetable/resolve-lessons.ts';
+import type { LessonFilter } from '../timetable/select-occurrences.ts';
 
 const MAX_LISTED_UNRECORDED_LESSONS = 50;
 
@@ -102,9 +103,34 @@ export const getClassBookWeekHandler = defineHandler(
   },
 );
 
+/** Lists the lessons of `filter` that have ended without a record, oldest first. */
+export async function findUnrecordedLessons(
+  { db, actor, now }: ActorContext,
+  filter: LessonFilter,
+): Promise<ResolvedLesson[]> {
+  const toDate = filter.toDate < actor.today ? filter.toDate : actor.today;
+  const lessons = await resolveLessons(db, { ...filter, toDate });
+  const records = await db
+    .selectFrom('lesson')
+    .select(['entryId', 'date'])
+    .where(isAnyOf('entryId', listEntryIds(lessons)))
+    .where('date', '>=', filter.fromDate)
+    .execute();
+
+  const recordedIds = new Set(records.map(getLessonId));
+  const { time } = getLocalTime(now, getCountryRules(actor.country).timeZone);
+  return lessons.filter(
+    (lesson) =>
+      !lesson.isCancelled &&
+      !recordedIds.has(getLessonId(lesson)) &&
+      (lesson.date < actor.today || lesson.period.endTime <= time),
+  );
+}
+
 export const listUnrecordedLessonsHandler = defineHandler(
   listUnrecordedLessons,
-  async (input, { db, actor, now }) => {
+  async (input, context) => {
+    const { db, actor } = context;
     const owner = authorizeOwner(actor, input);
     const openSemesters = await db
       .selectFrom('semester')
@@ -114,22 +140,13 @@ export const listUnrecordedLessonsHandler = defineHandler(
       .orderBy('startDate')
       .execute();
     const fromDate = openSemesters[0]?.startDate ?? actor.today;
-    const lessons = await resolveLessons(db, { ...owner, fromDate, toDate: actor.today });
-    const records = await db
-      .selectFrom('lesson')
-      .select(['entryId', 'date'])
-      .where(isAnyOf('entryId', listEntryIds(lessons)))
-      .where('date', '>=', fromDate)
-      .execute();
-
-    const recordedIds = new Set(records.map(getLessonId));
-    const { time } = getLocalTime(now, getCountryRules(actor.country).timeZone);
-    const unrecordedLessons = lessons.filter(
-      (lesson) =>
-        !lesson.isCancelled &&
-        !recordedIds.has(getLessonId(lesson)) &&
-        (lesson.date < actor.today || lesson.period.endTime <= time) &&
-        openSemesters.some(({ id }) => id === lesson.semesterId),
+    const lessons = await findUnrecordedLessons(context, {
+      ...owner,
+      fromDate,
+      toDate: actor.today,
+    });
+    const unrecordedLessons = lessons.filter(({ semesterId }) =>
+      openSemesters.some(({ id }) => id === semesterId),
     );
     return {
       totalCount: unrecordedLessons.length,

@@ -24,6 +24,9 @@ function fitColumnWidth(minWidth: number, viewportWidth: number): number {
 interface FrozenTableProps<RowItem, ColumnItem> {
   rows: RowItem[];
   columns: ColumnItem[];
+  /** The columns that are in view at first; the last ones by default. */
+  initialScroll?: 'start' | 'end';
+  sizes?: Partial<typeof SIZES.wide>;
   leadingHeader: ReactNode;
   trailingHeader: ReactNode;
   renderHeader: (column: ColumnItem) => ReactNode;
@@ -32,10 +35,12 @@ interface FrozenTableProps<RowItem, ColumnItem> {
   renderCell: (row: RowItem, column: ColumnItem) => ReactNode;
 }
 
-/** A table whose header, first and last column stay fixed. It opens scrolled to its last columns. */
+/** A table whose header, first and last column stay fixed. */
 export function FrozenTable<RowItem extends { id: string }, ColumnItem extends { id: string }>({
   rows,
   columns,
+  initialScroll = 'end',
+  sizes: sizeOverrides,
   leadingHeader,
   trailingHeader,
   renderHeader,
@@ -46,7 +51,7 @@ export function FrozenTable<RowItem extends { id: string }, ColumnItem extends {
   const styles = useStyles();
   const pullToRefresh = usePullToRefresh();
   const { fontScale } = useWindowDimensions();
-  const sizes = SIZES[useIsWideLayout() ? 'wide' : 'narrow'];
+  const sizes = { ...SIZES[useIsWideLayout() ? 'wide' : 'narrow'], ...sizeOverrides };
   const headerScroll = useRef<ComponentRef<typeof ScrollView>>(null);
   const bodyScroll = useRef<ComponentRef<typeof ScrollView>>(null);
   const [viewportWidth, setViewportWidth] = useState(0);
@@ -107,7 +112,11 @@ export function FrozenTable<RowItem extends { id: string }, ColumnItem extends {
           onScroll={({ nativeEvent }) =>
             headerScroll.current?.scrollTo({ x: nativeEvent.contentOffset.x, animated: false })
           }
-          onContentSizeChange={() => bodyScroll.current?.scrollToEnd({ animated: false })}
+          onContentSizeChange={() => {
+            if (initialScroll === 'end') {
+              bodyScroll.current?.scrollToEnd({ animated: false });
+            }
+          }}
         >
           <View style={styles.fill}>
             {renderRows((row) => renderColumns((column) => renderCell(row, column)))}

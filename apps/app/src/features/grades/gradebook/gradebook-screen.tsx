@@ -16,6 +16,7 @@ import { Banner } from '../../../ui/banner.tsx';
 import { Button } from '../../../ui/button.tsx';
 import { EmptyState } from '../../../ui/empty-state.tsx';
 import { useIsWideLayout } from '../../../ui/theme.ts';
+import { useReportCardTexts } from '../../report-cards/texts.ts';
 import { findNearestDate } from '../entry/open-semesters.ts';
 import { useGradeTexts } from '../texts.ts';
 import { joinParts } from '../use-grade-formatters.ts';
@@ -26,6 +27,7 @@ import { useGradebookTexts } from './texts.ts';
 export function GradebookScreen(): ReactNode {
   const t = useGradebookTexts();
   const gradeTexts = useGradeTexts();
+  const reportCardTexts = useReportCardTexts();
   const common = useCommonTexts();
   const today = useToday();
   const isWideLayout = useIsWideLayout();
@@ -42,13 +44,23 @@ export function GradebookScreen(): ReactNode {
     navigate('GradeEntry', date === today ? { courseId } : { courseId, date });
   }
 
-  const newColumnButton = isEditable && (
-    <Button
-      icon={Plus}
-      flex={isWideLayout ? undefined : 1}
-      label={gradeTexts('newGrades')}
-      onPress={openNewColumn}
-    />
+  const actions = canGrade && (
+    <>
+      <Button
+        variant="soft"
+        flex={isWideLayout || isEditable ? undefined : 1}
+        label={reportCardTexts(isWideLayout || !isEditable ? 'finalGrades' : 'finalGradesShort')}
+        onPress={() => navigate('CourseFinalGrades', { courseId, semesterId: semester.id })}
+      />
+      {isEditable && (
+        <Button
+          icon={Plus}
+          flex={isWideLayout ? undefined : 1}
+          label={gradeTexts('newGrades')}
+          onPress={openNewColumn}
+        />
+      )}
+    </>
   );
 
   return (
@@ -61,10 +73,10 @@ export function GradebookScreen(): ReactNode {
           {gradebookQuery.data?.columns.some(({ isPending }) => isPending) && (
             <Badge tone="warning" label={common('pending')} />
           )}
-          {isWideLayout && newColumnButton}
+          {isWideLayout && actions}
         </>
       }
-      footer={!isWideLayout && newColumnButton}
+      footer={!isWideLayout && actions}
     >
       <SemesterSwitcher semester={semester} onChange={(id) => setParams({ semesterId: id })} />
       {canGrade === false && <Banner tone="neutral" message={t('readOnly')} />}

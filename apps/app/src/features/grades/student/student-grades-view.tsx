@@ -15,6 +15,7 @@ import { Row } from '../../../ui/layout.tsx';
 import { ListRow } from '../../../ui/list-row.tsx';
 import { Text } from '../../../ui/text.tsx';
 import { useIsWideLayout } from '../../../ui/theme.ts';
+import { ReportCardLink } from '../../report-cards/report-card-link.tsx';
 import { GradeChip } from '../grade-chip.tsx';
 import { useGradeTexts } from '../texts.ts';
 import { joinParts, useGradeFormatters } from '../use-grade-formatters.ts';
@@ -38,6 +39,7 @@ export function StudentGradesView({ studentId }: { studentId: string }): ReactNo
   return (
     <>
       <SemesterSwitcher semester={semester} onChange={(id) => setParams({ semesterId: id })} />
+      <ReportCardLink studentId={studentId} semester={semester} />
       <QueryView query={query}>
         {({ subjects }) => (
           <SemesterGrades
