@@ -1,7 +1,6 @@
+import { LISTED_ROLES, FIELDS, PARENT_FIELDS } from '@sis/contract/imports';
 import { type Command, InvalidArgumentError, Option } from 'commander';
 import { importPeople } from '../features/imports/people/import-people.ts';
-import { LISTED_ROLES } from '../features/imports/people/model.ts';
-import { FIELDS, PARENT_FIELDS } from '../features/imports/people/read/headings.ts';
 import type { LayoutCorrection } from '../features/imports/people/read/layout.ts';
 import { readPeople } from '../features/imports/people/read/read-people.ts';
 import type { PeopleImportSummary } from '../features/imports/people/summary.ts';

@@ -1,6 +1,6 @@
+import type { LeftOutReason } from '@sis/contract/imports';
 import { groupBy } from '@sis/rules/collections';
 import type { LessonDescription } from '../features/imports/timetable/lesson-summary.ts';
-import type { LeftOutReason } from '../features/imports/timetable/plan/select-lessons.ts';
 import type { NameChanges, TimetableImportSummary } from '../features/imports/timetable/summary.ts';
 
 const WEEKDAY_NAMES = [

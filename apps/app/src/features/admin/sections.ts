@@ -37,6 +37,9 @@ export const SECTION_COMPONENTS: Partial<Record<SectionId, ComponentType>> = {
   school: lazy(async () => ({
     default: (await import('../school-setup/screens.ts')).SchoolSection,
   })),
+  import: lazy(async () => ({
+    default: (await import('../imports/admin-bundle.ts')).ImportSection,
+  })),
   invitations: lazy(async () => ({
     default: (await import('../people/admin-bundle.ts')).InvitationsSection,
   })),

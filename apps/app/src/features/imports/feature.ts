@@ -1,3 +1,30 @@
+import { lazy } from 'react';
 import type { AppFeature } from '../../shell/feature.ts';
 
-export const importsFeature: AppFeature = { screens: [] };
+declare module '../../shell/navigation.ts' {
+  interface ScreenParams {
+    PeopleImport: { fileId: string; fileName?: string };
+    TimetableImport: { fileId: string; fileName?: string };
+  }
+}
+
+export const importsFeature: AppFeature = {
+  screens: [
+    {
+      name: 'PeopleImport',
+      path: 'admin/import/people/:fileId',
+      access: ['admin'],
+      component: lazy(async () => ({
+        default: (await import('./admin-bundle.ts')).PeopleImportScreen,
+      })),
+    },
+    {
+      name: 'TimetableImport',
+      path: 'admin/import/timetable/:fileId',
+      access: ['admin'],
+      component: lazy(async () => ({
+        default: (await import('./admin-bundle.ts')).TimetableImportScreen,
+      })),
+    },
+  ],
+};

@@ -1,3 +1,4 @@
+import type { ImportNoticeCode } from '@sis/contract/import-notices';
 import { OperatorError } from '../../operator-error.ts';
 
 export type ImportParams = Record<string, string | number>;
@@ -35,6 +36,25 @@ export class ImportError extends OperatorError implements ImportNotice {
   }
 }
 
+/** Plain data, so that it can cross a thread boundary, which an `ImportError` cannot. */
+export type ImportOutcome<Value> =
+  { value: Value; refusal: null } | { value: null; refusal: ImportNotice };
+
+/** Runs `operation` and returns its value, or the `ImportError` that it throws as a refusal. */
+export async function catchRefusal<Value>(
+  operation: () => Value | Promise<Value>,
+): Promise<ImportOutcome<Value>> {
+  try {
+    return { value: await operation(), refusal: null };
+  } catch (error) {
+    if (!(error instanceof ImportError)) {
+      throw error;
+    }
+    const { code, params, row, sheet, message } = error;
+    return { value: null, refusal: { code, params, row, sheet, message } };
+  }
+}
+
 type MessageFormatter = (params: never) => string;
 
 type ParamsOf<Formatter> = Formatter extends (params: infer Params) => string
@@ -49,6 +69,7 @@ type NoticeFactory<Formatters, Result> = <Code extends keyof Formatters & string
 
 /**
  * Declares an importer's codes, each with a function from its params to the English message.
+ * A code that is not an `ImportNoticeCode`, and so has no translation, is a type error.
  *
  * @example
  * const { createError, createWarning } = defineImportNotices({
@@ -57,13 +78,14 @@ type NoticeFactory<Formatters, Result> = <Code extends keyof Formatters & string
  * throw createError('invalidDate', { value }, row);
  */
 export function defineImportNotices<Formatters extends Record<keyof Formatters, MessageFormatter>>(
-  formatters: Formatters,
+  formatters: Formatters & Record<Exclude<keyof Formatters, ImportNoticeCode>, never>,
 ): {
   createError: NoticeFactory<Formatters, ImportError>;
   createWarning: NoticeFactory<Formatters, ImportNotice>;
 } {
   const createWarning: NoticeFactory<Formatters, ImportNotice> = (code, params, location) => {
-    const text = formatters[code](params as never);
+    const formatMessage: MessageFormatter = formatters[code];
+    const text = formatMessage(params as never);
     if (location === undefined) {
       return { code, params, message: text };
     }

@@ -1,9 +1,7 @@
+import type { ListedRole } from '@sis/contract/imports';
 import type { IsoDate } from '@sis/rules/dates';
 import type { PersonName } from '@sis/rules/names';
 import type { ImportNotice, RowLocation } from '../import-error.ts';
-
-export const LISTED_ROLES = ['student', 'teacher'] as const;
-export type ListedRole = (typeof LISTED_ROLES)[number];
 
 /** Both names are empty when the list gives only an address. */
 export interface ListedParent extends PersonName {

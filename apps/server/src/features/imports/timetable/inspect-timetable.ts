@@ -1,6 +1,7 @@
+import type { TimetableFormat } from '@sis/contract/imports';
 import type { ClockTime } from '@sis/rules/dates';
 import { listUnique } from './collections.ts';
-import type { SourceTimetable, TimetableFormat } from './source-timetable.ts';
+import type { SourceTimetable } from './source-timetable.ts';
 
 export interface InspectedLesson {
   classes: string[];

@@ -1,8 +1,8 @@
+import type { LeftOutReason } from '@sis/contract/imports';
 import { groupBy } from '@sis/rules/collections';
 import { getOrThrow } from './collections.ts';
 import { getSlotKey } from './plan/plan-entries.ts';
 import type { ImportPlan } from './plan/plan-import.ts';
-import type { LeftOutReason } from './plan/select-lessons.ts';
 import type { Row, SchoolState, StoredEntry } from './school-state.ts';
 import { getAudienceLabel, type SourceLesson, type SourceTimetable } from './source-timetable.ts';
 

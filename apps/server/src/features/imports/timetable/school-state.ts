@@ -95,6 +95,15 @@ async function listEntries(
   }));
 }
 
+export function listStaff(db: Database): Promise<StaffMember[]> {
+  return db
+    .selectFrom('user')
+    .select(['id', 'role', 'displayName', 'shortCode', 'email'])
+    .where('role', 'in', ['teacher', 'admin'])
+    .where('status', '<>', 'removed')
+    .execute();
+}
+
 async function listGroupIdsWithMembers(db: Database, today: IsoDate): Promise<Set<string>> {
   const rows = await db
     .selectFrom('groupMember')
@@ -138,12 +147,7 @@ export async function loadSchoolState(
     periods: await db.selectFrom('period').selectAll().where(isInYear).orderBy('number').execute(),
     subjects: await db.selectFrom('subject').selectAll().orderBy('id').execute(),
     rooms: await db.selectFrom('room').selectAll().execute(),
-    staff: await db
-      .selectFrom('user')
-      .select(['id', 'role', 'displayName', 'shortCode', 'email'])
-      .where('role', 'in', ['teacher', 'admin'])
-      .where('status', '<>', 'removed')
-      .execute(),
+    staff: await listStaff(db),
     classes: await db.selectFrom('class').selectAll().where(isInYear).execute(),
     groups: await db.selectFrom('studentGroup').selectAll().where(isInYear).execute(),
     groupIdsWithMembers: await listGroupIdsWithMembers(db, today),

@@ -1,9 +1,9 @@
+import type { TimetableFormat } from '@sis/contract/imports';
 import type { ClockTime } from '@sis/rules/dates';
 import type { PersonName } from '@sis/rules/names';
 import type { Recurrence } from '@sis/rules/occurrence';
 import type { ImportNotice } from '../import-error.ts';
 
-export type TimetableFormat = 'asc-2012' | 'asc-2008' | 'bakalari-xml' | 'untis-gpu001';
 export type WeekParity = 'odd' | 'even';
 export type Weeks = Pick<Recurrence, 'weekPattern' | 'cycleMask'>;
 

@@ -1,3 +1,4 @@
+import type { TimetableFormat } from '@sis/contract/imports';
 import type { IsoDate } from '@sis/rules/dates';
 import { formatRosterName, sortByText } from '@sis/rules/names';
 import type { ImportNotice } from '../import-error.ts';
@@ -6,7 +7,7 @@ import { type LessonSummary, summarizeLessons } from './lesson-summary.ts';
 import { createWarning } from './notices.ts';
 import type { ImportPlan, TimetableImportOptions } from './plan/plan-import.ts';
 import type { SchoolState } from './school-state.ts';
-import type { SourceTimetable, TimetableFormat } from './source-timetable.ts';
+import type { SourceTimetable } from './source-timetable.ts';
 
 export interface NameChanges {
   added: string[];

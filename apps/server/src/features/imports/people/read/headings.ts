@@ -1,7 +1,8 @@
+import { type Field, FIELDS, NAME_FIELDS, PARENT_FIELDS } from '@sis/contract/imports';
 import { normalizeSearchText } from '@sis/rules/names';
 
 /** Each field's headings, without diacritics, spaces, filler words and the words for its owner. */
-const HEADING_PATTERNS = {
+const HEADING_PATTERNS: Record<Field, RegExp> = {
   givenName: /^((krestni|krstne)?j?meno|(first|given|fore)?names?)$/,
   familyName: /^(prijmeni|priezvisko|surname|(last|family)name)$/,
   familyNameFirst: /^(prijmenijmeno|priezviskomeno|(surname|(last|family)name)(first|given)?name)$/,
@@ -23,13 +24,6 @@ const HEADING_PATTERNS = {
   homeroomClass: /^(tridnictvi|triednictvo|tridnive?tride|triednyvtriede|homeroomclass)$/,
   isLegalGuardian: /^(je|is)$/,
 };
-
-export type Field = keyof typeof HEADING_PATTERNS;
-export const FIELDS = Object.keys(HEADING_PATTERNS) as Field[];
-
-export const JOINED_NAME_FIELDS: Field[] = ['familyNameFirst', 'givenNameFirst', 'fullName'];
-const NAME_FIELDS: Field[] = ['givenName', 'familyName', ...JOINED_NAME_FIELDS];
-export const PARENT_FIELDS: Field[] = [...NAME_FIELDS, 'email', 'isLegalGuardian'];
 
 /** What a column holds. */
 export interface ColumnTarget {

@@ -1,13 +1,7 @@
+import { JOINED_NAME_FIELDS, type ListedRole } from '@sis/contract/imports';
 import { normalizeSearchText } from '@sis/rules/names';
 import type { RowLocation } from '../../import-error.ts';
-import {
-  type ColumnTarget,
-  guessTargets,
-  hasTarget,
-  JOINED_NAME_FIELDS,
-  scoreHeader,
-} from './headings.ts';
-import type { ListedRole } from '../model.ts';
+import { type ColumnTarget, guessTargets, hasTarget, scoreHeader } from './headings.ts';
 import { createError } from '../notices.ts';
 import { HEADER_SEARCH_ROW_COUNT, type Sheet, type SheetRow } from './sheet.ts';
 

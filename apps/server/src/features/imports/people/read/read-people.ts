@@ -20,7 +20,13 @@ export async function readPeople(
   bytes: Uint8Array,
   corrections: LayoutCorrection[] = [],
 ): Promise<PeopleModel & { layouts: SheetLayout[] }> {
-  const sheets = (await readSheets(bytes)).filter(({ rows }) => rows.length > 0);
+  return readPeopleSheets(await readSheets(bytes), corrections);
+}
+
+export function readPeopleSheets(
+  sheets: Sheet[],
+  corrections: LayoutCorrection[],
+): PeopleModel & { layouts: SheetLayout[] } {
   const notices: Notices = { leftOut: [], warnings: [] };
   const lists = sheets.flatMap((sheet) => {
     const correction = corrections.find((item) => (item.sheet ?? sheet.name) === sheet.name);
@@ -47,11 +53,13 @@ export async function readPeople(
   return { people, sharedEmails, ...notices, layouts: lists.map(({ layout }) => layout) };
 }
 
-async function readSheets(bytes: Uint8Array): Promise<Sheet[]> {
+/** Reads the non-empty sheets of a CSV or XLSX file. */
+export async function readSheets(bytes: Uint8Array): Promise<Sheet[]> {
   assertFileSize(bytes.length);
   const signature = Buffer.from(bytes.subarray(0, 4)).toString('hex');
   if (signature === COMPOUND_FILE_SIGNATURE) {
     throw createError('legacyWorkbook', {});
   }
-  return signature === ZIP_SIGNATURE ? readXlsx(bytes) : [readCsv(bytes)];
+  const sheets = signature === ZIP_SIGNATURE ? await readXlsx(bytes) : [readCsv(bytes)];
+  return sheets.filter(({ rows }) => rows.length > 0);
 }

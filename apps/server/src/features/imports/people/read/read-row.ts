@@ -1,6 +1,7 @@
+import { type ListedRole } from '@sis/contract/imports';
 import { formatRosterName, normalizeSearchText } from '@sis/rules/names';
 import { parseYearLevel } from '../../class-names.ts';
-import type { ListedParent, ListedPerson, ListedRole } from '../model.ts';
+import type { ListedParent, ListedPerson } from '../model.ts';
 import { createError, createWarning } from '../notices.ts';
 import {
   type DataRow,

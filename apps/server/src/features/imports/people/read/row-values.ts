@@ -1,8 +1,9 @@
+import { type Field } from '@sis/contract/imports';
 import { emailField } from '@sis/contract/fields';
 import type { IsoDate } from '@sis/rules/dates';
 import type { PersonName } from '@sis/rules/names';
 import type { RowLocation } from '../../import-error.ts';
-import type { ColumnTarget, Field } from './headings.ts';
+import type { ColumnTarget } from './headings.ts';
 import type { Notices } from '../model.ts';
 import { createError, createWarning } from '../notices.ts';
 import { parseDate, type SlashOrder } from './parse-date.ts';

@@ -13,10 +13,7 @@ export function planTeachers(
   teachers: ListedPerson[],
   resolver: ClassResolver,
 ): void {
-  const usersByPerson = matchTeachers(
-    teachers,
-    plan.school.users.filter(({ role }) => role === 'teacher'),
-  );
+  const usersByPerson = matchStaff(teachers, plan.school.users);
   const classTeachersByClassId = new Map<string, ListedPerson>();
   for (const teacher of teachers) {
     const { givenName, familyName, email, shortCode, homeroomClass } = teacher;
@@ -58,6 +55,22 @@ export function planTeachers(
 /** Accepts "6.A", but not a yes-or-no answer or a list of classes. */
 function isClassName(text: string): boolean {
   return parseYearLevel(text) !== null && /\p{L}/u.test(text) && !/[,;]/.test(text);
+}
+
+/** An admin with a code teaches. Any other admin is matched last, and only by address. */
+function matchStaff(teachers: ListedPerson[], users: User[]): Map<ListedPerson, User> {
+  const admins = users.filter(({ role }) => role === 'admin');
+  const matches = matchTeachers(teachers, [
+    ...users.filter(({ role }) => role === 'teacher'),
+    ...admins.filter(({ shortCode }) => shortCode),
+  ]);
+  for (const admin of admins.filter(({ shortCode, email }) => !shortCode && email)) {
+    const teacher = teachers.find(({ email }) => email === admin.email);
+    if (teacher && !matches.has(teacher) && haveRelatedNames(teacher, admin)) {
+      matches.set(teacher, admin);
+    }
+  }
+  return matches;
 }
 
 function matchTeachers(teachers: ListedPerson[], users: User[]): Map<ListedPerson, User> {

@@ -14,6 +14,12 @@ export interface TeacherMatch {
   userId: string | null;
 }
 
+interface TeacherResolution {
+  matches: Map<SourceTeacher, StaffMember>;
+  /** The possible matches of each teacher who needs an explicit one. */
+  candidates: Map<SourceTeacher, StaffMember[]>;
+}
+
 interface Identity {
   /** Empty if only a code is known. */
   nameKey: string;
@@ -58,7 +64,10 @@ function resolveExplicitMatch(
       teachers.filter((teacher) => normalizeCode(getText(teacher)) === normalizeCode(reference)),
     );
   const teacher =
-    findBy(getTeacherLabel) ?? findBy(({ shortCode }) => shortCode) ?? findBy(({ name }) => name);
+    teachers.find((candidate) => getTeacherLabel(candidate) === reference) ??
+    findBy(getTeacherLabel) ??
+    findBy(({ shortCode }) => shortCode) ??
+    findBy(({ name }) => name);
   if (!teacher) {
     throw createError('unknownTeacherReference', { reference });
   }
@@ -69,15 +78,15 @@ function resolveExplicitMatch(
   return [teacher, member];
 }
 
-function describeMember({ member: { displayName, shortCode, email, id } }: StaffIdentity): string {
+function describeMember({ displayName, shortCode, email, id }: StaffMember): string {
   return `${getTeacherLabel({ name: displayName, shortCode: shortCode ?? '' })}, ${email ?? id}`;
 }
 
 /** A shared name or code alone can mean a namesake, a reused code or a change of name. */
-function assertUnambiguous(
+function findCandidates(
   unmatchedTeachers: FileIdentity[],
   unmatchedStaff: StaffIdentity[],
-): void {
+): TeacherResolution['candidates'] {
   const staffByName = groupBy(
     unmatchedStaff.filter(({ nameKey }) => nameKey),
     ({ nameKey }) => nameKey,
@@ -86,26 +95,28 @@ function assertUnambiguous(
     unmatchedStaff.filter(({ codeKey }) => codeKey),
     ({ codeKey }) => codeKey,
   );
-  const lines = unmatchedTeachers.flatMap(({ teacher, nameKey, codeKey }) => {
-    const candidates = new Set([
+  const candidates: TeacherResolution['candidates'] = new Map();
+  for (const { teacher, nameKey, codeKey } of unmatchedTeachers) {
+    const identities = new Set([
       ...(staffByName.get(nameKey) ?? []),
       ...(staffByCode.get(codeKey) ?? []),
     ]);
-    return candidates.size > 0
-      ? `${getTeacherLabel(teacher)}: ${[...candidates].map(describeMember).join('; ')}`
-      : [];
-  });
-  if (lines.length > 0) {
-    throw createError('ambiguousTeachers', { teachers: lines.join('\n') });
+    if (identities.size > 0) {
+      candidates.set(
+        teacher,
+        [...identities].map(({ member }) => member),
+      );
+    }
   }
+  return candidates;
 }
 
-/** Pairs the file's teachers with the school's staff. A teacher who is not in the result is new. */
-export function matchTeachers(
+/** Pairs the file's teachers with the school's staff. A teacher who is in neither map is new. */
+export function resolveTeachers(
   teachers: SourceTeacher[],
   staff: StaffMember[],
   explicitMatches: readonly TeacherMatch[],
-): Map<SourceTeacher, StaffMember> {
+): TeacherResolution {
   const decisions = new Map(
     explicitMatches.map((match) => resolveExplicitMatch(match, teachers, staff)),
   );
@@ -140,6 +151,22 @@ export function matchTeachers(
   // This includes those declared new, so that a second run finds the person whom the first added.
   addMatches(listUnmatchedTeachers(), [SAME_NAME_AND_CODE]);
   addMatches(listUndecidedTeachers(), SAME_NAME_OR_CODE);
-  assertUnambiguous(listUndecidedTeachers(), listUnmatchedStaff());
+  return { matches, candidates: findCandidates(listUndecidedTeachers(), listUnmatchedStaff()) };
+}
+
+/** Returns the matches of `resolveTeachers`, and throws if any teacher needs an explicit match. */
+export function matchTeachers(
+  teachers: SourceTeacher[],
+  staff: StaffMember[],
+  explicitMatches: readonly TeacherMatch[],
+): Map<SourceTeacher, StaffMember> {
+  const { matches, candidates } = resolveTeachers(teachers, staff, explicitMatches);
+  if (candidates.size > 0) {
+    const lines = [...candidates].map(
+      ([teacher, members]) =>
+        `${getTeacherLabel(teacher)}: ${members.map(describeMember).join('; ')}`,
+    );
+    throw createError('ambiguousTeachers', { teachers: lines.join('\n') });
+  }
   return matches;
 }

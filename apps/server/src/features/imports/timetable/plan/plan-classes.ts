@@ -11,7 +11,7 @@ import {
   type SourceLesson,
 } from '../source-timetable.ts';
 import { listClassNames } from './select-lessons.ts';
-import { matchByName, normalizeCode, type TablePlan } from './table-plan.ts';
+import { matchByName, type TablePlan } from './table-plan.ts';
 
 /** Lists the classes that attend `lessons`, with what `fileClasses` say about them. */
 export function listTaughtClasses(
@@ -73,8 +73,8 @@ export function planGroups(
     );
     // The class's own group takes precedence over one that spans classes.
     const matches = new Map([
-      ...matchByName(sources, storedByClassId.get(null) ?? [], normalizeCode),
-      ...matchByName(sources, storedByClassId.get(classId) ?? [], normalizeCode),
+      ...matchByName(sources, storedByClassId.get(null) ?? [], getClassKey),
+      ...matchByName(sources, storedByClassId.get(classId) ?? [], getClassKey),
     ]);
     for (const source of sources) {
       const id = matches.get(source)?.id ?? randomUUID();

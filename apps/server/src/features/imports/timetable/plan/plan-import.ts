@@ -13,7 +13,7 @@ import { type OneDayChangePlan, planOneDayChanges } from './plan-one-day-changes
 import { type PeriodPlan, planPeriods } from './plan-periods.ts';
 import { planRooms } from './plan-rooms.ts';
 import { planSubjects } from './plan-subjects.ts';
-import { planTeachers, type TeacherPlan } from './plan-teachers.ts';
+import { listSourceTeachers, planTeachers, type TeacherPlan } from './plan-teachers.ts';
 import {
   type LeftOutLesson,
   listClassNames,
@@ -66,11 +66,7 @@ function planStructure(
   teacherMatches: readonly TeacherMatch[],
 ): StructurePlan {
   const sourceClasses = listTaughtClasses(timetable.classes, lessons);
-  const sourceTeachers = [
-    ...lessons.flatMap((lesson) => lesson.teachers),
-    ...sourceClasses.flatMap(({ classTeacher }) => classTeacher ?? []),
-  ];
-  const teachers = planTeachers(state, sourceTeachers, teacherMatches);
+  const teachers = planTeachers(state, listSourceTeachers(lessons, sourceClasses), teacherMatches);
   const subjects = planSubjects(state, lessons);
   const classes = planClasses(state, sourceClasses, teachers.ids);
   const groups = planGroups(state, lessons, classes.ids);

@@ -3,7 +3,12 @@ import type { PersonName } from '@sis/rules/names';
 import { cleanName, inferNameOrder, type NameOrder, splitName } from '../../people/person-names.ts';
 import { uniqueBy } from '../collections.ts';
 import type { SchoolState, StaffMember } from '../school-state.ts';
-import { getTeacherLabel, type SourceTeacher } from '../source-timetable.ts';
+import {
+  getTeacherLabel,
+  type SourceClass,
+  type SourceLesson,
+  type SourceTeacher,
+} from '../source-timetable.ts';
 import { matchTeachers, type TeacherMatch } from './match-teachers.ts';
 import { normalizeCode, type TablePlan } from './table-plan.ts';
 
@@ -35,13 +40,26 @@ function getPersonName(
   return { givenName, familyName };
 }
 
+/** Lists the teachers of `lessons` and the class teachers of `classes`, each once. */
+export function listSourceTeachers(
+  lessons: SourceLesson[],
+  classes: SourceClass[],
+): SourceTeacher[] {
+  return uniqueBy(
+    [
+      ...lessons.flatMap((lesson) => lesson.teachers),
+      ...classes.flatMap(({ classTeacher }) => classTeacher ?? []),
+    ],
+    getTeacherLabel,
+  );
+}
+
 /** Adds unknown teachers, with no e-mail address. A matched teacher takes the file's code. */
 export function planTeachers(
   { schoolId, staff }: SchoolState,
-  sourceTeachers: SourceTeacher[],
+  teachers: SourceTeacher[],
   explicitMatches: readonly TeacherMatch[],
 ): TeacherPlan {
-  const teachers = uniqueBy(sourceTeachers, getTeacherLabel);
   const matches = matchTeachers(teachers, staff, explicitMatches);
   const nameOrder = inferNameOrder(teachers.map(getJoinedName));
   const plan: TeacherPlan = { added: [], changed: [], ids: new Map() };

@@ -1,18 +1,10 @@
+import type { LeftOutReason } from '@sis/contract/imports';
 import { getClassKey } from '../../class-names.ts';
 import { listUnique } from '../collections.ts';
 import { createError } from '../notices.ts';
 import type { SourceLesson, SourceSubject } from '../source-timetable.ts';
 
 const FRIDAY = 5;
-
-export type LeftOutReason =
-  | 'weekend'
-  | 'noClass'
-  | 'excludedClass'
-  | 'noSubject'
-  | 'unknownGroup'
-  | 'unknownTermDates'
-  | 'termEnded';
 
 export interface SelectedLesson extends SourceLesson {
   subject: SourceSubject;
