@@ -1,6 +1,6 @@
 import { groupBy } from '@sis/rules/collections';
 import { getCountryRules } from '@sis/rules/country-rules';
-import { addDays, getWeekday, type IsoDate } from '@sis/rules/dates';
+import { addDays, type IsoDate } from '@sis/rules/dates';
 import { getInstant } from '@sis/rules/instants';
 import { insertRows } from '@sis/server/db/expressions';
 import type { Tables } from '@sis/server/db/tables';
@@ -71,9 +71,16 @@ function isSeenByPersona({ personas }: SampleSchool, course: SampleCourse): bool
   );
 }
 
-function skipWeekend(date: IsoDate): IsoDate {
-  const weekday = getWeekday(date);
-  return weekday > 5 ? addDays(date, 8 - weekday) : date;
+/** Widens the week that starts on `startDate` so that it begins and ends on school days. */
+function getWorkDates(
+  { currentYear: { schoolDays } }: SampleSchool,
+  startDate: IsoDate,
+): Pick<PlannedAssignment, 'assignedDate' | 'dueDate'> {
+  const endDate = addDays(startDate, 7);
+  return {
+    assignedDate: schoolDays.findLast(({ date }) => date <= startDate)?.date ?? startDate,
+    dueDate: schoolDays.find(({ date }) => date >= endDate)?.date ?? endDate,
+  };
 }
 
 /** Gives each course one assignment that is past due and one that is upcoming. */
@@ -86,10 +93,8 @@ function planAssignments(school: SampleSchool, random: Random): PlannedAssignmen
   const plans = [...groupBy(lessons, ({ entry }) => entry.course)].flatMap(
     ([course, courseLessons]) =>
       courseLessons.slice(-ASSIGNMENTS_PER_COURSE).map(({ unit }, index) => {
-        const assignedDate = skipWeekend(
-          addDays(today, index === 0 ? -random.nextInteger(10, 18) : -random.nextInteger(2, 6)),
-        );
-        const dueDate = addDays(assignedDate, 7);
+        const ageInDays = index === 0 ? random.nextInteger(10, 18) : random.nextInteger(1, 6);
+        const { assignedDate, dueDate } = getWorkDates(school, addDays(today, -ageInDays));
         return {
           id: random.nextId(),
           course,

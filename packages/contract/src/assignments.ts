@@ -69,7 +69,6 @@ const summarySchema = object({
   dueAt: instantField,
   requiresFile: boolean().required(),
 });
-export type AssignmentSummary = InferType<typeof summarySchema>;
 
 const studentWorkSchema = summarySchema.shape({ status: createEnumField(WORK_STATUSES) });
 export type StudentWork = InferType<typeof studentWorkSchema>;

@@ -4,10 +4,9 @@ import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Upload from 'lucide-react-native/icons/upload';
 import type { ReactNode } from 'react';
 import { formatTime } from '../../i18n/format.ts';
-import { Badge } from '../../ui/badge.tsx';
 import { IconTile } from '../../ui/icon.tsx';
 import { ListRow } from '../../ui/list-row.tsx';
-import { Text } from '../../ui/text.tsx';
+import { Text, type TextColor } from '../../ui/text.tsx';
 import { joinParts } from '../grades/use-grade-formatters.ts';
 import { getStatusTextKey, STATUS_STYLES } from './status.ts';
 import { useAssignmentTexts } from './texts.ts';
@@ -21,50 +20,47 @@ interface AssignmentRowProps {
   onPress: () => void;
 }
 
+/** A student's status, or for staff how many students are done. */
+function useProgressLabel(assignment: ListedAssignment): { text: string; color: TextColor } | null {
+  const t = useAssignmentTexts();
+  const { requiresFile } = assignment;
+  if (!('status' in assignment)) {
+    const { submissionCount, studentCount } = assignment;
+    const status = t(getStatusTextKey('submitted', requiresFile));
+    return {
+      text: t('progress', { status, submissionCount, studentCount }),
+      color: submissionCount === studentCount ? 'success' : 'neutral',
+    };
+  }
+  const { status } = assignment;
+  if (status === 'due') {
+    return requiresFile ? { text: t('dueFile'), color: 'primary' } : null;
+  }
+  return { text: t(getStatusTextKey(status, requiresFile)), color: STATUS_STYLES[status].tone };
+}
+
 export function AssignmentRow({ assignment, ...rowProps }: AssignmentRowProps): ReactNode {
   const t = useAssignmentTexts();
   const { toSchoolTime } = useDueFormatters();
+  const progressLabel = useProgressLabel(assignment);
   const { title, subjectName, audienceName, requiresFile } = assignment;
+  const status = 'status' in assignment ? assignment.status : undefined;
   const dueText = t('dueBy', { time: formatTime(toSchoolTime(assignment.dueAt).time) });
-  const kindTile = <IconTile icon={requiresFile ? Upload : NotebookPen} />;
+  const kindIcon = requiresFile ? Upload : NotebookPen;
+  const tileProps = status && status !== 'due' ? STATUS_STYLES[status] : { icon: kindIcon };
 
-  if ('status' in assignment) {
-    const { status } = assignment;
-    const isDue = status === 'due';
-    return (
-      <ListRow
-        {...rowProps}
-        title={title}
-        subtitle={joinParts(subjectName, dueText)}
-        leading={isDue ? kindTile : <IconTile {...STATUS_STYLES[status]} />}
-      >
-        {isDue && requiresFile && (
-          <Text variant="label" color="primary">
-            {t('dueFile')}
-          </Text>
-        )}
-        {!isDue && (
-          <Text variant="label" color={STATUS_STYLES[status].tone}>
-            {t(getStatusTextKey(status, requiresFile))}
-          </Text>
-        )}
-      </ListRow>
-    );
-  }
-  const { submissionCount, studentCount } = assignment;
   return (
     <ListRow
       {...rowProps}
       title={title}
-      subtitle={joinParts(subjectName, audienceName, dueText)}
-      leading={kindTile}
-      trailing={
-        <Badge
-          icon={STATUS_STYLES.submitted.icon}
-          tone={submissionCount === studentCount ? 'success' : 'neutral'}
-          label={`${submissionCount}/${studentCount}`}
-        />
-      }
-    />
+      subtitle={joinParts(subjectName, !status && audienceName, dueText)}
+      leading={<IconTile {...tileProps} />}
+    >
+      {progressLabel && (
+        <Text variant="label" color={progressLabel.color}>
+          {progressLabel.text}
+        </Text>
+      )}
+    </ListRow>
   );
 }

@@ -13,6 +13,11 @@ export const useAssignmentTexts = defineTexts('assignments', {
   done: { cs: 'Hotovo', sk: 'Hotovo', en: 'Done' },
   submitted: { cs: 'Odevzdáno', sk: 'Odovzdané', en: 'Submitted' },
   late: { cs: 'Pozdě', sk: 'Neskoro', en: 'Late' },
+  progress: {
+    cs: '{{status}} {{submissionCount}} z {{studentCount}}',
+    sk: '{{status}} {{submissionCount}} z {{studentCount}}',
+    en: '{{status}}: {{submissionCount}} of {{studentCount}}',
+  },
   missing: { cs: 'Chybí', sk: 'Chýba', en: 'Missing' },
   unavailableTitle: {
     cs: 'Úkol není k dispozici',

@@ -11,14 +11,29 @@ import {
   wholeSchool,
 } from '../predicates.ts';
 
-/** The roster of the assignment in `column` has one of the actor's students. */
-function isAssignedToOwnStudent<Column extends string>(column: Column): Predicate<Column> {
-  return (row, actor) => sql`
-    exists (
-      select from sis.assignment_student roster
-      where roster.school_id = ${actor.schoolId} and roster.assignment_id = ${row(column)}
-        and roster.student_id = any(${actor.studentIds}))`;
-}
+/**
+ * Equals a lookup of the actor's students in the assignment_student view, but reads their
+ * memberships once for the statement instead of once for each row.
+ */
+const isAssignedToOwnStudent: Predicate<'id' | 'courseId' | 'dueDate'> = (row, actor) => sql`
+  exists (
+    with membership as materialized (
+      select course_id, valid_from, coalesce(valid_to, 'infinity') as valid_to
+      from sis.course_student
+      where school_id = ${actor.schoolId} and student_id = any(${actor.studentIds}))
+    select from membership
+    where membership.course_id = ${row('courseId')}
+      and ${row('dueDate')} between membership.valid_from and membership.valid_to)
+  or ${row('id')} in (
+    select assignment_id from sis.submission
+    where school_id = ${actor.schoolId} and student_id = any(${actor.studentIds}))`;
+
+const assignmentReaders: Grants<'id' | 'courseId' | 'dueDate'> = {
+  admin: wholeSchool,
+  teacher: anyOf(teachesCourse, isAssignedToOwnStudent),
+  student: isAssignedToOwnStudent,
+  parent: isAssignedToOwnStudent,
+};
 
 function isOwnFileOrNull<Column extends string>(column: Column): Predicate<Column> {
   return (row, actor) => sql`
@@ -47,16 +62,14 @@ const isOwnNewAssignment = allOf<'teacherId' | 'attachmentFileId'>(
 
 const isOwnSubmission = allOf<'studentId' | 'assignmentId' | 'fileId'>(
   isActor('studentId'),
-  isAssignedToOwnStudent('assignmentId'),
+  hasAccessToRelatedRow({
+    table: 'assignment',
+    grants: assignmentReaders,
+    column: 'assignmentId',
+    relatedColumn: 'id',
+  }),
   isOwnFileOrNull('fileId'),
 );
-
-const assignmentReaders: Grants<'id' | 'courseId'> = {
-  admin: wholeSchool,
-  teacher: anyOf(teachesCourse, isAssignedToOwnStudent('id')),
-  student: isAssignedToOwnStudent('id'),
-  parent: isAssignedToOwnStudent('id'),
-};
 
 const workReaders: Grants<'studentId' | 'courseId'> = {
   admin: wholeSchool,

@@ -4,7 +4,7 @@ import { expressionBuilder, type RawBuilder, sql } from 'kysely';
 import { jsonObjectFrom } from 'kysely/helpers/postgres';
 import type { Tables } from '../../db/tables.ts';
 
-/** The columns of an `AssignmentSummary`, for a query that joins `assignment` and `courseLabel`. */
+/** The columns of a listed assignment, for a query that joins `assignment` and `courseLabel`. */
 export const SUMMARY_COLUMNS = [
   'assignment.id',
   'assignment.courseId',

@@ -14,6 +14,7 @@ import {
   type SqlBool,
 } from 'kysely';
 import { canSeeWholeRecord } from '../../access/actor.ts';
+import { selectArray } from '../../db/expressions.ts';
 import type { Tables } from '../../db/tables.ts';
 import { type ActorContext, defineHandler } from '../../http/handler.ts';
 import { IS_SUBMITTED, selectWorkStatus, SUMMARY_COLUMNS } from './expressions.ts';
@@ -21,11 +22,7 @@ import { createPage, isAfterCursor, PAGE_ROW_LIMIT, type SortDirection } from '.
 
 type ReadContext = Pick<ActorContext, 'db' | 'actor' | 'now'>;
 type WorkTables = Omit<Tables, 'submission'> & { submission: Nullable<Tables['submission']> };
-type WorkQuery = SelectQueryBuilder<
-  WorkTables,
-  'assignmentStudent' | 'assignment' | 'submission',
-  object
->;
+type WorkQuery = SelectQueryBuilder<WorkTables, 'assignment' | 'submission', object>;
 
 interface WorkOptions {
   conditions: Expression<SqlBool>[];
@@ -34,15 +31,18 @@ interface WorkOptions {
 }
 
 function selectWork({ db }: ReadContext, studentId: string): WorkQuery {
+  // An array is evaluated once. As a join, the planner can re-evaluate the view for each row.
+  const assignmentIds = selectArray(
+    db.selectFrom('assignmentStudent').select('assignmentId').where('studentId', '=', studentId),
+  );
   return db
-    .selectFrom('assignmentStudent')
-    .innerJoin('assignment', 'assignment.id', 'assignmentStudent.assignmentId')
+    .selectFrom('assignment')
     .leftJoin('submission', (join) =>
       join
         .onRef('submission.assignmentId', '=', 'assignment.id')
         .on('submission.studentId', '=', studentId),
     )
-    .where('assignmentStudent.studentId', '=', studentId);
+    .where(sql<boolean>`assignment.id = any(${assignmentIds})`);
 }
 
 async function listWork(
@@ -75,7 +75,7 @@ function matchesFilter({ actor, now }: ReadContext, filter: WorkFilter): Express
     .select('course.id')
     .where('schoolYear.endDate', '>=', actor.today);
   return sql`not ${IS_SUBMITTED} and assignment.due_at < ${now}
-    and assignment.course_id in ${runningCourseIds}`;
+    and assignment.course_id = any(${selectArray(runningCourseIds)})`;
 }
 
 interface WorkRange {

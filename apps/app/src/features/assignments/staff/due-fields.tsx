@@ -44,15 +44,15 @@ export function DueFields({ form }: { form: Form<AssignmentFormValues> }): React
 
   return (
     <>
-      <Row align="flex-start" gap={12}>
-        <Stack flex={4}>
+      <Row align="flex-start">
+        <Stack flex={8}>
           <DateField
             {...form.bindField('dueDate')}
             label={t('dueDate')}
             onChange={(date) => chooseDue({ date, time: dueTime })}
           />
         </Stack>
-        <Stack flex={3}>
+        <Stack flex={7}>
           <TimeField
             {...form.bindField('dueTime')}
             label={t('dueTime')}
