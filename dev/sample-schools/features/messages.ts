@@ -178,6 +178,9 @@ async function insertScript(db: Database, school: SampleSchool, script: Script):
   await db
     .updateTable('participant')
     .set({
+      confirmedAt: announcement?.requiresConfirmation
+        ? sql`case when ${hasReadAll} then ${now}::timestamptz end`
+        : null,
       lastReadAt: sql`${last.createdAt}::timestamptz - case when ${hasReadAll} then interval '0' else interval '1 ms' end`,
     })
     .where((eb) => eb.and({ schoolId, conversationId }))

@@ -92,7 +92,12 @@ test('the sender sees who has read and confirmed', async () => {
   await parent.call(confirmAnnouncement, announcement);
 
   expect(await listRecipients(announcement)).toMatchObject([
-    { name: 'Lucie Horáková', hasRead: true, confirmedAt: new Date(TEST_NOW).toISOString() },
+    {
+      name: 'Lucie Horáková',
+      childNames: ['Eva Horáková'],
+      hasRead: true,
+      confirmedAt: new Date(TEST_NOW).toISOString(),
+    },
     { name: 'Tomáš Chalupa', hasRead: false, confirmedAt: null, hasAccount: false },
   ]);
   expect((await teacher.call(getConversation, announcement)).announcement.totals).toEqual({

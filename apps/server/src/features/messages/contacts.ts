@@ -24,14 +24,24 @@ export async function assertContacts(db: Database, userIds: string[]): Promise<v
   }
 }
 
-export function listFamilyMemberships({ db, actor }: MessagingContext): Promise<ClassMembership[]> {
-  return db
+/** With `conversationId`, only the memberships of that conversation's participants. */
+export function listFamilyMemberships(
+  { db, actor }: MessagingContext,
+  conversationId?: string,
+): Promise<ClassMembership[]> {
+  const query = db
     .selectFrom('classMember as member')
     .leftJoin('userDirectory as child', (join) =>
       join.onRef('child.id', '=', 'member.studentId').on('member.role', '=', 'parent'),
     )
     .select(['member.userId', 'member.classId', 'child.displayName as childName'])
-    .where(isRowValidOn('member', actor.today))
+    .where(isRowValidOn('member', actor.today));
+  if (!conversationId) {
+    return query.execute();
+  }
+  return query
+    .innerJoin('participant', 'participant.userId', 'member.userId')
+    .where('participant.conversationId', '=', conversationId)
     .execute();
 }
 

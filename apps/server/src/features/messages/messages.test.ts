@@ -243,9 +243,10 @@ describe("deleting a removed user's messages", () => {
     expect(await jan.listBodies(group)).toEqual(['Od Jana']);
   });
 
-  test('deletes their announcements', async () => {
+  test('deletes their announcements and the notifications of them', async () => {
     await actAs(school.classTeacher).createAnnouncement();
     await deleteUserMessages(server.db, school.id, school.classTeacher.id);
     expect(await jan.listConversations()).toMatchObject([{ kind: 'group' }]);
+    expect(await listUnreadNotifications(school.jan)).toEqual([]);
   });
 });

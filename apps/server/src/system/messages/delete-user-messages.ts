@@ -44,6 +44,10 @@ export async function deleteUserMessages(
     .where('senderId', '=', userId)
     .execute();
   await systemDb
+    .deleteFrom('notification')
+    .where((eb) => eb.and({ schoolId, authorId: userId, kind: 'message' }))
+    .execute();
+  await systemDb
     .deleteFrom('messageReport')
     .where('schoolId', '=', schoolId)
     .where('reportedBy', '=', userId)

@@ -23,7 +23,7 @@ const WEB_INPUT_STYLE: object = Platform.OS === 'web' ? { fieldSizing: 'content'
 
 export function Composer({ conversationId, placeholder, onSend }: ComposerProps): ReactNode {
   const t = useMessageTexts();
-  const { colors } = useTheme();
+  const { colors, tones } = useTheme();
   const { formatNumber } = useFormatters();
   const controlStyles = useControlStyles();
   const isDesktop = useIsWideLayout() && Platform.OS === 'web';
@@ -75,7 +75,13 @@ export function Composer({ conversationId, placeholder, onSend }: ComposerProps)
           value={draft.value ?? ''}
           onChangeText={(text) => (text ? draft.save(text) : draft.discard())}
           onKeyPress={isDesktop ? handleKeyPress : undefined}
-          style={[controlStyles.box, controlStyles.inputText, styles.input, WEB_INPUT_STYLE]}
+          style={[
+            controlStyles.box,
+            controlStyles.inputText,
+            styles.input,
+            WEB_INPUT_STYLE,
+            { outlineColor: tones.primary.foreground },
+          ]}
         />
         <IconButton
           variant="solid"

@@ -20,7 +20,7 @@ import { MessageRow } from './message-row.tsx';
 import { buildThreadItems, type ThreadItem } from './thread-items.ts';
 import { useReadMark, useThread } from './use-thread.ts';
 
-/** Returns the first message that was unread on opening, until the user writes something. */
+/** Returns the message that follows the read ones, until the user writes something. */
 function findFirstUnread(
   messages: Message[],
   lastReadAt: string,
