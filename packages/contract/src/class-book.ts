@@ -18,7 +18,6 @@ import { defineRoute, type Input, type Output, STAFF_ROLES } from './route.ts';
 const CLASS_BOOK_ERRORS = {
   lesson_is_cancelled: 409,
   lesson_in_future: 422,
-  student_not_in_lesson: 422,
 } as const;
 export type ClassBookErrorCode = keyof typeof CLASS_BOOK_ERRORS;
 export const createClassBookError = defineErrors(CLASS_BOOK_ERRORS);
@@ -144,6 +143,8 @@ export const saveClassBookLesson = defineRoute({
     topic: createTextField(MAX_TOPIC_LENGTH).optional(),
     /** Sent only if the author changed it. A new record otherwise gets the proposed number. */
     number: lessonNumberField.optional(),
+    /** The topic that the author saw; sent with `topic`. */
+    seenTopic: createTextField(MAX_TOPIC_LENGTH).optional(),
     /** Marks that the author set, each with the recorded mark that they saw. */
     marks: createListField(markSchema.shape({ studentId: idField, seen: markSchema.nullable() }))
       .max(MAX_ROSTER_SIZE)

@@ -38,6 +38,11 @@ export const teachesCourse: Predicate<'courseId'> = (row, actor) =>
 export const leadsClass: Predicate<'classId'> = (row, actor) =>
   sql`${row('classId')} = any(${actor.homeroomClassIds})`;
 
+export const isTaughtToOwnClass: Predicate<'courseId'> = (row, actor) => sql`
+  ${row('courseId')} in (
+    select course_id from sis.course_audience
+    where school_id = ${actor.schoolId} and class_id = any(${actor.homeroomClassIds}))`;
+
 export const ownStudentAttendsCourse: Predicate<'courseId'> = (row, actor) => sql`
   ${row('courseId')} in (
     select course_id from sis.course_student

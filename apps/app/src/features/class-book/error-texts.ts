@@ -12,9 +12,4 @@ addErrorTexts<ClassBookErrorCode>({
     sk: 'Hodinu nemožno zapísať vopred.',
     en: 'A lesson cannot be recorded in advance.',
   },
-  student_not_in_lesson: {
-    cs: 'Seznam žáků se mezitím změnil. Otevřete hodinu a zapište ji znovu.',
-    sk: 'Zoznam žiakov sa medzitým zmenil. Otvorte hodinu a zapíšte ju znova.',
-    en: 'The list of students has changed. Open the lesson and record it again.',
-  },
 });

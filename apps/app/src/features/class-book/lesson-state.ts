@@ -135,7 +135,7 @@ export function hasChanges({ topic, number, marks }: LessonDraft): boolean {
 }
 
 export function buildSave(
-  { lesson, students, canRecord }: ClassBookLesson,
+  { lesson, students, canRecord, topic }: ClassBookLesson,
   draft: LessonDraft,
 ): LessonSave {
   const untouchedStudents = students.filter(
@@ -145,6 +145,7 @@ export function buildSave(
     untouchedStudents.filter((student) => getOfferedStatus(student) === status).map(({ id }) => id);
   return {
     ...draft,
+    ...(draft.topic !== undefined && { seenTopic: topic }),
     entryId: lesson.entryId,
     date: lesson.date,
     defaultPresentIds: listOfferedIds('present'),

@@ -124,6 +124,34 @@ test('a conflict names the student, both values and the other author', async () 
   );
 });
 
+test.each([
+  [
+    { kind: 'type', ownValue: 'oral', otherValue: 'test' },
+    /^Assessment type: you entered “Oral exam”/,
+  ],
+  [
+    { kind: 'date', ownValue: '2027-01-11', otherValue: '2027-01-12' },
+    /^Assessment date: you entered “11\D/,
+  ],
+  [
+    { kind: 'attendance', ownValue: 'absent', isOffRoster: true },
+    /^Eva Horáková .* “Absent” was not saved/,
+  ],
+])('the conflict %j is put in words', async (fields, expectedMessage) => {
+  const conflict = {
+    studentName: 'Eva Horáková',
+    otherAuthorName: 'Petra Horká',
+    isOwnValueKept: false,
+    ...fields,
+  };
+  server.handleRoute(saveClassBookLesson, () => ({ conflicts: [conflict] }));
+  server.isReachable = true;
+
+  await renderApp(platform);
+
+  expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
+});
+
 async function switchToParentOffline() {
   await renderApp(platform, '/settings');
   await userEvent.press(await screen.findByRole('button', { name: /Switch profile/ }));

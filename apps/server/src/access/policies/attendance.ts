@@ -5,6 +5,7 @@ import {
   anyOf,
   isActor,
   isOwnStudent,
+  isTaughtToOwnClass,
   leadsClass,
   NO_WRITES,
   ownStudentAttendsCourse,
@@ -49,7 +50,7 @@ export const attendancePolicies = {
   lesson: {
     select: {
       admin: wholeSchool,
-      teacher: anyOf(keepsClassBook, ownStudentAttendsCourse),
+      teacher: anyOf(keepsClassBook, isTaughtToOwnClass, ownStudentAttendsCourse),
       student: ownStudentAttendsCourse,
       parent: ownStudentAttendsCourse,
     },

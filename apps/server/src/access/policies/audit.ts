@@ -12,7 +12,7 @@ import {
 const receiptOwner = grantToEveryRole(isActor('userId'));
 
 export const auditPolicies = {
-  // Only triggers write history.
+  // Only triggers and recordSupersededEdits write history.
   history: {
     ...NO_WRITES,
     select: { admin: wholeSchool, teacher: anyOf(teachesCourse, isOwnStudent('studentId')) },

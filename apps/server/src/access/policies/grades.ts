@@ -5,6 +5,7 @@ import {
   anyOf,
   isActor,
   isOwnStudent,
+  isTaughtToOwnClass,
   leadsClass,
   teachesCourse,
   wholeSchool,
@@ -22,11 +23,6 @@ const hasGradeOfOwnStudent: Predicate<'id'> = (row, actor) => sql`
     select from sis.grade own_grade
     where own_grade.school_id = ${actor.schoolId} and own_grade.assessment_id = ${row('id')}
       and own_grade.student_id = any(${actor.studentIds}))`;
-
-const isTaughtToOwnClass: Predicate<'courseId'> = (row, actor) => sql`
-  ${row('courseId')} in (
-    select course_id from sis.course_audience
-    where school_id = ${actor.schoolId} and class_id = any(${actor.homeroomClassIds}))`;
 
 const graders: Grants<'courseId'> = { admin: wholeSchool, teacher: teachesCourse };
 

@@ -11,6 +11,8 @@ create table sis.history (
   changed_at timestamptz not null default clock_timestamp(),
   old_row jsonb,
   new_row jsonb,
+  -- new_row is an edit that lost to a later one and was never stored in its table.
+  is_superseded boolean not null default false,
   primary key (school_id, id)
 );
 create index on sis.history (school_id, student_id, id);
@@ -52,4 +54,8 @@ for each row execute function sis.record_history();
 create trigger history_insert after insert on sis.attendance
 for each row when (new.status <> 'present') execute function sis.record_history();
 create trigger history after update or delete on sis.attendance
+for each row execute function sis.record_history();
+
+-- A lesson's first topic and number get no history row: any later change copies them into old_row.
+create trigger history after update of topic, number on sis.lesson
 for each row execute function sis.record_history();

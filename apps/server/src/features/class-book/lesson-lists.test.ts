@@ -82,6 +82,22 @@ test('unrecorded lessons exclude the running, recorded and cancelled ones', asyn
   expect(lessons[0].date).toBe('2027-01-07');
 });
 
+test('a class teacher sees that a lesson without students is recorded', async () => {
+  const group = await school.insertRow('studentGroup', {
+    schoolYearId: school.schoolYear.id,
+    classId: school.classA.id,
+    name: 'Seminář',
+  });
+  await server.db
+    .updateTable('courseAudience')
+    .set({ groupId: group.id })
+    .where('courseId', '=', school.courses.math.id)
+    .execute();
+  await createLessonClient(server, school, school.mathTeacher).save({ topic: 'Zlomky' });
+  const { lessons } = await getWeek(school.classTeacher, { classId: school.classA.id });
+  expect(lessons.flatMap(({ record }) => record?.topic ?? [])).toEqual(['Zlomky']);
+});
+
 test('a closed semester has no unrecorded lessons', async () => {
   await server.db
     .updateTable('semester')

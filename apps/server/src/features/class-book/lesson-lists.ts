@@ -109,21 +109,10 @@ export async function findUnrecordedLessons(
   filter: LessonFilter,
 ): Promise<ResolvedLesson[]> {
   const toDate = filter.toDate < actor.today ? filter.toDate : actor.today;
-  const lessons = await resolveLessons(db, { ...filter, toDate });
-  const records = await db
-    .selectFrom('lesson')
-    .select(['entryId', 'date'])
-    .where(isAnyOf('entryId', listEntryIds(lessons)))
-    .where('date', '>=', filter.fromDate)
-    .execute();
-
-  const recordedIds = new Set(records.map(getLessonId));
+  const lessons = await resolveLessons(db, { ...filter, toDate, isUnrecorded: true });
   const { time } = getLocalTime(now, getCountryRules(actor.country).timeZone);
   return lessons.filter(
-    (lesson) =>
-      !lesson.isCancelled &&
-      !recordedIds.has(getLessonId(lesson)) &&
-      (lesson.date < actor.today || lesson.period.endTime <= time),
+    (lesson) => !lesson.isCancelled && (lesson.date < actor.today || lesson.period.endTime <= time),
   );
 }
 

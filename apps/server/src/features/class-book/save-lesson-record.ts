@@ -1,8 +1,10 @@
 import type { LessonSave } from '@sis/contract/class-book';
+import { type Conflict, LESSON_FIELDS } from '@sis/contract/commands';
 import { createError } from '@sis/contract/errors';
+import { resolveEdit } from '@sis/rules/edits';
 import type { ActorContext } from '../../http/handler.ts';
-import { recordSupersededEdits } from '../../system/class-book/superseded-edits.ts';
-import { isLaterEdit } from './edit-order.ts';
+import { recordSupersededEdits } from '../../system/superseded-edits.ts';
+import { getDisplayNames } from '../directory/display-names.ts';
 import type { LoadedLesson } from './load-lesson.ts';
 
 /** Creates the lesson's row. Returns false if it exists already. */
@@ -39,43 +41,51 @@ export async function insertLessonRecord(
  */
 export async function updateLessonRecord(
   context: ActorContext,
-  { lesson }: LoadedLesson,
-  { entryId, date, topic, number }: LessonSave,
-): Promise<void> {
+  { lesson: { entryId, date, courseId } }: LoadedLesson,
+  save: LessonSave,
+): Promise<Conflict[]> {
   const { db, actor, madeAt } = context;
   const stored = await db
     .selectFrom('lesson')
-    .select(['topicEditedAt', 'numberEditedAt', 'updatedBy'])
+    .select(['topic', 'topicEditedAt', 'number', 'numberEditedAt', 'updatedBy'])
     .where('entryId', '=', entryId)
     .where('date', '=', date)
     .forNoKeyUpdate()
     .executeTakeFirstOrThrow(() => createError('forbidden'));
+  const seen = { topic: save.seenTopic ?? stored.topic, number: stored.number };
 
-  const isOwnPredecessor = stored.updatedBy === actor.userId;
-  const isTopicKept =
-    topic !== undefined &&
-    isLaterEdit(madeAt, { editedAt: stored.topicEditedAt, isOwnPredecessor });
-  const isNumberKept =
-    number !== undefined &&
-    isLaterEdit(madeAt, { editedAt: stored.numberEditedAt, isOwnPredecessor });
+  const conflicts: Conflict[] = [];
+  for (const field of LESSON_FIELDS.filter((name) => save[name] !== undefined)) {
+    const edited = { [field]: save[field] };
+    const { isApplied, isConflict } = resolveEdit<Pick<LessonSave, typeof field>>(
+      { ...stored, updatedAt: stored[`${field}EditedAt`] },
+      { seen, edited, authorId: actor.userId, madeAt },
+    );
 
-  if (isTopicKept || isNumberKept) {
-    await db
-      .updateTable('lesson')
-      .set({
-        ...(isTopicKept && { topic, topicEditedAt: madeAt }),
-        ...(isNumberKept && { number, numberEditedAt: madeAt }),
-        updatedBy: actor.userId,
-        updatedAt: madeAt,
-      })
-      .where('entryId', '=', entryId)
-      .where('date', '=', date)
-      .returning('entryId')
-      .executeTakeFirstOrThrow();
+    if (isApplied) {
+      await db
+        .updateTable('lesson')
+        .set({ ...edited, updatedBy: actor.userId, updatedAt: madeAt })
+        .set(`${field}EditedAt`, madeAt)
+        .where('entryId', '=', entryId)
+        .where('date', '=', date)
+        .returning('entryId')
+        .executeTakeFirstOrThrow();
+    } else if (isConflict) {
+      const fields = { ...edited, entryId, date };
+      await recordSupersededEdits(context, [{ tableName: 'lesson', courseId, fields }]);
+    }
+    if (isConflict) {
+      const names = await getDisplayNames(db, [stored.updatedBy]);
+      conflicts.push({
+        kind: field,
+        studentName: '',
+        ownValue: String(save[field] ?? ''),
+        otherValue: String(stored[field] ?? ''),
+        otherAuthorName: names.get(stored.updatedBy) ?? '',
+        isOwnValueKept: isApplied,
+      });
+    }
   }
-  if (topic !== undefined && !isTopicKept) {
-    await recordSupersededEdits(context, lesson, [
-      { tableName: 'lesson', studentId: null, values: { topic } },
-    ]);
-  }
+  return conflicts;
 }

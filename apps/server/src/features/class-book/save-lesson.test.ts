@@ -65,6 +65,18 @@ test('a save stores marks, defaults and the topic', async () => {
   });
 });
 
+test('a mark of a student outside the roster is reported, and the other marks are stored', async () => {
+  const marks = [createMark(school.otherStudent, 'late'), createMark(eva, 'absent')];
+  const { conflicts } = await teacher.save({ marks });
+  expect(conflicts).toMatchObject([
+    { studentName: expect.stringContaining('Sofie'), ownValue: 'late', isOffRoster: true },
+  ]);
+  expect([await getStatus(eva), await teacher.getStudent(school.otherStudent)]).toEqual([
+    'absent',
+    undefined,
+  ]);
+});
+
 describe('concurrent edits', () => {
   test("defaults do not revert a colleague's mark", async () => {
     await admin.save({ marks: [createMark(eva, 'absent')] });
@@ -116,7 +128,7 @@ describe('concurrent edits', () => {
     await teacher.save({ marks: [createMark(eva, 'absent')] }, MADE_AN_HOUR_AGO);
     expect(await listHistory(eva)).toMatchObject([
       { actorId: school.admin.id, newRow: { status: 'late' } },
-      { actorId: school.mathTeacher.id, newRow: { status: 'absent', isSuperseded: true } },
+      { actorId: school.mathTeacher.id, isSuperseded: true, newRow: { status: 'absent' } },
     ]);
   });
 
@@ -133,6 +145,33 @@ describe('concurrent edits', () => {
     await admin.save({ topic: 'Procenta', number: 71 });
     await teacher.save({ topic: 'Zlomky', number: 70 }, MADE_AN_HOUR_AGO);
     expect(await teacher.open()).toMatchObject({ topic: 'Procenta', number: 71 });
+  });
+
+  test('a topic that loses is reported to its author', async () => {
+    await admin.save({ topic: 'Procenta' });
+    const { conflicts } = await teacher.save({ topic: 'Zlomky' }, MADE_AN_HOUR_AGO);
+    expect(conflicts).toMatchObject([
+      {
+        kind: 'topic',
+        ownValue: 'Zlomky',
+        otherValue: 'Procenta',
+        otherAuthorName: 'Milan Veselý',
+        isOwnValueKept: false,
+      },
+    ]);
+  });
+
+  test('a topic that replaces an unseen one is reported to its author', async () => {
+    await admin.save({ topic: 'Procenta' });
+    const { conflicts } = await teacher.save({ topic: 'Zlomky', seenTopic: '' });
+    expect(conflicts).toMatchObject([{ kind: 'topic', isOwnValueKept: true }]);
+  });
+
+  test('correcting a topic that the author saw is no conflict', async () => {
+    await admin.save({ topic: 'Procenta' });
+    expect(await teacher.save({ topic: 'Zlomky', seenTopic: 'Procenta' })).toEqual({
+      conflicts: [],
+    });
   });
 
   test('the history keeps a topic that was replaced', async () => {
@@ -206,13 +245,6 @@ describe('refusals', () => {
   test('an entry has no lesson on another weekday', async () => {
     const key = { ...getLessonKey(school), date: '2027-01-11' };
     await expect(createClient(school.mathTeacher, key).save()).rejects.toThrow('not_found');
-  });
-
-  test('a mark for a student outside the roster stores nothing', async () => {
-    await expect(
-      teacher.save({ marks: [createMark(school.otherStudent, 'absent')] }),
-    ).rejects.toThrow('student_not_in_lesson');
-    expect((await teacher.open()).isRecorded).toBe(false);
   });
 
   test('two marks for one student are invalid', async () => {

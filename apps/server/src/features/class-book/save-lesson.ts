@@ -8,6 +8,7 @@ import type { Actor } from '../../access/actor.ts';
 import { defineHandler } from '../../http/handler.ts';
 import { announceLessonSave } from './announce-lesson.ts';
 import { type LoadedLesson, loadLesson } from './load-lesson.ts';
+import { lockLessonEntry } from './lock-lesson-entry.ts';
 import { insertLessonRecord, updateLessonRecord } from './save-lesson-record.ts';
 import { getStoredMarks, insertMissingMarks, updateStoredMarks } from './save-marks.ts';
 
@@ -29,22 +30,23 @@ function assertSaveAllowed(
 
 export const saveClassBookLessonHandler = defineHandler(
   saveClassBookLesson,
-  async (save, context) => {
+  async (input, context) => {
+    const save = { ...input, entryId: await lockLessonEntry(context.db, input) };
     const loaded = await loadLesson(context, save);
     assertSaveAllowed(context.actor, loaded, save);
 
     const isFirstSave = loaded.canRecord && (await insertLessonRecord(context, loaded, save));
     if (isFirstSave) {
-      await insertMissingMarks(context, loaded, save, new Map());
+      const conflicts = await insertMissingMarks(context, loaded, save, new Map());
       await announceLessonSave(context, loaded, save);
-      return { conflicts: [] };
+      return { conflicts };
     }
 
-    await updateLessonRecord(context, loaded, save);
+    const recordConflicts = await updateLessonRecord(context, loaded, save);
     const storedMarks = await getStoredMarks(context, save);
-    await insertMissingMarks(context, loaded, save, storedMarks);
-    const conflicts = await updateStoredMarks(context, loaded.lesson, save.marks, storedMarks);
+    const rosterConflicts = await insertMissingMarks(context, loaded, save, storedMarks);
+    const markConflicts = await updateStoredMarks(context, loaded.lesson, save.marks, storedMarks);
     await announceLessonSave(context, loaded, save);
-    return { conflicts };
+    return { conflicts: [...recordConflicts, ...rosterConflicts, ...markConflicts] };
   },
 );

@@ -1,21 +1,13 @@
-import {
-  createClassBookError,
-  isSameMark,
-  type LessonKey,
-  type LessonSave,
-  type Mark,
-} from '@sis/contract/class-book';
+import type { LessonKey, LessonSave, Mark } from '@sis/contract/class-book';
 import type { Conflict } from '@sis/contract/commands';
 import { createError } from '@sis/contract/errors';
 import type { ResolvedLesson } from '@sis/contract/lessons';
+import { resolveEdit } from '@sis/rules/edits';
 import { sql } from 'kysely';
 import { insertRows } from '../../db/expressions.ts';
 import type { ActorContext } from '../../http/handler.ts';
-import {
-  recordSupersededEdits,
-  type SupersededEdit,
-} from '../../system/class-book/superseded-edits.ts';
-import { isLaterEdit } from './edit-order.ts';
+import { recordSupersededEdits, type SupersededEdit } from '../../system/superseded-edits.ts';
+import { describeOffRosterValues } from '../directory/off-roster-conflicts.ts';
 import type { LoadedLesson } from './load-lesson.ts';
 
 type MarkEdit = LessonSave['marks'][number];
@@ -58,13 +50,16 @@ export async function getStoredMarks(
   return new Map(marks.map((mark) => [mark.studentId, mark]));
 }
 
-/** Inserts the marks and defaults of students who have no stored mark. */
+/**
+ * Inserts the marks and defaults of students who have no stored mark, and reports the marks of
+ * students who are not on the roster.
+ */
 export async function insertMissingMarks(
   { db, actor, madeAt }: ActorContext,
   { lesson, roster }: LoadedLesson,
   save: LessonSave,
   storedMarks: StoredMarks,
-): Promise<void> {
+): Promise<Conflict[]> {
   const newMarks = new Map<string, Mark & { isDefault: boolean }>();
   for (const studentId of save.defaultPresentIds) {
     newMarks.set(studentId, { status: 'present', lateMinutes: null, isDefault: true });
@@ -73,9 +68,6 @@ export async function insertMissingMarks(
     newMarks.set(studentId, { status: 'absent', lateMinutes: null, isDefault: true });
   }
   for (const edit of save.marks) {
-    if (!storedMarks.has(edit.studentId) && !roster.some(({ id }) => id === edit.studentId)) {
-      throw createClassBookError('student_not_in_lesson');
-    }
     newMarks.set(edit.studentId, { ...normalizeMark(edit), isDefault: false });
   }
 
@@ -101,6 +93,13 @@ export async function insertMissingMarks(
   if (rows.length > 0) {
     await insertRows(db, 'attendance', rows).execute();
   }
+
+  const offRosterValues = save.marks
+    .filter(
+      ({ studentId }) => !storedMarks.has(studentId) && !roster.some(({ id }) => id === studentId),
+    )
+    .map(({ studentId, status }) => ({ studentId, ownValue: status }));
+  return describeOffRosterValues(db, 'attendance', offRosterValues);
 }
 
 async function overwriteMarks(
@@ -154,33 +153,34 @@ export async function updateStoredMarks(
       continue;
     }
     const mark = normalizeMark(edit);
-    const isOwnMark = stored.updatedBy === context.actor.userId;
-    const hasSeenStored = isSameMark(edit.seen, stored);
-    const isKept = isLaterEdit(context.madeAt, {
-      editedAt: stored.isDefault ? null : stored.updatedAt,
-      isOwnPredecessor: isOwnMark && hasSeenStored,
-    });
+    const { isApplied, isConflict } = resolveEdit(
+      { ...stored, updatedAt: stored.isDefault ? null : stored.updatedAt },
+      { seen: edit.seen, edited: mark, authorId: context.actor.userId, madeAt: context.madeAt },
+    );
 
-    if (isKept) {
+    if (isApplied) {
       keptEdits.push({ ...edit, ...mark });
-    } else {
-      const values = { status: mark.status, late_minutes: mark.lateMinutes };
-      supersededEdits.push({ tableName: 'attendance', studentId: edit.studentId, values });
+    } else if (isConflict) {
+      supersededEdits.push({
+        tableName: 'attendance',
+        courseId: lesson.courseId,
+        studentId: edit.studentId,
+        fields: { ...mark, entryId: lesson.entryId, date: lesson.date },
+      });
     }
-    const isCorrection = isKept && (hasSeenStored || isOwnMark);
-    if (!isCorrection && mark.status !== stored.status) {
+    if (isConflict && mark.status !== stored.status) {
       conflicts.push({
         kind: 'attendance',
         studentName: stored.studentName,
         ownValue: mark.status,
         otherValue: stored.status,
         otherAuthorName: stored.authorName,
-        isOwnValueKept: isKept,
+        isOwnValueKept: isApplied,
       });
     }
   }
 
   await overwriteMarks(context, lesson, keptEdits);
-  await recordSupersededEdits(context, lesson, supersededEdits);
+  await recordSupersededEdits(context, supersededEdits);
   return conflicts;
 }

@@ -90,7 +90,12 @@ test('the history keeps the edit that lost', async () => {
     .execute();
   expect(history.slice(1)).toMatchObject([
     { tableName: 'grade', actorId: school.admin.id, newRow: { value: '3' } },
-    { tableName: 'superseded_grade', actorId: school.mathTeacher.id, newRow: { value: '1' } },
+    {
+      tableName: 'grade',
+      isSuperseded: true,
+      actorId: school.mathTeacher.id,
+      newRow: { value: '1' },
+    },
   ]);
 });
 
@@ -108,6 +113,13 @@ test("latency does not invert one author's consecutive edits", async () => {
     await editGrade(school.mathTeacher, { seenValue: '3', value: '4', ageMinutes: 0.1 }),
   ).toEqual([]);
   expect(await listValues()).toEqual(['4']);
+});
+
+test("an old edit from another device does not undo its author's later one", async () => {
+  await editGrade(school.mathTeacher, { value: '4', ageMinutes: 10 });
+  await editGrade(school.mathTeacher, { seenValue: '4', value: '2', ageMinutes: 5 });
+  await editGrade(school.mathTeacher, { value: '3', ageMinutes: 30 });
+  expect(await listValues()).toEqual(['2']);
 });
 
 test("an edit of the note keeps a colleague's correction of the value", async () => {
@@ -162,7 +174,7 @@ test('an earlier change of the weight loses to a later one', async () => {
   });
   await sendCommand(school.admin, editAssessment, createEdit(8), 5);
   expect(await sendCommand(school.mathTeacher, editAssessment, createEdit(3), 20)).toMatchObject([
-    { ownValue: '3', otherValue: '8', isOwnValueKept: false },
+    { kind: 'weight', ownValue: '3', otherValue: '8', isOwnValueKept: false },
   ]);
   expect((await getMathSubject(server, school)).grades).toMatchObject([{ weight: 8 }]);
 });

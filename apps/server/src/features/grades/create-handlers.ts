@@ -1,9 +1,11 @@
+import type { Conflict } from '@sis/contract/commands';
 import { addGrades, createAssessment, createGradeError } from '@sis/contract/grades';
 import type { Input } from '@sis/contract/route';
 import { EMPTY_MARK, pickMark } from '@sis/rules/grades';
 import { insertRows } from '../../db/expressions.ts';
 import type { Database } from '../../db/tables.ts';
 import { type ActorContext, defineHandler } from '../../http/handler.ts';
+import { describeOffRosterValues } from '../directory/off-roster-conflicts.ts';
 import { listCourseRoster } from '../directory/roster.ts';
 import { announceGrades } from './announce-grades.ts';
 import {
@@ -14,7 +16,7 @@ import {
   getAssessmentKeys,
   lockAssessment,
 } from './assessments.ts';
-import { getDisplayNames, reportGradeConflicts, resolveGradeEdit } from './conflicts.ts';
+import { describeMark, reportGradeConflicts, resolveGradeEdit } from './conflicts.ts';
 import { updateGrades } from './update-grades.ts';
 
 type NewGrades = Input<typeof addGrades>['grades'];
@@ -32,11 +34,12 @@ async function validateNewGrades(
   );
 }
 
+/** Inserts the grades of the students on the roster, and reports the others. */
 async function insertGrades(
   context: ActorContext,
   assessment: AssessmentRow,
   grades: NewGrades,
-): Promise<void> {
+): Promise<{ insertedGrades: NewGrades; conflicts: Conflict[] }> {
   const { db, actor, madeAt } = context;
   const { schoolId, courseId, subjectId, semesterId } = assessment;
   const roster = await listCourseRoster(context, courseId, assessment.date);
@@ -52,17 +55,29 @@ async function insertGrades(
   };
 
   const rows = [];
+  const offRosterValues = [];
   for (const grade of grades) {
-    const classId = classIdsByStudent.get(grade.studentId);
+    const { studentId } = grade;
+    const classId = classIdsByStudent.get(studentId);
     if (classId === undefined) {
-      const names = await getDisplayNames(db, [grade.studentId]);
-      throw createGradeError('student_not_in_course', {
-        params: { studentName: names.get(grade.studentId) ?? '' },
-      });
+      offRosterValues.push({ studentId, ownValue: describeMark(grade, assessment.maxPoints) });
+    } else {
+      rows.push({ ...grade, ...sharedColumns, classId });
     }
-    rows.push({ ...grade, ...sharedColumns, classId });
   }
   await insertRows(db, 'grade', rows).execute();
+  return {
+    insertedGrades: rows,
+    conflicts: await describeOffRosterValues(db, 'grade', offRosterValues),
+  };
+}
+
+function assertAnyStudentOnRoster(grades: NewGrades, offRosterConflicts: Conflict[]): void {
+  if (offRosterConflicts.length === grades.length) {
+    throw createGradeError('student_not_in_course', {
+      params: { studentName: offRosterConflicts[0]?.studentName ?? '' },
+    });
+  }
 }
 
 export const createAssessmentHandler = defineHandler(
@@ -85,10 +100,11 @@ export const createAssessmentHandler = defineHandler(
       })
       .returningAll()
       .executeTakeFirstOrThrow();
-    await insertGrades(context, assessment, grades);
-    const studentIds = grades.map(({ studentId }) => studentId);
-    await announceGrades(context, { courseId, studentIds, insertedGrades: grades });
-    return { conflicts: [] };
+    const { insertedGrades, conflicts } = await insertGrades(context, assessment, grades);
+    assertAnyStudentOnRoster(grades, conflicts);
+    const studentIds = insertedGrades.map(({ studentId }) => studentId);
+    await announceGrades(context, { courseId, studentIds, insertedGrades });
+    return { conflicts };
   },
 );
 
@@ -107,14 +123,16 @@ export const addGradesHandler = defineHandler(
         : [];
     });
     await updateGrades(context, resolutions);
-    const insertedGrades = grades.filter(({ studentId }) => !gradesByStudent.has(studentId));
-    await insertGrades(context, assessment, insertedGrades);
+    const newGrades = grades.filter(({ studentId }) => !gradesByStudent.has(studentId));
+    const { insertedGrades, conflicts } = await insertGrades(context, assessment, newGrades);
+    assertAnyStudentOnRoster(grades, conflicts);
     await announceGrades(context, {
       courseId: assessment.courseId,
       studentIds: grades.map(({ studentId }) => studentId),
       insertedGrades,
       edits: resolutions,
     });
-    return { conflicts: await reportGradeConflicts(context, assessment, resolutions) };
+    const editConflicts = await reportGradeConflicts(context, assessment, resolutions);
+    return { conflicts: [...conflicts, ...editConflicts] };
   },
 );

@@ -1,30 +1,21 @@
-import type { Conflict } from '@sis/contract/commands';
 import { createError } from '@sis/contract/errors';
-import { type AssessmentDetails, editAssessment } from '@sis/contract/grades';
+import { editAssessment } from '@sis/contract/grades';
 import type { Input } from '@sis/contract/route';
-import { applyEdit, type Edit, listChangedKeys } from '@sis/rules/edits';
+import { applyEdit } from '@sis/rules/edits';
 import { EMPTY_MARK, pickMark } from '@sis/rules/grades';
 import { sql } from 'kysely';
 import { isAnyOf } from '../../db/expressions.ts';
 import type { Database } from '../../db/tables.ts';
-import { type ActorContext, defineHandler } from '../../http/handler.ts';
-import { recordSupersededChanges } from '../../system/grades/superseded-changes.ts';
+import { defineHandler } from '../../http/handler.ts';
 import { announceGrades } from './announce-grades.ts';
 import {
   assertDistinctStudents,
   assertValidResults,
   assertValuesAllowed,
-  type AssessmentRow,
-  getAssessmentKeys,
   lockAssessment,
 } from './assessments.ts';
-import {
-  getDisplayNames,
-  type GradeResolution,
-  reportGradeConflicts,
-  resolveEdit,
-  resolveGradeEdit,
-} from './conflicts.ts';
+import { type GradeResolution, reportGradeConflicts, resolveGradeEdit } from './conflicts.ts';
+import { editDetails } from './edit-details.ts';
 import { updateGrades } from './update-grades.ts';
 
 type GradeEdits = Input<typeof editAssessment>['grades'];
@@ -69,59 +60,12 @@ async function resolveEditsOfDeletedGrades(
   });
 }
 
-/** Applies `edit` unless a later one is stored, and returns the assessment as it then stands. */
-async function editDetails(
-  context: ActorContext,
-  stored: AssessmentRow,
-  edit: Edit<AssessmentDetails>,
-): Promise<{ assessment: AssessmentRow; conflicts: Conflict[] }> {
-  const { db, actor, madeAt } = context;
-  const { title, type, weight, date, maxPoints } = applyEdit(stored, edit);
-  const edited = { title, type, weight, date, maxPoints };
-  const { isApplied, isConflict } = resolveEdit(context, stored, { seen: edit.seen, edited });
-
-  if (isApplied) {
-    const { semesterId } = await getAssessmentKeys(db, stored.courseId, date);
-    await db
-      .updateTable('assessment')
-      .set({ ...edited, semesterId, updatedBy: actor.userId, updatedAt: madeAt })
-      .where('id', '=', stored.id)
-      .execute();
-  } else if (isConflict) {
-    await recordSupersededChanges(context, [
-      {
-        tableName: 'superseded_assessment',
-        recordId: stored.id,
-        courseId: stored.courseId,
-        studentId: null,
-        fields: edited,
-      },
-    ]);
-  }
-
-  const assessment = isApplied ? { ...stored, ...edited } : stored;
-  if (!isConflict) {
-    return { assessment, conflicts: [] };
-  }
-  const differingKeys = listChangedKeys<AssessmentDetails>({ seen: stored, edited });
-  const names = await getDisplayNames(db, [stored.updatedBy]);
-  const conflict: Conflict = {
-    kind: 'grade',
-    // The details belong to no single student, so the assessment's title names the record.
-    studentName: assessment.title || assessment.date,
-    ownValue: differingKeys.map((key) => edited[key] ?? '—').join(' · '),
-    otherValue: differingKeys.map((key) => stored[key] ?? '—').join(' · '),
-    otherAuthorName: names.get(stored.updatedBy) ?? '',
-    isOwnValueKept: isApplied,
-  };
-  return { assessment, conflicts: [conflict] };
-}
-
 export const editAssessmentHandler = defineHandler(
   editAssessment,
   async ({ assessmentId, details, grades: edits }, context) => {
     const { db } = context;
-    const { gradesByStudent, ...stored } = await lockAssessment(context, assessmentId);
+    const stored = await lockAssessment(context, assessmentId);
+    const { gradesByStudent } = stored;
     assertDistinctStudents(edits);
     const newValues = edits
       .filter(({ seen, edited }) => edited.value !== seen.value)

@@ -8,6 +8,7 @@ import {
 } from '@sis/contract/grades';
 import { HEADERS } from '@sis/contract/route';
 import { afterAll, beforeEach, expect, test } from 'vitest';
+import { transferEva } from '../../../test/test-class-book.ts';
 import { createTestSchool } from '../../../test/test-school.ts';
 import { createTestServer } from '../../../test/test-server.ts';
 import {
@@ -105,10 +106,30 @@ test('a school that allows minus marks counts 2- as 2.5', async () => {
   expect((await getMathSubject(server, school)).averageHundredths).toBe(250);
 });
 
-test('a student of another course is named and nothing is saved', async () => {
-  const grades = [createNewGrade(school.eva, '1'), createNewGrade(school.otherStudent, '1')];
+test('a grade of a student outside the roster is reported, and the other grades are stored', async () => {
+  const grades = [createNewGrade(school.eva, '1'), createNewGrade(school.otherStudent, '3')];
+  const { conflicts } = await teacher.call(
+    createAssessment,
+    createAssessmentInput(school, { grades }),
+  );
+  expect(conflicts).toMatchObject([
+    { studentName: expect.stringContaining('Sofie'), ownValue: '3', isOffRoster: true },
+  ]);
+  expect((await getMathSubject(server, school)).grades).toMatchObject([{ value: '1' }]);
+});
+
+test('an assessment with no student on the roster is refused', async () => {
+  const grades = [createNewGrade(school.otherStudent, '1')];
   await expect(saveAssessment({ grades })).rejects.toThrow(/student_not_in_course.*Sofie/);
-  expect((await getMathSubject(server, school)).grades).toEqual([]);
+});
+
+test('a new date must be one on which every graded student attends the course', async () => {
+  const input = await saveAssessment({ date: '2026-11-10' });
+  await transferEva(server, school);
+  await expect(editDetails(input, { date: '2026-11-18' })).rejects.toThrow(
+    /student_not_in_course.*Eva/,
+  );
+  expect(await editDetails(input, { date: '2026-11-12' })).toEqual({ conflicts: [] });
 });
 
 test("only the course's teacher writes its grades", async () => {

@@ -26,6 +26,8 @@ export interface LessonFilter {
   roomId?: string;
   periodId?: string;
   weekday?: number;
+  /** Leaves out the lessons that have a class book record which the actor may read. */
+  isUnrecorded?: boolean;
 }
 
 interface LessonTables extends Tables {
@@ -106,6 +108,14 @@ function isInRoom(roomId: string, filter: LessonFilter): Condition {
   return isRegularOrChangedTo(entryIds, 'roomId', roomId, filter);
 }
 
+const hasRecord = lessonBuilder.exists(
+  lessonBuilder
+    .selectFrom('lesson as record')
+    .select('record.date')
+    .whereRef('record.entryId', '=', 'entry.id')
+    .whereRef('record.date', '=', 'occurrence.date'),
+);
+
 function buildLessonCondition(filter: LessonFilter): Condition {
   const { entryId, courseId, classId, teacherId, roomId, periodId, weekday } = filter;
   const conditions = [
@@ -116,6 +126,7 @@ function buildLessonCondition(filter: LessonFilter): Condition {
     roomId !== undefined && isInRoom(roomId, filter),
     periodId !== undefined && lessonBuilder('entry.periodId', '=', periodId),
     weekday !== undefined && lessonBuilder('entry.weekday', '=', weekday),
+    filter.isUnrecorded === true && lessonBuilder.not(hasRecord),
   ];
   return lessonBuilder.and(conditions.filter((condition) => condition !== false));
 }
