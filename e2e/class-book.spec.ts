@@ -73,6 +73,37 @@ test('one absentee takes three taps from Home', async ({ signInAs, server, schoo
   ]);
 });
 
+test('a save shows as recorded before its refetch returns', async ({ signInAs, school }) => {
+  const page = await signInAs(school.mathTeacher, { path: getLessonPath(getLessonKey(school)) });
+  await expect(getSaveButton(page)).toBeVisible();
+  await page.route('**/class-book/lessons/**', async (route) => {
+    if (route.request().method() === 'PUT') {
+      await route.continue();
+    }
+  });
+
+  await getSaveButton(page).click();
+
+  await expect(page.getByRole('status').filter({ hasText: 'Zapsáno' })).toBeVisible();
+});
+
+test('a lesson without students offers no grading', async ({ signInAs, server, school }) => {
+  await server.db
+    .updateTable('enrollment')
+    .set({ validTo: '2026-12-31' })
+    .where('classId', '=', school.classA.id)
+    .execute();
+  const page = await signInAs(school.mathTeacher, { path: getLessonPath(getLessonKey(school)) });
+  await expect(page.getByText('V této hodině nejsou žádní žáci')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Známkovat' })).toBeHidden();
+});
+
+test('Space selects a status', async ({ signInAs, school }) => {
+  const page = await signInAs(school.mathTeacher, { path: getLessonPath(getLessonKey(school)) });
+  await getToggle(page, 'Chalupa Jan', 'Chybí').press('Space');
+  await expect(getToggle(page, 'Chalupa Jan', 'Chybí')).toBeChecked();
+});
+
 test('a substitute keeps that lesson and no other', async ({ signInAs, school }) => {
   await school.insertRow('timetableChange', {
     ...getLessonKey(school),

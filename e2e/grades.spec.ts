@@ -63,6 +63,30 @@ test('a parent sees points and the note, and no average from points alone', asyn
   await expect(parentPage.getByText('Pozor na znaménka')).toBeVisible();
 });
 
+test('a link to a gradebook highlights Grades in the sidebar', async ({ signInAs, school }) => {
+  const page = await signInAs(school.mathTeacher, { path: getGradebookPath(school), ...DESKTOP });
+  await expect(page.getByRole('tab', { selected: true })).toHaveText('Známky');
+});
+
+test("a date field follows the interface language, not the browser's", async ({
+  signInAs,
+  school,
+}) => {
+  const page = await signInAs(school.mathTeacher, { path: getEntryPath(school) });
+  await getButton(page, /^Datum:/).click();
+  await expect(page.getByRole('dialog').getByText('12. 1. 2027')).toBeVisible();
+});
+
+test("a student's options are a full touch target on a small phone", async ({
+  signInAs,
+  school,
+}) => {
+  const viewport = { width: 360, height: 740 };
+  const page = await signInAs(school.mathTeacher, { path: getEntryPath(school), viewport });
+  const { width } = await getButton(page, `Další možnosti: ${EVA}`).boundingBox();
+  expect(width).toBeGreaterThanOrEqual(44);
+});
+
 test('points above the maximum get an error in their row', async ({ signInAs, school }) => {
   const page = await signInAs(school.mathTeacher, { path: getEntryPath(school) });
   await page.getByRole('radio', { name: 'Body' }).click();

@@ -1,15 +1,11 @@
 import { type BottomTabBarProps, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import {
-  NavigationContainer,
-  type NavigationState,
-  useNavigationContainerRef,
-} from '@react-navigation/native';
+import { NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { type ReactNode, useState } from 'react';
 import { usePlatform } from '../platform/platform.ts';
 import { Row, Stack } from '../ui/layout.tsx';
 import { useIsWideLayout } from '../ui/theme.ts';
-import { listScreens, useFeatures } from './feature.ts';
+import { listScreens, type ScreenDefinition, useFeatures } from './feature.ts';
 import { createLinking, getScreenPaths, type RootParamList } from './linking.ts';
 import { useNavigationTheme } from './navigation-theme.ts';
 import { TABS_ROUTE_NAME } from './navigation.ts';
@@ -43,9 +39,13 @@ function TabsNavigator(): ReactNode {
   );
 }
 
-function getActiveTabName(rootState: NavigationState | undefined): string | undefined {
-  const tabsState = rootState?.routes[0]?.state;
-  return tabsState?.routes[tabsState.index ?? 0]?.name;
+/** A screen above the tabs belongs to the tab whose path starts its own, however it was opened. */
+function getActiveTabName(
+  routeName: string | undefined,
+  screens: ScreenDefinition[],
+): string | undefined {
+  const tabPath = screens.find(({ name }) => name === routeName)?.path.split('/')[0];
+  return screens.find(({ name, path }) => isTabName(name) && path.split('/')[0] === tabPath)?.name;
 }
 
 /** Tabs at the bottom of one stack. The sidebar stands outside it, so it stays beside every screen. */
@@ -54,9 +54,8 @@ export function SignedInNavigator(): ReactNode {
   const features = useFeatures();
   const isWideLayout = useIsWideLayout();
   const tabScreens = useTabScreens();
-  const stackScreens = listScreens(features, useProfile().user.role).filter(
-    ({ name }) => !isTabName(name),
-  );
+  const screens = listScreens(features, useProfile().user.role);
+  const stackScreens = screens.filter(({ name }) => !isTabName(name));
   const containerRef = useNavigationContainerRef<RootParamList>();
   const [activeTabName, setActiveTabName] = useState<string>();
   const [linking] = useState(() =>
@@ -70,7 +69,7 @@ export function SignedInNavigator(): ReactNode {
   );
 
   function updateActiveTab(): void {
-    setActiveTabName(getActiveTabName(containerRef.getRootState()));
+    setActiveTabName(getActiveTabName(containerRef.getCurrentRoute()?.name, screens));
   }
 
   return (

@@ -18,21 +18,59 @@ interface PagerProps {
   onPrevious: () => void;
   onNext: () => void;
   onTitlePress?: () => void;
+  /** Shown before the second arrow. */
+  action?: ReactNode;
 }
 
 /** A day or a range of days between two arrows. */
-export function Pager({ title, subtitle, previousLabel, nextLabel, hasPrevious = true, hasNext = true, onPrevious, onNext, onTitlePress }: PagerProps): ReactNode {
+export function Pager({
+  title,
+  subtitle,
+  previousLabel,
+  nextLabel,
+  hasPrevious = true,
+  hasNext = true,
+  onPrevious,
+  onNext,
+  onTitlePress,
+  action,
+}: PagerProps): ReactNode {
   const titles = (
     <>
-      <Text variant="strong" align="center" aria-live="polite">{title}</Text>
-      {Boolean(subtitle) && <Text variant="caption" color="muted" align="center">{subtitle}</Text>}
+      <Text variant="strong" align="center" aria-live="polite">
+        {title}
+      </Text>
+      {Boolean(subtitle) && (
+        <Text variant="caption" color="muted" align="center">
+          {subtitle}
+        </Text>
+      )}
     </>
   );
   return (
     <Row>
-      <IconButton variant="card" icon={ChevronLeft} label={previousLabel} disabled={!hasPrevious} onPress={onPrevious} />
-      {onTitlePress ? <Touchable style={styles.titles} onPress={onTitlePress}>{titles}</Touchable> : <View style={styles.titles}>{titles}</View>}
-      <IconButton variant="card" icon={ChevronRight} label={nextLabel} disabled={!hasNext} onPress={onNext} />
+      <IconButton
+        variant="card"
+        icon={ChevronLeft}
+        label={previousLabel}
+        disabled={!hasPrevious}
+        onPress={onPrevious}
+      />
+      {onTitlePress ? (
+        <Touchable style={styles.titles} onPress={onTitlePress}>
+          {titles}
+        </Touchable>
+      ) : (
+        <View style={styles.titles}>{titles}</View>
+      )}
+      {action}
+      <IconButton
+        variant="card"
+        icon={ChevronRight}
+        label={nextLabel}
+        disabled={!hasNext}
+        onPress={onNext}
+      />
     </Row>
   );
 }

@@ -1,11 +1,20 @@
 import type { ReactNode } from 'react';
-import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  Platform,
+  Pressable,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import { DISABLED_OPACITY, PRESSED_OPACITY } from './theme.ts';
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
   onPress: () => unknown;
   style?: StyleProp<ViewStyle>;
 }
+
+/** The roles that Space activates on the web. react-native-web does so only for `button`. */
+const SPACE_ACTIVATED_ROLES: PressableProps['role'][] = ['checkbox', 'radio', 'switch', 'tab'];
 
 /** The base of everything that can be tapped: a button role and visible press feedback. */
 export function Touchable({
@@ -14,8 +23,16 @@ export function Touchable({
   onPress,
   ...props
 }: TouchableProps): ReactNode {
+  const handleKeyDown: PressableProps['onKeyDown'] = (event) => {
+    if (event.nativeEvent.key === ' ' && !props.disabled) {
+      event.preventDefault();
+      onPress();
+    }
+  };
+  const needsSpaceHandler = Platform.OS === 'web' && SPACE_ACTIVATED_ROLES.includes(role);
   return (
     <Pressable
+      onKeyDown={needsSpaceHandler ? handleKeyDown : undefined}
       {...props}
       role={role}
       onPress={() => onPress()}

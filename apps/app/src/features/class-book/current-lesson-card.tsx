@@ -3,6 +3,7 @@ import BookOpen from 'lucide-react-native/icons/book-open';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { formatTime, useFormatters } from '../../i18n/format.ts';
+import { joinParts } from '../../i18n/join-parts.ts';
 import { useNavigator } from '../../shell/navigation.ts';
 import { useSchoolTime } from '../../shell/school-time.ts';
 import { Icon } from '../../ui/icon.tsx';
@@ -10,7 +11,7 @@ import { Stack } from '../../ui/layout.tsx';
 import { Text } from '../../ui/text.tsx';
 import { defineStyles, RADIUS } from '../../ui/theme.ts';
 import { Touchable } from '../../ui/touchable.tsx';
-import { formatLessonTitle, joinDetails, useLessonRooms } from './lesson-labels.ts';
+import { formatLessonTitle, useLessonRooms } from './lesson-labels.ts';
 import { hasLessonStarted } from './lesson-schedule.ts';
 import { useClassBookTexts } from './texts.ts';
 
@@ -33,11 +34,11 @@ export function CurrentLessonCard({ lesson }: { lesson: ResolvedLesson }): React
           {formatLessonTitle(lesson)}
         </Text>
         <Text variant="caption" color="onSolid">
-          {joinDetails([
+          {joinParts(
             date !== now.date && formatDate(date, 'shortWeekdayDate'),
             `${formatTime(period.startTime)}–${formatTime(period.endTime)}`,
             formatRooms(lesson),
-          ])}
+          )}
         </Text>
       </Stack>
       <Icon icon={ChevronRight} color="onSolid" />

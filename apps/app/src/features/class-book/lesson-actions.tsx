@@ -1,20 +1,20 @@
-import { type ClassBookLesson, saveClassBookLesson } from '@sis/contract/class-book';
+import { type ClassBookLesson } from '@sis/contract/class-book';
 import Check from 'lucide-react-native/icons/check';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useCommonTexts } from '../../i18n/common-texts.ts';
+import { joinParts } from '../../i18n/join-parts.ts';
 import { useNavigator } from '../../shell/navigation.ts';
-import { usePendingInputs } from '../../sync/use-queued-command.ts';
 import { Button } from '../../ui/button.tsx';
 import { Icon } from '../../ui/icon.tsx';
 import { Row } from '../../ui/layout.tsx';
 import { Text } from '../../ui/text.tsx';
 import { CONTROL_HEIGHT } from '../../ui/theme.ts';
-import { joinDetails } from './lesson-labels.ts';
-import { filterLessonSaves, getDisplayedMark, hasChanges } from './lesson-state.ts';
+import { getDisplayedMark, hasChanges } from './lesson-state.ts';
 import { useClassBookTexts } from './texts.ts';
+import { useHasUnsentSave } from './use-has-unsent-save.ts';
 import type { LessonEditor } from './use-lesson-editor.ts';
 
 interface LessonActionsProps {
@@ -28,7 +28,7 @@ export function LessonActions({ record, editor }: LessonActionsProps): ReactNode
   const common = useCommonTexts();
   const { navigate } = useNavigator();
   const { lesson, students } = record;
-  const isPending = filterLessonSaves(usePendingInputs(saveClassBookLesson), lesson).length > 0;
+  const isPending = useHasUnsentSave(lesson);
   const hasUnmarkedStudents = record.canRecord && students.some(({ mark }) => !mark);
   const isSaveNeeded = !record.isRecorded || hasUnmarkedStudents || hasChanges(editor.draft);
   const absentees = students.filter(
@@ -39,7 +39,7 @@ export function LessonActions({ record, editor }: LessonActionsProps): ReactNode
 
   return (
     <>
-      {record.canGrade && (
+      {record.canGrade && students.length > 0 && (
         <Button
           variant="soft"
           icon={GraduationCap}
@@ -56,7 +56,7 @@ export function LessonActions({ record, editor }: LessonActionsProps): ReactNode
       {isSaveNeeded || editor.isSaving ? (
         <Button
           flex={1}
-          label={joinDetails([common('save'), absentText])}
+          label={joinParts(common('save'), absentText)}
           isBusy={editor.isSaving}
           onPress={editor.saveLesson}
         />
@@ -64,7 +64,7 @@ export function LessonActions({ record, editor }: LessonActionsProps): ReactNode
         <Row role="status" flex={1} justify="center" style={styles.status}>
           <Icon icon={isPending ? CloudUpload : Check} color={tone} />
           <Text variant="strong" color={tone}>
-            {isPending ? common('pending') : joinDetails([t('recorded'), absentText])}
+            {isPending ? common('pending') : joinParts(t('recorded'), absentText)}
           </Text>
         </Row>
       )}

@@ -2,6 +2,7 @@ import type { ClassBookLesson } from '@sis/contract/class-book';
 import { findSemesterOn } from '@sis/rules/semesters';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
+import { joinParts } from '../../i18n/join-parts.ts';
 import { useProfile } from '../../shell/profile-context.ts';
 import { useToday } from '../../shell/school-time.ts';
 import { Screen } from '../../shell/screen.tsx';
@@ -11,7 +12,7 @@ import { ListCard } from '../../ui/card.tsx';
 import { useConfirm } from '../../ui/confirm.tsx';
 import { EmptyState } from '../../ui/empty-state.tsx';
 import { LessonActions } from './lesson-actions.tsx';
-import { formatLessonTitle, joinDetails, useLessonRooms, useLessonTime } from './lesson-labels.ts';
+import { formatLessonTitle, useLessonRooms, useLessonTime } from './lesson-labels.ts';
 import { getDisplayedMark, hasChanges, setDraftMark } from './lesson-state.ts';
 import { ReadOnlyStudentRow, StudentRow } from './student-row.tsx';
 import { useClassBookTexts } from './texts.ts';
@@ -68,7 +69,7 @@ export function LessonForm({ record }: { record: ClassBookLesson }): ReactNode {
   return (
     <Screen
       title={formatLessonTitle(lesson)}
-      subtitle={joinDetails([formatLessonTime(lesson), formatRooms(lesson)])}
+      subtitle={joinParts(formatLessonTime(lesson), formatRooms(lesson))}
       footer={!lockReason && <LessonActions record={record} editor={editor} />}
     >
       {lockReason && (

@@ -1,14 +1,11 @@
 import type { ResolvedLesson } from '@sis/contract/lessons';
 import { useFormatters } from '../../i18n/format.ts';
+import { joinParts } from '../../i18n/join-parts.ts';
 import { useAttendanceTexts } from '../attendance/texts.ts';
 import { useClassBookTexts } from './texts.ts';
 
-export function joinDetails(details: (string | false | undefined)[]): string {
-  return details.filter(Boolean).join(' · ');
-}
-
 export function formatLessonTitle({ subjectName, audienceName }: ResolvedLesson): string {
-  return joinDetails([subjectName, audienceName]);
+  return joinParts(subjectName, audienceName);
 }
 
 /** Returns a formatter of a lesson's date and period, such as "Po 11. 1. · 2. hodina". */
@@ -16,7 +13,7 @@ export function useLessonTime(): (lesson: ResolvedLesson) => string {
   const t = useAttendanceTexts();
   const { formatDate } = useFormatters();
   return ({ date, period }) =>
-    joinDetails([formatDate(date, 'shortWeekdayDate'), t('period', { label: period.label })]);
+    joinParts(formatDate(date, 'shortWeekdayDate'), t('period', { label: period.label }));
 }
 
 export function useLessonRooms(): (lesson: ResolvedLesson) => string {

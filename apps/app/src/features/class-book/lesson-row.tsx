@@ -1,22 +1,23 @@
-import { type ClassBookWeek, saveClassBookLesson } from '@sis/contract/class-book';
+import { type ClassBookWeek } from '@sis/contract/class-book';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useCommonTexts } from '../../i18n/common-texts.ts';
 import { formatTime, useFormatters } from '../../i18n/format.ts';
+import { joinParts } from '../../i18n/join-parts.ts';
 import { useNavigator } from '../../shell/navigation.ts';
 import { useProfile } from '../../shell/profile-context.ts';
 import { useSchoolTime } from '../../shell/school-time.ts';
 import { useDraft } from '../../sync/use-draft.ts';
-import { usePendingInputs } from '../../sync/use-queued-command.ts';
 import { Badge } from '../../ui/badge.tsx';
 import { Row, Stack } from '../../ui/layout.tsx';
 import { ListRow } from '../../ui/list-row.tsx';
 import { Text } from '../../ui/text.tsx';
-import { formatLessonTitle, joinDetails, useLessonRooms } from './lesson-labels.ts';
+import { formatLessonTitle, useLessonRooms } from './lesson-labels.ts';
 import { hasLessonStarted } from './lesson-schedule.ts';
-import { filterLessonSaves, getDraftKey } from './lesson-state.ts';
+import { getDraftKey } from './lesson-state.ts';
 import { useClassBookTexts } from './texts.ts';
+import { useHasUnsentSave } from './use-has-unsent-save.ts';
 
 interface LessonRowProps {
   lesson: ClassBookWeek['lessons'][number];
@@ -29,7 +30,7 @@ function LessonStateBadge({ lesson }: LessonRowProps): ReactNode {
   const common = useCommonTexts();
   const now = useSchoolTime();
   const hasDraft = useDraft(getDraftKey(lesson)).value !== undefined;
-  const isPending = filterLessonSaves(usePendingInputs(saveClassBookLesson), lesson).length > 0;
+  const isPending = useHasUnsentSave(lesson);
   if (lesson.isCancelled) {
     return <Badge tone="danger" label={t('cancelled')} />;
   }
@@ -53,14 +54,14 @@ export function LessonRow({ lesson, isDated = false }: LessonRowProps): ReactNod
   const { user } = useProfile();
   const { entryId, date, period, record } = lesson;
   const { absentCount = 0, lateCount = 0 } = record ?? {};
-  const details = joinDetails([
+  const details = joinParts(
     isDated && formatDate(date, 'weekdayDate'),
     absentCount > 0 && t('absentCount', { total: absentCount }),
     lateCount > 0 && t('lateCount', { total: lateCount }),
     !record && !isDated && formatRooms(lesson),
     lesson.hasSubstitute && t('substitution'),
     ...lesson.teachers.filter(({ id }) => id !== user.id).map(({ name }) => name),
-  ]);
+  );
   return (
     <ListRow
       title={formatLessonTitle(lesson)}

@@ -1,11 +1,11 @@
 import { type ClassBookLesson, MAX_TOPIC_LENGTH } from '@sis/contract/class-book';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { joinParts } from '../../i18n/join-parts.ts';
 import { Card } from '../../ui/card.tsx';
 import { Stack } from '../../ui/layout.tsx';
 import { parseDecimal, TextField } from '../../ui/text-field.tsx';
 import { Text } from '../../ui/text.tsx';
-import { joinDetails } from './lesson-labels.ts';
 import { useClassBookTexts } from './texts.ts';
 import type { LessonEditor } from './use-lesson-editor.ts';
 
@@ -50,10 +50,7 @@ export function ReadOnlyTopicCard({ record }: Pick<TopicCardProps, 'record'>): R
   return (
     <Card style={styles.summary}>
       <Text variant="caption" color="muted">
-        {joinDetails([
-          t('topic'),
-          record.number !== null && `${t('lessonNumber')} ${record.number}`,
-        ])}
+        {joinParts(t('topic'), record.number !== null && `${t('lessonNumber')} ${record.number}`)}
       </Text>
       <Text>{record.topic || '—'}</Text>
     </Card>

@@ -5,12 +5,13 @@ import {
 } from '@sis/contract/class-book';
 import { formatRosterName } from '@sis/rules/names';
 import { useEffect, useState } from 'react';
+import { joinParts } from '../../i18n/join-parts.ts';
 import { getValidationMessage } from '../../i18n/validation-texts.ts';
 import { useDraft } from '../../sync/use-draft.ts';
 import { useQueuedCommand } from '../../sync/use-queued-command.ts';
 import { showErrorToast, showToast } from '../../ui/toast.tsx';
 import { useStatusLabel } from '../attendance/status.tsx';
-import { formatLessonTitle, joinDetails, useLessonTime } from './lesson-labels.ts';
+import { formatLessonTitle, useLessonTime } from './lesson-labels.ts';
 import {
   buildSave,
   getDraftKey,
@@ -62,7 +63,7 @@ export function useLessonEditor(record: ClassBookLesson): LessonEditor {
       const mark = draft.marks.find(({ studentId }) => studentId === student.id);
       return mark && `${formatRosterName(student)}: ${formatStatus(mark)}`;
     });
-    return joinDetails([formatLessonTime(record.lesson), draft.topic, ...markTexts]);
+    return joinParts(formatLessonTime(record.lesson), draft.topic, ...markTexts);
   }
 
   async function saveLesson(): Promise<void> {

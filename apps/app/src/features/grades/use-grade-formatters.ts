@@ -3,6 +3,7 @@ import { addDays, type IsoDate } from '@sis/rules/dates';
 import { formatGradeValue, type Mark } from '@sis/rules/grades';
 import { useCommonTexts } from '../../i18n/common-texts.ts';
 import { useFormatters } from '../../i18n/format.ts';
+import { joinParts } from '../../i18n/join-parts.ts';
 import { useToday } from '../../shell/school-time.ts';
 import { useGradeTexts } from './texts.ts';
 
@@ -19,10 +20,7 @@ interface GradeFormatters {
   formatDetails: (details: AssessmentDetails) => string;
 }
 
-/** Joins the non-empty `parts` with a middle dot. */
-export function joinParts(...parts: (string | false | null | undefined)[]): string {
-  return parts.filter(Boolean).join(' · ');
-}
+export { joinParts };
 
 export function useGradeFormatters(): GradeFormatters {
   const t = useGradeTexts();

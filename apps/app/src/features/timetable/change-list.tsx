@@ -1,12 +1,13 @@
 import type { ResolvedLesson } from '@sis/contract/lessons';
 import type { TimetableView } from '@sis/contract/timetable';
 import type { ReactNode } from 'react';
+import { joinParts } from '../../i18n/join-parts.ts';
 import { useNavigator } from '../../shell/navigation.ts';
 import { ListCard, Section } from '../../ui/card.tsx';
 import { Stack } from '../../ui/layout.tsx';
 import { ListRow } from '../../ui/list-row.tsx';
 import { Text } from '../../ui/text.tsx';
-import { joinNames, joinParts, useTimetableLabels } from './labels.ts';
+import { joinNames, useTimetableLabels } from './labels.ts';
 import { LessonBadges } from './lesson-badges.tsx';
 import { listLessonMarks } from './lesson-marks.ts';
 import { useTimetableTexts } from './texts.ts';
@@ -15,14 +16,14 @@ function ChangeRow({ lesson, view }: { lesson: ResolvedLesson; view: TimetableVi
   const { navigate } = useNavigator();
   const { formatSlot } = useTimetableLabels();
   const { entryId, date } = lesson;
-  const description = joinParts([
+  const description = joinParts(
     lesson.hasSubstitute && joinNames(lesson.teachers),
     lesson.hasRoomChange && joinNames(lesson.rooms),
     lesson.changeNote,
-  ]);
+  );
   return (
     <ListRow
-      title={joinParts([lesson.subjectName, view !== 'student' && lesson.audienceName])}
+      title={joinParts(lesson.subjectName, view !== 'student' && lesson.audienceName)}
       subtitle={formatSlot(date, lesson.period.label)}
       trailing={
         <Stack gap={4} align="flex-end">

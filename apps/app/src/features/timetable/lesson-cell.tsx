@@ -1,10 +1,11 @@
 import type { TimetableOwner } from '@sis/contract/timetable';
 import type { ReactNode } from 'react';
+import { joinParts } from '../../i18n/join-parts.ts';
 import { useNavigator } from '../../shell/navigation.ts';
 import { Text } from '../../ui/text.tsx';
 import { defineStyles, RADIUS, useIsWideLayout, useTheme } from '../../ui/theme.ts';
 import { Touchable } from '../../ui/touchable.tsx';
-import { joinNames, joinParts, useTimetableLabels } from './labels.ts';
+import { joinNames, useTimetableLabels } from './labels.ts';
 import { type GridLesson, listLessonMarks, occupiesOwner } from './lesson-marks.ts';
 import { useTimetableTexts } from './texts.ts';
 
@@ -57,7 +58,7 @@ export function LessonCell({
   const hasGroupName =
     isWideLayout && isParallel && (owner.view === 'class' || owner.view === 'student');
   const markText = joinParts(
-    marks.slice(0, isWideLayout ? 2 : 1).map(({ name }) => t(`${name}Short`)),
+    ...marks.slice(0, isWideLayout ? 2 : 1).map(({ name }) => t(`${name}Short`)),
   );
   const details = listDetails(lesson, owner, isSpacious);
   const lineCount = details.length + (markText ? 1 : 0);
@@ -65,14 +66,14 @@ export function LessonCell({
     isParallel && (isWideLayout || lineCount > 2)
       ? [details.join(isWideLayout ? ' · ' : ' ')]
       : details;
-  const accessibleName = joinParts([
+  const accessibleName = joinParts(
     formatSlot(lesson.date, lesson.period.label),
     lesson.subjectName,
     lesson.audienceName,
     joinNames(lesson.teachers),
     joinNames(lesson.rooms),
     ...marks.map(({ name }) => t(name)),
-  ]);
+  );
 
   return (
     <Touchable

@@ -7,13 +7,14 @@ import User from 'lucide-react-native/icons/user';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
 import { formatTime, useFormatters } from '../../i18n/format.ts';
+import { joinParts } from '../../i18n/join-parts.ts';
 import { useNavigator } from '../../shell/navigation.ts';
 import { Banner } from '../../ui/banner.tsx';
 import { ListCard } from '../../ui/card.tsx';
 import { IconTile } from '../../ui/icon.tsx';
 import { Row } from '../../ui/layout.tsx';
 import { ListRow } from '../../ui/list-row.tsx';
-import { joinNames, joinParts, useTimetableLabels } from './labels.ts';
+import { joinNames, useTimetableLabels } from './labels.ts';
 import { LessonBadges } from './lesson-badges.tsx';
 import { listLessonMarks } from './lesson-marks.ts';
 import { useTimetableTexts } from './texts.ts';
@@ -32,10 +33,10 @@ export function LessonFacts({ detail }: { detail: LessonDetail }): ReactNode {
   const { period, hasSubstitute, hasRoomChange } = lesson;
   const [mainMark] = listLessonMarks(lesson);
   const linkedLesson = movedTo ?? movedFrom;
-  const recurrence = joinParts([
+  const recurrence = joinParts(
     formatWeekPattern(entry),
     entry.validTo && t('until', { date: formatDate(entry.validTo) }),
-  ]);
+  );
 
   return (
     <>
@@ -86,10 +87,10 @@ export function LessonFacts({ detail }: { detail: LessonDetail }): ReactNode {
           <ListRow
             leading={<IconTile icon={BookOpen} />}
             title={record.topic || '—'}
-            subtitle={joinParts([
+            subtitle={joinParts(
               t('topic'),
               record.number !== null && t('lessonNumber', { number: record.number }),
-            ])}
+            )}
           />
         )}
       </ListCard>

@@ -1,17 +1,15 @@
 import type { WeekCycle } from '@sis/contract/timetable';
 import { addDays, countDaysBetween, getIsoWeekNumber, getWeekStart } from '@sis/rules/dates';
 import { getCycleIndex } from '@sis/rules/occurrence';
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useCommonTexts } from '../../i18n/common-texts.ts';
+import { joinParts } from '../../i18n/join-parts.ts';
 import { useToday } from '../../shell/school-time.ts';
-import { Button, IconButton } from '../../ui/button.tsx';
-import { Row, Stack } from '../../ui/layout.tsx';
-import { Text } from '../../ui/text.tsx';
+import { Button } from '../../ui/button.tsx';
+import { Pager } from '../../ui/pager.tsx';
 import { TOUCH_TARGET, useIsWideLayout } from '../../ui/theme.ts';
-import { getCycleLetter, joinParts, useTimetableLabels } from './labels.ts';
+import { getCycleLetter, useTimetableLabels } from './labels.ts';
 import { useTimetableTexts } from './texts.ts';
 import { useSelectedWeek } from './use-selected-week.ts';
 
@@ -33,7 +31,7 @@ export function WeekNavigator({ cycle }: { cycle: WeekCycle | null | undefined }
   const number = getIsoWeekNumber(weekStart);
   const thursday = addDays(weekStart, 3);
   const weekName = WEEK_NAMES_BY_OFFSET[countDaysBetween(getWeekStart(today), weekStart) / 7];
-  const subtitle = joinParts([
+  const subtitle = joinParts(
     t(weekName ?? 'weekNumber', { number, year: thursday.slice(0, 4) }),
     cycle === null && t(number % 2 === 1 ? 'odd' : 'even'),
     cycle
@@ -41,39 +39,29 @@ export function WeekNavigator({ cycle }: { cycle: WeekCycle | null | undefined }
           letters: getCycleLetter(getCycleIndex(weekStart, cycle.startDate, cycle.weekCount)),
         })
       : null,
-  ]);
+  );
 
   return (
-    <Row style={isWideLayout && styles.wideNavigator}>
-      <IconButton
-        variant="card"
-        icon={ChevronLeft}
-        label={t('previousWeek')}
-        onPress={() => selectWeek(addDays(weekStart, -7))}
+    <View style={isWideLayout && styles.wideNavigator}>
+      <Pager
+        title={formatWeekRange(weekStart)}
+        subtitle={subtitle}
+        previousLabel={t('previousWeek')}
+        nextLabel={t('followingWeek')}
+        onPrevious={() => selectWeek(addDays(weekStart, -7))}
+        onNext={() => selectWeek(addDays(weekStart, 7))}
+        action={
+          weekStart !== defaultWeekStart && (
+            <Button
+              variant="soft"
+              label={common('today')}
+              onPress={() => selectWeek(defaultWeekStart)}
+              style={styles.todayButton}
+            />
+          )
+        }
       />
-      <Stack flex={1} gap={0} aria-live="polite">
-        <Text variant="strong" align="center">
-          {formatWeekRange(weekStart)}
-        </Text>
-        <Text variant="caption" color="muted" align="center">
-          {subtitle}
-        </Text>
-      </Stack>
-      {weekStart !== defaultWeekStart && (
-        <Button
-          variant="soft"
-          label={common('today')}
-          onPress={() => selectWeek(defaultWeekStart)}
-          style={styles.todayButton}
-        />
-      )}
-      <IconButton
-        variant="card"
-        icon={ChevronRight}
-        label={t('followingWeek')}
-        onPress={() => selectWeek(addDays(weekStart, 7))}
-      />
-    </Row>
+    </View>
   );
 }
 

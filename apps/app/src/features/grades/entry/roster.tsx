@@ -59,18 +59,25 @@ function RosterRow({
   return (
     <View style={styles.row}>
       <Row gap={0}>
-        <Touchable tabIndex={-1} onPress={onOpen} style={styles.name}>
-          <Text
-            numberOfLines={1}
-            adjustsFontSizeToFit
-            minimumFontScale={0.8}
-            style={styles.familyName}
-          >
-            {student.familyName}
-          </Text>
-          <Text variant="caption" color={isAbsent ? 'danger' : 'muted'}>
-            {joinParts(student.givenName, isAbsent && t('absent'))}
-          </Text>
+        <Touchable
+          aria-label={joinParts(t('more', { name }), isAbsent && t('absent'))}
+          onPress={onOpen}
+          style={styles.nameButton}
+        >
+          <View style={styles.name}>
+            <Text
+              numberOfLines={1}
+              adjustsFontSizeToFit
+              minimumFontScale={0.8}
+              style={styles.familyName}
+            >
+              {student.familyName}
+            </Text>
+            <Text variant="caption" color={isAbsent ? 'danger' : 'muted'}>
+              {joinParts(student.givenName, isAbsent && t('absent'))}
+            </Text>
+          </View>
+          <Icon icon={EllipsisVertical} color="muted" size={16} />
         </Touchable>
         {isPointsMode ? (
           <Row>
@@ -100,9 +107,6 @@ function RosterRow({
             onChange={(value) => entry.setMark(student, setMarkValue(mark, value))}
           />
         )}
-        <Touchable aria-label={t('more', { name })} onPress={onOpen} style={styles.more}>
-          <Icon icon={EllipsisVertical} color="muted" />
-        </Touchable>
       </Row>
       {Boolean(error ?? remarks) && (
         <Text
@@ -190,10 +194,9 @@ export function Roster({ entry, students, isPointsMode }: RosterProps): ReactNod
 }
 
 const styles = StyleSheet.create({
-  row: { paddingLeft: 12, paddingVertical: 3 },
-  name: { flex: 1, minHeight: TOUCH_TARGET, justifyContent: 'center' },
+  row: { paddingLeft: 12, paddingRight: 4, paddingVertical: 3 },
+  nameButton: { flex: 1, minHeight: TOUCH_TARGET, flexDirection: 'row', alignItems: 'center' },
+  name: { flex: 1 },
   familyName: { fontSize: 14, lineHeight: 19 },
-  // Narrower than a touch target, to leave room for the name, which opens the same sheet.
-  more: { width: 28, minHeight: TOUCH_TARGET, alignItems: 'center', justifyContent: 'center' },
   remarks: { paddingRight: 12, paddingBottom: 4 },
 });

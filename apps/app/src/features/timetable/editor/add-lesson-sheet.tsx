@@ -7,6 +7,7 @@ import {
 } from '@sis/contract/timetable';
 import { type ReactNode, useState } from 'react';
 import { useCommonTexts } from '../../../i18n/common-texts.ts';
+import { joinParts } from '../../../i18n/join-parts.ts';
 import { useMutation } from '../../../sync/use-mutation.ts';
 import type { Option } from '../../../ui/option-sheet.tsx';
 import { SegmentedControl } from '../../../ui/segmented-control.tsx';
@@ -14,7 +15,6 @@ import { SelectField } from '../../../ui/select.tsx';
 import { showToast } from '../../../ui/toast.tsx';
 import type { Slot } from '../day-row.tsx';
 import { keepListedIds } from '../directory-options.ts';
-import { joinParts } from '../labels.ts';
 import { useTimetableTexts } from '../texts.ts';
 import { EditorSheet } from './editor-sheet.tsx';
 import { PlacementFields } from './placement-fields.tsx';
@@ -31,7 +31,7 @@ function listCourseOptions({ courses }: Directory, { view, id }: TimetableOwner)
     )
     .map((course) => ({
       value: course.id,
-      label: joinParts([course.subjectName, course.audienceName]),
+      label: joinParts(course.subjectName, course.audienceName),
     }));
 }
 

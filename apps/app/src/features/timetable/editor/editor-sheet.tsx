@@ -5,11 +5,12 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
 import { useCommonTexts } from '../../../i18n/common-texts.ts';
 import { getErrorMessage } from '../../../i18n/error-texts.ts';
+import { joinParts } from '../../../i18n/join-parts.ts';
 import { Banner } from '../../../ui/banner.tsx';
 import { Button } from '../../../ui/button.tsx';
 import { type Form, FormError } from '../../../ui/form.tsx';
 import { Sheet } from '../../../ui/sheet.tsx';
-import { joinParts, useTimetableLabels } from '../labels.ts';
+import { useTimetableLabels } from '../labels.ts';
 import { useEditorTexts } from './texts.ts';
 import type { ClashCheck } from './use-clash-check.ts';
 
@@ -76,11 +77,11 @@ export function EditorSheet({
       title={title}
       subtitle={
         lesson &&
-        joinParts([
+        joinParts(
           lesson.subjectName,
           lesson.audienceName,
           formatSlot(lesson.date, lesson.period.label),
-        ])
+        )
       }
       onClose={onClose}
       footer={

@@ -2,13 +2,14 @@ import type { ResolvedLesson } from '@sis/contract/lessons';
 import type { Input } from '@sis/contract/route';
 import { changeLesson } from '@sis/contract/timetable';
 import type { ReactNode } from 'react';
+import { joinParts } from '../../../i18n/join-parts.ts';
 import { useDraft } from '../../../sync/use-draft.ts';
 import { useMutation } from '../../../sync/use-mutation.ts';
 import { type Form, useForm } from '../../../ui/form.tsx';
 import type { Option } from '../../../ui/option-sheet.tsx';
 import type { FieldProps } from '../../../ui/field.tsx';
 import { SelectField } from '../../../ui/select.tsx';
-import { joinNames, joinParts } from '../labels.ts';
+import { joinNames } from '../labels.ts';
 import { useTimetableTexts } from '../texts.ts';
 import { EditorSheet, type LessonSheetProps } from './editor-sheet.tsx';
 import { NoteField } from './note-field.tsx';
@@ -61,7 +62,7 @@ function ReplacementField({
     <SelectField
       {...props}
       options={[
-        { value: UNCHANGED, label: joinParts([t('unchanged'), joinNames(regular)]) },
+        { value: UNCHANGED, label: joinParts(t('unchanged'), joinNames(regular)) },
         ...options.filter((option) => option.value !== soleRegularId),
       ]}
       value={value ?? UNCHANGED}
