@@ -15,8 +15,8 @@ pdfmake.addTableLayouts({
     hLineColor: () => '#B9C1CE',
     paddingLeft: () => 8,
     paddingRight: () => 8,
-    paddingTop: () => 4,
-    paddingBottom: () => 4,
+    paddingTop: () => 3,
+    paddingBottom: () => 3,
   },
 });
 

@@ -12,7 +12,8 @@ interface Extract extends ReportCardContent {
 const EMPTY_VALUE = '–';
 const MUTED_COLOR = '#4A5568';
 const FILL_COLOR = '#EEF1F6';
-const LABEL_COLUMN_WIDTH = 200;
+const LABEL_COLUMN_WIDTH = 180;
+const VALUE_COLUMN_WIDTH = 271;
 const SIGNATURE_WIDTH = 170;
 
 /** Both countries write 9. 3. 2014. */
@@ -23,7 +24,7 @@ function formatDate(date: IsoDate): string {
 function buildTable(body: TableCell[][], headerRows = 0): Content {
   return {
     layout: 'ruled',
-    table: { widths: [LABEL_COLUMN_WIDTH, 251], headerRows, body },
+    table: { widths: [LABEL_COLUMN_WIDTH, VALUE_COLUMN_WIDTH], headerRows, body },
     marginBottom: 12,
   };
 }
