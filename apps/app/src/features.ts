@@ -1,12 +1,15 @@
 import { accountsFeature } from './features/accounts/feature.ts';
 import { adminFeature } from './features/admin/feature.ts';
+import { agendaFeature } from './features/agenda/feature.ts';
 import { assignmentsFeature } from './features/assignments/feature.ts';
 import { attendanceFeature } from './features/attendance/feature.ts';
+import { calendarFeedFeature } from './features/calendar-feed/feature.ts';
 import { classBookFeature } from './features/class-book/feature.ts';
 import { coverFeature } from './features/cover/feature.ts';
 import { excusesFeature } from './features/excuses/feature.ts';
 import { exportsFeature } from './features/exports/feature.ts';
 import { filesFeature } from './features/files/feature.ts';
+import { gradeInsightsFeature } from './features/grade-insights/feature.ts';
 import { gradesFeature } from './features/grades/feature.ts';
 import { importsFeature } from './features/imports/feature.ts';
 import { liveFeature } from './features/live/feature.ts';
@@ -15,6 +18,7 @@ import { notificationsFeature } from './features/notifications/feature.ts';
 import { outboxFeature } from './features/outbox/feature.ts';
 import { overviewFeature } from './features/overview/feature.ts';
 import { peopleFeature } from './features/people/feature.ts';
+import { plannedTestsFeature } from './features/planned-tests/feature.ts';
 import { privacyFeature } from './features/privacy/feature.ts';
 import { reportCardsFeature } from './features/report-cards/feature.ts';
 import { rolloverFeature } from './features/rollover/feature.ts';
@@ -27,13 +31,16 @@ import type { AppFeature } from './shell/feature.ts';
 export const features: AppFeature[] = [
   accountsFeature,
   adminFeature,
+  agendaFeature,
   assignmentsFeature,
   attendanceFeature,
+  calendarFeedFeature,
   classBookFeature,
   coverFeature,
   excusesFeature,
   exportsFeature,
   filesFeature,
+  gradeInsightsFeature,
   gradesFeature,
   importsFeature,
   liveFeature,
@@ -42,6 +49,7 @@ export const features: AppFeature[] = [
   outboxFeature,
   overviewFeature,
   peopleFeature,
+  plannedTestsFeature,
   privacyFeature,
   reportCardsFeature,
   rolloverFeature,

@@ -2,6 +2,7 @@ import { accountPolicies } from './policies/accounts.ts';
 import { assignmentPolicies } from './policies/assignments.ts';
 import { attendancePolicies } from './policies/attendance.ts';
 import { auditPolicies } from './policies/audit.ts';
+import { calendarFeedPolicies } from './policies/calendar-feed.ts';
 import { coverPolicies } from './policies/cover.ts';
 import { excusePolicies } from './policies/excuses.ts';
 import { filePolicies } from './policies/files.ts';
@@ -9,6 +10,7 @@ import { gradePolicies } from './policies/grades.ts';
 import { messagePolicies } from './policies/messages.ts';
 import { notificationPolicies } from './policies/notifications.ts';
 import { peoplePolicies } from './policies/people.ts';
+import { plannedTestPolicies } from './policies/planned-tests.ts';
 import { privacyPolicies } from './policies/privacy.ts';
 import { reportCardPolicies } from './policies/report-cards.ts';
 import { schoolPolicies } from './policies/school.ts';
@@ -21,6 +23,7 @@ export const policies: Policies = {
   ...assignmentPolicies,
   ...attendancePolicies,
   ...auditPolicies,
+  ...calendarFeedPolicies,
   ...coverPolicies,
   ...excusePolicies,
   ...filePolicies,
@@ -28,6 +31,7 @@ export const policies: Policies = {
   ...messagePolicies,
   ...notificationPolicies,
   ...peoplePolicies,
+  ...plannedTestPolicies,
   ...privacyPolicies,
   ...reportCardPolicies,
   ...schoolPolicies,

@@ -1,0 +1,3 @@
+import type { AppFeature } from '../../shell/feature.ts';
+
+export const plannedTestsFeature: AppFeature = { screens: [] };

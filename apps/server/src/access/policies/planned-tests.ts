@@ -1,0 +1,3 @@
+import type { Policies } from '../policy.ts';
+
+export const plannedTestPolicies = {} satisfies Partial<Policies>;
