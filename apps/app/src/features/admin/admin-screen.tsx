@@ -5,9 +5,14 @@ import { Screen } from '../../shell/screen.tsx';
 import { useQuery } from '../../sync/use-query.ts';
 import { LoadingState } from '../../ui/loading-state.tsx';
 import { SectionStrip } from './section-strip.tsx';
-import { HEADER_CONTROLS, SECTION_COMPONENTS, SECTION_IDS } from './sections.ts';
+import { HEADER_CONTROLS, SECTION_COMPONENTS, SECTION_IDS, type SectionId } from './sections.ts';
 import { useAdminTexts } from './texts.ts';
 import { useSchoolYearId } from './use-school-year-id.ts';
+
+function SectionContent({ sectionId }: { sectionId: SectionId }): ReactNode {
+  const Section = SECTION_COMPONENTS[sectionId];
+  return <Suspense fallback={<LoadingState />}>{Section && <Section />}</Suspense>;
+}
 
 export function AdminScreen(): ReactNode {
   const t = useAdminTexts();
@@ -20,7 +25,6 @@ export function AdminScreen(): ReactNode {
   // Which section comes first is unknown until `progress` has loaded or failed.
   const defaultId = (progress.data ?? progress.error) && sectionIds[0];
   const selectedId = sectionIds.find((id) => id === section) ?? defaultId;
-  const Section = selectedId && SECTION_COMPONENTS[selectedId];
 
   return (
     <Screen
@@ -35,7 +39,7 @@ export function AdminScreen(): ReactNode {
         selectedId={selectedId}
         onSelect={(id) => setParams({ section: id })}
       />
-      <Suspense fallback={<LoadingState />}>{Section ? <Section /> : <LoadingState />}</Suspense>
+      {selectedId ? <SectionContent sectionId={selectedId} /> : <LoadingState />}
     </Screen>
   );
 }

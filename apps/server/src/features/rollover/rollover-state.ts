@@ -5,13 +5,9 @@ import { planSchoolYear, type SchoolYearPlan } from '@sis/rules/school-year-plan
 import type { Selectable } from 'kysely';
 import type { Database, Tables } from '../../db/tables.ts';
 import { parseYearLevel } from '../imports/class-names.ts';
+import { isRowValidSince } from '../people/dated-rows.ts';
 import { listClassNames } from '../school-setup/class-handlers.ts';
-import {
-  getSchoolYear,
-  getStartYear,
-  isRowValidFrom,
-  type SchoolYear,
-} from '../school-setup/school-years.ts';
+import { getSchoolYear, getStartYear, type SchoolYear } from '../school-setup/school-years.ts';
 
 export interface RolloverState {
   school: Selectable<Tables['school']>;
@@ -65,7 +61,7 @@ export async function loadRolloverState(
     .selectAll('enrollment')
     .select(['student.givenName', 'student.familyName'])
     .where('class.schoolYearId', '=', year.id)
-    .where(isRowValidFrom('enrollment', rolloverDate))
+    .where(isRowValidSince('enrollment', rolloverDate))
     .execute();
   const staff = await db
     .selectFrom('userDirectory')

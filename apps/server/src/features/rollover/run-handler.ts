@@ -1,8 +1,9 @@
 import { createRolloverError, runRollover } from '@sis/contract/rollover';
+import { sql } from 'kysely';
 import { insertRows, isAnyOf } from '../../db/expressions.ts';
 import type { Database } from '../../db/tables.ts';
 import { insertSchoolYear } from '../../system/schools/insert-school-year.ts';
-import { buildValidToBefore, isRowValidFrom } from '../school-setup/school-years.ts';
+import { endRowsBefore, isRowValidSince } from '../people/dated-rows.ts';
 import { defineSetupHandler } from '../school-setup/setup-handler.ts';
 import { copyCourses, copyGroups } from './copy-structure.ts';
 import { planRollover } from './plan-rollover.ts';
@@ -26,22 +27,16 @@ async function endYearRows(
   db: Database,
   { year, rolloverDate, openEnrollments }: RolloverState,
 ): Promise<void> {
-  const validTo = buildValidToBefore(rolloverDate);
   const enrollmentIds = openEnrollments.map(({ id }) => id);
   const groupIds = db.selectFrom('studentGroup').select('id').where('schoolYearId', '=', year.id);
   const courseIds = db.selectFrom('course').select('id').where('schoolYearId', '=', year.id);
-  await db.updateTable('enrollment').set({ validTo }).where(isAnyOf('id', enrollmentIds)).execute();
-  await db
-    .updateTable('groupMember')
-    .set({ validTo })
-    .where('groupId', 'in', groupIds)
-    .where(isRowValidFrom('groupMember', rolloverDate))
-    .execute();
+  await endRowsBefore(db, 'enrollment', rolloverDate, [isAnyOf('id', enrollmentIds)]);
+  await endRowsBefore(db, 'groupMember', rolloverDate, [sql`group_id in ${groupIds}`]);
   await db
     .updateTable('timetableEntry')
-    .set({ validTo })
+    .set({ validTo: year.endDate })
     .where('courseId', 'in', courseIds)
-    .where(isRowValidFrom('timetableEntry', rolloverDate))
+    .where(isRowValidSince('timetableEntry', rolloverDate))
     .execute();
 }
 

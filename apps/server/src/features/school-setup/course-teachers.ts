@@ -6,12 +6,12 @@ import type { IsoDate } from '@sis/rules/dates';
 import { insertRows, isAnyOf, isRowValidOn, selectArray } from '../../db/expressions.ts';
 import type { Database } from '../../db/tables.ts';
 import type { ActorContext } from '../../http/handler.ts';
+import { endRowsBefore, isRowValidSince } from '../people/dated-rows.ts';
 import { findBookings } from '../timetable/bookings.ts';
 import type { Entry } from '../timetable/entries.ts';
 import { assertCanTeach } from '../timetable/guards.ts';
 import { replacePermanentEntry } from '../timetable/permanent-changes.ts';
 import type { Course } from './course-audiences.ts';
-import { buildValidToBefore, isRowValidFrom } from './school-years.ts';
 
 interface PlacedEntry extends Entry {
   teacherIds: string[];
@@ -37,7 +37,7 @@ export function listRemainingEntries(
     ])
     .where('courseId', '=', courseId)
     .where('isAdded', '=', false)
-    .where(isRowValidFrom('entry', date))
+    .where(isRowValidSince('entry', date))
     .execute();
 }
 
@@ -93,13 +93,10 @@ export async function replaceTeachers(
   const removedIds = currentIds.filter((id) => !teacherIds.includes(id));
 
   // An added teacher's new row replaces one that was to start later.
-  await db
-    .updateTable('courseTeacher')
-    .set({ validTo: buildValidToBefore(date) })
-    .where('courseId', '=', course.id)
-    .where(isAnyOf('teacherId', [...addedIds, ...removedIds]))
-    .where(isRowValidFrom('courseTeacher', date))
-    .execute();
+  await endRowsBefore(db, 'courseTeacher', date, [
+    isAnyOf('courseId', [course.id]),
+    isAnyOf('teacherId', [...addedIds, ...removedIds]),
+  ]);
   await insertTeachers(db, [course], addedIds, date);
 
   for (const entry of await listRemainingEntries(db, course.id, date)) {

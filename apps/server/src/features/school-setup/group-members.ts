@@ -6,8 +6,9 @@ import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import { insertRows, isAnyOf, isRowValidOn } from '../../db/expressions.ts';
 import type { Database, Tables } from '../../db/tables.ts';
 import type { ActorContext } from '../../http/handler.ts';
+import { endRowsBefore, isRowValidSince } from '../people/dated-rows.ts';
 import { findStudentLosingRecords } from './roster-guard.ts';
-import { buildValidToBefore, clampToYear, getSchoolYear, isRowValidFrom } from './school-years.ts';
+import { clampToYear, getSchoolYear } from './school-years.ts';
 
 export type Group = Selectable<Tables['studentGroup']>;
 
@@ -38,7 +39,7 @@ export async function listCandidates(
     )
     .where('class.schoolYearId', '=', group.schoolYearId)
     .$if(group.classId !== null, (query) => query.where('class.id', '=', group.classId))
-    .where(isRowValidFrom('enrollment', enrollmentDate))
+    .where(isRowValidSince('enrollment', enrollmentDate))
     .distinctOn('user.id')
     .orderBy('user.id')
     .orderBy('enrollment.validFrom')
@@ -61,13 +62,10 @@ async function endMemberships(
   date: IsoDate,
   studentIds: string[],
 ): Promise<void> {
-  await db
-    .updateTable('groupMember')
-    .set({ validTo: buildValidToBefore(date) })
-    .where('groupId', '=', group.id)
-    .where(isAnyOf('studentId', studentIds))
-    .where(isRowValidFrom('groupMember', date))
-    .execute();
+  await endRowsBefore(db, 'groupMember', date, [
+    isAnyOf('groupId', [group.id]),
+    isAnyOf('studentId', studentIds),
+  ]);
 }
 
 export async function removeMembers(

@@ -1,8 +1,9 @@
 import { getSetupProgress } from '@sis/contract/school-setup';
 import { sql } from 'kysely';
 import { defineHandler } from '../../http/handler.ts';
+import { isRowValidSince } from '../people/dated-rows.ts';
 import { countGroupMembers, countRows } from './row-counts.ts';
-import { clampToYear, getSchoolYear, isRowValidFrom } from './school-years.ts';
+import { clampToYear, getSchoolYear } from './school-years.ts';
 
 export const getSetupProgressHandler = defineHandler(
   getSetupProgress,
@@ -20,13 +21,13 @@ export const getSetupProgressHandler = defineHandler(
       .select('studentId')
       .distinct()
       .where('classId', 'in', classes)
-      .where(isRowValidFrom('enrollment', date));
+      .where(isRowValidSince('enrollment', date));
     const entries = db
       .selectFrom('timetableEntry')
       .select('id')
       .where('courseId', 'in', courses)
       .where('isAdded', '=', false)
-      .where(isRowValidFrom('timetableEntry', year.startDate));
+      .where(isRowValidSince('timetableEntry', year.startDate));
     const invitations = db.selectFrom('invitation').select('id').where('role', '<>', 'admin');
     const accountHolders = users.where('role', '<>', 'admin').where('authId', 'is not', null);
     const lessons = db

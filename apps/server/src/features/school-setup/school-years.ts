@@ -1,6 +1,6 @@
 import { createSetupError } from '@sis/contract/school-setup';
 import type { IsoDate } from '@sis/rules/dates';
-import { type RawBuilder, type Selectable, sql } from 'kysely';
+import type { Selectable } from 'kysely';
 import type { Database, Tables } from '../../db/tables.ts';
 
 export type SchoolYear = Selectable<Tables['schoolYear']>;
@@ -32,16 +32,4 @@ export function assertWithinYear(year: SchoolYear, datesByField: Record<string, 
       throw createSetupError('date_outside_school_year', { field, params: { name: year.name } });
     }
   }
-}
-
-/** Tests that the dated row of `tableAlias` is valid on `date` or on some later day. */
-export function isRowValidFrom(tableAlias: string, date: IsoDate): RawBuilder<boolean> {
-  const validFrom = sql.ref(`${tableAlias}.validFrom`);
-  const validTo = sql.ref(`${tableAlias}.validTo`);
-  return sql`coalesce(${validTo}, 'infinity') >= greatest(${validFrom}, ${date}::date)`;
-}
-
-/** The `validTo` of a dated row that must not apply from `date` on, even if it starts later. */
-export function buildValidToBefore(date: IsoDate): RawBuilder<IsoDate> {
-  return sql`greatest(valid_from, ${date}::date) - 1`;
 }

@@ -14,9 +14,10 @@ import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import { isRowValidOn, selectArray } from '../../db/expressions.ts';
 import type { Database } from '../../db/tables.ts';
 import { defineHandler } from '../../http/handler.ts';
+import { isRowValidSince } from '../people/dated-rows.ts';
 import { hasCourseRecords } from './course-handlers.ts';
 import { countGroupMembers, countRows } from './row-counts.ts';
-import { clampToYear, getSchoolYear, isRowValidFrom, type SchoolYear } from './school-years.ts';
+import { clampToYear, getSchoolYear, type SchoolYear } from './school-years.ts';
 import { getNameKey } from './unique-names.ts';
 
 function listClasses(db: Database, year: SchoolYear, date: IsoDate): Promise<StructureClass[]> {
@@ -47,7 +48,7 @@ function listGroups(db: Database, year: SchoolYear, date: IsoDate): Promise<Stru
       const classIds = members
         .innerJoin('enrollment', 'enrollment.studentId', 'member.studentId')
         .select('enrollment.classId')
-        .where(isRowValidFrom('member', date))
+        .where(isRowValidSince('member', date))
         .where(isRowValidOn('enrollment', date))
         .union(
           eb
@@ -81,7 +82,7 @@ function listCourses(db: Database, year: SchoolYear, date: IsoDate): Promise<Str
           .innerJoin('userDirectory as teacher', 'teacher.id', 'courseTeacher.teacherId')
           .select(['teacher.id', 'teacher.displayName as name', 'validFrom', 'validTo'])
           .whereRef('courseId', '=', 'course.id')
-          .where(isRowValidFrom('courseTeacher', year.startDate))
+          .where(isRowValidSince('courseTeacher', year.startDate))
           .orderBy('validFrom'),
       ).as('teachers'),
       eb
@@ -91,7 +92,7 @@ function listCourses(db: Database, year: SchoolYear, date: IsoDate): Promise<Str
             .select('entry.id')
             .whereRef('courseId', '=', 'course.id')
             .where('isAdded', '=', false)
-            .where(isRowValidFrom('entry', date)),
+            .where(isRowValidSince('entry', date)),
         )
         .$castTo<boolean>()
         .as('isTimetabled'),

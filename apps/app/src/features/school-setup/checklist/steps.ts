@@ -44,7 +44,7 @@ export function listSteps(progress: SetupProgress): Step[] {
     {
       id: 'teachers',
       icon: GraduationCap,
-      target: { section: 'people' },
+      target: { section: 'people', peopleRole: 'teacher' },
       ...describeCount(progress.teacherCount),
     },
     {
@@ -56,7 +56,7 @@ export function listSteps(progress: SetupProgress): Step[] {
     {
       id: 'students',
       icon: Backpack,
-      target: { section: 'people' },
+      target: { section: 'people', peopleRole: 'student' },
       ...describeCount(progress.studentCount),
     },
     {
