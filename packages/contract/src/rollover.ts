@@ -57,7 +57,13 @@ export const previewRollover = defineRoute({
         name: stringField,
         proposal: classPlanSchema,
         students: createListField(
-          object({ id: idField, givenName: stringField, familyName: stringField }),
+          object({
+            id: idField,
+            givenName: stringField,
+            familyName: stringField,
+            /** By their latest report card of the second semester. */
+            hasFailed: boolean().required(),
+          }),
         ),
       }),
     ),

@@ -29,13 +29,13 @@ export const classSchema = object({
   classTeacherId: idField.nullable(),
 });
 
-export const subjectSchema = object({
+const subjectSchema = object({
   name: createTextField(200).required(),
   shortCode: createTextField(40).required(),
   isCompulsory: boolean().required(),
 });
 
-export const roomSchema = object({ name: createTextField(100).required() });
+const roomSchema = object({ name: createTextField(100).required() });
 
 const audienceSchema = object({ classId: idField, groupId: idField.nullable() });
 export type CourseAudience = InferType<typeof audienceSchema>;

@@ -115,9 +115,16 @@ export function ClassDecisionSheet({
       <Section title={setup('students')}>
         {source.students.map((student) => (
           <Row key={student.id} justify="space-between">
-            <Text variant={getOutcomeIndex(student.id) === 0 ? 'body' : 'strong'}>
-              {formatRosterName(student)}
-            </Text>
+            <Stack flex={1} gap={0}>
+              <Text variant={getOutcomeIndex(student.id) === 0 ? 'body' : 'strong'}>
+                {formatRosterName(student)}
+              </Text>
+              {student.hasFailed && (
+                <Text variant="caption" color="danger">
+                  {t('failed')}
+                </Text>
+              )}
+            </Stack>
             <SelectPill
               label={formatRosterName(student)}
               options={outcomes.map(({ label }, value) => ({ label, value }))}

@@ -15,13 +15,19 @@ export interface DecidedClass extends PreviewClass, ClassDecision {
   counts: OutcomeCounts;
 }
 
+function proposeRepeats({ name, students }: PreviewClass): StudentException[] {
+  return students
+    .filter(({ hasFailed }) => hasFailed)
+    .map(({ id }) => ({ studentId: id, className: name }));
+}
+
 /** Applies `decision`, or else the proposal. Exceptions for students who have since left the class lapse. */
 export function applyDecision(
   source: PreviewClass,
   decision: ClassDecision | undefined,
 ): DecidedClass {
   const plan = decision?.plan ?? source.proposal;
-  const exceptions = (decision?.exceptions ?? []).filter(({ studentId }) =>
+  const exceptions = (decision?.exceptions ?? proposeRepeats(source)).filter(({ studentId }) =>
     source.students.some(({ id }) => id === studentId),
   );
   const graduateCount = plan.isFinal ? source.students.length - exceptions.length : 0;

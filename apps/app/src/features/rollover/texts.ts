@@ -32,6 +32,7 @@ export const useRolloverTexts = defineTexts('rollover', {
   repeat: { cs: 'Opakuje', sk: 'Opakuje', en: 'Repeating' },
   leave: { cs: 'Odchází', sk: 'Odchádza', en: 'Leaving' },
   complete: { cs: 'Dokončí školu', sk: 'Dokončí školu', en: 'Completing school' },
+  failed: { cs: 'Neprospěl(a)', sk: 'Neprospel(a)', en: 'Failed the year' },
   moveTo: { cs: 'Do {{name}}', sk: 'Do {{name}}', en: 'To {{name}}' },
   thisYear: { cs: 'Letos', sk: 'Tento rok', en: 'This year' },
   nextYear: { cs: 'Příští rok', sk: 'Budúci rok', en: 'Next year' },

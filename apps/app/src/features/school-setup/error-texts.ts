@@ -84,9 +84,9 @@ addErrorTexts<SetupErrorCode>({
     en: 'These students already have {{name}}.',
   },
   course_has_records: {
-    cs: 'Výuka má zapsané hodiny nebo známky. Lze ji jen ukončit.',
-    sk: 'Vyučovanie má zapísané hodiny alebo známky. Možno ho iba ukončiť.',
-    en: 'The course has recorded lessons or grades. It can only be ended.',
+    cs: 'Výuka má zapsané hodiny, úkoly nebo známky. Lze ji jen ukončit.',
+    sk: 'Vyučovanie má zapísané hodiny, úlohy alebo známky. Možno ho iba ukončiť.',
+    en: 'The course has recorded lessons, assignments or grades. It can only be ended.',
   },
   audience_has_records: {
     cs: '{{name}} má v této výuce docházku nebo známky a změna by je skryla.',

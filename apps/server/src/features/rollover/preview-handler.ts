@@ -2,6 +2,9 @@ import { type ClassPlan, previewRollover } from '@sis/contract/rollover';
 import { MAX_YEAR_LEVEL } from '@sis/contract/school-structure';
 import { groupBy } from '@sis/rules/collections';
 import { sortByName, sortByText } from '@sis/rules/names';
+import type { OverallResult } from '@sis/rules/results';
+import { sql } from 'kysely';
+import type { Database } from '../../db/tables.ts';
 import { defineHandler } from '../../http/handler.ts';
 import { isFinalClass, proposeClassName } from './class-proposals.ts';
 import { loadRolloverState, type RolloverState } from './rollover-state.ts';
@@ -20,10 +23,30 @@ function proposeClassPlan(
   };
 }
 
+async function listFailedStudentIds(db: Database, schoolYearId: string): Promise<string[]> {
+  const cards = await db
+    .selectFrom('reportCard')
+    .innerJoin('semester', 'semester.id', 'reportCard.semesterId')
+    .distinctOn('studentId')
+    .select([
+      'studentId',
+      sql<OverallResult | null>`content ->> 'overallResult'`.as('overallResult'),
+    ])
+    .where('semester.schoolYearId', '=', schoolYearId)
+    .where('semester.number', '=', 2)
+    .orderBy('studentId')
+    .orderBy('version', 'desc')
+    .execute();
+  return cards
+    .filter(({ overallResult }) => overallResult === 'failed')
+    .map(({ studentId }) => studentId);
+}
+
 export const previewRolloverHandler = defineHandler(
   previewRollover,
   async ({ schoolYearId }, { db, actor: { country } }) => {
     const state = await loadRolloverState(db, schoolYearId);
+    const failedIds = await listFailedStudentIds(db, schoolYearId);
     const enrollmentsByClassId = groupBy(
       sortByName(state.openEnrollments, country),
       ({ classId }) => classId,
@@ -34,6 +57,7 @@ export const previewRolloverHandler = defineHandler(
       students: (enrollmentsByClassId.get(source.id) ?? []).map((row) => ({
         ...row,
         id: row.studentId,
+        hasFailed: failedIds.includes(row.studentId),
       })),
     }));
     return {

@@ -5,6 +5,7 @@ import { getYearCalendar } from '@sis/contract/school-setup';
 import { getSchoolStructure } from '@sis/contract/school-structure';
 import { afterAll, beforeEach, expect, test } from 'vitest';
 import { insertGrade } from '../../../test/test-records.ts';
+import { createReportCardActions } from '../../../test/test-report-cards.ts';
 import { createTestSchool } from '../../../test/test-school.ts';
 import { createTestServer, TEST_NOW } from '../../../test/test-server.ts';
 import { findUserActor } from '../../system/actors.ts';
@@ -88,6 +89,24 @@ test('a repeating student joins the class that takes over the name', async () =>
     '7.A': ['Jan', 'Sofie'],
     '8.A': ['Petr', 'Eva'],
   });
+});
+
+test('the preview marks a failed student until a resit is passed', async () => {
+  const semesterId = school.secondSemester.id;
+  const { saveResult, closeSemester, reissueCard } = createReportCardActions(server, school);
+  async function hasEvaFailed() {
+    const { classes } = await admin.call(previewRollover, { schoolYearId: school.schoolYear.id });
+    return classes[0].students.find(({ id }) => id === school.eva.id).hasFailed;
+  }
+  await closeSemester();
+  await saveResult('5', { semesterId });
+  for (const { id: courseId } of [school.courses.czech, school.courses.english]) {
+    await saveResult('1', { semesterId, courseId, user: school.admin });
+  }
+  await closeSemester({ semesterId, isEarlyCloseConfirmed: true });
+  expect(await hasEvaFailed()).toBe(true);
+  await reissueCard({ semesterId });
+  expect(await hasEvaFailed()).toBe(false);
 });
 
 test('a final class has no successor', async () => {

@@ -20,13 +20,15 @@ import { insertTeachers, listRemainingEntries, replaceTeachers } from './course-
 import { assertWithinYear, getSchoolYear } from './school-years.ts';
 import { defineSetupHandler } from './setup-handler.ts';
 
-/** Tests that the row `course` has a recorded lesson or an assessment. */
+/** Tests that the row `course` has a recorded lesson, an assessment, an assignment or a final grade. */
 export function hasCourseRecords(): Expression<SqlBool> {
   const eb = expressionBuilder<Tables, 'course'>();
-  return eb.or([
-    eb.exists(eb.selectFrom('lesson').select('date').whereRef('courseId', '=', 'course.id')),
-    eb.exists(eb.selectFrom('assessment').select('date').whereRef('courseId', '=', 'course.id')),
-  ]);
+  const tables = ['lesson', 'assessment', 'assignment', 'finalGrade'] as const;
+  return eb.or(
+    tables.map((table) =>
+      eb.exists(eb.selectFrom(table).select('courseId').whereRef('courseId', '=', 'course.id')),
+    ),
+  );
 }
 
 /** Locks the course's entries first, in the order of a class book save: entry, then semester. */

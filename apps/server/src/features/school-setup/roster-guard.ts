@@ -18,8 +18,13 @@ function countOffRosterRecords(db: Database, courseIds: string[]): Promise<OffRo
     .innerJoin('grade', 'grade.assessmentId', 'assessment.id')
     .select(['assessment.courseId', 'grade.studentId', 'assessment.date'])
     .where(isAnyOf('assessment.courseId', courseIds));
+  const finalGrades = db
+    .selectFrom('finalGrade')
+    .innerJoin('semester', 'semester.id', 'finalGrade.semesterId')
+    .select(['courseId', 'studentId', 'semester.endDate as date'])
+    .where(isAnyOf('courseId', courseIds));
   return db
-    .selectFrom(marks.unionAll(grades).as('record'))
+    .selectFrom(marks.unionAll(grades).unionAll(finalGrades).as('record'))
     .innerJoin('userDirectory as student', 'student.id', 'record.studentId')
     .select(['record.studentId', 'student.displayName'])
     .select((eb) => eb.fn.countAll<number>().as('recordCount'))

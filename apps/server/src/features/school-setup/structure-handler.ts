@@ -102,6 +102,12 @@ function listCourses(db: Database, year: SchoolYear, date: IsoDate): Promise<Str
     .execute();
 }
 
+/** Orders by class, then subject, so that the groups of one subject are adjacent. */
+function getCourseSortText(course: StructureCourse, classNames: Map<string, string>): string {
+  const [className] = course.audiences.map(({ classId }) => classNames.get(classId) ?? '').sort();
+  return `${className} ${course.subjectName} ${course.audienceName}`;
+}
+
 function listSubjects(db: Database): Promise<SchoolStructure['subjects']> {
   return db
     .selectFrom('subject')
@@ -159,11 +165,7 @@ export const getSchoolStructureHandler = defineHandler(
         ({ name, classId }) => `${classNames.get(classId ?? '') ?? name} ${name}`,
         country,
       ),
-      courses: sortByText(
-        courses,
-        (course) => `${course.audienceName} ${course.subjectName}`,
-        country,
-      ),
+      courses: sortByText(courses, (course) => getCourseSortText(course, classNames), country),
       subjects: sortNamed(subjects),
       suggestedSubjects: sortNamed(suggestedSubjects),
       rooms: sortNamed(rooms),

@@ -211,6 +211,21 @@ test('a course can narrow to a group only if no record is hidden', async () => {
   expect(await listRosterNames(school.courses.math.id, TOMORROW)).toEqual(['Eva', 'Jan']);
 });
 
+test('a course cannot drop a student who has only a final grade in it', async () => {
+  const { id: courseId, subjectId } = school.courses.math;
+  await school.insertRow('finalGrade', {
+    semesterId: school.firstSemester.id,
+    studentId: school.jan.id,
+    courseId,
+    subjectId,
+    final: '2',
+    updatedBy: school.mathTeacher.id,
+    updatedAt: server.services.clock(),
+  });
+  const audiences = [{ classId: school.classA.id, groupId: school.group.id }];
+  await expect(changeCourse({ audiences })).rejects.toThrow(/audience_has_records.*Jan Chalupa/);
+});
+
 test('a new teacher takes over the timetabled lessons from the date on', async () => {
   await changeCourse({ teacherIds: [school.englishTeacher.id] });
   expect(await listMathTeacherIds()).toEqual([school.mathTeacher.id, school.englishTeacher.id]);

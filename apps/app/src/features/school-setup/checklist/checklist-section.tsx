@@ -87,6 +87,7 @@ function StepRow({ step, isNext }: { step: Step; isNext: boolean }): ReactNode {
   const startDate =
     useProfile().semesters.find((semester) => semester.schoolYearId === schoolYearId)?.startDate ??
     today;
+  const isWideLayout = useIsWideLayout();
   const pendingTone = isNext ? 'primary' : 'neutral';
 
   function openStep(): void {
@@ -99,12 +100,17 @@ function StepRow({ step, isNext }: { step: Step; isNext: boolean }): ReactNode {
 
   return (
     <ListRow
-      leading={<IconTile icon={step.icon} tone={step.isDone ? 'success' : pendingTone} />}
+      leading={
+        <IconTile
+          icon={step.isDone ? Check : step.icon}
+          tone={step.isDone ? 'success' : pendingTone}
+        />
+      }
       title={t(step.id)}
       subtitle={
         step.isDone ? t(`${step.id}Summary`, { count: step.count ?? 0 }) : t(`${step.id}Hint`)
       }
-      trailing={step.isDone && <Badge tone="success" icon={Check} label={common('done')} />}
+      trailing={step.isDone && isWideLayout && <Badge tone="success" label={common('done')} />}
       onPress={openStep}
     />
   );
