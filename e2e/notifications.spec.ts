@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { createAssessment } from '@sis/contract/grades';
 import { getNotificationPreferences, NOTIFICATION_PAGE_SIZE } from '@sis/contract/notifications';
 import { ensureTestAccount } from '@sis/server/test/test-accounts';
+import { createTestAssignment } from '@sis/server/test/test-assignments';
 import { createAssessmentInput } from '@sis/server/test/test-grades';
 import { notifyUser } from '@sis/server/test/test-notifications';
 import { TEST_TODAY } from '@sis/server/test/test-server';
@@ -53,6 +54,29 @@ test('an open Grades screen shows a new grade, and its notification opens the su
   await page.getByRole('button', { name: /Nová známka.*Matematika · Zlomky/ }).click();
   await expect(page.getByRole('heading', { name: 'Matematika' })).toBeVisible();
   await expect(page).toHaveURL(new RegExp(`/grades/subjects/${school.subjects.math.id}`));
+});
+
+test('the notification of an assignment opens it', async ({ signInAs, server, school }) => {
+  await createTestAssignment(server, school);
+  const page = await signInAs(school.eva, { path: '/notifications' });
+
+  await page.getByRole('button', { name: /Nový úkol.*Zlomky/ }).click();
+
+  await expect(page.getByText('Cvičení 4 a 5.')).toBeVisible();
+});
+
+test('a browser that has not decided on the permission offers to allow it', async ({
+  signInAs,
+  school,
+}) => {
+  const page = await signInAs(school.parent, { path: '/notifications' });
+  const allowButton = page.getByRole('button', { name: 'Povolit' });
+  await expect(allowButton).toBeVisible();
+  await page.context().grantPermissions(['notifications']);
+
+  await allowButton.click();
+
+  await expect(allowButton).toBeHidden();
 });
 
 test('opening a notification about a child selects that child', async ({
