@@ -187,7 +187,7 @@ export const listStudentExcuses = defineRoute({
 });
 
 export const listExcuseQueue = defineRoute({
-  summary: 'A page of the excuses that the caller may decide, each with its recorded lessons',
+  summary: 'A page of the excuses that the caller may decide; pending ones with their lessons',
   method: 'GET',
   path: '/excuses',
   access: STAFF_ROLES,

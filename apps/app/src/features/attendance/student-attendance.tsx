@@ -9,7 +9,7 @@ import { Row } from '../../ui/layout.tsx';
 import { SegmentedControl } from '../../ui/segmented-control.tsx';
 import { StatTile } from '../../ui/stat-tile.tsx';
 import { StudentExcuseList } from '../excuses/excuse-list.tsx';
-import { StudentNotices } from '../excuses/warnings/student-notices.tsx';
+import { StatutoryWarnings, StudentNotices } from '../excuses/warnings/student-notices.tsx';
 import { DayList } from './day-list.tsx';
 import { SubjectList } from './subject-list.tsx';
 import { useAttendanceTexts } from './texts.ts';
@@ -53,6 +53,7 @@ export function StudentAttendance({ studentId, excuseButton }: StudentAttendance
               <StatTile label={t('late')} value={totals.lateCount} />
             </Row>
             {excuseButton}
+            <StatutoryWarnings warnings={noticesQuery.data?.warnings ?? []} />
             <SegmentedControl
               label={t('view')}
               options={VIEWS.map((value) => ({ value, label: t(value) }))}

@@ -6,19 +6,16 @@ import { useFormatters } from '../../i18n/format.ts';
 import { Row, Stack } from '../../ui/layout.tsx';
 import { Text } from '../../ui/text.tsx';
 import { PeriodChip } from '../attendance/status.tsx';
-
-interface AffectedLessonsProps {
-  lessons: AffectedLesson[];
-  emptyMessage: string;
-}
+import { useExcuseTexts } from './texts.ts';
 
 /** One row of chips for each day. */
-export function AffectedLessons({ lessons, emptyMessage }: AffectedLessonsProps): ReactNode {
+export function AffectedLessons({ lessons }: { lessons: AffectedLesson[] }): ReactNode {
+  const t = useExcuseTexts();
   const { formatDate } = useFormatters();
   if (lessons.length === 0) {
     return (
       <Text variant="caption" color="muted">
-        {emptyMessage}
+        {t('noLessons')}
       </Text>
     );
   }

@@ -50,7 +50,7 @@ function ExcuseContent({ excuse }: { excuse: ExcuseDetail }): ReactNode {
       </Card>
       <Section title={t('affectedLessons')}>
         <Card>
-          <AffectedLessons lessons={excuse.lessons} emptyMessage={t('noLessons')} />
+          <AffectedLessons lessons={excuse.lessons} />
           {excuse.lessons.some(({ status }) => status === null) && (
             <Text variant="caption" color="muted">
               {t('unrecordedHint')}

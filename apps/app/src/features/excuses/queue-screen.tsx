@@ -27,7 +27,6 @@ import { useClassOptions } from './use-class-options.ts';
 const ALL_CLASSES = 'all';
 
 function PendingExcuseCard({ excuse }: { excuse: ExcuseDetail }): ReactNode {
-  const t = useExcuseTexts();
   const { navigate } = useNavigator();
   const range = useRangeFormatter()(excuse);
   return (
@@ -40,7 +39,7 @@ function PendingExcuseCard({ excuse }: { excuse: ExcuseDetail }): ReactNode {
       />
       <Stack style={styles.cardBody}>
         <ExcuseSummary excuse={excuse} />
-        <AffectedLessons lessons={excuse.lessons} emptyMessage={t('noRecordedLessons')} />
+        <AffectedLessons lessons={excuse.lessons} />
         <Row>
           <RejectButton excuse={excuse} />
           <ApproveButton excuse={excuse} />

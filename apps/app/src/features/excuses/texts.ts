@@ -45,11 +45,6 @@ export const useExcuseTexts = defineTexts('excuses', {
     sk: 'V tomto čase nie je žiadne vyučovanie.',
     en: 'There are no lessons at this time.',
   },
-  noRecordedLessons: {
-    cs: 'Žádná hodina zatím není zapsaná. Schválení platí i pro absence zapsané později.',
-    sk: 'Žiadna hodina zatiaľ nie je zapísaná. Schválenie platí aj pre absencie zapísané neskôr.',
-    en: 'No lesson is recorded yet. An approval also covers absences that are recorded later.',
-  },
   noExcuses: {
     cs: 'V tomto pololetí žádné omluvenky',
     sk: 'V tomto polroku žiadne ospravedlnenky',

@@ -128,13 +128,28 @@ describe('the queue', () => {
   const listQueue = (input = {}) =>
     client.call(school.admin, listExcuseQueue, { view: 'pending', pageIndex: 0, ...input });
 
-  test('an excuse is listed with the recorded lessons that it covers', async () => {
+  test('an excuse is listed with the lessons that it covers, recorded or not', async () => {
     await insertMark({ course: 'czech' });
     await insertMark();
     await client.submit({ fromPeriod: 2 });
     expect((await listQueue()).excuses).toMatchObject([
-      { fromPeriodLabel: '2', lessons: [{ subjectCode: 'M', status: 'absent' }] },
+      {
+        fromPeriodLabel: '2',
+        lessons: [
+          { subjectCode: 'M', status: 'absent' },
+          { subjectCode: 'AJ', status: null },
+        ],
+      },
     ]);
+  });
+
+  test("a student is not listed with the lessons of a classmate's group", async () => {
+    await client.submit();
+    await client.submit({ studentIds: [school.jan.id] }, school.otherParent);
+    const { lessons } = (await listQueue()).excuses.find(
+      ({ studentId }) => studentId === school.jan.id,
+    );
+    expect(lessons.map(({ subjectCode }) => subjectCode)).toEqual(['ČJ', 'M']);
   });
 
   test('the class filter leaves out other classes', async () => {

@@ -6,41 +6,22 @@ import {
   listExcuseQueue,
   listStudentExcuses,
 } from '@sis/contract/excuses';
-import { coversLesson } from '@sis/rules/excuses';
 import { sql } from 'kysely';
 import { canSeeWholeRecord } from '../../access/actor.ts';
 import { defineHandler } from '../../http/handler.ts';
-import { resolveLessons } from '../timetable/resolve-lessons.ts';
+import { addAffectedLessons } from './affected-lessons.ts';
 import { isPending } from './expressions.ts';
-import { listRecordedLessons, loadExcuses, selectExcuses } from './select-excuses.ts';
+import { loadExcuses, selectExcuses } from './select-excuses.ts';
 
 const EXCUSES_PER_PAGE = 20;
 
 export const getExcuseHandler = defineHandler(getExcuse, async ({ excuseId }, context) => {
-  const [excuse] = await loadExcuses(selectExcuses(context).where('excuse.id', '=', excuseId));
+  const excuses = await loadExcuses(selectExcuses(context).where('excuse.id', '=', excuseId));
+  const [excuse] = await addAffectedLessons(context, excuses);
   if (!excuse) {
     throw createError('not_found');
   }
-  const { studentId, fromDate, toDate } = excuse;
-  const [lessonsByExcuseId, timetabledLessons] = await Promise.all([
-    listRecordedLessons(context, [excuseId]),
-    resolveLessons(context.db, { studentId, fromDate, toDate }),
-  ]);
-  const recordedLessons = lessonsByExcuseId.get(excuseId) ?? [];
-  const recordedKeys = new Set(recordedLessons.map(({ entryId, date }) => entryId + date));
-  const unrecordedLessons = timetabledLessons
-    .filter(({ entryId, date, isCancelled }) => !isCancelled && !recordedKeys.has(entryId + date))
-    .filter(({ date, period }) => coversLesson(excuse, date, period.number))
-    .map(({ period, ...lesson }) => ({
-      ...lesson,
-      periodNumber: period.number,
-      periodLabel: period.label,
-      status: null,
-    }));
-  const lessons = [...recordedLessons, ...unrecordedLessons].sort(
-    (left, right) => left.date.localeCompare(right.date) || left.periodNumber - right.periodNumber,
-  );
-  return { ...excuse, lessons };
+  return excuse;
 });
 
 export const listStudentExcusesHandler = defineHandler(
@@ -91,17 +72,12 @@ export const listExcuseQueueHandler = defineHandler(listExcuseQueue, async (inpu
       .limit(EXCUSES_PER_PAGE)
       .offset(pageIndex * EXCUSES_PER_PAGE),
   );
-  const lessonsByExcuseId = await listRecordedLessons(
-    context,
-    excuses.map(({ id }) => id),
-  );
   return {
     pageIndex,
     pageCount,
-    excuses: excuses.map((excuse) => ({
-      ...excuse,
-      lessons: lessonsByExcuseId.get(excuse.id) ?? [],
-    })),
+    excuses: isPendingView
+      ? await addAffectedLessons(context, excuses)
+      : excuses.map((excuse) => ({ ...excuse, lessons: [] })),
   };
 });
 

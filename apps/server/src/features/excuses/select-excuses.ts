@@ -1,5 +1,4 @@
-import type { AffectedLesson, Excuse } from '@sis/contract/excuses';
-import { groupBy } from '@sis/rules/collections';
+import type { Excuse } from '@sis/contract/excuses';
 import type { ExcuseRange } from '@sis/rules/excuses';
 import {
   type AliasableExpression,
@@ -9,11 +8,9 @@ import {
   sql,
 } from 'kysely';
 import { jsonObjectFrom } from 'kysely/helpers/postgres';
-import { isAnyOf, isRowValidOn } from '../../db/expressions.ts';
+import { isRowValidOn } from '../../db/expressions.ts';
 import type { Tables } from '../../db/tables.ts';
 import type { ActorContext } from '../../http/handler.ts';
-import { coversAttendance } from '../../system/excuses/covers-attendance.ts';
-import { attendanceStatus } from '../attendance/expressions.ts';
 
 type ExcuseQuery = SelectQueryBuilder<
   Tables & { currentClass: Nullable<Tables['class']> },
@@ -71,31 +68,4 @@ export async function loadExcuses(query: ExcuseQuery): Promise<(Excuse & ExcuseR
     submittedAt: excuse.submittedAt.toISOString(),
     decidedAt: excuse.decidedAt?.toISOString() ?? null,
   }));
-}
-
-/** Lists the recorded lessons that each excuse covers, by excuse id. */
-export async function listRecordedLessons(
-  { db }: ActorContext,
-  excuseIds: string[],
-): Promise<Map<string, (AffectedLesson & { periodNumber: number })[]>> {
-  const lessons = await db
-    .selectFrom('excuse')
-    .innerJoin('resolvedAttendance as attendance', (join) => join.on(coversAttendance))
-    .innerJoin('course', 'course.id', 'attendance.courseId')
-    .innerJoin('subject', 'subject.id', 'course.subjectId')
-    .select([
-      'excuse.id as excuseId',
-      'attendance.entryId',
-      'attendance.date',
-      'attendance.periodNumber',
-      'attendance.periodLabel',
-      'subject.name as subjectName',
-      'subject.shortCode as subjectCode',
-      attendanceStatus,
-    ])
-    .where(isAnyOf('excuse.id', excuseIds))
-    .orderBy('attendance.date')
-    .orderBy('attendance.periodNumber')
-    .execute();
-  return groupBy(lessons, ({ excuseId }) => excuseId);
 }

@@ -2,6 +2,7 @@ import { MAX_REASON_LENGTH } from '@sis/contract/excuses';
 import { addDays, isIsoDate } from '@sis/rules/dates';
 import type { ReactNode } from 'react';
 import { useCommonTexts } from '../../../i18n/common-texts.ts';
+import { useFormatters } from '../../../i18n/format.ts';
 import { useToday } from '../../../shell/school-time.ts';
 import { Button } from '../../../ui/button.tsx';
 import { Card } from '../../../ui/card.tsx';
@@ -30,6 +31,7 @@ interface DaysCardProps {
 export function DaysCard({ form, suggestedRange }: DaysCardProps): ReactNode {
   const t = useExcuseFormTexts();
   const common = useCommonTexts();
+  const { formatDate } = useFormatters();
   const formatRange = useRangeFormatter();
   const today = useToday();
   const tomorrow = addDays(today, 1);
@@ -40,6 +42,10 @@ export function DaysCard({ form, suggestedRange }: DaysCardProps): ReactNode {
   ];
   if (suggestedRange && suggestedRange.fromDate < today) {
     ranges.push({ ...suggestedRange, label: formatRange(suggestedRange) });
+  }
+
+  function formatDay(date: string): string | undefined {
+    return isIsoDate(date) ? formatDate(date, 'weekdayDate') : undefined;
   }
 
   function setRange(range: DateRange): void {
@@ -63,10 +69,15 @@ export function DaysCard({ form, suggestedRange }: DaysCardProps): ReactNode {
       />
       <Row align="flex-start">
         <Stack flex={1}>
-          <DateField label={t('fromDate')} {...form.bindField('fromDate')} onChange={setFromDate} />
+          <DateField
+            label={t('fromDate')}
+            hint={formatDay(fromDate)}
+            {...form.bindField('fromDate')}
+            onChange={setFromDate}
+          />
         </Stack>
         <Stack flex={1}>
-          <DateField label={t('toDate')} {...form.bindField('toDate')} />
+          <DateField label={t('toDate')} hint={formatDay(toDate)} {...form.bindField('toDate')} />
         </Stack>
       </Row>
       {isIsoDate(fromDate) && <ClosedSemesterNotice fromDate={fromDate} toDate={toDate} />}

@@ -66,26 +66,29 @@ interface StudentNoticesProps {
 }
 
 export function StudentNotices({ notices, isSemesterOpen }: StudentNoticesProps): ReactNode {
-  const t = useWarningTexts();
-  const formatWarnings = useWarningFormatter();
   const canSubmit = useCanSubmitExcuse() && isSemesterOpen;
   return (
     <>
       <UnexcusedHoursBanner {...notices} />
-      {WARNING_GROUPS.map((group) => {
-        const sentences = formatWarnings(notices.warnings, group);
-        return (
-          sentences.length > 0 && (
-            <Banner
-              key={group.name}
-              tone={group.tone}
-              title={t(`${group.name}Title`)}
-              message={[...sentences, t(`${group.name}Advice`)].join(' ')}
-            />
-          )
-        );
-      })}
       {canSubmit && notices.absenceToExcuse && <MissingExcuseBanner {...notices.absenceToExcuse} />}
     </>
   );
+}
+
+export function StatutoryWarnings({ warnings }: Pick<AbsenceNotices, 'warnings'>): ReactNode {
+  const t = useWarningTexts();
+  const formatWarnings = useWarningFormatter();
+  return WARNING_GROUPS.map((group) => {
+    const sentences = formatWarnings(warnings, group);
+    return (
+      sentences.length > 0 && (
+        <Banner
+          key={group.name}
+          tone={group.tone}
+          title={t(`${group.name}Title`)}
+          message={[...sentences, t(`${group.name}Advice`)].join(' ')}
+        />
+      )
+    );
+  });
 }
