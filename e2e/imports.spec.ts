@@ -131,6 +131,14 @@ test('a teacher who changed her name is matched by the admin', async ({ signInAs
   await expect(page.getByRole('group', { name: 'Beze změny: 1' })).toBeVisible();
 });
 
+test('a group with no students leads to the list of groups', async ({ signInAs, school }) => {
+  const page = await signInAs(school.admin, { path: IMPORT_PATH });
+  await uploadFile(page, 'Nahrát rozvrh', createBakalariXml([{ group: 'NEM' }]));
+  await confirmImport(page);
+  await page.getByRole('button', { name: 'Naplnit' }).click();
+  await expect(page.getByRole('button', { name: /NEM/ })).toBeVisible();
+});
+
 test('a second Bakaláři week joins the first', async ({ signInAs, school }) => {
   const page = await signInAs(school.admin, { path: IMPORT_PATH });
   await uploadFile(page, 'Nahrát rozvrh', createBakalariXml([{ className: '9.C' }]));

@@ -57,17 +57,26 @@ function NextSteps({ kind }: { kind: ImportKind }): ReactNode {
       {kind === 'people' ? (
         <Button
           label={t('openInvitations')}
+          style={styles.nextStep}
           onPress={() => navigate('Admin', { section: 'invitations' })}
         />
       ) : (
-        <Button variant="soft" label={t('openTimetable')} onPress={() => navigate('Timetable')} />
+        <Button
+          variant="soft"
+          label={t('openTimetable')}
+          style={styles.nextStep}
+          onPress={() => navigate('Timetable')}
+        />
       )}
     </Row>
   );
 }
 
 /** Shows why the import cannot run beside its button, where it stays in view while options change. */
-function ConfirmBar({ state }: { state: ImportState<unknown> }): ReactNode {
+function ConfirmBar({
+  state,
+  totals,
+}: Pick<ImportFrameProps<unknown>, 'state' | 'totals'>): ReactNode {
   const t = useImportTexts();
   const common = useCommonTexts();
   const formatNotice = useNoticeFormatter();
@@ -91,14 +100,22 @@ function ConfirmBar({ state }: { state: ImportState<unknown> }): ReactNode {
   if (preview?.refusal) {
     return <Banner tone="danger" title={t('refused')} message={formatNotice(preview.refusal)} />;
   }
+  const totalsText = Object.entries(totals)
+    .flatMap(([label, count]) => (count ? `${label}: ${count}` : []))
+    .join(' · ');
   return (
-    <Button
-      label={t(preview ? 'confirm' : 'reading')}
-      disabled={!isCurrent}
-      isBusy={state.isImporting}
-      style={styles.confirmButton}
-      onPress={state.confirmImport}
-    />
+    <Row wrap>
+      <Text variant="label" color="muted" style={styles.totals}>
+        {totalsText}
+      </Text>
+      <Button
+        label={t(preview ? 'confirm' : 'reading')}
+        disabled={!isCurrent}
+        isBusy={state.isImporting}
+        style={styles.confirmButton}
+        onPress={state.confirmImport}
+      />
+    </Row>
   );
 }
 
@@ -106,6 +123,8 @@ interface ImportFrameProps<Summary> {
   kind: ImportKind;
   state: ImportState<Summary>;
   fileCard: ReactNode;
+  /** The main counts by label. They stay beside the button, because on a phone the preview is out of view. */
+  totals: Record<string, number | undefined>;
   renderSummary: (summary: Summary) => ReactNode;
   /** The options of the import. */
   children: ReactNode;
@@ -116,6 +135,7 @@ export function ImportFrame<Summary extends { schoolYearName: string }>({
   kind,
   state,
   fileCard,
+  totals,
   renderSummary,
   children,
 }: ImportFrameProps<Summary>): ReactNode {
@@ -141,7 +161,7 @@ export function ImportFrame<Summary extends { schoolYearName: string }>({
       width="wide"
       footer={
         <Stack flex={1}>
-          <ConfirmBar state={state} />
+          <ConfirmBar state={state} totals={totals} />
         </Stack>
       }
     >
@@ -162,8 +182,10 @@ export function ImportFrame<Summary extends { schoolYearName: string }>({
 }
 
 const styles = StyleSheet.create({
-  fileName: { flexGrow: 1, flexShrink: 1, flexBasis: 220 },
+  fileName: { flexGrow: 100, flexShrink: 1, flexBasis: 220 },
   column: { flexGrow: 1, flexShrink: 1, flexBasis: 380 },
+  nextStep: { flexGrow: 1 },
   outdated: { opacity: DISABLED_OPACITY },
-  confirmButton: { width: '100%', maxWidth: 420, alignSelf: 'flex-end' },
+  totals: { flexGrow: 100, flexShrink: 1, flexBasis: 300 },
+  confirmButton: { flexGrow: 1, flexBasis: 240 },
 });

@@ -11,6 +11,7 @@ import { SelectPill } from '../../ui/select.tsx';
 import { ColumnEditor } from './column-editor.tsx';
 import { FileCard, ImportFrame } from './import-frame.tsx';
 import { PeopleSummaryView } from './people-summary.tsx';
+import { useImportTexts } from './texts.ts';
 import { useImport } from './use-import.ts';
 
 /** Lists the school years whose teaching has not ended. The first is the server's default. */
@@ -22,6 +23,7 @@ function useSchoolYearOptions(): Option<string>[] {
 }
 
 function PeopleImport({ fileId, fileName }: ScreenParams['PeopleImport']): ReactNode {
+  const t = useImportTexts();
   const common = useCommonTexts();
   const schoolYearOptions = useSchoolYearOptions();
   const [input, setInput] = useState<Input<typeof previewPeopleFile>>({ fileId, corrections: [] });
@@ -29,6 +31,7 @@ function PeopleImport({ fileId, fileName }: ScreenParams['PeopleImport']): React
     requestPreview: useMutation(previewPeopleFile).mutate,
     requestImport: useMutation(confirmPeopleImport).mutate,
   });
+  const summary = state.preview?.summary;
 
   const fileCard = (
     <FileCard kind="people" name={fileName}>
@@ -47,6 +50,12 @@ function PeopleImport({ fileId, fileName }: ScreenParams['PeopleImport']): React
       kind="people"
       state={state}
       fileCard={fileCard}
+      totals={{
+        [t('newStudents')]: summary?.added.students.length,
+        [t('newParents')]: summary?.added.parents.length,
+        [t('newTeachers')]: summary?.added.teachers.length,
+        [t('changes')]: summary?.changed.length,
+      }}
       renderSummary={(summary) => <PeopleSummaryView summary={summary} />}
     >
       <ColumnEditor

@@ -103,6 +103,11 @@ function TimetableImport({ fileId, fileName }: ScreenParams['TimetableImport']):
       kind="timetable"
       state={state}
       fileCard={fileCard}
+      totals={{
+        [t('newLessons')]: summary?.lessons.added.length,
+        [t('changedLessons')]: summary?.lessons.changed.length,
+        [t('endedLessons')]: summary?.lessons.ended.length,
+      }}
       renderSummary={(shownSummary) => (
         <TimetableSummaryView summary={shownSummary} isSaved={state.result !== undefined} />
       )}

@@ -3,6 +3,7 @@ import { addDays, getWeekStart } from '@sis/rules/dates';
 import type { ReactNode } from 'react';
 import { useFormatters } from '../../i18n/format.ts';
 import { useNavigator } from '../../shell/navigation.ts';
+import { useProfile } from '../../shell/profile-context.ts';
 import { Banner } from '../../ui/banner.tsx';
 import { Button } from '../../ui/button.tsx';
 import { Row } from '../../ui/layout.tsx';
@@ -12,20 +13,23 @@ import { useImportTexts } from './texts.ts';
 import { useTimetableImportTexts } from './timetable-texts.ts';
 import { useNoticeFormatter } from './use-notice-formatter.ts';
 
-function EmptyGroupsBanner({ count }: { count: number }): ReactNode {
+function EmptyGroupsBanner({ summary }: { summary: TimetableSummary }): ReactNode {
+  const schoolYearId = useProfile().semesters.find(
+    ({ schoolYearName }) => schoolYearName === summary.schoolYearName,
+  )?.schoolYearId;
   const t = useTimetableImportTexts();
   const { navigate } = useNavigator();
   return (
     <Banner
       tone="warning"
-      title={t('emptyGroupCount', { count })}
+      title={t('emptyGroupCount', { count: summary.emptyGroups.length })}
       message={t('emptyGroupsHint')}
       action={
         <Button
           variant="card"
           tone="warning"
           label={t('fillGroups')}
-          onPress={() => navigate('Admin', { section: 'classes' })}
+          onPress={() => navigate('Admin', { section: 'classes', list: 'groups', schoolYearId })}
         />
       }
     />
@@ -85,7 +89,7 @@ export function TimetableSummaryView({ summary, isSaved }: TimetableSummaryViewP
   ];
   return (
     <>
-      {isSaved && emptyGroups.length > 0 && <EmptyGroupsBanner count={emptyGroups.length} />}
+      {isSaved && emptyGroups.length > 0 && <EmptyGroupsBanner summary={summary} />}
       <Row align="stretch">
         <StatTile label={t('newLessons')} value={lessons.added.length} />
         <StatTile label={t('changedLessons')} value={lessons.changed.length} />

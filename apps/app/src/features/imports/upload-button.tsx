@@ -42,6 +42,7 @@ export function UploadButton({
         progress === null ? label : fileTexts('uploading', { percent: Math.round(progress * 100) })
       }
       isBusy={progress !== null}
+      style={{ flexGrow: 1 }}
       onPress={() => pickAndUpload().catch(showErrorToast)}
     />
   );

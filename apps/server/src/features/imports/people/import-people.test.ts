@@ -1,4 +1,5 @@
 import { afterAll, beforeEach, describe, expect, test } from 'vitest';
+import { insertAttendance } from '../../../../test/test-records.ts';
 import { createTestSchool } from '../../../../test/test-school.ts';
 import { createTestServer, TEST_NOW, TEST_TODAY } from '../../../../test/test-server.ts';
 import { findUserActor } from '../../../system/actors.ts';
@@ -128,6 +129,16 @@ describe('a student', () => {
       { classId: school.classB.id, validFrom: TEST_TODAY, validTo: null },
     ]);
     expect(await listDatedRows('groupMember', school.eva)).toMatchObject([{ validTo: YESTERDAY }]);
+  });
+
+  test('whose attendance is recorded today is transferred tomorrow', async () => {
+    await insertAttendance(server, school);
+    await importStudents(`7.B;${EVA}`);
+    expect(await listDatedRows('enrollment', school.eva)).toMatchObject([
+      { validTo: TEST_TODAY },
+      { validFrom: '2027-01-13' },
+    ]);
+    expect(await listDatedRows('groupMember', school.eva)).toMatchObject([{ validTo: TEST_TODAY }]);
   });
 
   test('listed in the summer holidays joins the next school year', async () => {

@@ -5,7 +5,7 @@ import { createError } from '../notices.ts';
 import type { ClassResolver } from './class-resolver.ts';
 import type { PlannedStudent } from './plan-students.ts';
 import { type ImportPlan, reportChange } from './plan.ts';
-import { isValidOnOrAfter, type Row } from './snapshot.ts';
+import { getChangeDate, isValidOnOrAfter, type Row } from './snapshot.ts';
 
 export interface EnrolledStudent extends PlannedStudent {
   schoolClass: Row<'class'>;
@@ -18,15 +18,16 @@ export function planEnrollments(
   students: PlannedStudent[],
   resolver: ClassResolver,
 ): EnrolledStudent[] {
-  const { classes, effectiveDate, enrollmentsByStudentId, schoolYear } = plan.school;
+  const { classes, enrollmentsByStudentId, schoolYear } = plan.school;
   const classesById = new Map(classes.map((schoolClass) => [schoolClass.id, schoolClass]));
 
   return students.map(({ person, user }) => {
+    const changeDate = getChangeDate(plan.school, user.id);
     const yearEnrollments = (enrollmentsByStudentId.get(user.id) ?? []).filter(({ classId }) =>
       classesById.has(classId),
     );
     const openEnrollments = yearEnrollments
-      .filter((row) => isValidOnOrAfter(row, effectiveDate))
+      .filter((row) => isValidOnOrAfter(row, changeDate))
       .sort((left, right) => left.validFrom.localeCompare(right.validFrom));
     const currentClass = classesById.get(openEnrollments[0]?.classId ?? '');
     const schoolClass =
@@ -37,7 +38,7 @@ export function planEnrollments(
 
     let enrollment = openEnrollments.find(({ classId }) => classId === schoolClass.id);
     if (!enrollment) {
-      const validFrom = yearEnrollments.length === 0 ? schoolYear.startDate : effectiveDate;
+      const validFrom = yearEnrollments.length === 0 ? schoolYear.startDate : changeDate;
       enrollment = addEnrollment(plan, { studentId: user.id, classId: schoolClass.id, validFrom });
       reportChange(plan, user, {
         field: 'class',

@@ -3,7 +3,7 @@ import { addDays, type IsoDate } from '@sis/rules/dates';
 import type { ClassResolver } from './class-resolver.ts';
 import type { EnrolledStudent } from './plan-enrollments.ts';
 import { type ImportPlan, reportChange } from './plan.ts';
-import { isValidOnOrAfter, type Row, type User } from './snapshot.ts';
+import { getChangeDate, isValidOnOrAfter, type Row, type User } from './snapshot.ts';
 
 /**
  * Adds students to their listed groups. A list may cover only some groups, so a membership ends
@@ -14,7 +14,7 @@ export function planMemberships(
   students: EnrolledStudent[],
   resolver: ClassResolver,
 ): void {
-  const { effectiveDate, groups, membershipsByStudentId } = plan.school;
+  const { groups, membershipsByStudentId } = plan.school;
   const groupsById = new Map(groups.map((group) => [group.id, group]));
   const filledGroupIds = new Set(
     [...membershipsByStudentId.values()].flat().map(({ groupId }) => groupId),
@@ -28,20 +28,19 @@ export function planMemberships(
   const coveredGroups = new Set(listings.flatMap(({ listedGroups }) => [...listedGroups]));
 
   for (const { user, schoolClass, enrollment, listedGroups } of listings) {
+    const changeDate = getChangeDate(plan.school, user.id);
     const memberships = membershipsByStudentId.get(user.id) ?? [];
-    const openMemberships = memberships.filter((row) => isValidOnOrAfter(row, effectiveDate));
+    const openMemberships = memberships.filter((row) => isValidOnOrAfter(row, changeDate));
     const isNewInClass = plan.enrollments.inserted.has(enrollment);
     const hasLeftGroup = (group: Row<'studentGroup'>): boolean =>
       group.classId !== null && group.classId !== schoolClass.id
         ? isNewInClass
         : listedGroups.size > 0 && coveredGroups.has(group) && !listedGroups.has(group);
 
-    for (const membership of openMemberships.filter(
-      ({ validFrom }) => validFrom <= effectiveDate,
-    )) {
+    for (const membership of openMemberships.filter(({ validFrom }) => validFrom <= changeDate)) {
       const group = groupsById.get(membership.groupId);
       if (group && hasLeftGroup(group)) {
-        membership.validTo = addDays(effectiveDate, -1);
+        membership.validTo = addDays(changeDate, -1);
         plan.memberships.updated.add(membership);
         reportChange(plan, user, { field: 'group', from: group.name, to: null });
       }
@@ -52,7 +51,7 @@ export function planMemberships(
       if (!openMemberships.some(({ groupId }) => groupId === group.id)) {
         // Filling an empty group completes past rosters; joining a filled one must not alter them.
         const isBackdated = isNewInClass || (!isMoving && !filledGroupIds.has(group.id));
-        addMembership(plan, user, group, isBackdated ? enrollment.validFrom : effectiveDate);
+        addMembership(plan, user, group, isBackdated ? enrollment.validFrom : changeDate);
       }
     }
   }

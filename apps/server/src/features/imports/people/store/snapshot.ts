@@ -1,7 +1,8 @@
 import { groupBy } from '@sis/rules/collections';
-import type { IsoDate } from '@sis/rules/dates';
+import { addDays, type IsoDate } from '@sis/rules/dates';
 import type { Selectable } from 'kysely';
 import type { Actor } from '../../../../access/actor.ts';
+import { isAnyOf } from '../../../../db/expressions.ts';
 import type { Database, Tables } from '../../../../db/tables.ts';
 import { createError } from '../notices.ts';
 
@@ -30,6 +31,8 @@ export interface SchoolSnapshot {
   /** The day on which changes take effect: today, or the first day of a future school year. */
   effectiveDate: IsoDate;
   users: User[];
+  /** Students whose attendance is already recorded on `effectiveDate`. */
+  recordedStudentIds: Set<string>;
   classes: Row<'class'>[];
   groups: Row<'studentGroup'>[];
   enrollmentsByStudentId: Map<string, Row<'enrollment'>[]>;
@@ -57,12 +60,27 @@ export async function loadSnapshot(
   if (!schoolYear) {
     throw createError('noSchoolYear', {});
   }
+  const effectiveDate = today < schoolYear.startDate ? schoolYear.startDate : today;
+  const users = await db.selectFrom('user').select(USER_COLUMNS).orderBy('id').execute();
+  const attendance = await db
+    .selectFrom('attendance')
+    .select('studentId')
+    .distinct()
+    .where(
+      isAnyOf(
+        'studentId',
+        users.map(({ id }) => id),
+      ),
+    )
+    .where('date', '=', effectiveDate)
+    .execute();
   return {
     schoolId,
     schoolYear,
     today,
-    effectiveDate: today < schoolYear.startDate ? schoolYear.startDate : today,
-    users: await db.selectFrom('user').select(USER_COLUMNS).orderBy('id').execute(),
+    effectiveDate,
+    users,
+    recordedStudentIds: new Set(attendance.map(({ studentId }) => studentId)),
     classes: await db
       .selectFrom('class')
       .selectAll()
@@ -85,6 +103,14 @@ export async function loadSnapshot(
       await db.selectFrom('parentLink').selectAll().execute(),
     ),
   };
+}
+
+/** Returns the first day on which a student's class or groups can change without altering a recorded lesson. */
+export function getChangeDate(
+  { effectiveDate, recordedStudentIds }: SchoolSnapshot,
+  studentId: string,
+): IsoDate {
+  return recordedStudentIds.has(studentId) ? addDays(effectiveDate, 1) : effectiveDate;
 }
 
 function groupByStudentId<Item extends { studentId: string }>(items: Item[]): Map<string, Item[]> {
