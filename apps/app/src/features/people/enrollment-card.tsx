@@ -2,55 +2,37 @@ import { endEnrollment, enrollStudent, type Person } from '@sis/contract/people'
 import { addDays, type IsoDate } from '@sis/rules/dates';
 import { isValidOn } from '@sis/rules/occurrence';
 import { type ReactNode, useState } from 'react';
-import { useCommonTexts } from '../../i18n/common-texts.ts';
-import { formatDateParams } from '../../i18n/date-params.ts';
 import { useFormatters } from '../../i18n/format.ts';
-import type { RequestFailure } from '../../session/http-client.ts';
 import { useToday } from '../../shell/school-time.ts';
-import { useMutation } from '../../sync/use-mutation.ts';
 import { Badge } from '../../ui/badge.tsx';
 import { Button } from '../../ui/button.tsx';
 import { DateField } from '../../ui/date-field.tsx';
 import { useForm } from '../../ui/form.tsx';
 import { ListRow } from '../../ui/list-row.tsx';
 import { SelectField } from '../../ui/select.tsx';
-import { showToast } from '../../ui/toast.tsx';
 import { CardActions, CardNote, PersonCard } from './person-card.tsx';
 import type { PersonSheetProps } from './person-sheets.tsx';
 import { FormSheet } from './form-sheet.tsx';
 import { usePeopleTexts } from './texts.ts';
+import { useDatedMutation } from './use-dated-mutation.ts';
 import { useEnrollableClasses } from './use-enrollable-classes.ts';
 
 export function isEnrolledAfter({ enrollments }: Person, date: IsoDate): boolean {
   return enrollments.some(({ validTo }) => validTo === null || validTo > date);
 }
 
-/** Returns a function that closes the sheet once a save succeeds, and formats a refusal's dates. */
-function useSaveCompletion(onClose: () => void): (save: Promise<unknown>) => Promise<void> {
-  const common = useCommonTexts();
-  const { formatDate } = useFormatters();
-  return async (save) => {
-    await save.catch((failure: RequestFailure) =>
-      Promise.reject({ ...failure, params: formatDateParams(failure.params ?? {}, formatDate) }),
-    );
-    showToast(common('saved'));
-    onClose();
-  };
-}
-
 function TransferSheet({ person, onClose }: PersonSheetProps): ReactNode {
   const t = usePeopleTexts();
   const today = useToday();
   const classes = useEnrollableClasses();
-  const { mutate } = useMutation(enrollStudent);
-  const completeSave = useSaveCompletion(onClose);
+  const mutate = useDatedMutation(enrollStudent);
   const isTransfer = isEnrolledAfter(person, today);
   // Today's lessons of the old class may be waiting in a phone's queue.
   const defaultDate = isTransfer ? addDays(today, 1) : today;
   const form = useForm({
     schema: enrollStudent.input,
     initialValues: { userId: person.id, classId: '', startDate: defaultDate },
-    onSubmit: (values) => completeSave(mutate(values)),
+    onSubmit: (values) => mutate(values).then(onClose),
   });
 
   function selectClass(classId: string): void {
@@ -82,12 +64,11 @@ function TransferSheet({ person, onClose }: PersonSheetProps): ReactNode {
 
 function DepartureSheet({ person, onClose }: PersonSheetProps): ReactNode {
   const t = usePeopleTexts();
-  const { mutate } = useMutation(endEnrollment);
-  const completeSave = useSaveCompletion(onClose);
+  const mutate = useDatedMutation(endEnrollment);
   const form = useForm({
     schema: endEnrollment.input,
     initialValues: { userId: person.id, lastDate: useToday() },
-    onSubmit: (values) => completeSave(mutate(values)),
+    onSubmit: (values) => mutate(values).then(onClose),
   });
   return (
     <FormSheet title={t('leave')} subtitle={person.displayName} form={form} onClose={onClose}>

@@ -117,8 +117,8 @@ export const useInvitationTexts = defineTexts('invitations', {
     en: 'The account {{email}} loses access to this profile at once. The records stay.',
   },
   newInvitation: {
-    cs: 'Nová pozvánka půjde na {{email}}. Kdo ji přijme, uvidí i dosavadní zprávy tohoto profilu.',
-    sk: 'Nová pozvánka pôjde na {{email}}. Kto ju prijme, uvidí aj doterajšie správy tohto profilu.',
-    en: "A new invitation goes to {{email}}. Whoever accepts it also sees this profile's earlier messages.",
+    cs: 'Nová pozvánka půjde na {{email}}. Dosavadní soukromé zprávy už v profilu nebudou vidět.',
+    sk: 'Nová pozvánka pôjde na {{email}}. Doterajšie súkromné správy už v profile nebude vidieť.',
+    en: 'A new invitation goes to {{email}}. The profile will no longer show its earlier private messages.',
   },
 });

@@ -32,7 +32,7 @@ export function CardNote({ text }: { text: string }): ReactNode {
 
 export function FactRow({ label, value }: { label: string; value: string | null }): ReactNode {
   return (
-    <Row gap={16} align="flex-start" style={styles.row}>
+    <Row wrap gap={2} justify="space-between" style={styles.row}>
       <Text color="muted" style={styles.label}>
         {label}
       </Text>
@@ -45,6 +45,6 @@ export function FactRow({ label, value }: { label: string; value: string | null 
 
 const styles = StyleSheet.create({
   row: { paddingHorizontal: 16, paddingVertical: 12 },
-  label: { maxWidth: '60%' },
-  value: { flex: 1, textAlign: 'right' },
+  label: { marginRight: 16 },
+  value: { maxWidth: '100%' },
 });

@@ -18,6 +18,7 @@ import { showToast } from '../../ui/toast.tsx';
 import { PersonFields } from './person-fields.tsx';
 import { FormSheet } from './form-sheet.tsx';
 import { usePeopleTexts } from './texts.ts';
+import { useDatedMutation } from './use-dated-mutation.ts';
 import { useEnrollableClasses } from './use-enrollable-classes.ts';
 
 const ROLE_ORDER: Role[] = ['student', 'parent', 'teacher', 'admin'];
@@ -50,7 +51,7 @@ export function NewPersonSheet({
   const roleTexts = useRoleTexts();
   const today = useToday();
   const classes = useEnrollableClasses();
-  const { mutate } = useMutation(createPerson);
+  const mutate = useDatedMutation(createPerson);
   const form = useForm({
     schema: createPerson.input,
     initialValues: {

@@ -43,8 +43,8 @@ export const usePeopleTexts = defineTexts('people', {
   shortCode: { cs: 'Zkratka v rozvrhu', sk: 'Skratka v rozvrhu', en: 'Code in the timetable' },
   birthDate: { cs: 'Datum narození', sk: 'Dátum narodenia', en: 'Date of birth' },
   sex: { cs: 'Pohlaví', sk: 'Pohlavie', en: 'Sex' },
-  female: { cs: 'Dívka', sk: 'Dievča', en: 'Female' },
-  male: { cs: 'Chlapec', sk: 'Chlapec', en: 'Male' },
+  female: { cs: 'Ženské', sk: 'Ženské', en: 'Female' },
+  male: { cs: 'Mužské', sk: 'Mužské', en: 'Male' },
   emailHint: {
     cs: 'Na tuto adresu půjde pozvánka.',
     sk: 'Na túto adresu pôjde pozvánka.',

@@ -17,6 +17,7 @@ import { createTestSchool } from '../../../test/test-school.ts';
 import { raceTransactions } from '../../../test/races.ts';
 import { ensureTestAccount } from '../../../test/test-accounts.ts';
 import { listMailsTo } from '../../../test/test-invitations.ts';
+import { createMessenger } from '../../../test/test-messages.ts';
 import { createTestServer, TEST_NOW } from '../../../test/test-server.ts';
 
 const server = await createTestServer();
@@ -242,6 +243,17 @@ test('detaching an account signs it out and invites the new address', async () =
   await server.runJobs();
   await expect(parent.call(getProfile)).rejects.toThrow('unauthenticated');
   expect(listMailsTo(server, 'nova@example.org')).toHaveLength(1);
+});
+
+test('whoever gets a detached profile cannot read its earlier messages', async () => {
+  const teacher = createMessenger(server, school.classTeacher);
+  await ensureTestAccount(server.services, school.parent);
+  const conversation = await teacher.openDirect(school.parent);
+  await teacher.sendMessage(conversation, 'Před');
+  await admin.call(detachAccount, { userId: school.parent.id });
+  await teacher.sendMessage(conversation, 'Po');
+  expect(await createMessenger(server, school.parent).listBodies(conversation)).toEqual(['Po']);
+  expect(await teacher.listBodies(conversation)).toHaveLength(2);
 });
 
 test("removing one profile leaves the account's other profile working", async () => {

@@ -1,6 +1,7 @@
 import type { Role } from '@sis/contract/route';
 import { getSystemDatabase } from '../../access/system-database.ts';
 import type { Database } from '../../db/tables.ts';
+import { hideConversationHistory } from './hide-conversation-history.ts';
 
 export async function getAccountEmail(db: Database, accountId: string): Promise<string> {
   const { email } = await getSystemDatabase(db)
@@ -32,7 +33,10 @@ export function listEmailHolders(
     .execute();
 }
 
-/** Unlinks `userId` from `accountId`, and deletes the account if it has no other profile. */
+/**
+ * Unlinks `userId` from `accountId`, and deletes the account if it has no other profile. Management
+ * decides who gets the profile next, so its earlier private messages are hidden from it.
+ */
 export async function detachUserAccount(
   db: Database,
   userId: string,
@@ -46,7 +50,13 @@ export async function detachUserAccount(
     .where('id', '=', accountId)
     .forUpdate()
     .execute();
-  await systemDb.updateTable('user').set({ authId: null }).where('id', '=', userId).execute();
+  const { schoolId } = await systemDb
+    .updateTable('user')
+    .set({ authId: null })
+    .where('id', '=', userId)
+    .returning('schoolId')
+    .executeTakeFirstOrThrow();
+  await hideConversationHistory(db, schoolId, userId);
   await systemDb
     .deleteFrom('account')
     .where('id', '=', accountId)
