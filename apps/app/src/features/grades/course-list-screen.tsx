@@ -6,6 +6,7 @@ import Search from 'lucide-react-native/icons/search';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useCommonTexts } from '../../i18n/common-texts.ts';
+import { joinParts } from '../../i18n/join-parts.ts';
 import { useNavigator, useScreenParams } from '../../shell/navigation.ts';
 import { useProfile } from '../../shell/profile-context.ts';
 import { Screen, usePullToRefresh } from '../../shell/screen.tsx';
@@ -20,7 +21,6 @@ import { ListRow } from '../../ui/list-row.tsx';
 import { SearchField } from '../../ui/text-field.tsx';
 import { useReportCardTexts } from '../report-cards/texts.ts';
 import { useGradeTexts } from './texts.ts';
-import { joinParts } from './use-grade-formatters.ts';
 
 const MIN_SEARCHABLE_COURSE_COUNT = 12;
 

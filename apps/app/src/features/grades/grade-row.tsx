@@ -2,6 +2,7 @@ import { type AssessmentDetails, getGradeScale } from '@sis/contract/grades';
 import { getGradeHundredths, type GradeValue, type Mark } from '@sis/rules/grades';
 import type { ReactNode } from 'react';
 import { useLanguage } from '../../i18n/i18n.ts';
+import { joinParts } from '../../i18n/join-parts.ts';
 import { Badge } from '../../ui/badge.tsx';
 import { ListRow } from '../../ui/list-row.tsx';
 import { Text } from '../../ui/text.tsx';
@@ -9,7 +10,7 @@ import { useQuery } from '../../sync/use-query.ts';
 import { GradeChip } from './grade-chip.tsx';
 import { useStudentGradeTexts } from './student/texts.ts';
 import { useGradeTexts } from './texts.ts';
-import { joinParts, useGradeFormatters } from './use-grade-formatters.ts';
+import { useGradeFormatters } from './use-grade-formatters.ts';
 
 /** Returns a function that names a value by the scale of the school's country. */
 export function useGradeLabels(): (value: GradeValue | null) => string | undefined {

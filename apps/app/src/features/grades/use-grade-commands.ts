@@ -11,12 +11,13 @@ import type { Input } from '@sis/contract/route';
 import { type Edit, listChangedKeys } from '@sis/rules/edits';
 import { hasResult, type Mark, pickMark } from '@sis/rules/grades';
 import { useCommonTexts } from '../../i18n/common-texts.ts';
+import { joinParts } from '../../i18n/join-parts.ts';
 import { usePlatform } from '../../platform/platform.ts';
 import { useQueuedCommand } from '../../sync/use-queued-command.ts';
 import { useConfirm } from '../../ui/confirm.tsx';
 import type { Column, ColumnGrade } from './columns.ts';
 import { useGradeTexts } from './texts.ts';
-import { joinParts, useGradeFormatters } from './use-grade-formatters.ts';
+import { useGradeFormatters } from './use-grade-formatters.ts';
 
 /** What a teacher entered for one student. A mark without a result deletes `seenGrade`. */
 export interface MarkChange {

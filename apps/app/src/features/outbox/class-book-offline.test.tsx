@@ -134,7 +134,7 @@ test.each([
     /^Assessment date: you entered “11\D/,
   ],
   [
-    { kind: 'attendance', ownValue: 'absent', isOffRoster: true },
+    { kind: 'attendance', ownValue: 'absent', otherValue: '', isOffRoster: true },
     /^Eva Horáková .* “Absent” was not saved/,
   ],
 ])('the conflict %j is put in words', async (fields, expectedMessage) => {

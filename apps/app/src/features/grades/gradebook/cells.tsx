@@ -6,13 +6,14 @@ import MessageSquare from 'lucide-react-native/icons/message-square';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useFormatters } from '../../../i18n/format.ts';
+import { joinParts } from '../../../i18n/join-parts.ts';
 import { Icon } from '../../../ui/icon.tsx';
 import { Text } from '../../../ui/text.tsx';
 import { defineStyles, useIsWideLayout } from '../../../ui/theme.ts';
 import { Touchable } from '../../../ui/touchable.tsx';
 import type { Column, ColumnGrade } from '../columns.ts';
 import { useGradeTexts } from '../texts.ts';
-import { joinParts, useGradeFormatters } from '../use-grade-formatters.ts';
+import { useGradeFormatters } from '../use-grade-formatters.ts';
 import type { GradebookStudent } from '../use-gradebook.ts';
 import { useGradebookTexts } from './texts.ts';
 

@@ -4,6 +4,7 @@ import { formatRosterName } from '@sis/rules/names';
 import type { ReactNode } from 'react';
 import { useCommonTexts } from '../../../i18n/common-texts.ts';
 import { useFormatters } from '../../../i18n/format.ts';
+import { joinParts } from '../../../i18n/join-parts.ts';
 import { useNavigator } from '../../../shell/navigation.ts';
 import { useToday } from '../../../shell/school-time.ts';
 import { Banner } from '../../../ui/banner.tsx';
@@ -16,7 +17,6 @@ import type { Column } from '../columns.ts';
 import { findNearestDate } from '../entry/open-semesters.ts';
 import { GradeRow, useGradeLabels } from '../grade-row.tsx';
 import { useGradeTexts } from '../texts.ts';
-import { joinParts } from '../use-grade-formatters.ts';
 import type { GradebookStudent } from '../use-gradebook.ts';
 import { useGradebookTexts } from './texts.ts';
 

@@ -3,6 +3,7 @@ import type { Semester } from '@sis/contract/profile';
 import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import type { ReactNode } from 'react';
 import { useFormatters } from '../../../i18n/format.ts';
+import { joinParts } from '../../../i18n/join-parts.ts';
 import { ListCard } from '../../../ui/card.tsx';
 import { EmptyState } from '../../../ui/empty-state.tsx';
 import { Stack } from '../../../ui/layout.tsx';
@@ -10,7 +11,6 @@ import { ListRow } from '../../../ui/list-row.tsx';
 import { Text } from '../../../ui/text.tsx';
 import { GradeRow, useGradeLabels } from '../grade-row.tsx';
 import { useGradeTexts } from '../texts.ts';
-import { joinParts } from '../use-grade-formatters.ts';
 import { useStudentGradeTexts } from './texts.ts';
 
 interface SubjectDetailProps {
