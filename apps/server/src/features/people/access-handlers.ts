@@ -7,12 +7,12 @@ import {
 } from '@sis/contract/people';
 import { STAFF_ROLES } from '@sis/contract/route';
 import { addDays } from '@sis/rules/dates';
+import { endRowsBefore, isRowValidSince } from '../../db/dated-rows.ts';
 import { isAnyOf } from '../../db/expressions.ts';
 import { defineHandler } from '../../http/handler.ts';
 import { publishRefetchHint } from '../../live/refetch-hints.ts';
 import { detachUserAccount } from '../../system/people/user-accounts.ts';
 import { inviteUsers } from '../accounts/invite-users.ts';
-import { endRowsBefore, isRowValidSince } from './dated-rows.ts';
 import {
   assertEmailAvailable,
   assertOtherAdminRemains,

@@ -2,11 +2,11 @@ import { createPeopleError, endEnrollment, enrollStudent } from '@sis/contract/p
 import { type Input, STAFF_ROLES } from '@sis/contract/route';
 import { addDays, type IsoDate } from '@sis/rules/dates';
 import type { Selectable } from 'kysely';
+import { endRowsBefore, isRowValidSince } from '../../db/dated-rows.ts';
 import { isAnyOf } from '../../db/expressions.ts';
 import type { Database, Tables } from '../../db/tables.ts';
 import { defineHandler } from '../../http/handler.ts';
 import { publishRefetchHint } from '../../live/refetch-hints.ts';
-import { endRowsBefore, isRowValidSince } from './dated-rows.ts';
 import { lockUser, type PeopleContext } from './guards.ts';
 import { findLastRecordedDate } from './last-recorded-date.ts';
 

@@ -2,10 +2,10 @@ import { getPerson, type Person } from '@sis/contract/people';
 import { getCountryRules } from '@sis/rules/country-rules';
 import { getLocalTime } from '@sis/rules/local-time';
 import { sortByText } from '@sis/rules/names';
+import { isRowValidSince } from '../../db/dated-rows.ts';
 import type { Database } from '../../db/tables.ts';
 import { defineHandler } from '../../http/handler.ts';
 import { getAccountEmail } from '../../system/people/user-accounts.ts';
-import { isRowValidSince } from './dated-rows.ts';
 import type { PeopleContext, User } from './guards.ts';
 import { getInvitationState, listPendingInvitations } from './invitation-state.ts';
 

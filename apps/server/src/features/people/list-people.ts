@@ -8,8 +8,8 @@ import {
 } from '@sis/contract/people';
 import { groupBy } from '@sis/rules/collections';
 import { matchesSearch, sortByName, sortByText } from '@sis/rules/names';
+import { isRowValidSince } from '../../db/dated-rows.ts';
 import { defineHandler } from '../../http/handler.ts';
-import { isRowValidSince } from './dated-rows.ts';
 import type { PeopleContext, User } from './guards.ts';
 import { getInvitationState, listPendingInvitations } from './invitation-state.ts';
 

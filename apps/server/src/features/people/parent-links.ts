@@ -1,9 +1,9 @@
 import { endParentLink, linkParent } from '@sis/contract/people';
 import type { Input } from '@sis/contract/route';
+import { endRowsBefore, isRowValidSince } from '../../db/dated-rows.ts';
 import { isAnyOf } from '../../db/expressions.ts';
 import { defineHandler } from '../../http/handler.ts';
 import { publishRefetchHint } from '../../live/refetch-hints.ts';
-import { endRowsBefore, isRowValidSince } from './dated-rows.ts';
 import { lockUser, type PeopleContext } from './guards.ts';
 
 type ParentLinkKey = Input<typeof linkParent>;

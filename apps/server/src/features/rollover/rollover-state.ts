@@ -3,9 +3,9 @@ import { addDays, type IsoDate } from '@sis/rules/dates';
 import type { PersonName } from '@sis/rules/names';
 import { planSchoolYear, type SchoolYearPlan } from '@sis/rules/school-year-plan';
 import type { Selectable } from 'kysely';
+import { isRowValidSince } from '../../db/dated-rows.ts';
 import type { Database, Tables } from '../../db/tables.ts';
 import { parseYearLevel } from '../imports/class-names.ts';
-import { isRowValidSince } from '../people/dated-rows.ts';
 import { listClassNames } from '../school-setup/class-handlers.ts';
 import { getSchoolYear, getStartYear, type SchoolYear } from '../school-setup/school-years.ts';
 

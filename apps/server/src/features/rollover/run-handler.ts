@@ -1,9 +1,9 @@
 import { createRolloverError, runRollover } from '@sis/contract/rollover';
 import { sql } from 'kysely';
+import { endRowsBefore, isRowValidSince } from '../../db/dated-rows.ts';
 import { insertRows, isAnyOf } from '../../db/expressions.ts';
 import type { Database } from '../../db/tables.ts';
 import { insertSchoolYear } from '../../system/schools/insert-school-year.ts';
-import { endRowsBefore, isRowValidSince } from '../people/dated-rows.ts';
 import { defineSetupHandler } from '../school-setup/setup-handler.ts';
 import { copyCourses, copyGroups } from './copy-structure.ts';
 import { planRollover } from './plan-rollover.ts';

@@ -3,10 +3,10 @@ import type { GroupCandidate } from '@sis/contract/school-structure';
 import type { IsoDate } from '@sis/rules/dates';
 import type { Selectable } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
+import { endRowsBefore, isRowValidSince } from '../../db/dated-rows.ts';
 import { insertRows, isAnyOf, isRowValidOn } from '../../db/expressions.ts';
 import type { Database, Tables } from '../../db/tables.ts';
 import type { ActorContext } from '../../http/handler.ts';
-import { endRowsBefore, isRowValidSince } from '../people/dated-rows.ts';
 import { findStudentLosingRecords } from './roster-guard.ts';
 import { clampToYear, getSchoolYear } from './school-years.ts';
 

@@ -1,7 +1,7 @@
 import { getSetupProgress } from '@sis/contract/school-setup';
 import { sql } from 'kysely';
+import { isRowValidSince } from '../../db/dated-rows.ts';
 import { defineHandler } from '../../http/handler.ts';
-import { isRowValidSince } from '../people/dated-rows.ts';
 import { countGroupMembers, countRows } from './row-counts.ts';
 import { clampToYear, getSchoolYear } from './school-years.ts';
 

@@ -1,6 +1,6 @@
 import type { IsoDate } from '@sis/rules/dates';
 import { type Expression, type RawBuilder, sql, type SqlBool } from 'kysely';
-import type { Database } from '../../db/tables.ts';
+import type { Database } from './tables.ts';
 
 type DatedTable = 'enrollment' | 'groupMember' | 'parentLink' | 'courseTeacher';
 
