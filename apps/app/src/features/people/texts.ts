@@ -60,13 +60,6 @@ export const usePeopleTexts = defineTexts('people', {
     sk: 'Zmena adresy nezmení prihlásenie: to zostane {{email}}.',
     en: 'Changing the address does not change the sign-in, which stays {{email}}.',
   },
-  discardTitle: { cs: 'Zahodit změny?', sk: 'Zahodiť zmeny?', en: 'Discard the changes?' },
-  discardMessage: {
-    cs: 'Vyplněné údaje se neuloží.',
-    sk: 'Vyplnené údaje sa neuložia.',
-    en: 'What you entered will not be saved.',
-  },
-  discard: { cs: 'Zahodit', sk: 'Zahodiť', en: 'Discard' },
   startDate: { cs: 'První den ve třídě', sk: 'Prvý deň v triede', en: 'First day in the class' },
   lastDate: {
     cs: 'Poslední den ve škole',

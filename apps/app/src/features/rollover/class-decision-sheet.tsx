@@ -6,13 +6,13 @@ import type { ReactNode } from 'react';
 import { useCommonTexts } from '../../i18n/common-texts.ts';
 import { Section } from '../../ui/card.tsx';
 import { SwitchRow } from '../../ui/choice-row.tsx';
+import { FormSheet } from '../../ui/form-sheet.tsx';
 import { useForm } from '../../ui/form.tsx';
 import { Row, Stack } from '../../ui/layout.tsx';
 import { SelectPill } from '../../ui/select.tsx';
 import { NumberField, TextField } from '../../ui/text-field.tsx';
 import { Text } from '../../ui/text.tsx';
 import { ClassTeacherField } from '../school-setup/classes/class-teacher-field.tsx';
-import { SetupSheet } from '../school-setup/setup-sheet.tsx';
 import { useSetupTexts } from '../school-setup/texts.ts';
 import type { ClassDecision, DecidedClass } from './class-decisions.ts';
 import { useRolloverTexts } from './texts.ts';
@@ -82,7 +82,7 @@ export function ClassDecisionSheet({
   }
 
   return (
-    <SetupSheet
+    <FormSheet
       title={source.name}
       subtitle={setup('studentCount', { count: source.students.length })}
       submitLabel={common('done')}
@@ -134,6 +134,6 @@ export function ClassDecisionSheet({
           </Row>
         ))}
       </Section>
-    </SetupSheet>
+    </FormSheet>
   );
 }

@@ -26,11 +26,4 @@ export const useSetupTexts = defineTexts('schoolSetup', {
     en: 'This cannot be undone.',
   },
   deleted: { cs: 'Smazáno', sk: 'Vymazané', en: 'Deleted' },
-  discardTitle: { cs: 'Zahodit změny?', sk: 'Zahodiť zmeny?', en: 'Discard changes?' },
-  discardMessage: {
-    cs: 'Co jste vyplnili, se neuloží.',
-    sk: 'Čo ste vyplnili, sa neuloží.',
-    en: 'What you filled in will not be saved.',
-  },
-  discard: { cs: 'Zahodit', sk: 'Zahodiť', en: 'Discard' },
 });

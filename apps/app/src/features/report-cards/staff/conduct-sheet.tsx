@@ -2,12 +2,9 @@ import { type ClassResults, saveConduct } from '@sis/contract/report-cards';
 import { type ConductRecord, conductSchema } from '@sis/contract/report-cards-schemas';
 import { formatRosterName } from '@sis/rules/names';
 import type { ReactNode } from 'react';
-import { useCommonTexts } from '../../../i18n/common-texts.ts';
 import { useMutation } from '../../../sync/use-mutation.ts';
-import { Button } from '../../../ui/button.tsx';
-import { useConfirm } from '../../../ui/confirm.tsx';
-import { FormError, useForm } from '../../../ui/form.tsx';
-import { Sheet } from '../../../ui/sheet.tsx';
+import { FormSheet } from '../../../ui/form-sheet.tsx';
+import { useForm } from '../../../ui/form.tsx';
 import { ResultSummary } from '../report-card-view.tsx';
 import { ConductField, MeasuresField } from './conduct-fields.tsx';
 import { useStaffTexts } from './texts.ts';
@@ -20,8 +17,6 @@ interface ConductSheetProps {
 
 export function ConductSheet({ semesterId, student, onClose }: ConductSheetProps): ReactNode {
   const t = useStaffTexts();
-  const common = useCommonTexts();
-  const confirm = useConfirm();
   const { mutate } = useMutation(saveConduct);
   const initialValues: ConductRecord = {
     conduct: student.conduct,
@@ -36,29 +31,16 @@ export function ConductSheet({ semesterId, student, onClose }: ConductSheetProps
     },
   });
 
-  async function requestClose(): Promise<void> {
-    const question = {
-      title: t('discardTitle'),
-      message: t('discardMessage'),
-      confirmLabel: t('discard'),
-      isDestructive: true,
-    };
-    if (!form.isDirty || (await confirm(question))) {
-      onClose();
-    }
-  }
-
   return (
-    <Sheet
+    <FormSheet
       title={formatRosterName(student)}
       subtitle={t('hiddenFromFamilies')}
-      onClose={requestClose}
-      footer={<Button label={common('save')} isBusy={form.isSubmitting} onPress={form.submit} />}
+      form={form}
+      onClose={onClose}
     >
-      <FormError message={form.error} />
       <ResultSummary content={student} />
       <ConductField {...form.bindField('conduct')} />
       <MeasuresField {...form.bindField('measures')} />
-    </Sheet>
+    </FormSheet>
   );
 }

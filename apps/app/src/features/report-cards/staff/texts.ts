@@ -122,13 +122,6 @@ export const useStaffTexts = defineTexts('reportCardStaff', {
     sk: 'Dôvod, napr. za reprezentáciu školy',
     en: 'Reason, as it should be printed',
   },
-  discardTitle: { cs: 'Zahodit změny?', sk: 'Zahodiť zmeny?', en: 'Discard the changes?' },
-  discardMessage: {
-    cs: 'Chování ani opatření se neuloží.',
-    sk: 'Správanie ani opatrenia sa neuložia.',
-    en: 'Conduct, praise and reprimands will not be saved.',
-  },
-  discard: { cs: 'Zahodit', sk: 'Zahodiť', en: 'Discard' },
   closeSemester: { cs: 'Uzavřít pololetí', sk: 'Uzavrieť polrok', en: 'Close the semester' },
   reissueTitle: {
     cs: 'Nové vydání vysvědčení',

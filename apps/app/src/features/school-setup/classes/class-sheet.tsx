@@ -9,9 +9,9 @@ import {
 import type { ReactNode } from 'react';
 import { useNavigator } from '../../../shell/navigation.ts';
 import { useMutation } from '../../../sync/use-mutation.ts';
+import { FormSheet, useSheetForm } from '../../../ui/form-sheet.tsx';
 import { NumberField, TextField } from '../../../ui/text-field.tsx';
 import { DeleteButton } from '../delete-button.tsx';
-import { SetupSheet, useSheetForm } from '../setup-sheet.tsx';
 import { useSetupTexts } from '../texts.ts';
 import { ClassTeacherField } from './class-teacher-field.tsx';
 import { useClassTexts } from './texts.ts';
@@ -39,7 +39,7 @@ export function ClassSheet({ structure, schoolClass, onClose }: ClassSheetProps)
     onClose,
   });
   return (
-    <SetupSheet title={t(schoolClass ? 'editClass' : 'addClass')} form={form} onClose={onClose}>
+    <FormSheet title={t(schoolClass ? 'editClass' : 'addClass')} form={form} onClose={onClose}>
       <TextField
         label={setup('name')}
         placeholder="1.A"
@@ -55,6 +55,6 @@ export function ClassSheet({ structure, schoolClass, onClose }: ClassSheetProps)
         {...form.bindField('yearLevel')}
       />
       {schoolClass && <DeleteButton route={deleteClass} item={schoolClass} onDeleted={goBack} />}
-    </SetupSheet>
+    </FormSheet>
   );
 }

@@ -9,11 +9,11 @@ import {
 import type { ReactNode } from 'react';
 import { useNavigator } from '../../../shell/navigation.ts';
 import { useMutation } from '../../../sync/use-mutation.ts';
+import { FormSheet, useSheetForm } from '../../../ui/form-sheet.tsx';
 import { SelectField } from '../../../ui/select.tsx';
 import { TextField } from '../../../ui/text-field.tsx';
 import { toNamedOption } from '../../timetable/directory-options.ts';
 import { DeleteButton } from '../delete-button.tsx';
-import { SetupSheet, useSheetForm } from '../setup-sheet.tsx';
 import { useSetupTexts } from '../texts.ts';
 import { useClassTexts } from './texts.ts';
 
@@ -47,7 +47,7 @@ export function GroupSheet({ structure, group, classId, onClose }: GroupSheetPro
     onClose,
   });
   return (
-    <SetupSheet title={t(group ? 'editGroup' : 'addGroup')} form={form} onClose={onClose}>
+    <FormSheet title={t(group ? 'editGroup' : 'addGroup')} form={form} onClose={onClose}>
       <TextField
         label={setup('name')}
         placeholder="AJ1"
@@ -69,6 +69,6 @@ export function GroupSheet({ structure, group, classId, onClose }: GroupSheetPro
           onChange={(value) => form.setValue('classId', value || null)}
         />
       )}
-    </SetupSheet>
+    </FormSheet>
   );
 }

@@ -7,9 +7,9 @@ import { formatTime } from '../../../i18n/format.ts';
 import { useMutation } from '../../../sync/use-mutation.ts';
 import { Button, IconButton } from '../../../ui/button.tsx';
 import { TimeField } from '../../../ui/date-field.tsx';
+import { FormSheet, useSheetForm } from '../../../ui/form-sheet.tsx';
 import { Row, Stack } from '../../../ui/layout.tsx';
 import { TOUCH_TARGET } from '../../../ui/theme.ts';
-import { SetupSheet, useSheetForm } from '../setup-sheet.tsx';
 import { type BellPeriod, movePeriodStart, proposeAdjacentPeriod } from './bell-times.ts';
 import { FactsCard } from './facts-card.tsx';
 import { useSchoolTexts } from './texts.ts';
@@ -47,7 +47,7 @@ function BellSheet({
   }
 
   return (
-    <SetupSheet title={t('bells')} subtitle={calendar.year.name} form={form} onClose={onClose}>
+    <FormSheet title={t('bells')} subtitle={calendar.year.name} form={form} onClose={onClose}>
       {renderAddButton(periods[0], -1)}
       {periods.map((period, index) => (
         <Row key={period.number} align="flex-start">
@@ -87,7 +87,7 @@ function BellSheet({
         label={t('usualBells')}
         onPress={() => setPeriods(calendar.usualPeriods)}
       />
-    </SetupSheet>
+    </FormSheet>
   );
 }
 

@@ -14,11 +14,11 @@ import { useMutation } from '../../../sync/use-mutation.ts';
 import { DataTable } from '../../../ui/data-table.tsx';
 import { DateField } from '../../../ui/date-field.tsx';
 import { EmptyState } from '../../../ui/empty-state.tsx';
+import { FormSheet, useSheetForm } from '../../../ui/form-sheet.tsx';
 import { SelectField } from '../../../ui/select.tsx';
 import { TextField } from '../../../ui/text-field.tsx';
 import { AddAction } from '../card-action.tsx';
 import { DeleteButton } from '../delete-button.tsx';
-import { SetupSheet, useSheetForm } from '../setup-sheet.tsx';
 import { useSetupTexts } from '../texts.ts';
 import { useSchoolTexts } from './texts.ts';
 
@@ -79,7 +79,7 @@ function FreeDaySheet({
   }
 
   return (
-    <SetupSheet
+    <FormSheet
       title={freeDay?.name ?? t('addFreeDay')}
       subtitle={t('freeDayHint')}
       form={form}
@@ -113,7 +113,7 @@ function FreeDaySheet({
           onDeleted={onClose}
         />
       )}
-    </SetupSheet>
+    </FormSheet>
   );
 }
 

@@ -8,10 +8,10 @@ import { LANGUAGE_OPTIONS } from '../../../i18n/language-options.ts';
 import { useMutation } from '../../../sync/use-mutation.ts';
 import { SwitchRow } from '../../../ui/choice-row.tsx';
 import { FieldFrame } from '../../../ui/field.tsx';
+import { FormSheet, useSheetForm } from '../../../ui/form-sheet.tsx';
 import { SelectField } from '../../../ui/select.tsx';
 import { NumberField, TextField } from '../../../ui/text-field.tsx';
 import { Text } from '../../../ui/text.tsx';
-import { SetupSheet, useSheetForm } from '../setup-sheet.tsx';
 import { useSetupTexts } from '../texts.ts';
 import { FactsCard } from './facts-card.tsx';
 import { useSchoolTexts } from './texts.ts';
@@ -50,7 +50,7 @@ function ProfileSheet({
   }
 
   return (
-    <SetupSheet title={t('profile')} form={form} onClose={onClose}>
+    <FormSheet title={t('profile')} form={form} onClose={onClose}>
       <TextField label={setup('name')} {...form.bindField('name')} />
       <SelectField
         label={t('type')}
@@ -94,7 +94,7 @@ function ProfileSheet({
         hint={t('minusMarksHint')}
         {...form.bindField('allowsMinusMarks')}
       />
-    </SetupSheet>
+    </FormSheet>
   );
 }
 

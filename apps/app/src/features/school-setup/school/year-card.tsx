@@ -9,11 +9,11 @@ import { useNavigator, useScreenParams } from '../../../shell/navigation.ts';
 import { useProfile } from '../../../shell/profile-context.ts';
 import { useMutation } from '../../../sync/use-mutation.ts';
 import { DateField } from '../../../ui/date-field.tsx';
+import { FormSheet, useSheetForm } from '../../../ui/form-sheet.tsx';
 import { IconTile } from '../../../ui/icon.tsx';
 import { ListRow } from '../../../ui/list-row.tsx';
 import { TextField } from '../../../ui/text-field.tsx';
 import { joinParts } from '../../timetable/labels.ts';
-import { SetupSheet, useSheetForm } from '../setup-sheet.tsx';
 import { useSetupTexts } from '../texts.ts';
 import { FactsCard } from './facts-card.tsx';
 import { useSchoolTexts } from './texts.ts';
@@ -41,7 +41,7 @@ function YearSheet({ year, semesters: [first, second], onClose }: YearSheetProps
   });
   const bounds = { minDate: year.startDate, maxDate: year.endDate };
   return (
-    <SetupSheet title={t('yearTitle', { name: year.name })} form={form} onClose={onClose}>
+    <FormSheet title={t('yearTitle', { name: year.name })} form={form} onClose={onClose}>
       <TextField label={setup('name')} {...form.bindField('name')} />
       <DateField label={t('startDate')} {...bounds} {...form.bindField('startDate')} />
       <DateField
@@ -51,7 +51,7 @@ function YearSheet({ year, semesters: [first, second], onClose }: YearSheetProps
         {...form.bindField('secondStartDate')}
       />
       <DateField label={t('endDate')} {...bounds} {...form.bindField('endDate')} />
-    </SetupSheet>
+    </FormSheet>
   );
 }
 

@@ -11,11 +11,11 @@ import { useMutation } from '../../../sync/use-mutation.ts';
 import { Button } from '../../../ui/button.tsx';
 import { ChoiceRow } from '../../../ui/choice-row.tsx';
 import { DateField } from '../../../ui/date-field.tsx';
+import { FormSheet, useSheetForm } from '../../../ui/form-sheet.tsx';
 import { MultiSelectField } from '../../../ui/select.tsx';
 import { toNamedOption } from '../../timetable/directory-options.ts';
 import { DeleteButton } from '../delete-button.tsx';
 import { listTeacherOptions, useValidityFormatter } from '../labels.ts';
-import { SetupSheet, useSheetForm } from '../setup-sheet.tsx';
 import { useSetupTexts } from '../texts.ts';
 import { AudienceField } from './audience-field.tsx';
 import { useSubjectTexts } from './texts.ts';
@@ -56,7 +56,7 @@ export function NewCourseSheet({
     .filter(({ isArchived }) => !isArchived)
     .map(toNamedOption);
   return (
-    <SetupSheet title={t('addCourse')} form={form} onClose={onClose}>
+    <FormSheet title={t('addCourse')} form={form} onClose={onClose}>
       <AudienceField structure={structure} {...form.bindField('audiences')} />
       <MultiSelectField
         label={t('subjects')}
@@ -69,7 +69,7 @@ export function NewCourseSheet({
         options={listTeacherOptions(structure, [])}
         {...form.bindField('teacherIds')}
       />
-    </SetupSheet>
+    </FormSheet>
   );
 }
 
@@ -87,9 +87,9 @@ function EndCourseSheet({
     onClose: onEnded,
   });
   return (
-    <SetupSheet title={t('endCourse')} submitLabel={t('endCourse')} form={form} onClose={onClose}>
+    <FormSheet title={t('endCourse')} submitLabel={t('endCourse')} form={form} onClose={onClose}>
       <DateField label={t('endDate')} hint={t('endDateHint')} {...form.bindField('date')} />
-    </SetupSheet>
+    </FormSheet>
   );
 }
 
@@ -123,7 +123,7 @@ export function CourseSheet({ structure, course, onClose }: CourseSheetProps): R
   }
 
   return (
-    <SetupSheet
+    <FormSheet
       title={course.subjectName}
       subtitle={course.audienceName}
       form={form}
@@ -171,6 +171,6 @@ export function CourseSheet({ structure, course, onClose }: CourseSheetProps): R
           onEnded={onClose}
         />
       )}
-    </SetupSheet>
+    </FormSheet>
   );
 }

@@ -11,11 +11,11 @@ import { useMutation } from '../../../sync/use-mutation.ts';
 import { SwitchRow } from '../../../ui/choice-row.tsx';
 import { DataTable } from '../../../ui/data-table.tsx';
 import { EmptyState } from '../../../ui/empty-state.tsx';
+import { FormSheet, useSheetForm } from '../../../ui/form-sheet.tsx';
 import { TextField } from '../../../ui/text-field.tsx';
 import { AddAction } from '../card-action.tsx';
 import { DeleteButton } from '../delete-button.tsx';
 import type { StructureListProps } from '../list-section.tsx';
-import { SetupSheet, useSheetForm } from '../setup-sheet.tsx';
 import { useSetupTexts } from '../texts.ts';
 import { useSubjectTexts } from './texts.ts';
 import { UsageBadge } from './usage-badge.tsx';
@@ -37,7 +37,7 @@ function RoomSheet({ room, onClose }: { room?: Room; onClose: () => void }): Rea
     onClose,
   });
   return (
-    <SetupSheet title={room?.name ?? t('addRoom')} form={form} onClose={onClose}>
+    <FormSheet title={room?.name ?? t('addRoom')} form={form} onClose={onClose}>
       <TextField label={setup('name')} onSubmitEditing={form.submit} {...form.bindField('name')} />
       {room && (
         <SwitchRow
@@ -47,7 +47,7 @@ function RoomSheet({ room, onClose }: { room?: Room; onClose: () => void }): Rea
         />
       )}
       {room && !room.isInUse && <DeleteButton route={deleteRoom} item={room} onDeleted={onClose} />}
-    </SetupSheet>
+    </FormSheet>
   );
 }
 

@@ -9,9 +9,9 @@ import { View } from 'react-native';
 import { useCommonTexts } from '../../../i18n/common-texts.ts';
 import { useMutation } from '../../../sync/use-mutation.ts';
 import { ChoiceRow, SwitchRow } from '../../../ui/choice-row.tsx';
+import { FormSheet, useSheetForm } from '../../../ui/form-sheet.tsx';
 import { TextField } from '../../../ui/text-field.tsx';
 import { DeleteButton } from '../delete-button.tsx';
-import { SetupSheet, useSheetForm } from '../setup-sheet.tsx';
 import { useSetupTexts } from '../texts.ts';
 import { useSubjectTexts } from './texts.ts';
 
@@ -41,7 +41,7 @@ export function SubjectSheet({
     onClose,
   });
   return (
-    <SetupSheet title={subject?.name ?? t('addSubject')} form={form} onClose={onClose}>
+    <FormSheet title={subject?.name ?? t('addSubject')} form={form} onClose={onClose}>
       <TextField label={setup('name')} {...form.bindField('name')} />
       <TextField
         label={t('shortCode')}
@@ -65,7 +65,7 @@ export function SubjectSheet({
       {subject && !subject.isInUse && (
         <DeleteButton route={deleteSubject} item={subject} onDeleted={onClose} />
       )}
-    </SetupSheet>
+    </FormSheet>
   );
 }
 
@@ -90,7 +90,7 @@ export function UsualSubjectsSheet({
   });
   const { value: subjects, onChange, error } = form.bindField('subjects');
   return (
-    <SetupSheet
+    <FormSheet
       title={t('usualSubjects')}
       submitLabel={common('add')}
       form={{ ...form, error: error ?? form.error }}
@@ -112,6 +112,6 @@ export function UsualSubjectsSheet({
           />
         ))}
       </View>
-    </SetupSheet>
+    </FormSheet>
   );
 }

@@ -1,12 +1,11 @@
 import type { ReactNode } from 'react';
 import type { AnyObjectSchema, InferType } from 'yup';
-import { useCommonTexts } from '../../i18n/common-texts.ts';
-import { Button } from '../../ui/button.tsx';
-import { useConfirm } from '../../ui/confirm.tsx';
-import { type Form, FormError, useForm } from '../../ui/form.tsx';
-import { Sheet } from '../../ui/sheet.tsx';
-import { showToast } from '../../ui/toast.tsx';
-import { useSetupTexts } from './texts.ts';
+import { useCommonTexts } from '../i18n/common-texts.ts';
+import { Button } from './button.tsx';
+import { type Form, FormError, useForm } from './form.tsx';
+import { Sheet } from './sheet.tsx';
+import { showToast } from './toast.tsx';
+import { useConfirmDiscard } from './use-confirm-discard.ts';
 
 interface SheetFormOptions<Schema extends AnyObjectSchema> {
   schema: Schema;
@@ -32,7 +31,7 @@ export function useSheetForm<Schema extends AnyObjectSchema>({
   });
 }
 
-interface SetupSheetProps {
+interface FormSheetProps {
   title: string;
   subtitle?: string;
   form: Pick<Form<never>, 'submit' | 'isSubmitting' | 'isDirty' | 'error'>;
@@ -41,25 +40,18 @@ interface SetupSheetProps {
   children: ReactNode;
 }
 
-/** The frame of every set-up form. It asks before it drops what was typed. */
-export function SetupSheet({
+/** A sheet with a form. It asks before it drops what was typed. */
+export function FormSheet({
   form,
   submitLabel,
   onClose,
   ...sheetProps
-}: SetupSheetProps): ReactNode {
-  const t = useSetupTexts();
+}: FormSheetProps): ReactNode {
   const common = useCommonTexts();
-  const confirm = useConfirm();
+  const confirmDiscard = useConfirmDiscard();
 
   async function requestClose(): Promise<void> {
-    const question = {
-      title: t('discardTitle'),
-      message: t('discardMessage'),
-      confirmLabel: t('discard'),
-      isDestructive: true,
-    };
-    if (!form.isDirty || (await confirm(question))) {
+    if (!form.isDirty || (await confirmDiscard())) {
       onClose();
     }
   }
