@@ -2,13 +2,12 @@ import { createAnonymousDatabase } from '@sis/server/access/scoped-database';
 import { getSystemDatabase } from '@sis/server/access/system-database';
 import { openPool } from '@sis/server/db/pool';
 import { openServices } from '@sis/server/production-services';
-import { readSettings } from '@sis/server/settings';
 import { createDatabaseIfMissing, getConnectionConfig } from './databases.ts';
 import { MAIL_PAGE_PATH, startGateway } from './gateway.ts';
 import { runWithCleanup } from './lifecycle.ts';
 import { invitePersonas, loadSampleSchoolsOnce } from './personas.ts';
 import { findFreePort } from './ports.ts';
-import { prepareServerSettings, readDevSettings } from './settings.ts';
+import { prepareServerSettings, readDevServerSettings, readDevSettings } from './settings.ts';
 import { startStandIns } from './stand-ins.ts';
 import { prebuildApp, startApiWatcher, startAppWatcher } from './watchers.ts';
 
@@ -27,7 +26,7 @@ await runWithCleanup(async (registerCleanup) => {
   registerCleanup(() => app.stop());
 
   const serverSettings = await prepareServerSettings(settings, standIns.settings);
-  const { services } = await openServices(readSettings(serverSettings));
+  const { services } = await openServices(readDevServerSettings(serverSettings));
   await loadSampleSchoolsOnce(services);
   const api = startApiWatcher(apiPort, serverSettings);
   registerCleanup(() => api.stop());

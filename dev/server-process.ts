@@ -8,8 +8,10 @@ import { waitUntil } from './wait-until.ts';
 
 export const ROOT_DIRECTORY = fileURLToPath(new URL('..', import.meta.url));
 export const API_ENTRY_PATH = 'apps/server/src/main.ts';
-/** The server's internal address, and its warning that there is no browser build to serve. */
-export const API_STARTUP_OUTPUT = [/^Listening on/, /root.* path .* must exist/];
+/** The server's informational log lines, and its warning that there is no browser build to serve. */
+export const API_STARTUP_OUTPUT = [/^{"level":"info"/, /root.* path .* must exist/];
+/** Logged once every process of the server listens. */
+export const API_READY_OUTPUT = /"msg":"server ready"/;
 
 const START_TIMEOUT_MS = 120_000;
 const STOP_TIMEOUT_MS = 8000;
@@ -23,6 +25,10 @@ interface ServerProcessOptions {
   port: number;
   /** Output lines that match one of these are dropped. The others go to stderr. */
   ignoredOutput: RegExp[];
+  /** If given, `waitUntilListening` also waits for an output line that matches. */
+  readyOutput?: RegExp;
+  /** Receives every output line, ignored or not. */
+  onOutput?: (line: string) => void;
 }
 
 export interface ServerProcess {
@@ -34,7 +40,8 @@ export interface ServerProcess {
 }
 
 export function startServerProcess(options: ServerProcessOptions): ServerProcess {
-  const { name, nodeArguments, environment, port, ignoredOutput } = options;
+  const { name, nodeArguments, environment, port, ignoredOutput, readyOutput, onOutput } = options;
+  let isReady = readyOutput === undefined;
   const child = spawn(process.execPath, nodeArguments, {
     cwd: ROOT_DIRECTORY,
     env: { ...process.env, ...environment },
@@ -45,6 +52,10 @@ export function startServerProcess(options: ServerProcessOptions): ServerProcess
   process.once('exit', () => child.kill());
   for (const input of [child.stdout, child.stderr]) {
     createInterface({ input }).on('line', (line) => {
+      onOutput?.(line);
+      if (readyOutput?.test(line)) {
+        isReady = true;
+      }
       if (line.trim() && !ignoredOutput.some((pattern) => pattern.test(line))) {
         console.error(`[${name}] ${line}`);
       }
@@ -63,7 +74,7 @@ export function startServerProcess(options: ServerProcessOptions): ServerProcess
     watchForExit,
     async waitUntilListening(): Promise<void> {
       const isListening = await Promise.race([
-        waitUntil(() => isPortOpen(port), START_TIMEOUT_MS),
+        waitUntil(() => isReady && isPortOpen(port), START_TIMEOUT_MS),
         watchForExit(),
       ]);
       if (!isListening) {

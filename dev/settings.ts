@@ -4,6 +4,7 @@ import { mkdir, readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { resolveConnectionConfig } from '@sis/server/db/pool';
 import { OperatorError } from '@sis/server/operator-error';
+import { readSettings, type Settings } from '@sis/server/settings';
 import { getDatabaseUrl } from './databases.ts';
 import { LOOPBACK_HOST } from './ports.ts';
 import { ROOT_DIRECTORY } from './server-process.ts';
@@ -39,6 +40,16 @@ export function readDevSettings(environment: NodeJS.ProcessEnv): DevSettings {
     databaseUrl: getDatabaseUrl(databaseName, DATABASE_URL),
     dataDirectory: join(ROOT_DIRECTORY, '.data', encodeURIComponent(databaseName)),
   };
+}
+
+/** Like `readSettings`, for one process. `PUBLIC_URL` may be plain HTTP, for a phone on the LAN. */
+export function readDevServerSettings(environment: NodeJS.ProcessEnv): Settings {
+  const settings = readSettings({
+    ...environment,
+    PUBLIC_URL: 'http://localhost',
+    PROCESS_COUNT: '1',
+  });
+  return { ...settings, PUBLIC_URL: environment.PUBLIC_URL ?? settings.PUBLIC_URL };
 }
 
 async function readOrCreateSecretKey(path: string): Promise<string> {

@@ -1,16 +1,11 @@
 import { createRequire } from 'node:module';
 import { LOOPBACK_HOST } from './ports.ts';
-import {
-  API_ENTRY_PATH,
-  API_STARTUP_OUTPUT,
-  type ServerProcess,
-  startServerProcess,
-} from './server-process.ts';
+import { API_STARTUP_OUTPUT, type ServerProcess, startServerProcess } from './server-process.ts';
 
 const require = createRequire(import.meta.url);
 const appRequire = createRequire(new URL('../apps/app/package.json', import.meta.url));
 
-/** Runs the production server, and restarts it when its source or a migration changes. */
+/** Runs the server in one process, and restarts it when its source or a migration changes. */
 export function startApiWatcher(port: number, settings: Record<string, string>): ServerProcess {
   return startServerProcess({
     name: 'api',
@@ -20,7 +15,7 @@ export function startApiWatcher(port: number, settings: Record<string, string>):
       'watch',
       '--clear-screen=false',
       '--include=apps/server/src/db/migrations',
-      API_ENTRY_PATH,
+      'dev/api-main.ts',
     ],
     environment: { ...settings, HOST: LOOPBACK_HOST, PORT: String(port) },
     // tsx reports a forced kill on Ctrl-C, which reaches it both directly and through `stop`.

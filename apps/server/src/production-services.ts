@@ -1,7 +1,8 @@
+import { access, constants, mkdir } from 'node:fs/promises';
 import { pathToFileURL } from 'node:url';
 import { createAnonymousDatabase } from './access/scoped-database.ts';
-import { migrateDatabase } from './db/migrate.ts';
-import { openPool, type Pool, resolveConnectionConfig } from './db/pool.ts';
+import { connectAndMigrate } from './db/migrate.ts';
+import { type ConnectionConfig, openPool, type Pool, resolveConnectionConfig } from './db/pool.ts';
 import type { PushSender } from './features/notifications/push-sender.ts';
 import { createSmtpMailer } from './mail/smtp-mailer.ts';
 import { OperatorError } from './operator-error.ts';
@@ -26,15 +27,29 @@ async function importPushSenderFactory(modulePath: string): Promise<PushSenderFa
   return createPushSender;
 }
 
+async function prepareDataDirectory(path: string): Promise<void> {
+  try {
+    await mkdir(path, { recursive: true, mode: 0o700 });
+    await access(path, constants.W_OK);
+  } catch (cause) {
+    const { code } = cause as NodeJS.ErrnoException;
+    throw new OperatorError(`DATA_DIRECTORY "${path}" is not a writable directory (${code}).`, {
+      cause,
+    });
+  }
+}
+
 /** Connects, migrates and builds the real services. The caller ends the pool. */
 export async function openServices(
   settings: Settings,
+  poolConfig: ConnectionConfig = {},
 ): Promise<{ services: Services; pool: Pool }> {
   const createPushSender = settings.PUSH_SENDER_MODULE
     ? await importPushSenderFactory(settings.PUSH_SENDER_MODULE)
     : undefined;
-  const pool = await openPool(resolveConnectionConfig(settings.DATABASE_URL));
-  await migrateDatabase(pool);
+  await prepareDataDirectory(settings.DATA_DIRECTORY);
+  await connectAndMigrate(settings.DATABASE_URL);
+  const pool = await openPool({ ...poolConfig, ...resolveConnectionConfig(settings.DATABASE_URL) });
   const services: Services = {
     config: {
       publicUrl: new URL(settings.PUBLIC_URL).origin,

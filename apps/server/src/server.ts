@@ -1,18 +1,38 @@
 import fastifyCookie from '@fastify/cookie';
-import { fastify, type FastifyInstance } from 'fastify';
+import { fastify, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import { features } from './features.ts';
 import { handleError } from './http/error-handler.ts';
 import { acceptUploads } from './http/file-transfer.ts';
 import { registerRoute } from './http/register-route.ts';
+import { RequestLogController } from './http/request-log.ts';
 import { registerLiveEndpoint } from './live/endpoint.ts';
+import { createLogger } from './logger.ts';
 import type { Services } from './services.ts';
 
 const MAX_JSON_BODY_BYTES = 2 ** 20;
+/** The time to receive a whole request. It allows the largest upload at about 300 kbit/s. */
+const REQUEST_TIMEOUT_MS = 10 * 60_000;
+const SOCKET_INACTIVITY_TIMEOUT_MS = 2 * 60_000;
+
+interface ServerOptions {
+  logger?: FastifyBaseLogger;
+  /** See `TRUSTED_PROXIES` in the settings. */
+  trustedProxies?: string;
+}
 
 /** Builds the API. The entry point adds the browser app, starts the job worker and listens. */
-export async function createServer(services: Services): Promise<FastifyInstance> {
+export async function createServer(
+  services: Services,
+  { logger = createLogger('warn'), trustedProxies }: ServerOptions = {},
+): Promise<FastifyInstance> {
   const server = fastify({
-    logger: { level: 'warn' },
+    loggerInstance: logger,
+    logController: new RequestLogController(),
+    trustProxy: trustedProxies,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    connectionTimeout: SOCKET_INACTIVITY_TIMEOUT_MS,
+    // A request that arrives on an open connection during shutdown is still served.
+    return503OnClosing: false,
     bodyLimit: MAX_JSON_BODY_BYTES,
     // Coercion would turn {"points": null} into 0.
     ajv: { customOptions: { coerceTypes: false, allowUnionTypes: true } },

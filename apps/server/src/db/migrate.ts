@@ -2,9 +2,10 @@ import { readdir, readFile } from 'node:fs/promises';
 import { runMigrations as migrateJobQueue } from 'graphile-worker';
 import { Kysely, PostgresDialect, sql } from 'kysely';
 import { type Migration, Migrator } from 'kysely/migration';
-import type { Pool } from './pool.ts';
+import { openPool, type Pool, resolveConnectionConfig } from './pool.ts';
 
 const MIGRATIONS_DIRECTORY = new URL('migrations/', import.meta.url);
+const MIGRATION_LOCK_NAME = 'sis-migrations';
 
 async function getMigrations(): Promise<Record<string, Migration>> {
   const migrations: Record<string, Migration> = {};
@@ -20,11 +21,33 @@ async function getMigrations(): Promise<Record<string, Migration>> {
 }
 
 /** Applies pending migrations in one transaction. */
-export async function migrateDatabase(pool: Pool): Promise<void> {
+async function migrateSchema(pool: Pool): Promise<void> {
   const db = new Kysely({ dialect: new PostgresDialect({ pool }) });
   const { error } = await new Migrator({ db, provider: { getMigrations } }).migrateToLatest();
   if (error) {
     throw error;
   }
-  await migrateJobQueue({ pgPool: pool });
+}
+
+/** Migrates the schema and the job queue. Processes that start together take turns. */
+export async function migrateDatabase(pool: Pool): Promise<void> {
+  const lockClient = await pool.connect();
+  try {
+    await lockClient.query('select pg_advisory_lock(hashtext($1))', [MIGRATION_LOCK_NAME]);
+    await migrateSchema(pool);
+    await migrateJobQueue({ pgPool: pool });
+  } finally {
+    // Closing the connection releases the lock.
+    lockClient.release(true);
+  }
+}
+
+/** Like `migrateDatabase`, on connections of its own that have no statement timeout. */
+export async function connectAndMigrate(databaseUrl: string): Promise<void> {
+  const pool = await openPool(resolveConnectionConfig(databaseUrl));
+  try {
+    await migrateDatabase(pool);
+  } finally {
+    await pool.end();
+  }
 }

@@ -39,6 +39,8 @@ export async function openPool(config: ConnectionConfig): Promise<Pool> {
   const pool = new pg.Pool({
     max: 10,
     connectionTimeoutMillis: 10_000,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: 30_000,
     types: createTypeParsers(),
     // The explicit search_path keeps the tables unreachable even for a role named like their schema.
     options: '-c search_path=public -c jit=off -c timezone=UTC -c datestyle=ISO',

@@ -35,7 +35,7 @@ export function createWorkerOptions(
 export function startWorker(
   services: Services,
   pool: Pool,
-  logError: (message: string) => void,
+  logError: (message: string, error?: unknown) => void,
 ): Promise<Runner> {
   const cronItems = jobs.flatMap(({ name, schedule }) =>
     schedule ? [{ task: name, match: schedule }] : [],

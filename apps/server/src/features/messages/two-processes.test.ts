@@ -57,6 +57,7 @@ async function startApiProcess() {
       DATA_DIRECTORY: dataDirectory,
       HOST: LOOPBACK_HOST,
       PORT: String(port),
+      PROCESS_COUNT: '1',
     },
   });
   processes.push(child);
