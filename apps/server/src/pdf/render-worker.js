@@ -20,6 +20,13 @@ pdfmake.addTableLayouts({
   },
 });
 
-export default function renderDocument(definition) {
+export default function renderDocument({ numberedFooter, ...definition }) {
+  if (numberedFooter) {
+    definition.footer = (pageNumber, pageCount) => ({
+      text: `${numberedFooter} · ${pageNumber}/${pageCount}`,
+      alignment: 'center',
+      marginTop: 12,
+    });
+  }
   return pdfmake.createPdf(definition).getBuffer();
 }

@@ -4,17 +4,15 @@ import { getAbsenceRules } from '@sis/rules/absence-rules';
 import type { IsoDate } from '@sis/rules/dates';
 import { type PersonName, sortByName, sortByText } from '@sis/rules/names';
 import { sql } from 'kysely';
-import writeExcelFile, { type Row } from 'write-excel-file/node';
 import { type ActorContext, defineHandler } from '../../http/handler.ts';
-
-const XLSX_CONTENT_TYPE = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
+import { type SheetColumn, type SheetRow, writeXlsx, XLSX_CONTENT_TYPE } from '../../xlsx/write-xlsx.ts';
 
 /** Only Slovak schools have this report, and it is in their official language. */
-const COLUMNS = [
+const COLUMNS: SheetColumn[] = [
   { heading: 'Trieda', width: 10 },
   { heading: 'Priezvisko', width: 22 },
   { heading: 'Meno', width: 18 },
-  { heading: 'Dátum narodenia', width: 17 },
+  { heading: 'Dátum narodenia', width: 17, type: 'date' },
   { heading: 'Ospravedlnené hodiny', width: 22 },
   { heading: 'Neospravedlnené hodiny', width: 24 },
   { heading: 'Spolu', width: 8 },
@@ -69,12 +67,10 @@ async function listMonthlyTotals(
   );
 }
 
-/** Names are cells of type `String`, which a spreadsheet never evaluates as a formula. */
-function buildRow(totals: MonthlyTotals): Row {
+function buildRow(totals: MonthlyTotals): SheetRow {
   const { className, familyName, givenName, birthDate, excusedHours, missedHours } = totals;
   return [
-    ...[className, familyName, givenName].map((value) => ({ type: String, value })),
-    birthDate === null ? null : { type: Date, value: new Date(birthDate), format: 'd.m.yyyy' },
+className, familyName, givenName, birthDate,
     excusedHours,
     missedHours - excusedHours,
     missedHours,
@@ -91,17 +87,11 @@ export const downloadMonthlyAbsenceHandler = defineHandler(
       throw createError('not_found');
     }
     const month = date.slice(0, 'YYYY-MM'.length);
-    const headings: Row = COLUMNS.map(({ heading }) => ({ value: heading, fontWeight: 'bold' }));
     const rows = (await listMonthlyTotals(context, month, classId)).map(buildRow);
-    const workbook = writeExcelFile([headings, ...rows], {
-      sheet: month,
-      columns: COLUMNS.map(({ width }) => ({ width })),
-      stickyRowsCount: 1,
-    });
     return {
       fileName: `vymeskane-hodiny-${month}.xlsx`,
       contentType: XLSX_CONTENT_TYPE,
-      content: await workbook.toBuffer(),
+      content: await writeXlsx(month, { columns: COLUMNS, rows }),
     };
   },
 );
