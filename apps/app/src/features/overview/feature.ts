@@ -1,3 +1,40 @@
+import { STAFF_ROLES } from '@sis/contract/route';
+import { lazy } from 'react';
 import type { AppFeature } from '../../shell/feature.ts';
 
-export const overviewFeature: AppFeature = { screens: [] };
+declare module '../../shell/navigation.ts' {
+  interface ScreenParams {
+    ClassFigures: { classId: string; semesterId?: string };
+    StudentRecord: { studentId: string; semesterId?: string; tab?: string; subjectId?: string; view?: string };
+    EarlyWarnings: { semesterId?: string; classId?: string; kind?: string } | undefined;
+  }
+}
+
+declare module '../admin/feature.ts' {
+  interface AdminParams {
+    semesterId?: string;
+  }
+}
+
+export const overviewFeature: AppFeature = {
+  screens: [
+    {
+      name: 'ClassFigures',
+      path: 'admin/overview/:classId',
+      access: ['admin'],
+      component: lazy(async () => ({ default: (await import('./staff-bundle.ts')).ClassFiguresScreen })),
+    },
+    {
+      name: 'StudentRecord',
+      path: 'students/:studentId',
+      access: STAFF_ROLES,
+      component: lazy(async () => ({ default: (await import('./staff-bundle.ts')).StudentRecordScreen })),
+    },
+    {
+      name: 'EarlyWarnings',
+      path: 'early-warnings',
+      access: STAFF_ROLES,
+      component: lazy(async () => ({ default: (await import('./staff-bundle.ts')).EarlyWarningsScreen })),
+    },
+  ],
+};
