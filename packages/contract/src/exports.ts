@@ -1,7 +1,13 @@
 import { createEnumField, idField, object } from './fields.ts';
 import { defineRoute } from './route.ts';
 
-const ADMIN_DOWNLOAD = { method: 'GET', access: ['admin'], topics: [], transfer: 'download', output: object({}) } as const;
+const ADMIN_DOWNLOAD = {
+  method: 'GET',
+  access: ['admin'],
+  topics: [],
+  transfer: 'download',
+  output: object({}),
+} as const;
 
 export const LIST_KINDS = ['students', 'parents', 'teachers', 'classes', 'finalGrades'] as const;
 export type ListKind = (typeof LIST_KINDS)[number];

@@ -1,8 +1,27 @@
 import { EARLY_WARNING_KINDS } from '@sis/rules/early-warning';
-import { boolean, createEnumField, createListField, dateField, idField, type InferType, instantField, number, object, stringField } from './fields.ts';
+import {
+  boolean,
+  createEnumField,
+  createListField,
+  dateField,
+  idField,
+  type InferType,
+  instantField,
+  number,
+  object,
+  stringField,
+} from './fields.ts';
 import { defineRoute, type Output, STAFF_ROLES } from './route.ts';
 
-const TOPICS = ['grades', 'attendance', 'excuses', 'reportCards', 'timetable', 'people', 'school'] as const;
+const TOPICS = [
+  'grades',
+  'attendance',
+  'excuses',
+  'reportCards',
+  'timetable',
+  'people',
+  'school',
+] as const;
 const ADMIN_READ = { method: 'GET', access: ['admin'], topics: TOPICS } as const;
 /** A teacher gets only the students of the classes that they lead. */
 const STAFF_READ = { method: 'GET', access: STAFF_ROLES, topics: TOPICS } as const;
@@ -37,7 +56,10 @@ export const getSchoolOverview = defineRoute({
   summary: 'Averages and attendance of a semester by class',
   path: '/semesters/:semesterId/overview',
   input: object({ semesterId: idField }),
-  output: object({ averageHundredths: nullableNumberField, classes: createListField(classFiguresSchema) }),
+  output: object({
+    averageHundredths: nullableNumberField,
+    classes: createListField(classFiguresSchema),
+  }),
 });
 export type SchoolOverview = Output<typeof getSchoolOverview>;
 
@@ -89,7 +111,9 @@ export const getClassOverview = defineRoute({
   input: object({ semesterId: idField, classId: idField }),
   output: classFiguresSchema.shape({
     gradeCounts: gradeCountsField,
-    students: createListField(figuresSchema.shape({ ...personFields, hasLeft: boolean().required() })),
+    students: createListField(
+      figuresSchema.shape({ ...personFields, hasLeft: boolean().required() }),
+    ),
   }),
 });
 
@@ -98,10 +122,21 @@ export const getStudentOverview = defineRoute({
   summary: "A student's name and their class in a semester",
   path: '/semesters/:semesterId/overview/students/:studentId',
   input: object({ semesterId: idField, studentId: idField }),
-  output: object({ ...personFields, classId: idField.nullable(), className: stringField.nullable() }),
+  output: object({
+    ...personFields,
+    classId: idField.nullable(),
+    className: stringField.nullable(),
+  }),
 });
 
-export const HISTORY_KINDS = ['grade', 'assessment', 'attendance', 'excused_range', 'final_grade', 'conduct_record'] as const;
+export const HISTORY_KINDS = [
+  'grade',
+  'assessment',
+  'attendance',
+  'excused_range',
+  'final_grade',
+  'conduct_record',
+] as const;
 
 const historyStateSchema = object({
   /** By kind: the grade, weight, attendance status, subject result or conduct grade. */
@@ -142,7 +177,10 @@ export const listStudentHistory = defineRoute({
     /** Leaves out the first entry of each record. */
     isCorrectionOnly: boolean().optional(),
   }),
-  output: object({ entries: createListField(historyEntrySchema), nextBeforeId: nullableNumberField }),
+  output: object({
+    entries: createListField(historyEntrySchema),
+    nextBeforeId: nullableNumberField,
+  }),
 });
 
 const warningKindField = createEnumField(EARLY_WARNING_KINDS);
@@ -151,7 +189,13 @@ const warnedStudentSchema = object({
   ...personFields,
   className: stringField,
   warnings: createListField(
-    object({ kind: warningKindField, subjectId: idField, subjectName: stringField, value: countField, reference: countField }),
+    object({
+      kind: warningKindField,
+      subjectId: idField,
+      subjectName: stringField,
+      value: countField,
+      reference: countField,
+    }),
   ),
 });
 export type WarnedStudent = InferType<typeof warnedStudentSchema>;

@@ -1,6 +1,7 @@
 import { workerPool } from '../worker-pool.ts';
 
-export const XLSX_CONTENT_TYPE = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
+export const XLSX_CONTENT_TYPE =
+  'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
 
 const WORKER_URL = new URL('./write-worker.js', import.meta.url);
 

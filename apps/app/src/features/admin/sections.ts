@@ -28,6 +28,15 @@ export const SECTION_COMPONENTS: Partial<Record<SectionId, ComponentType>> = {
   setup: lazy(async () => ({
     default: (await import('../school-setup/screens.ts')).ChecklistSection,
   })),
+  overview: lazy(async () => ({
+    default: (await import('../overview/staff-bundle.ts')).OverviewSection,
+  })),
+  'report-cards': lazy(async () => ({
+    default: (await import('../overview/staff-bundle.ts')).ReportCardsSection,
+  })),
+  exports: lazy(async () => ({
+    default: (await import('../overview/staff-bundle.ts')).ExportsSection,
+  })),
   classes: lazy(async () => ({
     default: (await import('../school-setup/screens.ts')).ClassesSection,
   })),
@@ -46,4 +55,8 @@ export const SECTION_COMPONENTS: Partial<Record<SectionId, ComponentType>> = {
 };
 
 /** Controls beside the tab's title in every section, by name. */
-export const HEADER_CONTROLS: Record<string, ComponentType> = {};
+export const HEADER_CONTROLS: Record<string, ComponentType> = {
+  overview: lazy(async () => ({
+    default: (await import('../overview/staff-bundle.ts')).HeaderControls,
+  })),
+};

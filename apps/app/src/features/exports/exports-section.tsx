@@ -1,5 +1,10 @@
 import { getDirectory } from '@sis/contract/directory';
-import { downloadClassBook, downloadList, downloadSchoolArchive, LIST_KINDS } from '@sis/contract/exports';
+import {
+  downloadClassBook,
+  downloadList,
+  downloadSchoolArchive,
+  LIST_KINDS,
+} from '@sis/contract/exports';
 import type { Semester } from '@sis/contract/profile';
 import Archive from 'lucide-react-native/icons/archive';
 import BookOpen from 'lucide-react-native/icons/book-open';
@@ -20,11 +25,20 @@ import { DownloadButton } from '../files/download-button.tsx';
 import { PhoneSemesterSwitcher, useAdminSemester } from '../overview/admin-semester.tsx';
 import { useExportTexts } from './texts.ts';
 
-function CardTitle({ title, ...iconProps }: { title: string; icon: IconComponent; tone?: Tone }): ReactNode {
+function CardTitle({
+  title,
+  ...iconProps
+}: {
+  title: string;
+  icon: IconComponent;
+  tone?: Tone;
+}): ReactNode {
   return (
     <Row gap={12}>
       <IconTile {...iconProps} />
-      <Text role="heading" aria-level={2} variant="heading">{title}</Text>
+      <Text role="heading" aria-level={2} variant="heading">
+        {title}
+      </Text>
     </Row>
   );
 }
@@ -43,8 +57,17 @@ function ClassBookCard({ semester }: { semester: Semester }): ReactNode {
         {() =>
           classId ? (
             <>
-              <SelectField<string> label={t('class')} options={classes.map(({ id, name }) => ({ value: id, label: name }))} value={classId} onChange={setSelectedId} />
-              <DownloadButton label={t('download', { name: 'PDF' })} route={downloadClassBook} input={{ semesterId: semester.id, classId }} />
+              <SelectField<string>
+                label={t('class')}
+                options={classes.map(({ id, name }) => ({ value: id, label: name }))}
+                value={classId}
+                onChange={setSelectedId}
+              />
+              <DownloadButton
+                label={t('download', { name: 'PDF' })}
+                route={downloadClassBook}
+                input={{ semesterId: semester.id, classId }}
+              />
             </>
           ) : (
             <Text>{t('noClasses')}</Text>
@@ -67,7 +90,14 @@ function ListsCard({ semesterId }: { semesterId: string }): ReactNode {
           key={kind}
           title={t(kind)}
           subtitle={t(`${kind}Hint`)}
-          trailing={<DownloadButton label="XLSX" aria-label={t('download', { name: `XLSX: ${t(kind)}` })} route={downloadList} input={{ semesterId, kind }} />}
+          trailing={
+            <DownloadButton
+              label="XLSX"
+              aria-label={t('download', { name: `XLSX: ${t(kind)}` })}
+              route={downloadList}
+              input={{ semesterId, kind }}
+            />
+          }
         />
       ))}
     </ListCard>
@@ -81,7 +111,11 @@ function ArchiveCard(): ReactNode {
       <CardTitle title={t('archive')} icon={Archive} tone="accent" />
       <Text color="muted">{t('archiveHint')}</Text>
       <Banner tone="warning" message={t('archiveWarning')} />
-      <DownloadButton label={t('download', { name: 'ZIP' })} route={downloadSchoolArchive} input={{}} />
+      <DownloadButton
+        label={t('download', { name: 'ZIP' })}
+        route={downloadSchoolArchive}
+        input={{}}
+      />
     </Card>
   );
 }

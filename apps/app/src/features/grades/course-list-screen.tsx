@@ -19,6 +19,7 @@ import { EmptyState } from '../../ui/empty-state.tsx';
 import { IconTile } from '../../ui/icon.tsx';
 import { ListRow } from '../../ui/list-row.tsx';
 import { SearchField } from '../../ui/text-field.tsx';
+import { EarlyWarningLink } from '../overview/early-warning/early-warning-link.tsx';
 import { useReportCardTexts } from '../report-cards/texts.ts';
 import { useGradeTexts } from './texts.ts';
 
@@ -44,6 +45,7 @@ export function CourseListScreen(): ReactNode {
       }
     >
       <SemesterSwitcher semester={semester} onChange={(id) => setParams({ semesterId: id })} />
+      <EarlyWarningLink semester={semester} />
       <QueryView query={query}>
         {(directory) => <CourseList directory={directory} semesterId={semester.id} />}
       </QueryView>

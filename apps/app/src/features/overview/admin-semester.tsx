@@ -21,7 +21,14 @@ export function SemesterPill(): ReactNode {
     value: id,
     label: joinParts(schoolYearName, t('semesterNumber', { number })),
   }));
-  return <SelectPill label={t('semester')} options={options} value={semester.id} onChange={selectSemester} />;
+  return (
+    <SelectPill
+      label={t('semester')}
+      options={options}
+      value={semester.id}
+      onChange={selectSemester}
+    />
+  );
 }
 
 /** Replaces `SemesterPill` on a phone, whose header has no room for it. */

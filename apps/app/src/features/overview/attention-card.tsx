@@ -25,15 +25,32 @@ export function AttentionCard({ semester, classes }: AttentionCardProps): ReactN
   const isComplete = queries.every(({ data }) => data);
   return (
     <ListCard role="group" aria-label={t('needsAttention')}>
-      <Text role="heading" aria-level={2} variant="strong" style={styles.line}>{t('needsAttention')}</Text>
+      <Text role="heading" aria-level={2} variant="strong" style={styles.line}>
+        {t('needsAttention')}
+      </Text>
       {items.map(({ titleKey, count, icon, tone, ...rowProps }) => (
-        <ListRow key={titleKey} title={t(titleKey, { count })} leading={<IconTile icon={icon} tone={tone} />} {...rowProps} />
+        <ListRow
+          key={titleKey}
+          title={t(titleKey, { count })}
+          leading={<IconTile icon={icon} tone={tone} />}
+          {...rowProps}
+        />
       ))}
-      {isLoading && <Text color="muted" style={styles.line}>{common('loading')}</Text>}
-      {failedQueries.length > 0 && (
-        <ListRow title={common('loadFailed')} subtitle={common('retry')} onPress={() => failedQueries.forEach(({ refetch }) => refetch())} />
+      {isLoading && (
+        <Text color="muted" style={styles.line}>
+          {common('loading')}
+        </Text>
       )}
-      {isComplete && items.length === 0 && <ListRow title={t('nothingPending')} leading={<IconTile icon={Check} tone="success" />} />}
+      {failedQueries.length > 0 && (
+        <ListRow
+          title={common('loadFailed')}
+          subtitle={common('retry')}
+          onPress={() => failedQueries.forEach(({ refetch }) => refetch())}
+        />
+      )}
+      {isComplete && items.length === 0 && (
+        <ListRow title={t('nothingPending')} leading={<IconTile icon={Check} tone="success" />} />
+      )}
     </ListCard>
   );
 }

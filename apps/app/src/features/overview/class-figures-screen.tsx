@@ -34,19 +34,38 @@ function ClassLinks({ classId, semesterId }: Input<typeof getClassOverview>): Re
   return (
     <ListCard>
       <EarlyWarningRow semesterId={semesterId} classId={classId} />
-      <ListRow title={t('reportCards')} leading={<IconTile icon={FileText} />} onPress={() => navigate('ClassReportCards', { classId, semesterId })} />
-      <ListRow title={t('classBook')} leading={<IconTile icon={BookOpen} />} onPress={() => navigate('ClassBook', { classId })} />
-      <ListRow title={t('timetable')} leading={<IconTile icon={CalendarDays} />} onPress={() => navigate('Timetable', { view: 'class', classId })} />
+      <ListRow
+        title={t('reportCards')}
+        leading={<IconTile icon={FileText} />}
+        onPress={() => navigate('ClassReportCards', { classId, semesterId })}
+      />
+      <ListRow
+        title={t('classBook')}
+        leading={<IconTile icon={BookOpen} />}
+        onPress={() => navigate('ClassBook', { classId })}
+      />
+      <ListRow
+        title={t('timetable')}
+        leading={<IconTile icon={CalendarDays} />}
+        onPress={() => navigate('Timetable', { view: 'class', classId })}
+      />
     </ListCard>
   );
 }
 
-function StudentTable({ students, semesterId }: { students: Student[]; semesterId: string }): ReactNode {
+function StudentTable({
+  students,
+  semesterId,
+}: {
+  students: Student[];
+  semesterId: string;
+}): ReactNode {
   const t = useOverviewTexts();
   const { navigate } = useNavigator();
   const { formatHours } = useFigureFormatters();
   const figureColumns = useFigureColumns();
-  const formatName = (student: Student): string => joinParts(formatRosterName(student), student.hasLeft && t('hasLeft'));
+  const formatName = (student: Student): string =>
+    joinParts(formatRosterName(student), student.hasLeft && t('hasLeft'));
   return (
     <DataTable<Student>
       title={t('students')}
@@ -57,7 +76,10 @@ function StudentTable({ students, semesterId }: { students: Student[]; semesterI
         ...figureColumns,
         { title: t('excused'), renderCell: ({ excusedHours }) => formatHours(excusedHours) },
       ]}
-      getPhoneRow={(student) => ({ title: formatName(student), children: <FigureSummary figures={student} /> })}
+      getPhoneRow={(student) => ({
+        title: formatName(student),
+        children: <FigureSummary figures={student} />,
+      })}
       onItemPress={({ id }) => navigate('StudentRecord', { studentId: id, semesterId })}
       emptyState={<EmptyState icon={Users} title={t('noStudents')} />}
     />
@@ -73,7 +95,11 @@ export function ClassFiguresScreen(): ReactNode {
   const input = { classId, semesterId: semester.id };
   const query = useQuery(getClassOverview, input);
   return (
-    <Screen title={query.data?.name ?? t('class')} subtitle={joinParts(query.data?.classTeacherName, semesterName)} width="wide">
+    <Screen
+      title={query.data?.name ?? t('class')}
+      subtitle={joinParts(query.data?.classTeacherName, semesterName)}
+      width="wide"
+    >
       <QueryView query={query}>
         {(figures) => (
           <>

@@ -5,7 +5,13 @@ import type { AppFeature } from '../../shell/feature.ts';
 declare module '../../shell/navigation.ts' {
   interface ScreenParams {
     ClassFigures: { classId: string; semesterId?: string };
-    StudentRecord: { studentId: string; semesterId?: string; tab?: string; subjectId?: string; view?: string };
+    StudentRecord: {
+      studentId: string;
+      semesterId?: string;
+      tab?: string;
+      subjectId?: string;
+      view?: string;
+    };
     EarlyWarnings: { semesterId?: string; classId?: string; kind?: string } | undefined;
   }
 }
@@ -22,19 +28,25 @@ export const overviewFeature: AppFeature = {
       name: 'ClassFigures',
       path: 'admin/overview/:classId',
       access: ['admin'],
-      component: lazy(async () => ({ default: (await import('./staff-bundle.ts')).ClassFiguresScreen })),
+      component: lazy(async () => ({
+        default: (await import('./staff-bundle.ts')).ClassFiguresScreen,
+      })),
     },
     {
       name: 'StudentRecord',
       path: 'students/:studentId',
       access: STAFF_ROLES,
-      component: lazy(async () => ({ default: (await import('./staff-bundle.ts')).StudentRecordScreen })),
+      component: lazy(async () => ({
+        default: (await import('./staff-bundle.ts')).StudentRecordScreen,
+      })),
     },
     {
       name: 'EarlyWarnings',
       path: 'early-warnings',
       access: STAFF_ROLES,
-      component: lazy(async () => ({ default: (await import('./staff-bundle.ts')).EarlyWarningsScreen })),
+      component: lazy(async () => ({
+        default: (await import('./staff-bundle.ts')).EarlyWarningsScreen,
+      })),
     },
   ],
 };

@@ -38,7 +38,10 @@ export function FigureSummary({ figures }: { figures: Figures }): ReactNode {
   return (
     <Row wrap gap={4}>
       <Text variant="caption" style={styles.summary}>
-        {joinParts(`${t('average')} ${formatAverage(figures.averageHundredths)}`, `${t('attendance')} ${formatShare(getAttendanceShare(figures))}`)}
+        {joinParts(
+          `${t('average')} ${formatAverage(figures.averageHundredths)}`,
+          `${t('attendance')} ${formatShare(getAttendanceShare(figures))}`,
+        )}
       </Text>
       {figures.unexcusedHours > 0 && (
         <Badge
@@ -55,17 +58,27 @@ export function useFigureColumns(): DataColumn<Figures>[] {
   const t = useOverviewTexts();
   const { formatAverage, formatHours } = useFigureFormatters();
   return [
-    { title: t('average'), flex: 0.7, renderCell: ({ averageHundredths }) => formatAverage(averageHundredths) },
+    {
+      title: t('average'),
+      flex: 0.7,
+      renderCell: ({ averageHundredths }) => formatAverage(averageHundredths),
+    },
     {
       title: t('attendance'),
       flex: 1.3,
-      renderCell: (figures) => <ShareBar label={t('attendance')} share={getAttendanceShare(figures)} tone="success" />,
+      renderCell: (figures) => (
+        <ShareBar label={t('attendance')} share={getAttendanceShare(figures)} tone="success" />
+      ),
     },
     {
       title: t('unexcused'),
       flex: 1.1,
       renderCell: ({ unexcusedHours, atThresholdCount }) =>
-        atThresholdCount > 0 ? <Badge tone="danger" icon={TriangleAlert} label={formatHours(unexcusedHours)} /> : formatHours(unexcusedHours),
+        atThresholdCount > 0 ? (
+          <Badge tone="danger" icon={TriangleAlert} label={formatHours(unexcusedHours)} />
+        ) : (
+          formatHours(unexcusedHours)
+        ),
     },
   ];
 }

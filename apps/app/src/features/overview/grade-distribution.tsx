@@ -21,22 +21,43 @@ export function GradeDistribution({ gradeCounts }: { gradeCounts: number[] }): R
     const grade = index + 1;
     const share = formatShare(count / totalCount);
     return (
-      <Stack key={grade} flex={1} gap={2} accessible role="img" aria-label={t('gradeShare', { grade, share })}>
-        <Text variant="caption" color="muted" align="center">{share}</Text>
+      <Stack
+        key={grade}
+        flex={1}
+        gap={2}
+        accessible
+        role="img"
+        aria-label={t('gradeShare', { grade, share })}
+      >
+        <Text variant="caption" color="muted" align="center">
+          {share}
+        </Text>
         <View style={[styles.bar, { height: Math.ceil((MAX_BAR_HEIGHT * count) / maxCount) }]} />
-        <Text variant="label" align="center">{grade}</Text>
+        <Text variant="label" align="center">
+          {grade}
+        </Text>
       </Stack>
     );
   }
 
   return (
     <Card>
-      <Text role="heading" aria-level={2} variant="strong">{t('distribution')}</Text>
-      {totalCount === 0 ? <Text color="muted">{t('noGrades')}</Text> : <Row align="flex-end">{gradeCounts.map(renderBar)}</Row>}
+      <Text role="heading" aria-level={2} variant="strong">
+        {t('distribution')}
+      </Text>
+      {totalCount === 0 ? (
+        <Text color="muted">{t('noGrades')}</Text>
+      ) : (
+        <Row align="flex-end">{gradeCounts.map(renderBar)}</Row>
+      )}
     </Card>
   );
 }
 
 const useStyles = defineStyles(({ tones }) => ({
-  bar: { backgroundColor: tones.primary.foreground, borderTopLeftRadius: 6, borderTopRightRadius: 6 },
+  bar: {
+    backgroundColor: tones.primary.foreground,
+    borderTopLeftRadius: 6,
+    borderTopRightRadius: 6,
+  },
 }));

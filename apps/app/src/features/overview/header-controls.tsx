@@ -31,7 +31,9 @@ export function HeaderControls(): ReactNode {
       {isWideLayout ? (
         <Touchable onPress={openSearch} style={styles.search}>
           <Icon icon={Search} color="muted" size={18} />
-          <Text color="muted" numberOfLines={1}>{t('search')}</Text>
+          <Text color="muted" numberOfLines={1}>
+            {t('search')}
+          </Text>
         </Touchable>
       ) : (
         <IconButton icon={Search} label={t('search')} onPress={openSearch} />

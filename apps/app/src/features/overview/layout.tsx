@@ -13,8 +13,16 @@ export function FigureTiles({ tiles }: { tiles: { label: string; value: string }
   return (
     <Row wrap gap={12} align="stretch">
       {tiles.map(({ label, value }) => (
-        <Card key={label} accessible role="group" aria-label={`${label}: ${value}`} style={[styles.tile, { flexBasis: isWideLayout ? '20%' : '40%' }]}>
-          <Text variant="caption" color="muted">{label}</Text>
+        <Card
+          key={label}
+          accessible
+          role="group"
+          aria-label={`${label}: ${value}`}
+          style={[styles.tile, { flexBasis: isWideLayout ? '20%' : '40%' }]}
+        >
+          <Text variant="caption" color="muted">
+            {label}
+          </Text>
           <Text variant={isWideLayout ? 'title' : 'figure'}>{value}</Text>
         </Card>
       ))}
@@ -23,7 +31,15 @@ export function FigureTiles({ tiles }: { tiles: { label: string; value: string }
 }
 
 /** Puts `side` beside `children` where there is room for both, and otherwise stacks them. */
-export function SideColumnLayout({ side, children, isSideFirst = false }: { side: ReactNode; children: ReactNode; isSideFirst?: boolean }): ReactNode {
+export function SideColumnLayout({
+  side,
+  children,
+  isSideFirst = false,
+}: {
+  side: ReactNode;
+  children: ReactNode;
+  isSideFirst?: boolean;
+}): ReactNode {
   if (useWindowDimensions().width < SIDE_COLUMN_MIN_WINDOW_WIDTH) {
     return (
       <Stack>

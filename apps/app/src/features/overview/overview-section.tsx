@@ -19,7 +19,10 @@ function usePresenceTile(): { label: string; value: string } {
   if (!data || data.presentCount === null) {
     return { label: t('students'), value: String(data?.studentCount ?? NO_VALUE) };
   }
-  return { label: t('presentToday'), value: t('countOfTotal', { value: data.presentCount, total: data.studentCount }) };
+  return {
+    label: t('presentToday'),
+    value: t('countOfTotal', { value: data.presentCount, total: data.studentCount }),
+  };
 }
 
 export function OverviewSection(): ReactNode {
@@ -57,7 +60,9 @@ export function OverviewSection(): ReactNode {
               }
             >
               <ClassTable semesterId={semesterId} classes={classes} progress={progress} />
-              <QueryView query={teaching}>{({ teachers }) => <TeacherTable teachers={teachers} />}</QueryView>
+              <QueryView query={teaching}>
+                {({ teachers }) => <TeacherTable teachers={teachers} />}
+              </QueryView>
             </SideColumnLayout>
           </>
         )}

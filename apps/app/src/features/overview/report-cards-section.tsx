@@ -22,7 +22,8 @@ export function ReportCardsSection(): ReactNode {
   const { formatShare } = useFigureFormatters();
   const [{ id: semesterId, endDate, state }] = useAdminSemester();
   const query = useQuery(getGradingProgress, { semesterId });
-  const completedClasses = query.data?.classes.filter((item) => item.confirmedCount === item.totalCount) ?? [];
+  const completedClasses =
+    query.data?.classes.filter((item) => item.confirmedCount === item.totalCount) ?? [];
   return (
     <>
       <PhoneSemesterSwitcher />
@@ -32,14 +33,30 @@ export function ReportCardsSection(): ReactNode {
             <FigureTiles
               tiles={[
                 { label: t('closedGrades'), value: formatShare(getConfirmedShare(classes)) },
-                { label: t('completedClasses'), value: t('countOfTotal', { value: completedClasses.length, total: classes.length }) },
+                {
+                  label: t('completedClasses'),
+                  value: t('countOfTotal', {
+                    value: completedClasses.length,
+                    total: classes.length,
+                  }),
+                },
                 { label: t('semesterEnd'), value: formatDate(endDate, 'numeric') },
               ]}
             />
             <ListCard>
-              <ListRow title={t('reportCardsByClass')} subtitle={t('reportCardsHint')} leading={<IconTile icon={FileText} />} onPress={() => navigate('ReportCards', { semesterId })} />
+              <ListRow
+                title={t('reportCardsByClass')}
+                subtitle={t('reportCardsHint')}
+                leading={<IconTile icon={FileText} />}
+                onPress={() => navigate('ReportCards', { semesterId })}
+              />
               {state === 'open' && (
-                <ListRow title={t('closeSemester')} subtitle={t('closeSemesterHint')} leading={<IconTile icon={Lock} tone="warning" />} onPress={() => navigate('CloseSemester', { semesterId })} />
+                <ListRow
+                  title={t('closeSemester')}
+                  subtitle={t('closeSemesterHint')}
+                  leading={<IconTile icon={Lock} tone="warning" />}
+                  onPress={() => navigate('CloseSemester', { semesterId })}
+                />
               )}
             </ListCard>
           </>

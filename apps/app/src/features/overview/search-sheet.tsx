@@ -4,7 +4,7 @@ import { formatRosterName, normalizeSearchText } from '@sis/rules/names';
 import Search from 'lucide-react-native/icons/search';
 import Users from 'lucide-react-native/icons/users';
 import { type ReactNode, useState } from 'react';
-import { useCommonTexts } from '../../i18n/common-texts.ts';
+import { useCommonTexts, useRoleTexts } from '../../i18n/common-texts.ts';
 import { joinParts } from '../../i18n/join-parts.ts';
 import { useNavigator } from '../../shell/navigation.ts';
 import { QueryView } from '../../sync/query-view.tsx';
@@ -34,11 +34,14 @@ interface SearchResultsProps {
 function SearchResults({ searchText, onClose }: SearchResultsProps): ReactNode {
   const t = useOverviewTexts();
   const common = useCommonTexts();
+  const roleTexts = useRoleTexts();
   const { navigate } = useNavigator();
   const [{ id: semesterId, schoolYearId }] = useAdminSemester();
   const { query } = usePeoplePage({ query: searchText, scope: 'notRemoved' });
   const directory = useQuery(getDirectory, { schoolYearId });
-  const classes = (directory.data?.classes ?? []).filter(({ name }) => normalizeClassName(name).includes(normalizeClassName(searchText)));
+  const classes = (directory.data?.classes ?? []).filter(({ name }) =>
+    normalizeClassName(name).includes(normalizeClassName(searchText)),
+  );
 
   function openClass(classId: string): void {
     onClose();
@@ -63,13 +66,23 @@ function SearchResults({ searchText, onClose }: SearchResultsProps): ReactNode {
         <>
           <ListCard>
             {classes.map(({ id, name }) => (
-              <ListRow key={id} title={name} subtitle={t('class')} leading={<IconTile icon={Users} />} onPress={() => openClass(id)} />
+              <ListRow
+                key={id}
+                title={name}
+                subtitle={t('class')}
+                leading={<IconTile icon={Users} />}
+                onPress={() => openClass(id)}
+              />
             ))}
             {people.map((person) => (
               <ListRow
                 key={person.id}
                 title={formatRosterName(person)}
-                subtitle={joinParts(common(person.role), person.classNames.join(', '), person.isFormer && t('hasLeft'))}
+                subtitle={joinParts(
+                  roleTexts(person.role),
+                  person.classNames.join(', '),
+                  person.isFormer && t('hasLeft'),
+                )}
                 leading={<Avatar name={`${person.givenName} ${person.familyName}`} />}
                 onPress={() => openPerson(person)}
               />
@@ -89,7 +102,17 @@ export function SearchSheet({ onClose }: { onClose: () => void }): ReactNode {
     <Sheet
       title={t('search')}
       onClose={onClose}
-      toolbar={<TextField autoFocus autoCorrect={false} enterKeyHint="search" maxLength={100} label={t('searchField')} value={searchText} onChange={setSearchText} />}
+      toolbar={
+        <TextField
+          autoFocus
+          autoCorrect={false}
+          enterKeyHint="search"
+          maxLength={100}
+          label={t('searchField')}
+          value={searchText}
+          onChange={setSearchText}
+        />
+      }
     >
       {searchText.trim() !== '' && <SearchResults searchText={searchText} onClose={onClose} />}
     </Sheet>

@@ -7,7 +7,11 @@ export function getShare(count: number, total: number): number | null {
 }
 
 /** A late arrival counts as attended. */
-export function getAttendanceShare({ recordedHours, excusedHours, unexcusedHours }: Figures): number | null {
+export function getAttendanceShare({
+  recordedHours,
+  excusedHours,
+  unexcusedHours,
+}: Figures): number | null {
   return getShare(recordedHours - excusedHours - unexcusedHours, recordedHours);
 }
 

@@ -35,7 +35,16 @@ export function StudentRecordScreen(): ReactNode {
       subtitle={student?.className ?? undefined}
       width="wide"
       isScrollable={!isWideLayout || selectedTab !== 'grades'}
-      headerRight={isAdmin && <ProfileButton variant="soft" icon={Contact} label={t('profile')} onPress={() => navigate('Person', { userId: studentId })} />}
+      headerRight={
+        isAdmin && (
+          <ProfileButton
+            variant="soft"
+            icon={Contact}
+            label={t('profile')}
+            onPress={() => navigate('Person', { userId: studentId })}
+          />
+        )
+      }
     >
       <SegmentedControl
         label={t('student')}
@@ -47,7 +56,11 @@ export function StudentRecordScreen(): ReactNode {
       {selectedTab === 'attendance' && (
         <StudentAttendance
           studentId={studentId}
-          excuseButton={student?.classId ? <PaperExcuseButton classId={student.classId} studentId={studentId} /> : null}
+          excuseButton={
+            student?.classId ? (
+              <PaperExcuseButton classId={student.classId} studentId={studentId} />
+            ) : null
+          }
         />
       )}
       {selectedTab === 'history' && <StudentHistory studentId={studentId} />}

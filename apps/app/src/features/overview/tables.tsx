@@ -27,7 +27,8 @@ export function ClassTable({ semesterId, classes, progress }: ClassTableProps): 
   const { navigate } = useNavigator();
   const { formatShare } = useFigureFormatters();
   const figureColumns = useFigureColumns();
-  const getClassShare = (classId: string): number | null => getConfirmedShare(progress?.filter(({ id }) => id === classId));
+  const getClassShare = (classId: string): number | null =>
+    getConfirmedShare(progress?.filter(({ id }) => id === classId));
   return (
     <DataTable<ClassFigures>
       title={t('classes')}
@@ -35,9 +36,17 @@ export function ClassTable({ semesterId, classes, progress }: ClassTableProps): 
       getKey={({ id }) => id}
       columns={[
         { title: t('class'), flex: 0.6, renderCell: ({ name }) => name },
-        { title: t('classTeacher'), flex: 1.8, renderCell: (item) => item.classTeacherName ?? NO_VALUE },
+        {
+          title: t('classTeacher'),
+          flex: 1.8,
+          renderCell: (item) => item.classTeacherName ?? NO_VALUE,
+        },
         ...figureColumns,
-        { title: t('closedGrades'), flex: 1.5, renderCell: ({ id }) => <ShareBar label={t('closedGrades')} share={getClassShare(id)} /> },
+        {
+          title: t('closedGrades'),
+          flex: 1.5,
+          renderCell: ({ id }) => <ShareBar label={t('closedGrades')} share={getClassShare(id)} />,
+        },
       ]}
       getPhoneRow={(item) => ({
         title: joinParts(item.name, item.classTeacherName),
@@ -62,14 +71,27 @@ export function TeacherTable({ teachers }: Pick<TeachingOverview, 'teachers'>): 
       getKey={({ id }) => id}
       columns={[
         { title: t('teacher'), flex: 2.2, renderCell: formatRosterName },
-        { title: t('weeklyLessons'), flex: 1.1, renderCell: (item) => formatNumber(item.weeklyLessonCount) },
+        {
+          title: t('weeklyLessons'),
+          flex: 1.1,
+          renderCell: (item) => formatNumber(item.weeklyLessonCount),
+        },
         { title: t('covers'), renderCell: ({ coverCount }) => coverCount },
         {
           title: t('unrecorded'),
-          renderCell: ({ unrecordedLessonCount: count }) => (count > 0 ? <Badge tone="warning" label={formatNumber(count)} /> : count),
+          renderCell: ({ unrecordedLessonCount: count }) =>
+            count > 0 ? <Badge tone="warning" label={formatNumber(count)} /> : count,
         },
-        { title: t('gradesGiven'), flex: 0.8, renderCell: ({ gradeCount }) => formatNumber(gradeCount) },
-        { title: t('average'), flex: 0.8, renderCell: (item) => formatAverage(item.averageHundredths) },
+        {
+          title: t('gradesGiven'),
+          flex: 0.8,
+          renderCell: ({ gradeCount }) => formatNumber(gradeCount),
+        },
+        {
+          title: t('average'),
+          flex: 0.8,
+          renderCell: (item) => formatAverage(item.averageHundredths),
+        },
       ]}
       getPhoneRow={(item) => ({
         title: formatRosterName(item),
@@ -78,7 +100,9 @@ export function TeacherTable({ teachers }: Pick<TeachingOverview, 'teachers'>): 
           `${t('covers')} ${item.coverCount}`,
           `${t('gradesGiven')} ${formatNumber(item.gradeCount)}`,
         ),
-        trailing: item.unrecordedLessonCount > 0 && <Badge tone="warning" label={`${t('unrecorded')} ${item.unrecordedLessonCount}`} />,
+        trailing: item.unrecordedLessonCount > 0 && (
+          <Badge tone="warning" label={`${t('unrecorded')} ${item.unrecordedLessonCount}`} />
+        ),
       })}
       onItemPress={({ id }) => navigate('ClassBook', { teacherId: id })}
     />

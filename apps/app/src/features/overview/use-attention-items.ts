@@ -1,4 +1,9 @@
-import { type ClassFigures, getTeachingOverview, getTodayOverview, listEarlyWarnings } from '@sis/contract/overview';
+import {
+  type ClassFigures,
+  getTeachingOverview,
+  getTodayOverview,
+  listEarlyWarnings,
+} from '@sis/contract/overview';
 import type { Semester } from '@sis/contract/profile';
 import { formatRosterName } from '@sis/rules/names';
 import BookOpen from 'lucide-react-native/icons/book-open';
@@ -24,7 +29,10 @@ interface AttentionItem {
 }
 
 /** Returns what awaits management, and the queries that the list is complete with. */
-export function useAttentionItems(semester: Semester, classes: ClassFigures[]): { items: AttentionItem[]; queries: Query<unknown>[] } {
+export function useAttentionItems(
+  semester: Semester,
+  classes: ClassFigures[],
+): { items: AttentionItem[]; queries: Query<unknown>[] } {
   const t = useOverviewTexts();
   const warningTexts = useEarlyWarningTexts();
   const { navigate } = useNavigator();
@@ -36,7 +44,9 @@ export function useAttentionItems(semester: Semester, classes: ClassFigures[]): 
   const classesAtThreshold = classes.filter(({ atThresholdCount }) => atThresholdCount > 0);
   const failingCount = warnings.data?.studentCounts.find(({ kind }) => kind === 'failing')?.count;
   const failedInvitationCount = today.data?.failedInvitationCount;
-  const [topTeacher] = [...(teaching.data?.teachers ?? [])].sort((left, right) => right.unrecordedLessonCount - left.unrecordedLessonCount);
+  const [topTeacher] = [...(teaching.data?.teachers ?? [])].sort(
+    (left, right) => right.unrecordedLessonCount - left.unrecordedLessonCount,
+  );
   const items: AttentionItem[] = [
     {
       titleKey: 'warnedStudents',
@@ -57,7 +67,12 @@ export function useAttentionItems(semester: Semester, classes: ClassFigures[]): 
     {
       titleKey: 'unrecordedLessons',
       count: semester.state === 'open' ? (teaching.data?.unrecordedLessonCount ?? 0) : 0,
-      subtitle: topTeacher && t('mostUnrecorded', { name: formatRosterName(topTeacher), value: topTeacher.unrecordedLessonCount }),
+      subtitle:
+        topTeacher &&
+        t('mostUnrecorded', {
+          name: formatRosterName(topTeacher),
+          value: topTeacher.unrecordedLessonCount,
+        }),
       icon: BookOpen,
       tone: 'warning',
       onPress: () => navigate('ClassBook', { teacherId: topTeacher?.id }),
@@ -72,7 +87,9 @@ export function useAttentionItems(semester: Semester, classes: ClassFigures[]): 
     {
       titleKey: 'pendingInvitations',
       count: today.data?.pendingInvitationCount ?? 0,
-      subtitle: failedInvitationCount ? t('failedInvitations', { value: failedInvitationCount }) : undefined,
+      subtitle: failedInvitationCount
+        ? t('failedInvitations', { value: failedInvitationCount })
+        : undefined,
       icon: Mail,
       tone: 'primary',
       onPress: () => navigate('Admin', { section: 'invitations' }),

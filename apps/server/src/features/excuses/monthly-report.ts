@@ -5,7 +5,12 @@ import type { IsoDate } from '@sis/rules/dates';
 import { type PersonName, sortByName, sortByText } from '@sis/rules/names';
 import { sql } from 'kysely';
 import { type ActorContext, defineHandler } from '../../http/handler.ts';
-import { type SheetColumn, type SheetRow, writeXlsx, XLSX_CONTENT_TYPE } from '../../xlsx/write-xlsx.ts';
+import {
+  type SheetColumn,
+  type SheetRow,
+  writeXlsx,
+  XLSX_CONTENT_TYPE,
+} from '../../xlsx/write-xlsx.ts';
 
 /** Only Slovak schools have this report, and it is in their official language. */
 const COLUMNS: SheetColumn[] = [
@@ -70,7 +75,10 @@ async function listMonthlyTotals(
 function buildRow(totals: MonthlyTotals): SheetRow {
   const { className, familyName, givenName, birthDate, excusedHours, missedHours } = totals;
   return [
-className, familyName, givenName, birthDate,
+    className,
+    familyName,
+    givenName,
+    birthDate,
     excusedHours,
     missedHours - excusedHours,
     missedHours,

@@ -31,13 +31,37 @@ export interface ClassBook {
 
 type Columns = [heading: TextKey, width: Size][];
 
-const STUDENT_COLUMNS: Columns = [['student', '*'], ['excusedHours', 90], ['unexcusedHours', 100], ['lateCount', 75]];
-const SUBJECT_COLUMNS: Columns = [['subject', '*'], ['teacher', '*'], ['recordedHours', 75]];
-const LESSON_COLUMNS: Columns = [['period', 18], ['subject', 78], ['lessonNumber', 15], ['topic', 124], ['teacher', 74], ['absences', 118]];
+const STUDENT_COLUMNS: Columns = [
+  ['student', '*'],
+  ['excusedHours', 90],
+  ['unexcusedHours', 100],
+  ['lateCount', 75],
+];
+const SUBJECT_COLUMNS: Columns = [
+  ['subject', '*'],
+  ['teacher', '*'],
+  ['recordedHours', 75],
+];
+const LESSON_COLUMNS: Columns = [
+  ['period', 18],
+  ['subject', 78],
+  ['lessonNumber', 15],
+  ['topic', 124],
+  ['teacher', 74],
+  ['absences', 118],
+];
 
 /** `title` is a header row, so it stays with the table and repeats on a following page. */
-function buildTable(title: string, columns: Columns, rows: TableCell[][], country: Country): Content {
-  const titleRow = [{ text: title, style: 'tableTitle', colSpan: columns.length }, ...columns.slice(1).map(() => '')];
+function buildTable(
+  title: string,
+  columns: Columns,
+  rows: TableCell[][],
+  country: Country,
+): Content {
+  const titleRow = [
+    { text: title, style: 'tableTitle', colSpan: columns.length },
+    ...columns.slice(1).map(() => ''),
+  ];
   const headings = columns.map(([key]) => ({ text: getText(key, country), color: MUTED_COLOR }));
   return {
     layout: 'ruled',
@@ -75,7 +99,11 @@ function buildSubjectRows({ lessons, country }: ClassBook): TableCell[][] {
   return sortByText([...courses], ([name]) => name, country).map(([name, courseLessons]) => {
     const teachers = courseLessons.flatMap(({ regularTeachers }) => regularTeachers);
     const teacherNames = new Set(teachers.map((teacher) => teacher.name));
-    return [name, [...teacherNames].join(', '), courseLessons.filter(({ record }) => record).length];
+    return [
+      name,
+      [...teacherNames].join(', '),
+      courseLessons.filter(({ record }) => record).length,
+    ];
   });
 }
 
@@ -91,7 +119,12 @@ export function buildClassBookDocument(classBook: ClassBook): PdfDefinition {
     `${getText('classTeacher', country)}: ${classBook.classTeacherName ?? '–'}`,
     `${getText('printedOn', country)} ${dateFormat.format(new Date(classBook.today))}`,
   ];
-  const studentRows = classBook.students.map((student, index) => [`${index + 1}. ${formatRosterName(student)}`, student.excusedHours, student.unexcusedHours, student.lateCount]);
+  const studentRows = classBook.students.map((student, index) => [
+    `${index + 1}. ${formatRosterName(student)}`,
+    student.excusedHours,
+    student.unexcusedHours,
+    student.lateCount,
+  ]);
   const dayTables = [...groupBy(classBook.lessons, ({ date }) => date)].map(([date, lessons]) => {
     const rows = lessons.map((lesson) => buildLessonRow(lesson, country));
     return buildTable(dayFormat.format(new Date(date)), LESSON_COLUMNS, rows, country);
@@ -109,7 +142,12 @@ export function buildClassBookDocument(classBook: ClassBook): PdfDefinition {
       { text: title, fontSize: 22, bold: true, marginBottom: 4 },
       { text: facts.join(' · '), fontSize: 10, color: MUTED_COLOR, marginBottom: 16 },
       buildTable(getText('students', country), STUDENT_COLUMNS, studentRows, country),
-      buildTable(getText('subjects', country), SUBJECT_COLUMNS, buildSubjectRows(classBook), country),
+      buildTable(
+        getText('subjects', country),
+        SUBJECT_COLUMNS,
+        buildSubjectRows(classBook),
+        country,
+      ),
       { stack: dayTables, pageBreak: dayTables.length > 0 ? 'before' : undefined },
     ],
   };

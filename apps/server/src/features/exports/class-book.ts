@@ -16,8 +16,14 @@ import { buildClassBookDocument, type ClassBook } from './class-book-document.ts
 import { buildFileName, getText } from './texts.ts';
 
 /** Holds the lessons until today, and the absences from the time that a student was in the class. */
-async function loadClassBook(context: ActorContext, { classId, semesterId }: Input<typeof downloadClassBook>): Promise<ClassBook> {
-  const { db, actor: { country, today } } = context;
+async function loadClassBook(
+  context: ActorContext,
+  { classId, semesterId }: Input<typeof downloadClassBook>,
+): Promise<ClassBook> {
+  const {
+    db,
+    actor: { country, today },
+  } = context;
   const [school, semester, schoolClass] = await Promise.all([
     db.selectFrom('school').select('name').executeTakeFirstOrThrow(),
     getSemester(context, semesterId),
@@ -52,7 +58,10 @@ async function loadClassBook(context: ActorContext, { classId, semesterId }: Inp
     schoolName: school.name,
     title: `${getText('classBook', country)} ${schoolClass.name}`,
     classTeacherName: schoolClass.classTeacherName,
-    students: sortByName(students, country).map((student) => ({ ...student, ...countTotals(absencesByStudentId.get(student.id) ?? []) })),
+    students: sortByName(students, country).map((student) => ({
+      ...student,
+      ...countTotals(absencesByStudentId.get(student.id) ?? []),
+    })),
     lessons: lessons.map((lesson) => ({
       ...lesson,
       record: lesson.isCancelled ? undefined : recordsByLessonId.get(getLessonId(lesson)),

@@ -8,9 +8,21 @@ import { isAnyOf, isRowValidOn } from '../../db/expressions.ts';
 import type { Database, Tables } from '../../db/tables.ts';
 import { type ActorContext, defineHandler } from '../../http/handler.ts';
 import { listStudentFigures } from '../../system/overview/student-figures.ts';
-import { listStudentRecords, type StudentRecord } from '../../system/report-cards/semester-records.ts';
-import { type SheetColumn, type SheetContent, writeXlsx, XLSX_CONTENT_TYPE } from '../../xlsx/write-xlsx.ts';
-import { computeMeanAverage, listSemesterClasses, loadSchoolOverview } from '../overview/class-figures.ts';
+import {
+  listStudentRecords,
+  type StudentRecord,
+} from '../../system/report-cards/semester-records.ts';
+import {
+  type SheetColumn,
+  type SheetContent,
+  writeXlsx,
+  XLSX_CONTENT_TYPE,
+} from '../../xlsx/write-xlsx.ts';
+import {
+  computeMeanAverage,
+  listSemesterClasses,
+  loadSchoolOverview,
+} from '../overview/class-figures.ts';
 import { getSemester, type ReportedSemester } from '../overview/semester.ts';
 import { loadTeachingOverview } from '../overview/teaching.ts';
 import { buildFileName, getText, type TextKey } from './texts.ts';
@@ -27,16 +39,30 @@ const COLUMN_OPTIONS: Partial<Record<TextKey, Partial<SheetColumn>>> = {
 const HOUR_COLUMNS = ['recordedHours', 'excusedHours', 'unexcusedHours'] as const;
 
 function buildColumns(keys: TextKey[], country: Country): SheetColumn[] {
-  return keys.map((key) => ({ heading: getText(key, country), width: DEFAULT_COLUMN_WIDTH, ...COLUMN_OPTIONS[key] }));
+  return keys.map((key) => ({
+    heading: getText(key, country),
+    width: DEFAULT_COLUMN_WIDTH,
+    ...COLUMN_OPTIONS[key],
+  }));
 }
 
-function sortByClassAndName<Item extends PersonName & { className: string }>(items: Item[], country: Country): Item[] {
+function sortByClassAndName<Item extends PersonName & { className: string }>(
+  items: Item[],
+  country: Country,
+): Item[] {
   return sortByText(sortByName(items, country), ({ className }) => className, country);
 }
 
-async function loadPersonalDetails(db: Database, people: { id: string }[]): Promise<Map<string, Pick<Tables['user'], 'email' | 'birthDate'>>> {
+async function loadPersonalDetails(
+  db: Database,
+  people: { id: string }[],
+): Promise<Map<string, Pick<Tables['user'], 'email' | 'birthDate'>>> {
   const userIds = people.map(({ id }) => id);
-  const users = await db.selectFrom('user').select(['id', 'email', 'birthDate']).where(isAnyOf('id', userIds)).execute();
+  const users = await db
+    .selectFrom('user')
+    .select(['id', 'email', 'birthDate'])
+    .where(isAnyOf('id', userIds))
+    .execute();
   return new Map(users.map((user) => [user.id, user]));
 }
 
@@ -47,7 +73,19 @@ const buildStudentList: ListBuilder = async (context, { id: semesterId }) => {
   const detailsById = await loadPersonalDetails(context.db, students);
   const studentsByClassId = groupBy(students, ({ classId }) => classId);
   return {
-    columns: buildColumns(['class', 'familyName', 'givenName', 'birthDate', 'email', 'average', ...HOUR_COLUMNS, 'note'], country),
+    columns: buildColumns(
+      [
+        'class',
+        'familyName',
+        'givenName',
+        'birthDate',
+        'email',
+        'average',
+        ...HOUR_COLUMNS,
+        'note',
+      ],
+      country,
+    ),
     rows: classes.flatMap(({ id, name }) =>
       (studentsByClassId.get(id) ?? []).map((student) => [
         name,
@@ -78,7 +116,13 @@ const buildParentList: ListBuilder = async ({ db, actor: { country } }, { refere
     .execute();
   return {
     columns: buildColumns(['class', 'student', 'familyName', 'givenName', 'email'], country),
-    rows: sortByClassAndName(links, country).map((link) => [link.className, formatRosterName(link), link.parentFamilyName, link.parentGivenName, link.email]),
+    rows: sortByClassAndName(links, country).map((link) => [
+      link.className,
+      formatRosterName(link),
+      link.parentFamilyName,
+      link.parentGivenName,
+      link.email,
+    ]),
   };
 };
 
@@ -86,7 +130,19 @@ const buildTeacherList: ListBuilder = async (context, semester) => {
   const { teachers } = await loadTeachingOverview(context, semester);
   const detailsById = await loadPersonalDetails(context.db, teachers);
   return {
-    columns: buildColumns(['familyName', 'givenName', 'email', 'weeklyLessons', 'covers', 'unrecordedLessons', 'gradeCount', 'average'], context.actor.country),
+    columns: buildColumns(
+      [
+        'familyName',
+        'givenName',
+        'email',
+        'weeklyLessons',
+        'covers',
+        'unrecordedLessons',
+        'gradeCount',
+        'average',
+      ],
+      context.actor.country,
+    ),
     rows: teachers.map((teacher) => [
       teacher.familyName,
       teacher.givenName,
@@ -103,20 +159,41 @@ const buildTeacherList: ListBuilder = async (context, semester) => {
 const buildClassList: ListBuilder = async (context, semester) => {
   const { classes } = await loadSchoolOverview(context, semester.id);
   return {
-    columns: buildColumns(['class', 'classTeacher', 'studentCount', 'average', ...HOUR_COLUMNS], context.actor.country),
-    rows: classes.map((figures) => [figures.name, figures.classTeacherName, figures.studentCount, figures.averageHundredths, ...HOUR_COLUMNS.map((column) => figures[column])]),
+    columns: buildColumns(
+      ['class', 'classTeacher', 'studentCount', 'average', ...HOUR_COLUMNS],
+      context.actor.country,
+    ),
+    rows: classes.map((figures) => [
+      figures.name,
+      figures.classTeacherName,
+      figures.studentCount,
+      figures.averageHundredths,
+      ...HOUR_COLUMNS.map((column) => figures[column]),
+    ]),
   };
 };
 
-function formatResult(result: SubjectResult, { sex }: StudentRecord, country: Country): string | number {
-  return isFinalGrade(result) ? Number(result) : formatTerm(getResultRules(country).resultTerms[result], sex);
+function formatResult(
+  result: SubjectResult,
+  { sex }: StudentRecord,
+  country: Country,
+): string | number {
+  return isFinalGrade(result)
+    ? Number(result)
+    : formatTerm(getResultRules(country).resultTerms[result], sex);
 }
 
 /** One row for each student, and one column for each subject that has a confirmed result. */
 const buildFinalGradeList: ListBuilder = async (context, { id: semesterId }) => {
-  const { db, actor: { country } } = context;
+  const {
+    db,
+    actor: { country },
+  } = context;
   const students = await listStudentRecords(context, { semesterId });
-  const resultQuery = db.selectFrom('finalGrade').select('subjectId').where('semesterId', '=', semesterId);
+  const resultQuery = db
+    .selectFrom('finalGrade')
+    .select('subjectId')
+    .where('semesterId', '=', semesterId);
   const results = await resultQuery.select(['studentId', 'final']).execute();
   const resultsByStudentId = groupBy(results, ({ studentId }) => studentId);
   const subjects = sortByText(
@@ -134,7 +211,9 @@ const buildFinalGradeList: ListBuilder = async (context, { id: semesterId }) => 
       student.familyName,
       student.givenName,
       ...subjects.map(({ id }) => {
-        const result = resultsByStudentId.get(student.studentId)?.find(({ subjectId }) => subjectId === id);
+        const result = resultsByStudentId
+          .get(student.studentId)
+          ?.find(({ subjectId }) => subjectId === id);
         return result ? formatResult(result.final, student, country) : null;
       }),
     ]),
@@ -149,12 +228,15 @@ const LIST_BUILDERS: Record<ListKind, ListBuilder> = {
   finalGrades: buildFinalGradeList,
 };
 
-export const downloadListHandler = defineHandler(downloadList, async ({ semesterId, kind }, context) => {
-  const semester = await getSemester(context, semesterId);
-  const title = getText(kind, context.actor.country);
-  return {
-    fileName: buildFileName(title, semester, 'xlsx'),
-    contentType: XLSX_CONTENT_TYPE,
-    content: await writeXlsx(title, await LIST_BUILDERS[kind](context, semester)),
-  };
-});
+export const downloadListHandler = defineHandler(
+  downloadList,
+  async ({ semesterId, kind }, context) => {
+    const semester = await getSemester(context, semesterId);
+    const title = getText(kind, context.actor.country);
+    return {
+      fileName: buildFileName(title, semester, 'xlsx'),
+      contentType: XLSX_CONTENT_TYPE,
+      content: await writeXlsx(title, await LIST_BUILDERS[kind](context, semester)),
+    };
+  },
+);

@@ -51,6 +51,10 @@ export function getText(key: TextKey, country: Country): string {
 }
 
 /** "Žáci 1. pololetí 2026-27.xlsx" */
-export function buildFileName(title: string, semester: ReportedSemester, extension: string): string {
+export function buildFileName(
+  title: string,
+  semester: ReportedSemester,
+  extension: string,
+): string {
   return `${title} ${semester.name} ${semester.schoolYearName}.${extension}`.replaceAll('/', '-');
 }

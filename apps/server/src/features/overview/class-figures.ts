@@ -1,5 +1,11 @@
 import { createError } from '@sis/contract/errors';
-import { type ClassFigures, type Figures, getClassOverview, getSchoolOverview, type SchoolOverview } from '@sis/contract/overview';
+import {
+  type ClassFigures,
+  type Figures,
+  getClassOverview,
+  getSchoolOverview,
+  type SchoolOverview,
+} from '@sis/contract/overview';
 import { groupBy } from '@sis/rules/collections';
 import { sortByName, sortByText } from '@sis/rules/names';
 import { isAnyOf } from '../../db/expressions.ts';
@@ -10,7 +16,10 @@ import { countByWholeGrade } from './grade-counts.ts';
 
 type ClassLabel = Pick<ClassFigures, 'id' | 'name' | 'classTeacherName'>;
 
-export async function listSemesterClasses({ db, actor }: ActorContext, semesterId: string): Promise<ClassLabel[]> {
+export async function listSemesterClasses(
+  { db, actor }: ActorContext,
+  semesterId: string,
+): Promise<ClassLabel[]> {
   const classes = await db
     .selectFrom('class')
     .innerJoin('semester', 'semester.schoolYearId', 'class.schoolYearId')
@@ -33,7 +42,10 @@ export async function getSemesterClass(
   return label;
 }
 
-function sumField(students: StudentFigures[], field: 'averageSum' | 'averageCount' | 'recordedHours' | 'excusedHours' | 'unexcusedHours'): number {
+function sumField(
+  students: StudentFigures[],
+  field: 'averageSum' | 'averageCount' | 'recordedHours' | 'excusedHours' | 'unexcusedHours',
+): number {
   return students.reduce((sum, student) => sum + student[field], 0);
 }
 
@@ -44,7 +56,10 @@ export function computeMeanAverage(students: StudentFigures[]): number | null {
 }
 
 /** Students who have left count in the hours and the average, but not as students. */
-function sumFigures(students: StudentFigures[], thresholdHours: number): Figures & { studentCount: number } {
+function sumFigures(
+  students: StudentFigures[],
+  thresholdHours: number,
+): Figures & { studentCount: number } {
   const currentStudents = students.filter(({ hasLeft }) => !hasLeft);
   return {
     averageHundredths: computeMeanAverage(students),
@@ -52,11 +67,15 @@ function sumFigures(students: StudentFigures[], thresholdHours: number): Figures
     excusedHours: sumField(students, 'excusedHours'),
     unexcusedHours: sumField(students, 'unexcusedHours'),
     studentCount: currentStudents.length,
-    atThresholdCount: currentStudents.filter((student) => student.unexcusedHours >= thresholdHours).length,
+    atThresholdCount: currentStudents.filter((student) => student.unexcusedHours >= thresholdHours)
+      .length,
   };
 }
 
-export async function loadSchoolOverview(context: ActorContext, semesterId: string): Promise<SchoolOverview> {
+export async function loadSchoolOverview(
+  context: ActorContext,
+  semesterId: string,
+): Promise<SchoolOverview> {
   const [classes, students, thresholdHours] = await Promise.all([
     listSemesterClasses(context, semesterId),
     listStudentFigures(context, { semesterId }),
@@ -65,12 +84,16 @@ export async function loadSchoolOverview(context: ActorContext, semesterId: stri
   const studentsByClassId = groupBy(students, ({ classId }) => classId);
   return {
     averageHundredths: computeMeanAverage(students),
-    classes: classes.map((label) => ({ ...label, ...sumFigures(studentsByClassId.get(label.id) ?? [], thresholdHours) })),
+    classes: classes.map((label) => ({
+      ...label,
+      ...sumFigures(studentsByClassId.get(label.id) ?? [], thresholdHours),
+    })),
   };
 }
 
-export const getSchoolOverviewHandler = defineHandler(getSchoolOverview, ({ semesterId }, context) =>
-  loadSchoolOverview(context, semesterId),
+export const getSchoolOverviewHandler = defineHandler(
+  getSchoolOverview,
+  ({ semesterId }, context) => loadSchoolOverview(context, semesterId),
 );
 
 export const getClassOverviewHandler = defineHandler(getClassOverview, async (input, context) => {
@@ -92,6 +115,9 @@ export const getClassOverviewHandler = defineHandler(getClassOverview, async (in
     ...label,
     ...sumFigures(students, thresholdHours),
     gradeCounts: countByWholeGrade(valueCounts),
-    students: sortByName(students, actor.country).map((student) => ({ ...student, ...sumFigures([student], thresholdHours) })),
+    students: sortByName(students, actor.country).map((student) => ({
+      ...student,
+      ...sumFigures([student], thresholdHours),
+    })),
   };
 });

@@ -1,8 +1,18 @@
 import type { MissedShare } from '@sis/contract/attendance';
 import { createError } from '@sis/contract/errors';
-import { listEarlyWarnings, WARNED_STUDENTS_PER_PAGE, type WarnedStudent } from '@sis/contract/overview';
+import {
+  listEarlyWarnings,
+  WARNED_STUDENTS_PER_PAGE,
+  type WarnedStudent,
+} from '@sis/contract/overview';
 import { groupBy } from '@sis/rules/collections';
-import { EARLY_WARNING_KINDS, type EarlyWarning, type EarlyWarningKind, findEarlyWarnings, isGradeCountDue } from '@sis/rules/early-warning';
+import {
+  EARLY_WARNING_KINDS,
+  type EarlyWarning,
+  type EarlyWarningKind,
+  findEarlyWarnings,
+  isGradeCountDue,
+} from '@sis/rules/early-warning';
 import type { GradeValue, WeightedGrade } from '@sis/rules/grades';
 import { sortByName, sortByText } from '@sis/rules/names';
 import { sql } from 'kysely';
@@ -10,7 +20,11 @@ import { type Actor, canSeeWholeRecord } from '../../access/actor.ts';
 import { isAnyOf } from '../../db/expressions.ts';
 import type { Database } from '../../db/tables.ts';
 import { type ActorContext, defineHandler } from '../../http/handler.ts';
-import { listSubjectRecords, type RecordFilter, type SubjectRecord } from '../../system/report-cards/semester-records.ts';
+import {
+  listSubjectRecords,
+  type RecordFilter,
+  type SubjectRecord,
+} from '../../system/report-cards/semester-records.ts';
 import { missedShareColumns } from '../attendance/expressions.ts';
 import { listSemesterClasses } from './class-figures.ts';
 import { getSemester } from './semester.ts';
@@ -33,7 +47,11 @@ function authorizeClasses(actor: Actor, classId: string | undefined): string[] |
 }
 
 /** Maps `getRecordKey` to the grades that have a value, oldest first. */
-async function loadGrades(db: Database, semesterId: string, studentIds: string[]): Promise<Map<string, WeightedGrade[]>> {
+async function loadGrades(
+  db: Database,
+  semesterId: string,
+  studentIds: string[],
+): Promise<Map<string, WeightedGrade[]>> {
   const rows = await db
     .selectFrom('grade')
     .innerJoin('assessment', 'assessment.id', 'grade.assessmentId')
@@ -48,10 +66,19 @@ async function loadGrades(db: Database, semesterId: string, studentIds: string[]
     .where(isAnyOf('grade.studentId', studentIds))
     .groupBy(['grade.studentId', 'grade.subjectId'])
     .execute();
-  return new Map(rows.map((row) => [getRecordKey(row), row.grades.map(([value, weight]) => ({ value, weight }))]));
+  return new Map(
+    rows.map((row) => [
+      getRecordKey(row),
+      row.grades.map(([value, weight]) => ({ value, weight })),
+    ]),
+  );
 }
 
-async function loadMissedShares(db: Database, semesterId: string, studentIds: string[]): Promise<Map<string, MissedShare>> {
+async function loadMissedShares(
+  db: Database,
+  semesterId: string,
+  studentIds: string[],
+): Promise<Map<string, MissedShare>> {
   const rows = await db
     .selectFrom('resolvedAttendance as attendance')
     .innerJoin('course', 'course.id', 'attendance.courseId')
@@ -63,7 +90,10 @@ async function loadMissedShares(db: Database, semesterId: string, studentIds: st
   return new Map(rows.map((row) => [getRecordKey(row), row]));
 }
 
-async function findSubjectWarnings(context: ActorContext, filter: RecordFilter): Promise<SubjectWarning[]> {
+async function findSubjectWarnings(
+  context: ActorContext,
+  filter: RecordFilter,
+): Promise<SubjectWarning[]> {
   const { db, actor } = context;
   const semester = await getSemester(context, filter.semesterId);
   const records = (await listSubjectRecords(context, filter)).filter(
@@ -75,8 +105,11 @@ async function findSubjectWarnings(context: ActorContext, filter: RecordFilter):
     loadMissedShares(db, semester.id, studentIds),
   ]);
   // A subject in which nobody in the class has a grade may be ungraded or assessed in words.
-  const getClassSubjectKey = ({ classId, subjectId }: SubjectRecord): string => `${classId}:${subjectId}`;
-  const gradedClassSubjects = new Set(records.filter((record) => gradesByKey.has(getRecordKey(record))).map(getClassSubjectKey));
+  const getClassSubjectKey = ({ classId, subjectId }: SubjectRecord): string =>
+    `${classId}:${subjectId}`;
+  const gradedClassSubjects = new Set(
+    records.filter((record) => gradesByKey.has(getRecordKey(record))).map(getClassSubjectKey),
+  );
   const isDue = isGradeCountDue(semester, actor.today);
 
   return records.flatMap((record) => {
@@ -85,7 +118,8 @@ async function findSubjectWarnings(context: ActorContext, filter: RecordFilter):
       grades: gradesByKey.get(key) ?? [],
       recordedHours: sharesByKey.get(key)?.recordedHours ?? 0,
       missedHours: sharesByKey.get(key)?.missedHours ?? 0,
-      areGradesExpected: isDue && record.final === null && gradedClassSubjects.has(getClassSubjectKey(record)),
+      areGradesExpected:
+        isDue && record.final === null && gradedClassSubjects.has(getClassSubjectKey(record)),
     });
     return warnings.map((warning) => ({ ...record, ...warning }));
   });
@@ -100,11 +134,21 @@ function getUrgencyRank(student: WarnedStudent): number {
 }
 
 /** Orders the students by their most urgent warning, then by class and name. */
-async function listWarnedStudents(context: ActorContext, filter: RecordFilter): Promise<WarnedStudent[]> {
+async function listWarnedStudents(
+  context: ActorContext,
+  filter: RecordFilter,
+): Promise<WarnedStudent[]> {
   const { db, actor } = context;
-  const warningsByStudentId = groupBy(await findSubjectWarnings(context, filter), ({ studentId }) => studentId);
+  const warningsByStudentId = groupBy(
+    await findSubjectWarnings(context, filter),
+    ({ studentId }) => studentId,
+  );
   const [people, subjects, classes] = await Promise.all([
-    db.selectFrom('userDirectory').select(['id', 'givenName', 'familyName']).where(isAnyOf('id', [...warningsByStudentId.keys()])).execute(),
+    db
+      .selectFrom('userDirectory')
+      .select(['id', 'givenName', 'familyName'])
+      .where(isAnyOf('id', [...warningsByStudentId.keys()]))
+      .execute(),
     db.selectFrom('subject').select(['id', 'name']).execute(),
     listSemesterClasses(context, filter.semesterId),
   ]);
@@ -115,7 +159,9 @@ async function listWarnedStudents(context: ActorContext, filter: RecordFilter): 
       ...person,
       className: classes.find(({ id }) => id === warnings[0]?.classId)?.name ?? '',
       warnings: sortedSubjects.flatMap(({ id, name }) =>
-        warnings.filter(({ subjectId }) => subjectId === id).map((warning) => ({ ...warning, subjectName: name })),
+        warnings
+          .filter(({ subjectId }) => subjectId === id)
+          .map((warning) => ({ ...warning, subjectName: name })),
       ),
     };
   });

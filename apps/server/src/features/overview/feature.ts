@@ -6,5 +6,13 @@ import { getTeachingOverviewHandler } from './teaching.ts';
 import { getTodayOverviewHandler } from './today.ts';
 
 export const overviewFeature: Feature = {
-  handlers: [getSchoolOverviewHandler, getTeachingOverviewHandler, getTodayOverviewHandler, getClassOverviewHandler, getStudentOverviewHandler, listStudentHistoryHandler, listEarlyWarningsHandler],
+  handlers: [
+    getSchoolOverviewHandler,
+    getTeachingOverviewHandler,
+    getTodayOverviewHandler,
+    getClassOverviewHandler,
+    getStudentOverviewHandler,
+    listStudentHistoryHandler,
+    listEarlyWarningsHandler,
+  ],
 };

@@ -12,5 +12,7 @@ export function sumCounts(valueCounts: ValueCount[]): number {
 
 /** Counts the grades 1 to 5. `2-` counts as 2; "missed" and points alone do not count. */
 export function countByWholeGrade(valueCounts: ValueCount[]): number[] {
-  return FINAL_GRADES.map((grade) => sumCounts(valueCounts.filter(({ value }) => value?.startsWith(grade))));
+  return FINAL_GRADES.map((grade) =>
+    sumCounts(valueCounts.filter(({ value }) => value?.startsWith(grade))),
+  );
 }

@@ -13,7 +13,10 @@ export interface ReportedSemester {
   referenceDate: IsoDate;
 }
 
-export function getSemester({ db, actor }: ActorContext, semesterId: string): Promise<ReportedSemester> {
+export function getSemester(
+  { db, actor }: ActorContext,
+  semesterId: string,
+): Promise<ReportedSemester> {
   return db
     .selectFrom('semester')
     .innerJoin('schoolYear', 'schoolYear.id', 'semester.schoolYearId')
@@ -24,7 +27,9 @@ export function getSemester({ db, actor }: ActorContext, semesterId: string): Pr
       'schoolYear.name as schoolYearName',
       'semester.startDate',
       'semester.endDate',
-      sql<IsoDate>`greatest(semester.start_date, least(semester.end_date, ${actor.today}::date))`.as('referenceDate'),
+      sql<IsoDate>`greatest(semester.start_date, least(semester.end_date, ${actor.today}::date))`.as(
+        'referenceDate',
+      ),
     ])
     .where('semester.id', '=', semesterId)
     .executeTakeFirstOrThrow();

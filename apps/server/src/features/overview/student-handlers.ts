@@ -1,5 +1,11 @@
 import { createError } from '@sis/contract/errors';
-import { getStudentOverview, HISTORY_KINDS, type HistoryEntry, type HistoryState, listStudentHistory } from '@sis/contract/overview';
+import {
+  getStudentOverview,
+  HISTORY_KINDS,
+  type HistoryEntry,
+  type HistoryState,
+  listStudentHistory,
+} from '@sis/contract/overview';
 import type { IsoDate } from '@sis/rules/dates';
 import { type RawBuilder, sql } from 'kysely';
 import { type Actor, canSeeWholeRecord } from '../../access/actor.ts';
@@ -14,29 +20,32 @@ function assertWholeRecordAccess(actor: Actor, studentId: string): void {
   }
 }
 
-export const getStudentOverviewHandler = defineHandler(getStudentOverview, async ({ semesterId, studentId }, context) => {
-  const { db, actor } = context;
-  assertWholeRecordAccess(actor, studentId);
-  const semester = await getSemester(context, semesterId);
-  const [student, latestClass] = await Promise.all([
-    db
-      .selectFrom('userDirectory')
-      .select(['id', 'givenName', 'familyName'])
-      .where('id', '=', studentId)
-      .where('role', '=', 'student')
-      .executeTakeFirstOrThrow(),
-    db
-      .selectFrom('enrollment')
-      .innerJoin('class', 'class.id', 'enrollment.classId')
-      .select(['class.id', 'class.name'])
-      .where('enrollment.studentId', '=', studentId)
-      .where('enrollment.validFrom', '<=', semester.referenceDate)
-      .where('class.schoolYearId', '=', semester.schoolYearId)
-      .orderBy('enrollment.validFrom', 'desc')
-      .executeTakeFirst(),
-  ]);
-  return { ...student, classId: latestClass?.id ?? null, className: latestClass?.name ?? null };
-});
+export const getStudentOverviewHandler = defineHandler(
+  getStudentOverview,
+  async ({ semesterId, studentId }, context) => {
+    const { db, actor } = context;
+    assertWholeRecordAccess(actor, studentId);
+    const semester = await getSemester(context, semesterId);
+    const [student, latestClass] = await Promise.all([
+      db
+        .selectFrom('userDirectory')
+        .select(['id', 'givenName', 'familyName'])
+        .where('id', '=', studentId)
+        .where('role', '=', 'student')
+        .executeTakeFirstOrThrow(),
+      db
+        .selectFrom('enrollment')
+        .innerJoin('class', 'class.id', 'enrollment.classId')
+        .select(['class.id', 'class.name'])
+        .where('enrollment.studentId', '=', studentId)
+        .where('enrollment.validFrom', '<=', semester.referenceDate)
+        .where('class.schoolYearId', '=', semester.schoolYearId)
+        .orderBy('enrollment.validFrom', 'desc')
+        .executeTakeFirst(),
+    ]);
+    return { ...student, classId: latestClass?.id ?? null, className: latestClass?.name ?? null };
+  },
+);
 
 /** Reads `columnName` of the changed row, as it was last. */
 function selectChangedColumn(columnName: string): RawBuilder<string | null> {
@@ -68,7 +77,10 @@ export const listStudentHistoryHandler = defineHandler(
   listStudentHistory,
   async ({ studentId, beforeId = Number.MAX_SAFE_INTEGER, isCorrectionOnly }, { db, actor }) => {
     assertWholeRecordAccess(actor, studentId);
-    const assessmentIds = db.selectFrom('grade').select('grade.assessmentId').where('grade.studentId', '=', studentId);
+    const assessmentIds = db
+      .selectFrom('grade')
+      .select('grade.assessmentId')
+      .where('grade.studentId', '=', studentId);
     const rows = await db
       .selectFrom('history')
       .leftJoin('userDirectory as author', 'author.id', 'history.actorId')
@@ -94,13 +106,21 @@ export const listStudentHistoryHandler = defineHandler(
       .where('history.tableName', 'in', HISTORY_KINDS)
       .where('history.id', '<', beforeId)
       .where((eb) =>
-        eb.or([eb('history.studentId', '=', studentId), eb.and([isWeightChange, eb('history.recordId', 'in', assessmentIds)])]),
+        eb.or([
+          eb('history.studentId', '=', studentId),
+          eb.and([isWeightChange, eb('history.recordId', 'in', assessmentIds)]),
+        ]),
       )
       .$if(isCorrectionOnly === true, (query) => query.where(isCorrection))
       .orderBy('history.id', 'desc')
       .limit(HISTORY_PAGE_SIZE + 1)
       .execute();
-    const entries = rows.slice(0, HISTORY_PAGE_SIZE).map((row) => ({ ...row, changedAt: row.changedAt.toISOString() }));
-    return { entries, nextBeforeId: rows.length > HISTORY_PAGE_SIZE ? (entries.at(-1)?.id ?? null) : null };
+    const entries = rows
+      .slice(0, HISTORY_PAGE_SIZE)
+      .map((row) => ({ ...row, changedAt: row.changedAt.toISOString() }));
+    return {
+      entries,
+      nextBeforeId: rows.length > HISTORY_PAGE_SIZE ? (entries.at(-1)?.id ?? null) : null,
+    };
   },
 );

@@ -46,7 +46,10 @@ function getWeeklyShare({ weekPattern, cycleMask }: TeachingSlot): number {
   return weekPattern === 'every' ? 1 : 0.5;
 }
 
-function countGivenGrades(db: Database, semesterId: string): Promise<(ValueCount & { teacherId: string })[]> {
+function countGivenGrades(
+  db: Database,
+  semesterId: string,
+): Promise<(ValueCount & { teacherId: string })[]> {
   return db
     .selectFrom('grade')
     .innerJoin('assessment', 'assessment.id', 'grade.assessmentId')
@@ -56,7 +59,10 @@ function countGivenGrades(db: Database, semesterId: string): Promise<(ValueCount
     .execute();
 }
 
-async function countCovers(db: Database, semester: ReportedSemester): Promise<Map<string | null, number>> {
+async function countCovers(
+  db: Database,
+  semester: ReportedSemester,
+): Promise<Map<string | null, number>> {
   const rows = await db
     .selectFrom('timetableChange as cover')
     .select(({ fn }) => ['substituteTeacherId', fn.countAll<number>().as('count')])
@@ -79,7 +85,10 @@ async function countRecordedLessons(db: Database, semester: ReportedSemester): P
 }
 
 /** Lists every current teacher, and management and former teachers who taught in the semester. */
-export async function loadTeachingOverview(context: ActorContext, semester: ReportedSemester): Promise<TeachingOverview> {
+export async function loadTeachingOverview(
+  context: ActorContext,
+  semester: ReportedSemester,
+): Promise<TeachingOverview> {
   const { db, actor } = context;
   const [unrecordedLessons, valueCounts] = await Promise.all([
     findUnrecordedLessons(context, { fromDate: semester.startDate, toDate: semester.endDate }),
@@ -93,7 +102,10 @@ export async function loadTeachingOverview(context: ActorContext, semester: Repo
   ]);
   const slotsByTeacherId = groupBy(slots, ({ teacherId }) => teacherId);
   const valueCountsByTeacherId = groupBy(valueCounts, ({ teacherId }) => teacherId);
-  const unrecordedByTeacherId = groupBy(unrecordedLessons.flatMap(({ teachers }) => teachers), ({ id }) => id);
+  const unrecordedByTeacherId = groupBy(
+    unrecordedLessons.flatMap(({ teachers }) => teachers),
+    ({ id }) => id,
+  );
 
   const teachers = staff.flatMap(({ id, givenName, familyName, role, status }) => {
     const ownSlots = slotsByTeacherId.get(id) ?? [];
@@ -104,8 +116,11 @@ export async function loadTeachingOverview(context: ActorContext, semester: Repo
       unrecordedLessonCount: unrecordedByTeacherId.get(id)?.length ?? 0,
       gradeCount: sumCounts(ownValueCounts),
     };
-    const averageHundredths = computeAverage(ownValueCounts.map(({ value, count }) => ({ value, weight: count })));
-    const isListed = (role === 'teacher' && status !== 'removed') || Object.values(counts).some(Boolean);
+    const averageHundredths = computeAverage(
+      ownValueCounts.map(({ value, count }) => ({ value, weight: count })),
+    );
+    const isListed =
+      (role === 'teacher' && status !== 'removed') || Object.values(counts).some(Boolean);
     return isListed ? { id, givenName, familyName, ...counts, averageHundredths } : [];
   });
   return {
@@ -116,6 +131,8 @@ export async function loadTeachingOverview(context: ActorContext, semester: Repo
   };
 }
 
-export const getTeachingOverviewHandler = defineHandler(getTeachingOverview, async ({ semesterId }, context) =>
-  loadTeachingOverview(context, await getSemester(context, semesterId)),
+export const getTeachingOverviewHandler = defineHandler(
+  getTeachingOverview,
+  async ({ semesterId }, context) =>
+    loadTeachingOverview(context, await getSemester(context, semesterId)),
 );

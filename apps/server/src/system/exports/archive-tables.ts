@@ -7,7 +7,39 @@ export const ARCHIVE_PAGE_SIZE = 1000;
 
 /** The school's records. A table that is not listed, such as messages or codes, is never exported. */
 export const ARCHIVE_TABLES = [
-  'school', 'schoolYear', 'semester', 'period', 'freeDay', 'room', 'subject', 'user', 'parentLink', 'parentViewWithdrawal', 'class', 'enrollment', 'studentGroup', 'groupMember', 'course', 'courseAudience', 'courseTeacher', 'timetableEntry', 'entryTeacher', 'entryRoom', 'timetableChange', 'lesson', 'attendance', 'excuse', 'excusedRange', 'assessment', 'grade', 'finalGrade', 'conductRecord', 'reportCard', 'assignment', 'submission', 'history',
+  'school',
+  'schoolYear',
+  'semester',
+  'period',
+  'freeDay',
+  'room',
+  'subject',
+  'user',
+  'parentLink',
+  'parentViewWithdrawal',
+  'class',
+  'enrollment',
+  'studentGroup',
+  'groupMember',
+  'course',
+  'courseAudience',
+  'courseTeacher',
+  'timetableEntry',
+  'entryTeacher',
+  'entryRoom',
+  'timetableChange',
+  'lesson',
+  'attendance',
+  'excuse',
+  'excusedRange',
+  'assessment',
+  'grade',
+  'finalGrade',
+  'conductRecord',
+  'reportCard',
+  'assignment',
+  'submission',
+  'history',
 ] as const satisfies TableName[];
 export type ArchiveTable = (typeof ARCHIVE_TABLES)[number];
 
@@ -41,7 +73,11 @@ function joinColumns(columns: TableColumn[]): RawBuilder<unknown> {
  * Yields the column names and then every row of `schoolId`, a page at a time; the caller must be
  * management. Pages are read by primary key, so no connection is held while the consumer waits.
  */
-export async function* readTablePages(db: Database, schoolId: string, table: ArchiveTable): AsyncGenerator<TextRow[]> {
+export async function* readTablePages(
+  db: Database,
+  schoolId: string,
+  table: ArchiveTable,
+): AsyncGenerator<TextRow[]> {
   const systemDb = getSystemDatabase(db);
   const qualifiedName = `${SCHEMA_NAME}.${toSnakeCase(table)}`;
   const columns = await listColumns(systemDb, qualifiedName);

@@ -23,7 +23,9 @@ interface FiguresFilter {
 }
 
 const gradeHundredths = sql`case grade.value ${sql.join(
-  GRADE_VALUES.map((value) => sql`when ${sql.lit(value)} then ${sql.lit(getGradeHundredths(value))}`),
+  GRADE_VALUES.map(
+    (value) => sql`when ${sql.lit(value)} then ${sql.lit(getGradeHundredths(value))}`,
+  ),
   sql` `,
 )} end`;
 
@@ -36,7 +38,9 @@ export async function listStudentFigures(
   { db, actor: { schoolId, today } }: RecordContext,
   { semesterId, classId }: FiguresFilter,
 ): Promise<StudentFigures[]> {
-  const isSelected = classId ? sql`student_id = any(array(select student_id from roster))` : sql`true`;
+  const isSelected = classId
+    ? sql`student_id = any(array(select student_id from roster))`
+    : sql`true`;
   const { rows } = await sql<StudentFigures>`
     with roster as materialized (
       select * from (

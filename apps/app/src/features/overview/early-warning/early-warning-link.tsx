@@ -12,14 +12,21 @@ export function EarlyWarningRow(params: { semesterId: string; classId?: string }
   const t = useEarlyWarningTexts();
   const { navigate } = useNavigator();
   return (
-    <ListRow title={t('title')} subtitle={t('linkHint')} leading={<IconTile icon={TrendingDown} tone="warning" />} onPress={() => navigate('EarlyWarnings', params)} />
+    <ListRow
+      title={t('title')}
+      subtitle={t('linkHint')}
+      leading={<IconTile icon={TrendingDown} tone="warning" />}
+      onPress={() => navigate('EarlyWarnings', params)}
+    />
   );
 }
 
 /** Renders nothing for a teacher who leads no class in `semester`. */
 export function EarlyWarningLink({ semester }: { semester: Semester }): ReactNode {
   const { user, homeroomClasses } = useProfile();
-  const leadsClass = homeroomClasses.some(({ schoolYearId }) => schoolYearId === semester.schoolYearId);
+  const leadsClass = homeroomClasses.some(
+    ({ schoolYearId }) => schoolYearId === semester.schoolYearId,
+  );
   return (
     (user.role === 'admin' || leadsClass) && (
       <ListCard>

@@ -27,9 +27,22 @@ function WarningList({ filter }: { filter: Input<typeof listEarlyWarnings> }): R
     <QueryView query={query}>
       {({ students, studentCounts, pageIndex }) => (
         <>
-          <KindFilter studentCounts={studentCounts} selectedKind={filter.kind} onChange={(kind) => setParams({ kind })} />
-          {students.length === 0 && <EmptyState icon={Check} tone="success" title={t('noWarnings')} message={filter.kind ? undefined : t('noWarningsHint')} />}
-          {students.map((student) => <StudentWarnings key={student.id} student={student} semesterId={filter.semesterId} />)}
+          <KindFilter
+            studentCounts={studentCounts}
+            selectedKind={filter.kind}
+            onChange={(kind) => setParams({ kind })}
+          />
+          {students.length === 0 && (
+            <EmptyState
+              icon={Check}
+              tone="success"
+              title={t('noWarnings')}
+              message={filter.kind ? undefined : t('noWarningsHint')}
+            />
+          )}
+          {students.map((student) => (
+            <StudentWarnings key={student.id} student={student} semesterId={filter.semesterId} />
+          ))}
           {pageCount > 1 && (
             <Pager
               title={t('page', { number: pageIndex + 1, total: pageCount })}
@@ -55,7 +68,8 @@ export function EarlyWarningsScreen(): ReactNode {
   const semester = useSemester(params.semesterId);
   const { schoolYearId } = semester;
   const directory = useQuery(getDirectory, user.role === 'admin' ? { schoolYearId } : null).data;
-  const classes = directory?.classes ?? homeroomClasses.filter((item) => item.schoolYearId === schoolYearId);
+  const classes =
+    directory?.classes ?? homeroomClasses.filter((item) => item.schoolYearId === schoolYearId);
   const filter = {
     semesterId: semester.id,
     classId: params.classId,
@@ -68,14 +82,20 @@ export function EarlyWarningsScreen(): ReactNode {
         classes.length > 1 && (
           <SelectPill
             label={overviewTexts('class')}
-            options={[{ value: '', label: t('allClasses') }, ...classes.map(({ id, name }) => ({ value: id, label: name }))]}
+            options={[
+              { value: '', label: t('allClasses') },
+              ...classes.map(({ id, name }) => ({ value: id, label: name })),
+            ]}
             value={params.classId ?? ''}
             onChange={(classId) => setParams({ classId: classId || undefined })}
           />
         )
       }
     >
-      <SemesterSwitcher semester={semester} onChange={(semesterId) => setParams({ semesterId, classId: undefined })} />
+      <SemesterSwitcher
+        semester={semester}
+        onChange={(semesterId) => setParams({ semesterId, classId: undefined })}
+      />
       <WarningList key={JSON.stringify(filter)} filter={filter} />
     </Screen>
   );

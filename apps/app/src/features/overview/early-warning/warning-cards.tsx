@@ -1,5 +1,9 @@
 import type { WarnedStudent } from '@sis/contract/overview';
-import { EARLY_WARNING_LIMITS, type EarlyWarning, type EarlyWarningKind } from '@sis/rules/early-warning';
+import {
+  EARLY_WARNING_LIMITS,
+  type EarlyWarning,
+  type EarlyWarningKind,
+} from '@sis/rules/early-warning';
 import { formatRosterName } from '@sis/rules/names';
 import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import TrendingDown from 'lucide-react-native/icons/trending-down';
@@ -41,7 +45,12 @@ function useRuleFormatter(): (warning: EarlyWarning) => string {
           limit: formatAverage(EARLY_WARNING_LIMITS.dropHundredths),
         });
       case 'missedShare':
-        return t('missedShareRule', { missed: value, recorded: reference, percent: Math.round((100 * value) / reference), limit: EARLY_WARNING_LIMITS.missedPercent });
+        return t('missedShareRule', {
+          missed: value,
+          recorded: reference,
+          percent: Math.round((100 * value) / reference),
+          limit: EARLY_WARNING_LIMITS.missedPercent,
+        });
       case 'fewGrades':
         return t('fewGradesRule', { value, limit: reference });
     }
@@ -73,7 +82,9 @@ export function KindFilter({ studentCounts, selectedKind, onChange }: KindFilter
           <IconTile {...KIND_STYLES[kind]} />
           <Stack flex={1} gap={0}>
             <Text variant="figure">{count}</Text>
-            <Text variant="caption" color="muted">{t(kind)}</Text>
+            <Text variant="caption" color="muted">
+              {t(kind)}
+            </Text>
           </Stack>
         </Touchable>
       ))}
@@ -81,7 +92,13 @@ export function KindFilter({ studentCounts, selectedKind, onChange }: KindFilter
   );
 }
 
-export function StudentWarnings({ student, semesterId }: { student: WarnedStudent; semesterId: string }): ReactNode {
+export function StudentWarnings({
+  student,
+  semesterId,
+}: {
+  student: WarnedStudent;
+  semesterId: string;
+}): ReactNode {
   const t = useEarlyWarningTexts();
   const styles = useStyles();
   const formatRule = useRuleFormatter();
@@ -95,7 +112,9 @@ export function StudentWarnings({ student, semesterId }: { student: WarnedStuden
 
   return (
     <ListCard role="group" aria-label={title}>
-      <Text role="heading" aria-level={2} variant="heading" style={styles.name}>{title}</Text>
+      <Text role="heading" aria-level={2} variant="heading" style={styles.name}>
+        {title}
+      </Text>
       {student.warnings.map((warning) => (
         <ListRow
           key={`${warning.subjectId}:${warning.kind}`}
@@ -110,7 +129,20 @@ export function StudentWarnings({ student, semesterId }: { student: WarnedStuden
 }
 
 const useStyles = defineStyles(({ colors, tones }) => ({
-  tile: { flexDirection: 'row', alignItems: 'center', flexGrow: 1, gap: 8, padding: 12, borderWidth: 1, borderColor: colors.border, borderRadius: RADIUS.card, backgroundColor: colors.card },
-  selectedTile: { borderColor: tones.primary.foreground, backgroundColor: tones.primary.background },
+  tile: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    flexGrow: 1,
+    gap: 8,
+    padding: 12,
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: RADIUS.card,
+    backgroundColor: colors.card,
+  },
+  selectedTile: {
+    borderColor: tones.primary.foreground,
+    backgroundColor: tones.primary.background,
+  },
   name: { paddingHorizontal: 16, paddingVertical: 12, fontSize: 16 },
 }));

@@ -29,9 +29,18 @@ const ICONS: Record<HistoryEntry['kind'], IconComponent> = {
   conduct_record: FileText,
 };
 
-const TONES = { created: 'primary', changed: 'warning', edited: 'neutral', deleted: 'danger', superseded: 'neutral' } satisfies Record<string, Tone>;
+const TONES = {
+  created: 'primary',
+  changed: 'warning',
+  edited: 'neutral',
+  deleted: 'danger',
+  superseded: 'neutral',
+} satisfies Record<string, Tone>;
 
-function getAction({ oldState, newState, isSuperseded }: HistoryEntry, hasSameValue: boolean): keyof typeof TONES {
+function getAction(
+  { oldState, newState, isSuperseded }: HistoryEntry,
+  hasSameValue: boolean,
+): keyof typeof TONES {
   if (isSuperseded) {
     return 'superseded';
   }
@@ -83,12 +92,17 @@ export function HistoryRow({ entry }: { entry: HistoryEntry }): ReactNode {
   const dates = [...new Set([entry.date, entry.toDate])].filter((date) => date !== null);
   const author = (
     <Text variant="caption" color="muted">
-      {joinParts(entry.actorName, `${formatDate(changedAt.date, 'numeric')} ${formatTime(changedAt.time)}`)}
+      {joinParts(
+        entry.actorName,
+        `${formatDate(changedAt.date, 'numeric')} ${formatTime(changedAt.time)}`,
+      )}
     </Text>
   );
   return (
     <ListRow
-      title={kind === 'excused_range' ? excuseTitle : t(action, { record: t(kind), oldValue, newValue })}
+      title={
+        kind === 'excused_range' ? excuseTitle : t(action, { record: t(kind), oldValue, newValue })
+      }
       subtitle={joinParts(
         entry.subjectName,
         entry.assessmentTitle,

@@ -27,10 +27,16 @@ function HistoryPages(input: Input<typeof listStudentHistory>): ReactNode {
       {({ entries, nextBeforeId }) => (
         <>
           <ListCard>
-            {entries.map((entry) => <HistoryRow key={entry.id} entry={entry} />)}
+            {entries.map((entry) => (
+              <HistoryRow key={entry.id} entry={entry} />
+            ))}
           </ListCard>
           {nextBeforeId !== null &&
-            (showsOlder ? <HistoryPages {...input} beforeId={nextBeforeId} /> : <Button variant="soft" label={t('older')} onPress={() => setShowsOlder(true)} />)}
+            (showsOlder ? (
+              <HistoryPages {...input} beforeId={nextBeforeId} />
+            ) : (
+              <Button variant="soft" label={t('older')} onPress={() => setShowsOlder(true)} />
+            ))}
         </>
       )}
     </QueryView>
@@ -43,9 +49,18 @@ export function StudentHistory({ studentId }: { studentId: string }): ReactNode 
   return (
     <>
       <Row>
-        <SelectPill label={t('filter')} options={FILTERS.map((value) => ({ value, label: t(value) }))} value={filter} onChange={(value) => setFilter(value)} />
+        <SelectPill
+          label={t('filter')}
+          options={FILTERS.map((value) => ({ value, label: t(value) }))}
+          value={filter}
+          onChange={(value) => setFilter(value)}
+        />
       </Row>
-      <HistoryPages key={filter} studentId={studentId} isCorrectionOnly={filter === 'corrections'} />
+      <HistoryPages
+        key={filter}
+        studentId={studentId}
+        isCorrectionOnly={filter === 'corrections'}
+      />
     </>
   );
 }
