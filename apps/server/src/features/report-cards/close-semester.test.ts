@@ -3,12 +3,11 @@ import { setLanguage } from '@sis/contract/profile';
 import { getOpenItems } from '@sis/contract/report-cards';
 import { afterAll, afterEach, describe, expect, test } from 'vitest';
 import { raceTransactions } from '../../../test/races.ts';
+import { runHandlerAs } from '../../../test/run-handler.ts';
 import { createAssessmentInput } from '../../../test/test-grades.ts';
 import { insertAttendance, insertGrade } from '../../../test/test-records.ts';
 import { createReportCardFixture, findMath } from '../../../test/test-report-cards.ts';
 import { createTestServer, TEST_NOW, TEST_TODAY } from '../../../test/test-server.ts';
-import { scopeDatabase } from '../../access/scoped-database.ts';
-import { findUserActor } from '../../system/actors.ts';
 import { createAssessmentHandler } from '../grades/create-handlers.ts';
 import { closeSemesterHandler } from './close-semester.ts';
 
@@ -205,6 +204,25 @@ describe('open items', () => {
     });
   });
 
+  test.each([
+    ['no grade', undefined, 'omittedCount', null],
+    ['only a missed test', 'missed', 'notAssessedCount', 'notAssessed'],
+    ['a minus mark', '2-', 'proposedCount', '2'],
+  ])('agree with the close on a subject with %s', async (_case, value, field, expectedResult) => {
+    const { school, closeSemester, listClassCards } = await createReportCardFixture(server);
+    if (value) {
+      await insertGrade(school, { value });
+    }
+    const { courses } = await listOpenItems(school);
+    await closeSemester();
+
+    const cards = (await listClassCards()).filter(
+      (card) => findMath(card).result === expectedResult,
+    );
+    expect(cards).not.toEqual([]);
+    expect(courses.find(({ id }) => id === school.courses.math.id)[field]).toBe(cards.length);
+  });
+
   test("count each teacher's ended lessons that have no record", async () => {
     const { school } = await createReportCardFixture(server);
     await insertAttendance(server, school, { date: '2026-09-02' });
@@ -242,20 +260,17 @@ describe('open items', () => {
 });
 
 describe('a grade that races the close', () => {
-  /** Runs `handler` as `user` inside the transaction that `raceTransactions` holds open. */
-  const runHandlerAs = (user, handler, input) => async (transaction) => {
-    const now = server.services.clock();
-    const actor = await findUserActor(server.db, user.id, now);
-    const db = scopeDatabase(transaction, actor);
-    await handler.handle(input, { ...server.services, db, actor, now, madeAt: now });
-  };
-
   test('is on the report card if it takes the lock first', async () => {
     const { school, closeSemester, getCard } = await createReportCardFixture(server);
 
     await raceTransactions(
       server,
-      runHandlerAs(school.mathTeacher, createAssessmentHandler, createAssessmentInput(school)),
+      runHandlerAs(
+        server,
+        school.mathTeacher,
+        createAssessmentHandler,
+        createAssessmentInput(school),
+      ),
       closeSemester,
     );
 
@@ -267,7 +282,7 @@ describe('a grade that races the close', () => {
 
     const gradeSave = raceTransactions(
       server,
-      runHandlerAs(school.admin, closeSemesterHandler, { semesterId }),
+      runHandlerAs(server, school.admin, closeSemesterHandler, { semesterId }),
       () => server.actAs(school.mathTeacher).call(createAssessment, createAssessmentInput(school)),
     );
 
@@ -280,7 +295,7 @@ describe('a grade that races the close', () => {
 
     const resultSave = raceTransactions(
       server,
-      runHandlerAs(school.admin, closeSemesterHandler, { semesterId }),
+      runHandlerAs(server, school.admin, closeSemesterHandler, { semesterId }),
       () => saveResult('1'),
     );
 

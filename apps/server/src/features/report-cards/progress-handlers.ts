@@ -4,18 +4,16 @@ import {
   type GradingProgress,
   type OpenItems,
 } from '@sis/contract/report-cards';
-import { groupBy } from '@sis/rules/collections';
 import type { IsoDate } from '@sis/rules/dates';
 import { sortByText } from '@sis/rules/names';
-import { isFinalGrade } from '@sis/rules/results';
 import { isAnyOf, isRowValidOn, selectArray } from '../../db/expressions.ts';
 import { type ActorContext, defineHandler } from '../../http/handler.ts';
 import {
-  listSubjectRecords,
-  type SubjectRecord,
-} from '../../system/report-cards/semester-records.ts';
+  countClassResults,
+  countUnconfirmedResults,
+} from '../../system/report-cards/result-counts.ts';
+import { listSubjectRecords } from '../../system/report-cards/semester-records.ts';
 import { findUnrecordedLessons } from '../class-book/lesson-lists.ts';
-import { listResolvedRecords } from './subject-results.ts';
 
 type Label = Pick<GradingProgress, 'id' | 'name' | 'teacherNames'>;
 
@@ -45,29 +43,19 @@ async function listCourseLabels(
   ).map((course) => ({ ...course, name: `${course.subjectName} · ${course.audienceName}` }));
 }
 
-/** Counts the records of each of `labels`, and drops the labels that have none. */
-function countProgress(
-  labels: Label[],
-  listRecords: (id: string) => SubjectRecord[],
-): GradingProgress[] {
-  return labels
-    .map((label) => {
-      const records = listRecords(label.id);
-      const confirmedCount = records.filter(({ final }) => final !== null).length;
-      return { ...label, confirmedCount, totalCount: records.length };
-    })
-    .filter(({ totalCount }) => totalCount > 0);
-}
-
 async function listCourseProgress(
   context: ActorContext,
   semesterId: string,
 ): Promise<GradingProgress[]> {
   const { courseIds } = context.actor;
   const records = await listSubjectRecords(context, { semesterId, courseIds });
-  return countProgress(await listCourseLabels(context, courseIds), (courseId) =>
-    records.filter((record) => record.courseIds.includes(courseId)),
-  );
+  return (await listCourseLabels(context, courseIds))
+    .map((label) => {
+      const courseRecords = records.filter((record) => record.courseIds.includes(label.id));
+      const confirmedCount = courseRecords.filter(({ final }) => final !== null).length;
+      return { ...label, confirmedCount, totalCount: courseRecords.length };
+    })
+    .filter(({ totalCount }) => totalCount > 0);
 }
 
 async function listClassProgress(
@@ -76,18 +64,22 @@ async function listClassProgress(
 ): Promise<GradingProgress[]> {
   const { db, actor } = context;
   const classIds = actor.role === 'admin' ? undefined : actor.homeroomClassIds;
-  const records = await listSubjectRecords(context, { semesterId, classIds });
-  const recordsByClass = groupBy(records, ({ classId }) => classId);
+  const rows = await countClassResults(context, { semesterId, classIds });
+  const countsByClass = new Map(rows.map(({ classId, ...counts }) => [classId, counts]));
   const classes = await db
     .selectFrom('class')
     .leftJoin('userDirectory as teacher', 'teacher.id', 'class.classTeacherId')
     .select(['class.id', 'class.name', 'teacher.displayName'])
-    .where(isAnyOf('class.id', [...recordsByClass.keys()]))
+    .where(isAnyOf('class.id', [...countsByClass.keys()]))
     .execute();
-  const labels = sortByText(classes, ({ name }) => name, actor.country).map(
-    ({ id, name, displayName }) => ({ id, name, teacherNames: displayName ? [displayName] : [] }),
+  return sortByText(classes, ({ name }) => name, actor.country).flatMap(
+    ({ id, name, displayName }) => {
+      const counts = countsByClass.get(id);
+      return counts
+        ? [{ id, name, teacherNames: displayName ? [displayName] : [], ...counts }]
+        : [];
+    },
   );
-  return countProgress(labels, (classId) => recordsByClass.get(classId) ?? []);
 }
 
 export const getGradingProgressHandler = defineHandler(
@@ -124,8 +116,8 @@ export const getOpenItemsHandler = defineHandler(getOpenItems, async ({ semester
     .select(['startDate as fromDate', 'endDate as toDate'])
     .where('id', '=', semesterId)
     .executeTakeFirstOrThrow();
-  const [records, unrecordedLessons, { pendingExcuseCount }] = await Promise.all([
-    listResolvedRecords(context, { semesterId }),
+  const [rows, unrecordedLessons, { pendingExcuseCount }] = await Promise.all([
+    countUnconfirmedResults(context, semesterId),
     countUnrecordedLessons(context, range),
     db
       .selectFrom('excuse')
@@ -135,20 +127,11 @@ export const getOpenItemsHandler = defineHandler(getOpenItems, async ({ semester
       .where('toDate', '>=', range.fromDate)
       .executeTakeFirstOrThrow(),
   ]);
-  const unconfirmedRecords = records.filter(({ final }) => final === null);
-  const recordsByCourse = groupBy(unconfirmedRecords, ({ courseIds }) => courseIds[0]);
-  const labels = await listCourseLabels(context, [...recordsByCourse.keys()]);
-  return {
-    pendingExcuseCount,
-    unrecordedLessons,
-    courses: labels.map((label) => {
-      const results = recordsByCourse.get(label.id)?.map(({ result }) => result) ?? [];
-      return {
-        ...label,
-        proposedCount: results.filter(isFinalGrade).length,
-        notAssessedCount: results.filter((result) => result === 'notAssessed').length,
-        omittedCount: results.filter((result) => result === null).length,
-      };
-    }),
-  };
+  const countsByCourse = new Map(rows.map(({ courseId, ...counts }) => [courseId, counts]));
+  const labels = await listCourseLabels(context, [...countsByCourse.keys()]);
+  const courses = labels.flatMap((label) => {
+    const counts = countsByCourse.get(label.id);
+    return counts ? [{ ...label, ...counts }] : [];
+  });
+  return { pendingExcuseCount, unrecordedLessons, courses };
 });

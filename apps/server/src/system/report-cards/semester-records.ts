@@ -107,35 +107,54 @@ export async function listStudentRecords(
   return rows;
 }
 
-/** Lists the subjects that each student attends on their last day, or has a final result in. */
+/** Selects the subjects that each student attends on their last day, or has a final result in. */
+export function selectSubjectRecords(
+  context: RecordContext,
+  filter: RecordFilter,
+): RawBuilder<SubjectRecord> {
+  const { schoolId } = context.actor;
+  const { semesterId, courseIds } = filter;
+  return sql`
+    with roster as materialized (${selectRoster(context, filter)}),
+    audience as materialized (
+      select class_id, group_id, course_id, subject_id
+      from sis.course_audience
+      join sis.course on course.school_id = ${schoolId} and course.id = course_id
+      where course_audience.school_id = ${schoolId}
+        and class_id = any(array(select distinct class_id from roster))
+    ),
+    source as (
+      select student_id, class_id, subject_id, course_id,
+        null::sis.subject_result as final, '' as verbal_text
+      from roster join audience using (class_id)
+      where group_id is null or exists (
+        select from sis.group_member member
+        where member.school_id = ${schoolId} and member.student_id = roster.student_id
+          and member.group_id = audience.group_id
+          and last_date between valid_from and coalesce(valid_to, 'infinity'))
+      union all
+      select student_id, class_id, subject_id, course_id, final, verbal_text
+      from roster join sis.final_grade using (school_id, student_id)
+      where school_id = ${schoolId} and semester_id = ${semesterId}
+    )
+    select * from (
+      select student_id, class_id, subject_id,
+        coalesce(array_agg(distinct course_id) filter (where final is null), array_agg(course_id))
+          as course_ids,
+        max(final) as final, max(verbal_text) as verbal_text
+      from source
+      group by student_id, class_id, subject_id
+    ) subject
+    where ${courseIds ? sql`course_ids && ${courseIds}::uuid[]` : sql`true`}`;
+}
+
 export async function listSubjectRecords(
   context: RecordContext,
   filter: RecordFilter,
 ): Promise<SubjectRecord[]> {
-  const { semesterId, courseIds } = filter;
-  const { rows } = await sql<SubjectRecord>`
-    select roster.student_id, roster.class_id, subject.*
-    from (${selectRoster(context, filter)}) roster
-    cross join lateral (
-      select
-        subject_id, coalesce(attended.course_ids, array[decided.course_id]) as course_ids,
-        decided.final, coalesce(decided.verbal_text, '') as verbal_text
-      from (
-        select course.subject_id, array_agg(distinct course.id) as course_ids
-        from sis.course_student member
-        join sis.course on course.school_id = member.school_id and course.id = member.course_id
-        where member.school_id = roster.school_id and member.student_id = roster.student_id
-          and roster.last_date between member.valid_from and coalesce(member.valid_to, 'infinity')
-        group by course.subject_id
-      ) attended
-      full join (
-        select * from sis.final_grade
-        where school_id = roster.school_id and semester_id = ${semesterId}
-          and student_id = roster.student_id
-      ) decided using (subject_id)
-    ) subject
-    where ${courseIds ? sql`subject.course_ids && ${courseIds}::uuid[]` : sql`true`}
-  `.execute(getSystemDatabase(context.db));
+  const { rows } = await selectSubjectRecords(context, filter).execute(
+    getSystemDatabase(context.db),
+  );
   return rows;
 }
 
