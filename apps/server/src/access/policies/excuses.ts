@@ -23,7 +23,7 @@ export const isReadableExcuseFile: Predicate<'id'> = hasAccessToRelatedRow({
   relatedColumn: 'fileId',
 });
 
-const isActorAdult: Predicate<never> = (_row, actor) => sql`
+export const isActorAdult: Predicate<never> = (_row, actor) => sql`
   exists (
     select from sis.user adult
     where adult.school_id = ${actor.schoolId} and adult.id = ${actor.userId}

@@ -1,13 +1,16 @@
+import { getAbsenceRules } from '@sis/rules/absence-rules';
 import { sql } from 'kysely';
 import type { Grants, Policies, Predicate } from '../policy.ts';
 import {
   ADMIN_WRITES,
+  allOf,
   anyOf,
   isActor,
   isOwnStudent,
   NO_WRITES,
   wholeSchool,
 } from '../predicates.ts';
+import { isActorAdult } from './excuses.ts';
 
 const isSelf = isActor('id');
 
@@ -18,6 +21,9 @@ const isParentOfOwnStudent: Predicate<'id'> = (row, actor) => sql`
     select parent_id from sis.parent_link
     where school_id = ${actor.schoolId} and student_id = any(${actor.studentIds})
       and ${actor.today}::date between valid_from and coalesce(valid_to, 'infinity'))`;
+
+const countryAllowsViewWithdrawal: Predicate<never> = (_row, actor) =>
+  sql.lit(getAbsenceRules(actor.country).canAdultWithdrawParentView);
 
 /** Staff see who belongs to which class, group or course; a family sees its own students only. */
 const membershipReaders: Grants<'studentId'> = {
@@ -76,7 +82,7 @@ export const peoplePolicies = {
       teacher: isOwnStudent('studentId'),
       student: isActor('studentId'),
     },
-    insert: { student: isActor('studentId') },
+    insert: { student: allOf(isActor('studentId'), isActorAdult, countryAllowsViewWithdrawal) },
     update: {},
     delete: { student: isActor('studentId') },
   },

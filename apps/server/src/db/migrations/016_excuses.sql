@@ -49,3 +49,25 @@ alter table sis.excused_range
 
 create trigger history after insert or delete on sis.excused_range
 for each row execute function sis.record_history();
+
+-- A corrected birth date or country can show that a student had no right to withdraw the view of
+-- their parents. The student then has no setting with which to restore it.
+create function sis.delete_invalid_view_withdrawals() returns trigger
+language plpgsql set search_path = '' as $$
+begin
+  if tg_table_name = 'school' then
+    delete from sis.parent_view_withdrawal where school_id = new.id;
+  else
+    delete from sis.parent_view_withdrawal
+    where school_id = new.school_id and student_id = new.id
+      and (new.birth_date + interval '18 years' <= withdrawn_at at time zone 'Europe/Bratislava')
+        is not true;
+  end if;
+  return null;
+end $$;
+
+create trigger delete_invalid_view_withdrawals after update of birth_date on sis.user for each row
+when (old.birth_date is distinct from new.birth_date)
+execute function sis.delete_invalid_view_withdrawals();
+create trigger delete_invalid_view_withdrawals after update of country on sis.school for each row
+when (old.country <> new.country) execute function sis.delete_invalid_view_withdrawals();

@@ -6,6 +6,7 @@ import { getCountryRules } from '@sis/rules/country-rules';
 import type { IsoDate } from '@sis/rules/dates';
 import { isAdult } from '@sis/rules/excuses';
 import { getLocalTime } from '@sis/rules/local-time';
+import { isRowValidOn } from '../../db/expressions.ts';
 import { runInTransaction } from '../../db/transaction.ts';
 import type { ActorContext } from '../../http/handler.ts';
 import { enqueueJob, type Job } from '../../jobs/job.ts';
@@ -87,4 +88,28 @@ export async function enqueueAbsenceCheck(
   if (studentIds.length > 0) {
     await enqueueJob(db, checkAbsencesJob, { schoolId, country, semesterId, studentIds });
   }
+}
+
+/** Checks every current student in the current semester, unless that is closed. */
+export async function enqueueSchoolAbsenceCheck(
+  context: Pick<ActorContext, 'db' | 'actor'>,
+): Promise<void> {
+  const { db, actor } = context;
+  const semester = await db
+    .selectFrom('semester')
+    .select('id')
+    .where('state', '=', 'open')
+    .where('startDate', '<=', actor.today)
+    .where('endDate', '>=', actor.today)
+    .executeTakeFirst();
+  if (!semester) {
+    return;
+  }
+  const enrollments = await db
+    .selectFrom('enrollment')
+    .select('studentId')
+    .where(isRowValidOn('enrollment', actor.today))
+    .execute();
+  const studentIds = enrollments.map(({ studentId }) => studentId);
+  await enqueueAbsenceCheck(context, semester.id, studentIds);
 }

@@ -1,7 +1,4 @@
-import { createError } from '@sis/contract/errors';
 import { getParentView, setParentView } from '@sis/contract/excuses-absence';
-import { getAbsenceRules } from '@sis/rules/absence-rules';
-import { isAdult } from '@sis/rules/excuses';
 import { isRowValidOn } from '../../db/expressions.ts';
 import { type ActorContext, defineHandler } from '../../http/handler.ts';
 import { publishRefetchHint } from '../../live/refetch-hints.ts';
@@ -15,18 +12,8 @@ export const getParentViewHandler = defineHandler(getParentView, async (_input, 
   return { isAllowed: withdrawal === undefined };
 });
 
+/** The insert policy refuses a minor, and a country whose law keeps the parents' view. */
 async function withdrawParentView({ db, actor, now }: ActorContext): Promise<void> {
-  const { birthDate } = await db
-    .selectFrom('user')
-    .select('birthDate')
-    .where('id', '=', actor.userId)
-    .executeTakeFirstOrThrow();
-  if (
-    !getAbsenceRules(actor.country).canAdultWithdrawParentView ||
-    !isAdult(birthDate, actor.today)
-  ) {
-    throw createError('forbidden');
-  }
   await db
     .insertInto('parentViewWithdrawal')
     .values({ schoolId: actor.schoolId, studentId: actor.userId, withdrawnAt: now })

@@ -237,6 +237,29 @@ describe("the parents' view", () => {
   });
 
   test.each([
+    ['a minor', '2010-01-12', true],
+    ['an adult', '2008-01-12', false],
+  ])('follows a birth date that is corrected to that of %s', async (_age, birthDate, isAllowed) => {
+    await setUpSchool('SK');
+    await setBirthDate(server, school.eva);
+    await setView(false);
+    await setBirthDate(server, school.eva, birthDate);
+    expect(await client.call(school.eva, getParentView)).toEqual({ isAllowed });
+  });
+
+  test("returns when the school's country is corrected to the Czech Republic", async () => {
+    await setUpSchool('SK');
+    await setBirthDate(server, school.eva);
+    await setView(false);
+    await server.db
+      .updateTable('school')
+      .set({ country: 'CZ' })
+      .where('id', '=', school.id)
+      .execute();
+    expect(await client.call(school.eva, getParentView)).toEqual({ isAllowed: true });
+  });
+
+  test.each([
     ['a minor in a Slovak school', 'SK', '2009-01-13'],
     ['an adult in a Czech school', 'CZ', '2009-01-12'],
   ])('%s cannot withdraw it', async (_name, country, birthDate) => {

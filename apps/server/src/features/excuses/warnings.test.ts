@@ -4,6 +4,7 @@ import {
   getAbsenceNotices,
   listClassAbsenceWarnings,
 } from '@sis/contract/excuses-absence';
+import { getSchool, updateSchool } from '@sis/contract/school-setup';
 import { getWeekday, listDates } from '@sis/rules/dates';
 import { readSheet } from 'read-excel-file/node';
 import { afterAll, beforeEach, describe, expect, test } from 'vitest';
@@ -70,6 +71,16 @@ describe('a Czech school in the Slovak interface', () => {
     const userIds = await listWarnedUserIds();
     expect(userIds).toHaveLength(3);
     expect(new Set(userIds)).toEqual(
+      new Set([school.parent.id, school.classTeacher.id, school.admin.id]),
+    );
+  });
+
+  test('lowering the threshold notifies about the students who now reach it', async () => {
+    await saveAbsence('2027-01-08');
+    const { school: profile } = await client.call(school.admin, getSchool);
+    await client.call(school.admin, updateSchool, { ...profile, unexcusedThresholdHours: 1 });
+    await server.runJobs();
+    expect(new Set(await listWarnedUserIds())).toEqual(
       new Set([school.parent.id, school.classTeacher.id, school.admin.id]),
     );
   });

@@ -6,6 +6,7 @@ import { sortByText } from '@sis/rules/names';
 import { getSchoolCalendar } from '@sis/rules/school-year-plan';
 import type { Database } from '../../db/tables.ts';
 import { defineHandler } from '../../http/handler.ts';
+import { enqueueSchoolAbsenceCheck } from '../excuses/check-absences-job.ts';
 import { replacePlannedFreeDays } from './planned-free-days.ts';
 import { defineSetupHandler } from './setup-handler.ts';
 
@@ -46,6 +47,9 @@ const updateSchoolHandler = defineSetupHandler(updateSchool, async (profile, con
   }
   if (country !== previous.country || region !== previous.region) {
     await replacePlannedFreeDays(context, previous, profile);
+  }
+  if (profile.unexcusedThresholdHours < previous.unexcusedThresholdHours) {
+    await enqueueSchoolAbsenceCheck({ db, actor: { ...context.actor, country } });
   }
   return {};
 });

@@ -2,6 +2,7 @@ import { recordPaperExcuse } from '@sis/contract/excuses';
 import type { InferType } from '@sis/contract/fields';
 import { storedFileSchema } from '@sis/contract/files';
 import type { Input } from '@sis/contract/route';
+import { useState } from 'react';
 import { useToday } from '../../../shell/school-time.ts';
 import { useDraft } from '../../../sync/use-draft.ts';
 import { type Form, useForm } from '../../../ui/form.tsx';
@@ -11,7 +12,11 @@ const formSchema = recordPaperExcuse.input
   .shape({ file: storedFileSchema.nullable() });
 
 type ExcuseValues = InferType<typeof formSchema>;
-export type ExcuseForm = Form<ExcuseValues>;
+
+export interface ExcuseForm extends Form<ExcuseValues> {
+  isUploading: boolean;
+  setIsUploading: (isUploading: boolean) => void;
+}
 
 interface ExcuseDraft {
   values: ExcuseValues;
@@ -56,7 +61,8 @@ export function useExcuseForm({
     file: null,
     hasDoctorNote: false,
   };
-  return useForm({
+  const [isUploading, setIsUploading] = useState(false);
+  const form = useForm({
     schema: formSchema,
     initialValues,
     draft: {
@@ -66,4 +72,5 @@ export function useExcuseForm({
     },
     onSubmit: ({ file, ...values }) => onSubmit({ ...values, fileId: file?.id ?? null }),
   });
+  return { ...form, isUploading, setIsUploading };
 }
