@@ -7,9 +7,14 @@ import {
   removePerson,
 } from '@sis/contract/people';
 import { afterAll, beforeEach, expect, test } from 'vitest';
+import { raceTransactions } from '../../../test/races.ts';
+import { runHandlerAs } from '../../../test/run-handler.ts';
+import { createLessonClient, getLessonKey } from '../../../test/test-class-book.ts';
 import { createTestSchool } from '../../../test/test-school.ts';
 import { insertAttendance, insertGrade } from '../../../test/test-records.ts';
-import { createTestServer, TEST_NOW } from '../../../test/test-server.ts';
+import { createTestServer, TEST_NOW, TEST_TODAY } from '../../../test/test-server.ts';
+import { saveClassBookLessonHandler } from '../class-book/save-lesson.ts';
+import { enrollStudentHandler } from './enrollments.ts';
 
 const server = await createTestServer();
 afterAll(() => server.close());
@@ -138,4 +143,51 @@ test("a student's access can be ended only from their last day", async () => {
   );
   await endEvaEnrollment('2027-01-12');
   await admin.call(removePerson, { userId: school.eva.id });
+});
+
+test('a transfer keeps a planned departure', async () => {
+  await endEvaEnrollment('2027-03-31');
+  await moveEva('2027-02-01');
+  expect((await listEvaEnrollments()).at(-1)).toMatchObject({
+    className: '7.B',
+    validTo: '2027-03-31',
+  });
+});
+
+test('a student who returns after leaving has no departure date', async () => {
+  await endEvaEnrollment('2027-01-31');
+  await moveEva('2027-02-01');
+  expect((await listEvaEnrollments()).at(-1)).toMatchObject({ className: '7.B', validTo: null });
+});
+
+test('a lesson that is saved during a transfer of that day leaves the student out', async () => {
+  const input = { userId: school.eva.id, classId: school.classB.id, startDate: TEST_TODAY };
+  await raceTransactions(
+    server,
+    runHandlerAs(server, school.admin, enrollStudentHandler, input),
+    () => createLessonClient(server, school, school.mathTeacher).save(),
+  );
+  const marks = await server.db
+    .selectFrom('attendance')
+    .select('studentId')
+    .where('schoolId', '=', school.id)
+    .execute();
+  expect(new Set(marks.map(({ studentId }) => studentId))).toEqual(
+    new Set([school.jan.id, school.petr.id]),
+  );
+});
+
+test('a transfer during the save of a lesson of that day is refused', async () => {
+  const input = {
+    ...getLessonKey(school),
+    marks: [],
+    defaultPresentIds: [school.eva.id],
+    defaultAbsentIds: [],
+  };
+  const transfer = raceTransactions(
+    server,
+    runHandlerAs(server, school.mathTeacher, saveClassBookLessonHandler, input),
+    () => moveEva(TEST_TODAY),
+  );
+  await expect(transfer).rejects.toThrow('date_before_student_records');
 });

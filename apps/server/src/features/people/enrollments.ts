@@ -7,7 +7,7 @@ import { isAnyOf } from '../../db/expressions.ts';
 import type { Database, Tables } from '../../db/tables.ts';
 import { defineHandler } from '../../http/handler.ts';
 import { publishRefetchHint } from '../../live/refetch-hints.ts';
-import { lockUser, type PeopleContext } from './guards.ts';
+import { lockRosters, lockUser, type PeopleContext } from './guards.ts';
 import { findLastRecordedDate } from './last-recorded-date.ts';
 
 type Enrollment = Selectable<Tables['enrollment']>;
@@ -109,13 +109,16 @@ export async function saveEnrollment(
     ),
   ]);
 
-  // A student who leaves with the end of the year, as a rollover records it, still leaves then.
-  const endsWithYear =
-    following !== undefined || enrollments.at(-1)?.validTo === schoolYear.endDate;
-  const validTo = endsWithYear ? schoolYear.endDate : null;
+  const plannedEndDate = following ? schoolYear.endDate : (enrollments.at(-1)?.validTo ?? null);
   if (continued) {
-    await extendEnrollment(db, continued, validTo);
+    // Staying in the class cancels a planned departure, except the one that a rollover records.
+    await extendEnrollment(
+      db,
+      continued,
+      plannedEndDate === schoolYear.endDate ? plannedEndDate : null,
+    );
   } else {
+    const validTo = plannedEndDate !== null && plannedEndDate >= startDate ? plannedEndDate : null;
     await db
       .insertInto('enrollment')
       .values({ schoolId: actor.schoolId, studentId, classId, validFrom: startDate, validTo })
@@ -124,6 +127,7 @@ export async function saveEnrollment(
 }
 
 export const enrollStudentHandler = defineHandler(enrollStudent, async (input, context) => {
+  await lockRosters(context.db);
   await lockUser(context.db, input.userId, ['student']);
   await saveEnrollment(context, input);
   await publishRefetchHint(context, enrollStudent.topics, {
@@ -136,6 +140,7 @@ export const enrollStudentHandler = defineHandler(enrollStudent, async (input, c
 export const endEnrollmentHandler = defineHandler(
   endEnrollment,
   async ({ userId, lastDate }, context) => {
+    await lockRosters(context.db);
     await lockUser(context.db, userId, ['student']);
     const earliestDate = await findLastRecordedDate(context, userId);
     if (earliestDate && lastDate < earliestDate) {

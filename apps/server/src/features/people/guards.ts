@@ -15,6 +15,26 @@ export async function lockPeople(db: Database): Promise<void> {
 }
 
 /**
+ * Takes `lockPeople`, waits for class book saves in progress and delays new ones. A save
+ * share-locks its timetable entry before it reads the roster, so this comes before any other lock.
+ */
+export async function lockRosters(db: Database): Promise<void> {
+  await lockPeople(db);
+  const openCourseIds = db
+    .selectFrom('course')
+    .innerJoin('semester', 'semester.schoolYearId', 'course.schoolYearId')
+    .select('course.id')
+    .where('semester.state', '=', 'open');
+  await db
+    .selectFrom('timetableEntry')
+    .select('id')
+    .where('courseId', 'in', openCourseIds)
+    .orderBy('id')
+    .forNoKeyUpdate()
+    .execute();
+}
+
+/**
  * Takes `lockPeople` and the user's row, which waits for uncommitted records that refer to the
  * user. Throws `not_found` if the user is removed or has none of `roles`.
  */
