@@ -8,6 +8,7 @@ import {
 import { listPeople, setStaffRole } from '@sis/contract/people';
 import { afterAll, beforeEach, expect, test } from 'vitest';
 import writeExcelFile from 'write-excel-file/node';
+import { listUserNotifications } from '../../../test/test-notifications.ts';
 import { createTestSchool } from '../../../test/test-school.ts';
 import { createTestServer } from '../../../test/test-server.ts';
 import { createAscXml, createBakalariXml } from '../../../test/timetable-files.ts';
@@ -161,4 +162,44 @@ test('a Bakaláři odd and even week are imported as one timetable', async () =>
 test("a timetable's group matches a stored group in another spelling", async () => {
   const input = await createTimetableInput(createBakalariXml([{ group: 'Aj-1' }]));
   expect((await admin.call(previewTimetableFiles, input)).summary.groups.added).toEqual([]);
+});
+
+test('a changed timetable notifies the families and teachers of its lessons once', async () => {
+  const input = await createTimetableInput(createAscXml());
+  await admin.call(confirmTimetableImport, input);
+  await admin.call(confirmTimetableImport, input);
+  for (const user of [school.parent, school.eva, school.englishTeacher]) {
+    expect(await listUserNotifications(server, user)).toMatchObject([
+      { content: { kind: 'timetableChange', change: 'permanent' } },
+    ]);
+  }
+});
+
+test('a timetable import notifies nobody of a class that it leaves alone', async () => {
+  await admin.call(confirmTimetableImport, await createTimetableInput(createAscXml()));
+  expect(await listUserNotifications(server, school.otherStudent)).toEqual([]);
+});
+
+const UNTIS_ELECTIVES = [
+  '1;"9.C";"Aa";"NJ";"1";1;1',
+  '1;"9.D";"Aa";"NJ";"1";1;1',
+  '2;"9.C";"Bb";"FJ";"2";1;1',
+  '3;"9.D";"Cc";"RJ";"3";1;1',
+].join('\n');
+
+test('an Untis elective of several classes gets one group', async () => {
+  const { summary } = await admin.call(
+    confirmTimetableImport,
+    await createTimetableInput(UNTIS_ELECTIVES),
+  );
+  expect(summary.groups.added).toEqual(['9.C FJ', '9.D RJ', 'NJ']);
+});
+
+test('a second Untis import finds its shared groups again', async () => {
+  const input = await createTimetableInput(UNTIS_ELECTIVES);
+  await admin.call(confirmTimetableImport, input);
+  expect((await admin.call(previewTimetableFiles, input)).summary).toMatchObject({
+    groups: { added: [] },
+    lessons: { added: [] },
+  });
 });

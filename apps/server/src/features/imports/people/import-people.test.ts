@@ -141,6 +141,40 @@ describe('a student', () => {
     expect(await listDatedRows('groupMember', school.eva)).toMatchObject([{ validTo: TEST_TODAY }]);
   });
 
+  test('who is new to a class with recorded lessons starts today', async () => {
+    await insertAttendance(server, school, { date: YESTERDAY });
+    await importStudents(OTA);
+    const [ota] = await listUsers({ givenName: 'Ota' });
+    expect(await listDatedRows('enrollment', ota)).toMatchObject([{ validFrom: TEST_TODAY }]);
+  });
+
+  test.each([
+    ['is new', OTA, 'Ota'],
+    ['is transferred', `7.B;${EVA}`, 'Eva'],
+  ])('who %s during a closed semester starts after it', async (_case, row, givenName) => {
+    await server.db
+      .updateTable('semester')
+      .set({ state: 'closed' })
+      .where('id', '=', school.firstSemester.id)
+      .execute();
+    await importStudents(row);
+    const [student] = await listUsers({ givenName });
+    expect((await listDatedRows('enrollment', student)).at(-1).validFrom).toBe('2027-02-01');
+  });
+
+  test('keeps a planned departure through a transfer', async () => {
+    await server.db
+      .updateTable('enrollment')
+      .set({ validTo: '2027-03-31' })
+      .where('studentId', '=', school.eva.id)
+      .execute();
+    await importStudents(`7.B;${EVA}`);
+    expect((await listDatedRows('enrollment', school.eva)).at(-1)).toMatchObject({
+      classId: school.classB.id,
+      validTo: '2027-03-31',
+    });
+  });
+
   test('listed in the summer holidays joins the next school year', async () => {
     const dates = { startDate: '2027-09-01', endDate: '2028-01-31' };
     const nextYear = await school.insertRow('schoolYear', { name: '2027/28', ...dates });

@@ -1,6 +1,7 @@
 import type { Actor } from '../../../access/actor.ts';
 import type { Database } from '../../../db/tables.ts';
 import { runInTransaction } from '../../../db/transaction.ts';
+import { lockPeople, lockRosters } from '../../people/guards.ts';
 import type { PeopleModel } from './model.ts';
 import { ClassResolver } from './store/class-resolver.ts';
 import { planEnrollments } from './store/plan-enrollments.ts';
@@ -28,7 +29,7 @@ export function importPeople(
 ): Promise<PeopleImportSummary> {
   return runInTransaction(db, async (transaction) => {
     // Serializes the imports of one school, so that two runs cannot both add the same person.
-    await transaction.selectFrom('school').select('id').forNoKeyUpdate().execute();
+    await (isPreview ? lockPeople(transaction) : lockRosters(transaction));
     const plan = createPlan(await loadSnapshot(transaction, actor, schoolYearId), model);
     const resolver = new ClassResolver(plan);
 

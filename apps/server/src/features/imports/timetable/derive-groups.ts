@@ -27,7 +27,8 @@ function findParallelSubjects(
 
 /**
  * Adds groups to the lessons of a format that has none. A subject that runs beside another lesson
- * of the class gets a group named after it; beside itself, one group for each teacher.
+ * of the class gets a group named after it; beside itself, one group for each teacher. Classes
+ * share the groups of one name, so that an elective is filled once and not once for each class.
  */
 export function deriveGroups(lessons: SourceLesson[]): SourceLesson[] {
   const classLessons = lessons
@@ -39,16 +40,29 @@ export function deriveGroups(lessons: SourceLesson[]): SourceLesson[] {
     (classLesson) => getClassTimeKey(classLesson) + getClassSubjectKey(classLesson),
   );
 
-  function getGroup(className: string, lesson: SourceLesson): SourceGroup | null {
-    const key = getClassSubjectKey({ className, lesson });
-    if (!lesson.subject || !splitSubjects.has(key)) {
+  function getGroupName(classLesson: ClassLesson): string | null {
+    const { subject, teachers } = classLesson.lesson;
+    const key = getClassSubjectKey(classLesson);
+    if (!subject || !splitSubjects.has(key)) {
       return null;
     }
     const teacherLabels = subjectsSplitByTeacher.has(key)
-      ? lesson.teachers.map(getTeacherLabel).sort()
+      ? teachers.map(getTeacherLabel).sort()
       : [];
-    const name = [lesson.subject.name, ...teacherLabels].join(' ');
-    return { name, uniqueName: name };
+    return [subject.name, ...teacherLabels].join(' ');
+  }
+
+  const sharedNames = new Set(
+    [...groupBy(classLessons, getGroupName)]
+      .filter(
+        ([, groupLessons]) => new Set(groupLessons.map(({ className }) => className)).size > 1,
+      )
+      .map(([name]) => name),
+  );
+
+  function getGroup(className: string, lesson: SourceLesson): SourceGroup | null {
+    const name = getGroupName({ className, lesson });
+    return name === null ? null : { name, uniqueName: name, isShared: sharedNames.has(name) };
   }
 
   return lessons.map((lesson) => ({

@@ -1,6 +1,7 @@
 import type { Actor } from '../../../access/actor.ts';
 import type { Database } from '../../../db/tables.ts';
 import { runInTransaction } from '../../../db/transaction.ts';
+import { notifyTimetableChange } from './notify-timetable-change.ts';
 import { planImport, type TimetableImportOptions } from './plan/plan-import.ts';
 import { loadSchoolState, lockTimetable } from './school-state.ts';
 import type { SourceTimetable } from './source-timetable.ts';
@@ -11,6 +12,7 @@ interface ImportContext {
   /** Scoped to `actor`, who must be an admin. */
   db: Database;
   actor: Actor;
+  now: Date;
 }
 
 /** Returns the summary or throws the refusal that `importTimetable` would, and writes nothing. */
@@ -25,7 +27,7 @@ export async function previewTimetableImport(
 
 /** Makes `timetable` the timetable of its classes from a date on, in one transaction. Idempotent. */
 export function importTimetable(
-  { db, actor }: ImportContext,
+  { db, actor, now }: ImportContext,
   timetable: SourceTimetable,
   options: TimetableImportOptions = {},
 ): Promise<TimetableImportSummary> {
@@ -34,6 +36,10 @@ export function importTimetable(
     const state = await loadSchoolState(transaction, actor, options.startDate);
     const plan = planImport(state, timetable, options);
     await writePlan(transaction, actor.schoolId, plan);
+    // The first timetable of a school year changes nothing that anyone relied on.
+    if (state.entries.length > 0) {
+      await notifyTimetableChange({ db: transaction, actor, now }, plan);
+    }
     return summarizeImport(state, timetable, options, plan);
   });
 }

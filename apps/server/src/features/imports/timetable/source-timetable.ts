@@ -33,6 +33,8 @@ export interface SourceGroup {
   name: string;
   /** `name`, numbered if an earlier group of the class has that name too. */
   uniqueName: string;
+  /** All classes share one group of this name. */
+  isShared?: boolean;
 }
 
 export interface SourceAudience {

@@ -57,15 +57,15 @@ export function planMemberships(
   }
 }
 
-/** Starts on `earliestDate` or, if later, after the student's last membership of the group. */
+/** Starts on `earliestDate` or, if later, after closed semesters and the last such membership. */
 function addMembership(
   plan: ImportPlan,
   user: User,
   group: Row<'studentGroup'>,
   earliestDate: IsoDate,
 ): void {
-  const { schoolId, membershipsByStudentId } = plan.school;
-  let validFrom = earliestDate;
+  const { schoolId, firstOpenDate, membershipsByStudentId } = plan.school;
+  let validFrom = earliestDate < firstOpenDate ? firstOpenDate : earliestDate;
   for (const { groupId, validTo } of membershipsByStudentId.get(user.id) ?? []) {
     if (groupId === group.id && validTo !== null && validTo >= validFrom) {
       validFrom = addDays(validTo, 1);

@@ -28,16 +28,41 @@ export interface SchoolSnapshot {
   schoolId: string;
   schoolYear: Row<'schoolYear'>;
   today: IsoDate;
-  /** The day on which changes take effect: today, or the first day of a future school year. */
+  /** The day on which changes take effect: the year's first from today on that is not closed. */
   effectiveDate: IsoDate;
   users: User[];
   /** Students whose attendance is already recorded on `effectiveDate`. */
   recordedStudentIds: Set<string>;
+  /** Classes that have a recorded lesson before today. */
+  recordedClassIds: Set<string>;
+  /** The start of the school year, or the day after its last closed semester. */
+  firstOpenDate: IsoDate;
   classes: Row<'class'>[];
   groups: Row<'studentGroup'>[];
   enrollmentsByStudentId: Map<string, Row<'enrollment'>[]>;
   membershipsByStudentId: Map<string, Row<'groupMember'>[]>;
   parentLinksByStudentId: Map<string, Row<'parentLink'>[]>;
+}
+
+async function findFirstOpenDate(db: Database, schoolYear: Row<'schoolYear'>): Promise<IsoDate> {
+  const closedSemester = await db
+    .selectFrom('semester')
+    .select('endDate')
+    .where('schoolYearId', '=', schoolYear.id)
+    .where('state', '=', 'closed')
+    .orderBy('endDate', 'desc')
+    .executeTakeFirst();
+  return closedSemester ? addDays(closedSemester.endDate, 1) : schoolYear.startDate;
+}
+
+async function findRecordedClassIds(db: Database, today: IsoDate): Promise<Set<string>> {
+  const audiences = await db
+    .selectFrom('courseAudience')
+    .select('classId')
+    .distinct()
+    .where('courseId', 'in', db.selectFrom('lesson').select('courseId').where('date', '<', today))
+    .execute();
+  return new Set(audiences.map(({ classId }) => classId));
 }
 
 /** Without `schoolYearId`, takes the earliest school year whose teaching has not ended. */
@@ -60,7 +85,8 @@ export async function loadSnapshot(
   if (!schoolYear) {
     throw createError('noSchoolYear', {});
   }
-  const effectiveDate = today < schoolYear.startDate ? schoolYear.startDate : today;
+  const firstOpenDate = await findFirstOpenDate(db, schoolYear);
+  const effectiveDate = today < firstOpenDate ? firstOpenDate : today;
   const users = await db.selectFrom('user').select(USER_COLUMNS).orderBy('id').execute();
   const attendance = await db
     .selectFrom('attendance')
@@ -81,6 +107,8 @@ export async function loadSnapshot(
     effectiveDate,
     users,
     recordedStudentIds: new Set(attendance.map(({ studentId }) => studentId)),
+    recordedClassIds: await findRecordedClassIds(db, today),
+    firstOpenDate,
     classes: await db
       .selectFrom('class')
       .selectAll()
@@ -111,6 +139,14 @@ export function getChangeDate(
   studentId: string,
 ): IsoDate {
   return recordedStudentIds.has(studentId) ? addDays(effectiveDate, 1) : effectiveDate;
+}
+
+/** Returns the earliest start that adds a new student to no past lesson and no closed semester. */
+export function getFirstEnrollmentDate(
+  { effectiveDate, firstOpenDate, recordedClassIds }: SchoolSnapshot,
+  classId: string,
+): IsoDate {
+  return recordedClassIds.has(classId) ? effectiveDate : firstOpenDate;
 }
 
 function groupByStudentId<Item extends { studentId: string }>(items: Item[]): Map<string, Item[]> {

@@ -52,7 +52,7 @@ export function planClasses(
   return plan;
 }
 
-/** The ids are keyed by `getAudienceKey`. Group names repeat, so a new group belongs to one class. */
+/** The ids are keyed by `getAudienceKey`. A new group belongs to one class unless it `isShared`. */
 export function planGroups(
   state: SchoolState,
   lessons: SourceLesson[],
@@ -65,11 +65,14 @@ export function planGroups(
   const storedByClassId = groupBy(state.groups, ({ classId }) => classId);
   const keys = { schoolId: state.schoolId, schoolYearId: state.schoolYear.id };
   const plan: TablePlan<'studentGroup'> = { added: [], changed: [], ids: new Map() };
+  const newSharedIdsByName = new Map<string, string>();
   for (const [classId, classAudiences] of groupBy(audiences, ({ className }) =>
     getOrThrow(classIds, className),
   )) {
     const sources = classAudiences.flatMap((audience) =>
-      audience.group ? [{ key: getAudienceKey(audience), name: audience.group.uniqueName }] : [],
+      audience.group
+        ? [{ ...audience.group, key: getAudienceKey(audience), name: audience.group.uniqueName }]
+        : [],
     );
     // The class's own group takes precedence over one that spans classes.
     const matches = new Map([
@@ -77,10 +80,16 @@ export function planGroups(
       ...matchByName(sources, storedByClassId.get(classId) ?? [], getClassKey),
     ]);
     for (const source of sources) {
-      const id = matches.get(source)?.id ?? randomUUID();
-      plan.ids.set(source.key, id);
-      if (!matches.has(source)) {
-        plan.added.push({ ...keys, id, classId, name: source.name });
+      const { key, name, isShared } = source;
+      const existingId = matches.get(source)?.id ?? newSharedIdsByName.get(name);
+      const id = existingId ?? randomUUID();
+      plan.ids.set(key, id);
+      if (existingId) {
+        continue;
+      }
+      plan.added.push({ ...keys, id, classId: isShared ? null : classId, name });
+      if (isShared) {
+        newSharedIdsByName.set(name, id);
       }
     }
   }
