@@ -93,6 +93,8 @@ export const getSetupProgress = defineRoute({
     studentCount: countField,
     emptyGroupCount: countField,
     courseCount: countField,
+    /** Courses whose coming lessons still name a removed teacher. */
+    removedTeacherCourseCount: countField,
     hasTimetable: boolean().required(),
     /** Someone other than an admin has an account or an invitation. */
     hasInvitedUsers: boolean().required(),

@@ -85,6 +85,8 @@ export const getSchoolStructure = defineRoute({
         ),
         /** It has a permanent timetable entry that has not ended. */
         isTimetabled: boolean().required(),
+        /** A coming lesson still names a teacher who was removed from the school. */
+        hasRemovedTeacher: boolean().required(),
         hasRecords: boolean().required(),
       }),
     ),

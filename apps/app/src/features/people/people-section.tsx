@@ -4,6 +4,7 @@ import { useNavigator, useScreenParams } from '../../shell/navigation.ts';
 import { QueryView } from '../../sync/query-view.tsx';
 import { Banner } from '../../ui/banner.tsx';
 import { Button } from '../../ui/button.tsx';
+import { RemovedTeacherBanner } from '../school-setup/subjects/removed-teacher-banner.tsx';
 import { PeopleFilters, usePeopleFilter } from './people-filters.tsx';
 import { PeopleTable } from './people-table.tsx';
 import { NewPersonSheet } from './person-sheets.tsx';
@@ -27,6 +28,7 @@ export function PeopleSection(): ReactNode {
 
   return (
     <>
+      <RemovedTeacherBanner />
       <PeopleFilters
         query={filter.query}
         onQueryChange={setQuery}

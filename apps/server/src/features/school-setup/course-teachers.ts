@@ -12,6 +12,7 @@ import type { Entry } from '../timetable/entries.ts';
 import { assertCanTeach } from '../timetable/guards.ts';
 import { replacePermanentEntry } from '../timetable/permanent-changes.ts';
 import type { Course } from './course-audiences.ts';
+import { listRemovedTeachers } from './removed-teachers.ts';
 
 interface PlacedEntry extends Entry {
   teacherIds: string[];
@@ -99,8 +100,13 @@ export async function replaceTeachers(
   ]);
   await insertTeachers(db, [course], addedIds, date);
 
+  // Removal from the school has ended these teachers' rows, but not their timetabled lessons.
+  const formerStaffIds = (await listRemovedTeachers(db, course.schoolYearId, date)).map(
+    ({ teacherId }) => teacherId,
+  );
+  const replacedIds = teacherIds.length > 0 ? [...removedIds, ...formerStaffIds] : removedIds;
   for (const entry of await listRemainingEntries(db, course.id, date)) {
-    const keptIds = entry.teacherIds.filter((id) => !removedIds.includes(id));
+    const keptIds = entry.teacherIds.filter((id) => !replacedIds.includes(id));
     if (keptIds.length === entry.teacherIds.length) {
       continue;
     }

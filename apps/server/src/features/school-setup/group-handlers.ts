@@ -10,6 +10,7 @@ import {
 import { sortByName } from '@sis/rules/names';
 import type { Database } from '../../db/tables.ts';
 import { defineHandler } from '../../http/handler.ts';
+import { lockRosters } from '../people/guards.ts';
 import { assertSemestersOpen } from '../timetable/guards.ts';
 import { listClassNames } from './class-handlers.ts';
 import { addMembers, type Group, listCandidates, removeMembers } from './group-members.ts';
@@ -81,6 +82,7 @@ const changeMembersHandler = defineSetupHandler(
     const group = await getGroup(db, id);
     const year = await getSchoolYear(db, group.schoolYearId);
     assertWithinYear(year, { date });
+    await lockRosters(db);
     await lockSemesters(db, year.id);
     await assertSemestersOpen(db, date, year.endDate);
     await removeMembers(db, group, date, removedIds);

@@ -82,10 +82,24 @@ export async function removeMembers(
   }
 }
 
-/** A group of several classes reaches a student only through an audience row for their class. */
+/**
+ * A group of several classes reaches a student only through an audience row for their class. A
+ * class that already has a course of the group keeps to that one.
+ */
 async function extendAudiences(db: Database, group: Group, classIds: string[]): Promise<void> {
+  const audiences = await db
+    .selectFrom('courseAudience')
+    .select('classId')
+    .where('groupId', '=', group.id)
+    .execute();
+  const newClassIds = classIds.filter((id) => !audiences.some(({ classId }) => classId === id));
   const rows = (await listCourseIds(db, group)).flatMap((courseId) =>
-    classIds.map((classId) => ({ schoolId: group.schoolId, courseId, classId, groupId: group.id })),
+    newClassIds.map((classId) => ({
+      schoolId: group.schoolId,
+      courseId,
+      classId,
+      groupId: group.id,
+    })),
   );
   await insertRows(db, 'courseAudience', rows)
     .onConflict((conflict) => conflict.doNothing())

@@ -2,6 +2,7 @@ import { getSetupProgress } from '@sis/contract/school-setup';
 import { sql } from 'kysely';
 import { isRowValidSince } from '../../db/dated-rows.ts';
 import { defineHandler } from '../../http/handler.ts';
+import { listRemovedTeachers } from './removed-teachers.ts';
 import { countGroupMembers, countRows } from './row-counts.ts';
 import { clampToYear, getSchoolYear } from './school-years.ts';
 
@@ -52,6 +53,11 @@ export const getSetupProgressHandler = defineHandler(
       ])
       .executeTakeFirstOrThrow();
     const isReady = progress.studentCount > 0 && progress.hasTimetable && progress.hasInvitedUsers;
-    return { ...progress, isRunning: isReady || progress.hasRecordedLesson };
+    const removedTeachers = await listRemovedTeachers(db, year.id, date);
+    return {
+      ...progress,
+      removedTeacherCourseCount: new Set(removedTeachers.map(({ courseId }) => courseId)).size,
+      isRunning: isReady || progress.hasRecordedLesson,
+    };
   },
 );

@@ -12,10 +12,11 @@ import { getSchoolCalendar } from '@sis/rules/school-year-plan';
 import { sql } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import { isRowValidSince } from '../../db/dated-rows.ts';
-import { isRowValidOn, selectArray } from '../../db/expressions.ts';
+import { isAnyOf, isRowValidOn, selectArray } from '../../db/expressions.ts';
 import type { Database } from '../../db/tables.ts';
 import { defineHandler } from '../../http/handler.ts';
 import { hasCourseRecords } from './course-handlers.ts';
+import { listRemovedTeachers } from './removed-teachers.ts';
 import { countGroupMembers, countRows } from './row-counts.ts';
 import { clampToYear, getSchoolYear, type SchoolYear } from './school-years.ts';
 import { getNameKey } from './unique-names.ts';
@@ -65,7 +66,13 @@ function listGroups(db: Database, year: SchoolYear, date: IsoDate): Promise<Stru
     .execute();
 }
 
-function listCourses(db: Database, year: SchoolYear, date: IsoDate): Promise<StructureCourse[]> {
+async function listCourses(
+  db: Database,
+  year: SchoolYear,
+  date: IsoDate,
+): Promise<StructureCourse[]> {
+  const removedTeachers = await listRemovedTeachers(db, year.id, date);
+  const unstaffedIds = removedTeachers.map(({ courseId }) => courseId);
   return db
     .selectFrom('courseLabel as course')
     .select(['id', 'subjectId', 'subjectName', 'audienceName'])
@@ -97,6 +104,7 @@ function listCourses(db: Database, year: SchoolYear, date: IsoDate): Promise<Str
         .$castTo<boolean>()
         .as('isTimetabled'),
       sql<boolean>`${hasCourseRecords()}`.as('hasRecords'),
+      sql<boolean>`${isAnyOf('course.id', unstaffedIds)}`.as('hasRemovedTeacher'),
     ])
     .where('schoolYearId', '=', year.id)
     .execute();

@@ -1,3 +1,4 @@
+import { removePerson } from '@sis/contract/people';
 import {
   changeGroupMembers,
   createClass,
@@ -173,6 +174,20 @@ test('a member from a further class joins the courses of a group of several clas
   expect(await listRosterNames(ids[0], TOMORROW)).toEqual(['Jan', 'Sofie']);
 });
 
+test("a member of a shared group joins only their own class's course of it", async () => {
+  const { id } = await admin.call(createStudentGroup, {
+    schoolYearId,
+    name: 'Dívky',
+    classId: null,
+  });
+  const { ids } = await addCourse(school.subjects.math, [
+    { classId: school.classA.id, groupId: id },
+  ]);
+  await addCourse(school.subjects.math, [{ classId: school.classB.id, groupId: id }]);
+  await changeMembers({ id, addedIds: [school.eva.id, school.otherStudent.id] });
+  expect(await listRosterNames(ids[0], TOMORROW)).toEqual(['Eva']);
+});
+
 test('a group can be deleted with its members unless it has a course', async () => {
   const { id } = await admin.call(createStudentGroup, {
     schoolYearId,
@@ -211,6 +226,13 @@ test('a course can narrow to a group only if no record is hidden', async () => {
   expect(await listRosterNames(school.courses.math.id, TOMORROW)).toEqual(['Eva', 'Jan']);
 });
 
+test('a course cannot pass to another class once a lesson is recorded', async () => {
+  await insertAttendance(server, school, { status: 'present', course: 'czech' });
+  await expect(
+    changeCourse({ id: school.courses.czech.id, audiences: getClassAudiences(school.classB) }),
+  ).rejects.toThrow(/audience_has_records.*Eva Horáková/);
+});
+
 test('a course cannot drop a student who has only a final grade in it', async () => {
   const { id: courseId, subjectId } = school.courses.math;
   await school.insertRow('finalGrade', {
@@ -234,6 +256,20 @@ test('a new teacher takes over the timetabled lessons from the date on', async (
     { name: 'Alena Nováková', validTo: TEST_TODAY },
     { name: 'Marek Šimek', validFrom: TOMORROW, validTo: null },
   ]);
+});
+
+test("a removed teacher's timetabled courses are pointed out", async () => {
+  await admin.call(removePerson, { userId: school.mathTeacher.id });
+  const { courses } = await getStructure();
+  expect(courses.filter(({ hasRemovedTeacher }) => hasRemovedTeacher)).toMatchObject([
+    { id: school.courses.math.id },
+  ]);
+});
+
+test("a removed teacher's lessons pass to the course's next teacher", async () => {
+  await admin.call(removePerson, { userId: school.mathTeacher.id });
+  await changeCourse({ teacherIds: [school.englishTeacher.id] });
+  expect(await listMathTeacherIds()).toEqual([school.mathTeacher.id, school.englishTeacher.id]);
 });
 
 test('a teacher who teaches elsewhere at that time takes over only when that is confirmed', async () => {

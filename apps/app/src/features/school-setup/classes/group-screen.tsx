@@ -21,6 +21,7 @@ import { DateField } from '../../../ui/date-field.tsx';
 import { FormError } from '../../../ui/form.tsx';
 import { Row, Stack } from '../../../ui/layout.tsx';
 import { MultiSelectField } from '../../../ui/select.tsx';
+import { Text } from '../../../ui/text.tsx';
 import { showToast } from '../../../ui/toast.tsx';
 import { toNamedOption } from '../../timetable/directory-options.ts';
 import { EditAction } from '../card-action.tsx';
@@ -61,7 +62,8 @@ function GroupEditor({ structure, group }: GroupEditorProps): ReactNode {
   const query = useQuery(listGroupCandidates, isIsoDate(date) ? { id: group.id, date } : null);
   const selection = useMemberSelection(group.id, query.data?.students ?? []);
   const { addedIds, removedIds } = selection;
-  const canSave = addedIds.length + removedIds.length > 0 && !isPending;
+  const hasChanges = addedIds.length + removedIds.length > 0;
+  const canSave = hasChanges && !isPending;
   const nextEmptyGroup = structure.groups.find(
     ({ id, memberCount }) => memberCount === 0 && id !== group.id,
   );
@@ -71,6 +73,7 @@ function GroupEditor({ structure, group }: GroupEditorProps): ReactNode {
     setErrorMessage(undefined);
     try {
       await mutate({ id: group.id, date, addedIds, removedIds });
+      selection.discardChoices();
       showToast(common('saved'));
       onSaved();
     } catch (error) {
@@ -86,6 +89,16 @@ function GroupEditor({ structure, group }: GroupEditorProps): ReactNode {
       footer={
         <Stack flex={1} gap={8}>
           <FormError message={errorMessage} />
+          {hasChanges && (
+            <Row justify="space-between">
+              <Text color="muted">{t('unsavedChanges')}</Text>
+              <Button
+                variant="plain"
+                label={t('discardChanges')}
+                onPress={selection.discardChoices}
+              />
+            </Row>
+          )}
           <Row>
             <Button
               flex={1}

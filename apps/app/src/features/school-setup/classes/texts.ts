@@ -48,9 +48,9 @@ export const useClassTexts = defineTexts('setupClasses', {
     en: { one: '{{count}} group has no students', other: '{{count}} groups have no students' },
   },
   emptyGroupsHint: {
-    cs: 'Hodiny prázdné skupiny žáci nevidí v rozvrhu.',
-    sk: 'Hodiny prázdnej skupiny žiaci nevidia v rozvrhu.',
-    en: 'Students do not see the lessons of an empty group.',
+    cs: 'Hodiny prázdné skupiny žáci nevidí v rozvrhu. Všechny skupiny najednou naplní import seznamu žáků se sloupcem Skupiny.',
+    sk: 'Hodiny prázdnej skupiny žiaci nevidia v rozvrhu. Všetky skupiny naraz naplní import zoznamu žiakov so stĺpcom Skupiny.',
+    en: 'Students do not see the lessons of an empty group. Importing a student list with a Groups column fills them all at once.',
   },
   fill: { cs: 'Naplnit', sk: 'Naplniť', en: 'Fill' },
   quickFill: { cs: 'Rychlý výběr', sk: 'Rýchly výber', en: 'Quick selection' },
@@ -77,5 +77,7 @@ export const useClassTexts = defineTexts('setupClasses', {
     sk: 'Vyberte triedy, z ktorých sú žiaci skupiny.',
     en: 'Choose the classes that the group draws from.',
   },
+  unsavedChanges: { cs: 'Neuložené změny', sk: 'Neuložené zmeny', en: 'Unsaved changes' },
+  discardChanges: { cs: 'Zahodit', sk: 'Zahodiť', en: 'Discard' },
   saveAndNext: { cs: 'Uložit a další', sk: 'Uložiť a ďalšia', en: 'Save and next' },
 });

@@ -23,6 +23,7 @@ export function CourseList({
   const [isAdding, setIsAdding] = useState(false);
   const [editedCourse, setEditedCourse] = useState<StructureCourse>();
   const unplacedBadge = <Badge label={t('notTimetabled')} />;
+  const removedTeacherBadge = <Badge tone="warning" label={t('removedTeacher')} />;
   const rows = structure.courses
     .filter(
       ({ audiences }) => !classId || audiences.some((audience) => audience.classId === classId),
@@ -35,7 +36,8 @@ export function CourseList({
     }))
     .filter((row) =>
       matchesSearch(`${row.subjectName} ${row.audienceName} ${row.teacherNames}`, searchText),
-    );
+    )
+    .sort((left, right) => Number(right.hasRemovedTeacher) - Number(left.hasRemovedTeacher));
 
   return (
     <>
@@ -50,8 +52,10 @@ export function CourseList({
           {
             title: t('teachers'),
             flex: 1.5,
-            renderCell: ({ teacherNames }) =>
-              teacherNames || <Badge tone="warning" label={t('noTeacher')} />,
+            renderCell: ({ teacherNames, hasRemovedTeacher }) =>
+              hasRemovedTeacher
+                ? removedTeacherBadge
+                : teacherNames || <Badge tone="warning" label={t('noTeacher')} />,
           },
           {
             title: t('timetable'),
@@ -59,10 +63,16 @@ export function CourseList({
               isTimetabled ? <Badge tone="success" label={t('timetabled')} /> : unplacedBadge,
           },
         ]}
-        getPhoneRow={({ subjectName, audienceName, teacherNames, isTimetabled }) => ({
+        getPhoneRow={({
+          subjectName,
+          audienceName,
+          teacherNames,
+          isTimetabled,
+          hasRemovedTeacher,
+        }) => ({
           title: subjectName,
           subtitle: joinParts([audienceName, teacherNames || t('noTeacher')]),
-          trailing: !isTimetabled && unplacedBadge,
+          trailing: hasRemovedTeacher ? removedTeacherBadge : !isTimetabled && unplacedBadge,
         })}
         onItemPress={(row) => setEditedCourse(row)}
         emptyState={

@@ -99,7 +99,7 @@ export function CourseSheet({ structure, course, onClose }: CourseSheetProps): R
   const formatValidity = useValidityFormatter(structure.year);
   const { mutate } = useMutation(updateCourse);
   const [isEnding, setIsEnding] = useState(false);
-  const [isTeacherEdited, setIsTeacherEdited] = useState(false);
+  const [isTeacherChanging, setIsTeacherChanging] = useState(course.hasRemovedTeacher);
   const teacherIds = listCurrentTeachers(structure, course).map(({ id }) => id);
   const form = useSheetForm({
     schema: updateCourse.input,
@@ -119,7 +119,7 @@ export function CourseSheet({ structure, course, onClose }: CourseSheetProps): R
 
   function changeTeachers(ids: string[]): void {
     form.setValue('teacherIds', ids);
-    setIsTeacherEdited(true);
+    setIsTeacherChanging(true);
   }
 
   return (
@@ -137,14 +137,14 @@ export function CourseSheet({ structure, course, onClose }: CourseSheetProps): R
         {...form.bindField('teacherIds')}
         onChange={changeTeachers}
       />
-      {isTeacherEdited && (
+      {isTeacherChanging && (
         <DateField
           label={setup('changeDate')}
           hint={t('teacherChangeHint')}
           {...form.bindField('date')}
         />
       )}
-      {isTeacherEdited && course.isTimetabled && (
+      {isTeacherChanging && course.isTimetabled && (
         <ChoiceRow label={t('allowsClashes')} {...form.bindField('allowsClashes')} />
       )}
       {course.isTimetabled && (

@@ -56,6 +56,18 @@ export const useSubjectTexts = defineTexts('setupSubjects', {
     en: 'Each chosen subject becomes a course of its own.',
   },
   teachers: { cs: 'Vyučující', sk: 'Vyučujúci', en: 'Teachers' },
+  removedTeacher: { cs: 'Učitel odešel', sk: 'Učiteľ odišiel', en: 'Teacher has left' },
+  removedTeacherTitle: {
+    cs: 'V rozvrhu je učitel, který odešel',
+    sk: 'V rozvrhu je učiteľ, ktorý odišiel',
+    en: 'The timetable names a teacher who has left',
+  },
+  removedTeacherHint: {
+    cs: 'Přidělte jeho výuku ({{total}}) jiným učitelům.',
+    sk: 'Prideľte jeho výučbu ({{total}}) iným učiteľom.',
+    en: 'Give their courses ({{total}}) to other teachers.',
+  },
+  reassign: { cs: 'Přidělit', sk: 'Prideliť', en: 'Reassign' },
   noTeacher: { cs: 'Bez vyučujícího', sk: 'Bez vyučujúceho', en: 'No teacher' },
   teacherChangeHint: {
     cs: 'Nový vyučující od tohoto dne převezme i hodiny v rozvrhu.',
