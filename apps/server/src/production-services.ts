@@ -55,6 +55,7 @@ export async function openServices(
       publicUrl: new URL(settings.PUBLIC_URL).origin,
       secretKey: settings.SECRET_KEY,
       dataDirectory: settings.DATA_DIRECTORY,
+      operatorName: settings.OPERATOR_NAME,
     },
     db: createAnonymousDatabase(pool),
     clock: () => new Date(),

@@ -9,6 +9,7 @@ export interface ServerConfig {
   publicUrl: string;
   secretKey: string;
   dataDirectory: string;
+  operatorName?: string;
 }
 
 /** What an entry point hands to the server, its jobs and the operator's commands. */

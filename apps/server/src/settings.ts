@@ -76,6 +76,8 @@ const settingsSchema = object({
   DATA_DIRECTORY: requiredText,
   /** The path of a module that exports `createPushSender`. */
   PUSH_SENDER_MODULE: string(),
+  /** Who runs the server. The privacy screen names them as the data processor. */
+  OPERATOR_NAME: string().trim(),
   HOST: string().default('127.0.0.1'),
   PORT: positiveInteger.max(MAX_PORT).default(3000),
   /** The peers whose X-Forwarded-For header names the client. */

@@ -12,6 +12,7 @@ export const SECTION_IDS = [
   'report-cards',
   'import',
   'exports',
+  'privacy',
   'school',
 ] as const;
 
@@ -40,6 +41,8 @@ export const SECTION_COMPONENTS: Partial<Record<SectionId, ComponentType>> = {
   classes: lazy(async () => ({
     default: (await import('../school-setup/screens.ts')).ClassesSection,
   })),
+  cover: lazy(async () => ({ default: (await import('../cover/admin-bundle.ts')).CoverSection })),
+  privacy: lazy(async () => ({ default: (await import('../privacy/screens.ts')).RequestsSection })),
   subjects: lazy(async () => ({
     default: (await import('../school-setup/screens.ts')).SubjectsSection,
   })),

@@ -13,5 +13,6 @@ export const useAdminTexts = defineTexts('admin', {
   'report-cards': { cs: 'Vysvědčení', sk: 'Vysvedčenia', en: 'Report cards' },
   import: { cs: 'Import', sk: 'Import', en: 'Import' },
   exports: { cs: 'Export', sk: 'Export', en: 'Export' },
+  privacy: { cs: 'Soukromí', sk: 'Súkromie', en: 'Privacy' },
   school: { cs: 'Škola', sk: 'Škola', en: 'School' },
 });

@@ -1,3 +1,25 @@
+import { lazy } from 'react';
 import type { AppFeature } from '../../shell/feature.ts';
 
-export const coverFeature: AppFeature = { screens: [] };
+declare module '../../shell/navigation.ts' {
+  interface ScreenParams {
+    CoverMonth: { date?: string } | undefined;
+  }
+}
+
+declare module '../admin/feature.ts' {
+  interface AdminParams {
+    coverDate?: string;
+  }
+}
+
+export const coverFeature: AppFeature = {
+  screens: [
+    {
+      name: 'CoverMonth',
+      path: 'admin/cover/month',
+      access: ['admin'],
+      component: lazy(async () => ({ default: (await import('./admin-bundle.ts')).MonthScreen })),
+    },
+  ],
+};

@@ -1,3 +1,6 @@
 import type { Policies } from '../policy.ts';
+import { ADMIN_WRITES, isActor, wholeSchool } from '../predicates.ts';
 
-export const coverPolicies = {} satisfies Partial<Policies>;
+export const coverPolicies = {
+  coverAbsence: { ...ADMIN_WRITES, select: { admin: wholeSchool, teacher: isActor('teacherId') } },
+} satisfies Partial<Policies>;
