@@ -1,8 +1,10 @@
 import type { Services } from '@sis/server/services';
 import { loadAssignmentSamples } from './features/assignments.ts';
+import { loadCoverSamples } from './features/cover.ts';
 import { loadExcuseSamples } from './features/excuses.ts';
 import { loadNotificationSamples } from './features/notifications.ts';
 import { loadSampleMessages } from './features/messages.ts';
+import { loadPrivacySample } from './features/privacy.ts';
 import { loadReportCardSample } from './features/report-cards.ts';
 import type { SampleSchool } from './model.ts';
 
@@ -15,5 +17,7 @@ export const featureSamples: FeatureSample[] = [
   loadNotificationSamples,
   loadAssignmentSamples,
   loadExcuseSamples,
+  loadCoverSamples,
+  loadPrivacySample,
   loadReportCardSample,
 ];

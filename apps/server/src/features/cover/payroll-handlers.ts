@@ -1,10 +1,9 @@
 import { downloadCoverMonth, getCoverMonth } from '@sis/contract/cover';
 import writeExcelFile, { type Row } from 'write-excel-file/node';
 import { defineHandler } from '../../http/handler.ts';
+import { XLSX_CONTENT_TYPE } from '../../xlsx/write-xlsx.ts';
 import { DOCUMENT_TEXTS } from './document-texts.ts';
 import { listMonthlyCovers } from './monthly-covers.ts';
-
-const XLSX_CONTENT_TYPE = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
 
 function buildHeadings(headings: string[]): Row {
   return headings.map((value) => ({ value, fontWeight: 'bold' }));
