@@ -3,6 +3,8 @@ import type { ResolvedLesson } from '@sis/contract/lessons';
 import type { NotificationContent, TimetableChangeType } from '@sis/contract/notifications';
 import { STAFF_ROLES } from '@sis/contract/route';
 import { groupBy } from '@sis/rules/collections';
+import type { Country } from '@sis/rules/country';
+import { sortByText } from '@sis/rules/names';
 import { isAnyOf, isRowValidOn } from '../../db/expressions.ts';
 import type { ActorContext } from '../../http/handler.ts';
 import { publishRefetchHint } from '../../live/refetch-hints.ts';
@@ -22,16 +24,17 @@ interface UserChange {
 }
 
 /** Changes of mixed types are announced as cover, which is what schools call all of them. */
-function summarizeChanges(items: UserChange[]): NotificationContent {
+function summarizeChanges(items: UserChange[], country: Country): NotificationContent {
   const changes = items.map(({ change }) => change);
   const earliest = changes.reduce((left, right) =>
     right.lesson.date < left.lesson.date ? right : left,
   );
+  const subjectNames = [...new Set(changes.map(({ lesson }) => lesson.subjectName))];
   return {
     kind: 'timetableChange',
     change: changes.every(({ type }) => type === earliest.type) ? earliest.type : 'substitute',
     date: earliest.lesson.date,
-    subjectName: [...new Set(changes.map(({ lesson }) => lesson.subjectName))].join(', '),
+    subjectName: sortByText(subjectNames, (name) => name, country).join(', '),
   };
 }
 
@@ -96,7 +99,7 @@ export async function announceCover(context: ActorContext, changes: CoverChange[
     context,
     [...changesByAdultId].map(([userId, items]) => ({
       audience: { userIds: [userId] },
-      content: summarizeChanges(items),
+      content: summarizeChanges(items, context.actor.country),
       dedupeKey,
     })),
   );
@@ -104,7 +107,7 @@ export async function announceCover(context: ActorContext, changes: CoverChange[
     context,
     [...changesByStudentId].map(([studentId, items]) => ({
       audience: { familiesOf: [studentId] },
-      content: summarizeChanges(items),
+      content: summarizeChanges(items, context.actor.country),
       dedupeKey,
     })),
   );
