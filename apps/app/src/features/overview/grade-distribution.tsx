@@ -19,7 +19,8 @@ export function GradeDistribution({ gradeCounts }: { gradeCounts: number[] }): R
 
   function renderBar(count: number, index: number): ReactNode {
     const grade = index + 1;
-    const share = formatShare(count / totalCount);
+    const fraction = count / totalCount;
+    const share = formatShare(fraction, fraction < 0.01 ? 1 : 0);
     return (
       <Stack
         key={grade}

@@ -3,8 +3,8 @@ import { defineTexts } from '../../i18n/define-texts.ts';
 export const useOverviewTexts = defineTexts('overview', {
   presentToday: { cs: 'Dnes ve škole', sk: 'Dnes v škole', en: 'At school today' },
   countOfTotal: {
-    cs: '{{value}} z {{total}}',
-    sk: '{{value}} z {{total}}',
+    cs: '{{value}} / {{total}}',
+    sk: '{{value}} / {{total}}',
     en: '{{value}} of {{total}}',
   },
   schoolAverage: { cs: 'Průměr školy', sk: 'Priemer školy', en: 'School average' },

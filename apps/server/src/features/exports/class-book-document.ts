@@ -13,6 +13,7 @@ import { getText, type TextKey } from './texts.ts';
 const MUTED_COLOR = '#566276';
 const ABSENCE_STATUSES = ['absent', 'excused', 'late'] as const;
 
+/** `audienceName` is empty for a lesson of exactly the whole class. */
 interface ClassBookLesson extends ResolvedLesson {
   record: { number: number | null; topic: string } | undefined;
   absences: (PersonName & { status: AttendanceStatus })[];
@@ -68,6 +69,7 @@ function buildTable(
     marginBottom: 12,
     table: {
       headerRows: 2,
+      dontBreakRows: true,
       keepWithHeaderRows: Math.min(rows.length, 1),
       widths: columns.map(([, width]) => width),
       body: [titleRow, headings, ...rows],
@@ -86,7 +88,7 @@ function buildLessonRow(lesson: ClassBookLesson, country: Country): TableCell[] 
   });
   return [
     lesson.period.label,
-    { text: [lesson.subjectName, { text: ` ${lesson.audienceName}`, color: MUTED_COLOR }] },
+    { stack: [lesson.subjectName, { text: lesson.audienceName, color: MUTED_COLOR }] },
     record?.number ?? '',
     record ? record.topic : { text: missingRecordText, italics: true, color: MUTED_COLOR },
     lesson.hasSubstitute ? `${teacherNames} (${getText('substitute', country)})` : teacherNames,
@@ -95,7 +97,7 @@ function buildLessonRow(lesson: ClassBookLesson, country: Country): TableCell[] 
 }
 
 function buildSubjectRows({ lessons, country }: ClassBook): TableCell[][] {
-  const courses = groupBy(lessons, (lesson) => `${lesson.subjectName} · ${lesson.audienceName}`);
+  const courses = groupBy(lessons, (lesson) => `${lesson.subjectName} ${lesson.audienceName}`);
   return sortByText([...courses], ([name]) => name, country).map(([name, courseLessons]) => {
     const teachers = courseLessons.flatMap(({ regularTeachers }) => regularTeachers);
     const teacherNames = new Set(teachers.map((teacher) => teacher.name));

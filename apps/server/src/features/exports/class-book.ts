@@ -64,6 +64,7 @@ async function loadClassBook(
     })),
     lessons: lessons.map((lesson) => ({
       ...lesson,
+      audienceName: lesson.audienceName === schoolClass.name ? '' : lesson.audienceName,
       record: lesson.isCancelled ? undefined : recordsByLessonId.get(getLessonId(lesson)),
       absences: absencesByLessonId.get(getLessonId(lesson)) ?? [],
     })),

@@ -69,6 +69,9 @@ const isWeightChange = sql<boolean>`history.student_id is null and history.table
 const isCorrection = sql<boolean>`(history.old_row is not null or history.is_superseded)`;
 
 const changedAssessmentId = sql<string>`coalesce(${selectChangedColumn('assessment_id')}::uuid, history.record_id)`;
+/** A row that was loaded without an actor still names who made it. */
+const authorId = sql<string>`coalesce(history.actor_id,
+  case when history.old_row is null then ${selectChangedColumn('updated_by')}::uuid end)`;
 const changedPeriodId = sql<string>`${selectChangedColumn('period_id')}::uuid`;
 const changedDate = sql<IsoDate | null>`coalesce(
   ${selectChangedColumn('date')}::date, ${selectChangedColumn('from_date')}::date, assessment.date)`;
@@ -83,7 +86,7 @@ export const listStudentHistoryHandler = defineHandler(
       .where('grade.studentId', '=', studentId);
     const rows = await db
       .selectFrom('history')
-      .leftJoin('userDirectory as author', 'author.id', 'history.actorId')
+      .leftJoin('userDirectory as author', (join) => join.on('author.id', '=', authorId))
       .leftJoin('course', 'course.id', 'history.courseId')
       .leftJoin('subject', 'subject.id', 'course.subjectId')
       .leftJoin('assessment', (join) => join.on('assessment.id', '=', changedAssessmentId))

@@ -56,46 +56,48 @@ export async function listStudentFigures(
       ) latest
       where ${classId ? sql`class_id = ${classId}` : sql`true`}
     ),
-    averages as materialized (
-      select student_id, count(*) as average_count,
-        sum(((2 * weighted_sum + total_weight) / (2 * total_weight))::integer) as average_sum
+    subject_totals as (
+      select student_id, sum(${gradeHundredths} * weight) as weighted_sum, sum(weight) as total_weight
+      from sis.assessment
+      join sis.grade on grade.school_id = ${schoolId} and grade.assessment_id = assessment.id
+      where assessment.school_id = ${schoolId} and grade.semester_id = ${semesterId}
+        and grade.value <> 'missed' and ${isSelected}
+      group by student_id, grade.subject_id
+    ),
+    student_totals as (
+      select student_id, sum(average) as average_sum, count(average) as average_count,
+        sum(cancelled_hours) as cancelled_hours
       from (
-        select student_id, sum(${gradeHundredths} * weight) as weighted_sum, sum(weight) as total_weight
-        from sis.assessment
-        join sis.grade on grade.school_id = ${schoolId} and grade.assessment_id = assessment.id
-        where assessment.school_id = ${schoolId} and grade.semester_id = ${semesterId}
-          and grade.value <> 'missed' and ${isSelected}
-        group by student_id, grade.subject_id
-      ) subject
+        select student_id, 0 as cancelled_hours,
+          ((2 * weighted_sum + total_weight) / (2 * total_weight))::integer as average
+        from subject_totals
+        union all
+        select student_id, 1, null
+        from sis.timetable_change
+        join sis.attendance using (school_id, entry_id, date)
+        where school_id = ${schoolId} and kind = 'cancelled' and semester_id = ${semesterId}
+      ) item
       group by student_id
     ),
-    cancelled as materialized (
-      select student_id, count(*) as hours
-      from sis.timetable_change
-      join sis.attendance using (school_id, entry_id, date)
-      where school_id = ${schoolId} and kind = 'cancelled' and semester_id = ${semesterId}
-      group by student_id
-    )
+    -- The planner underestimates roster. Unlike a left join, a full join is never a nested loop.
+    figures as materialized (select * from roster full join student_totals using (student_id))
     select
-      student.id, student.given_name, student.family_name, roster.class_id, roster.has_left,
+      student.id, student.given_name, student.family_name, class_id, has_left,
       coalesce(average_sum, 0) as average_sum, coalesce(average_count, 0) as average_count,
-      absences.*,
+      excused_hours, missed_hours - excused_hours as unexcused_hours,
       (
         select count(*) from sis.attendance
-        where school_id = ${schoolId} and student_id = roster.student_id
-          and date between roster.start_date and roster.end_date
-      ) - coalesce(cancelled.hours, 0) as recorded_hours
-    from roster
-    left join averages using (student_id)
-    left join cancelled using (student_id)
-    join sis.user student on student.id = roster.student_id
+        where school_id = ${schoolId} and student_id = figures.student_id
+          and date between figures.start_date and figures.end_date
+      ) - coalesce(cancelled_hours, 0) as recorded_hours
+    from figures
+    join sis.user student on student.id = figures.student_id
     cross join lateral (
-      select
-        count(*) filter (where is_excused) as excused_hours,
-        count(*) - count(*) filter (where is_excused) as unexcused_hours
+      select count(*) as missed_hours, count(*) filter (where is_excused) as excused_hours
       from sis.resolved_attendance
-      where school_id = ${schoolId} and student_id = roster.student_id
+      where school_id = ${schoolId} and student_id = figures.student_id
         and semester_id = ${semesterId} and status = 'absent'
-    ) absences`.execute(getSystemDatabase(db));
+    ) absences
+    where class_id is not null`.execute(getSystemDatabase(db));
   return rows;
 }

@@ -11,6 +11,7 @@ import { SemesterSwitcher, useSemester } from '../../../shell/semester-switcher.
 import { QueryView } from '../../../sync/query-view.tsx';
 import { useQuery } from '../../../sync/use-query.ts';
 import { EmptyState } from '../../../ui/empty-state.tsx';
+import { Row } from '../../../ui/layout.tsx';
 import { Pager } from '../../../ui/pager.tsx';
 import { SelectPill } from '../../../ui/select.tsx';
 import { useOverviewTexts } from '../texts.ts';
@@ -76,10 +77,13 @@ export function EarlyWarningsScreen(): ReactNode {
     kind: EARLY_WARNING_KINDS.find((kind) => kind === params.kind),
   };
   return (
-    <Screen
-      title={t('title')}
-      headerRight={
-        classes.length > 1 && (
+    <Screen title={t('title')}>
+      <SemesterSwitcher
+        semester={semester}
+        onChange={(semesterId) => setParams({ semesterId, classId: undefined })}
+      />
+      {classes.length > 1 && (
+        <Row>
           <SelectPill
             label={overviewTexts('class')}
             options={[
@@ -89,13 +93,8 @@ export function EarlyWarningsScreen(): ReactNode {
             value={params.classId ?? ''}
             onChange={(classId) => setParams({ classId: classId || undefined })}
           />
-        )
-      }
-    >
-      <SemesterSwitcher
-        semester={semester}
-        onChange={(semesterId) => setParams({ semesterId, classId: undefined })}
-      />
+        </Row>
+      )}
       <WarningList key={JSON.stringify(filter)} filter={filter} />
     </Screen>
   );

@@ -15,7 +15,7 @@ import { joinParts } from '../../../i18n/join-parts.ts';
 import { useNavigator } from '../../../shell/navigation.ts';
 import { ListCard } from '../../../ui/card.tsx';
 import { type IconComponent, IconTile } from '../../../ui/icon.tsx';
-import { Row, Stack } from '../../../ui/layout.tsx';
+import { Row } from '../../../ui/layout.tsx';
 import { ListRow } from '../../../ui/list-row.tsx';
 import { Text } from '../../../ui/text.tsx';
 import { defineStyles, RADIUS, type Tone, useIsWideLayout } from '../../../ui/theme.ts';
@@ -79,13 +79,13 @@ export function KindFilter({ studentCounts, selectedKind, onChange }: KindFilter
           onPress={() => onChange(kind === selectedKind ? undefined : kind)}
           style={[styles.tile, { flexBasis }, kind === selectedKind && styles.selectedTile]}
         >
-          <IconTile {...KIND_STYLES[kind]} />
-          <Stack flex={1} gap={0}>
+          <Row>
+            <IconTile {...KIND_STYLES[kind]} />
             <Text variant="figure">{count}</Text>
-            <Text variant="caption" color="muted">
-              {t(kind)}
-            </Text>
-          </Stack>
+          </Row>
+          <Text variant="caption" color="muted">
+            {t(kind)}
+          </Text>
         </Touchable>
       ))}
     </Row>
@@ -130,10 +130,8 @@ export function StudentWarnings({
 
 const useStyles = defineStyles(({ colors, tones }) => ({
   tile: {
-    flexDirection: 'row',
-    alignItems: 'center',
     flexGrow: 1,
-    gap: 8,
+    gap: 4,
     padding: 12,
     borderWidth: 1,
     borderColor: colors.border,
