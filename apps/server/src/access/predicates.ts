@@ -27,16 +27,24 @@ export function isActor<Column extends string>(column: Column): Predicate<Column
   return (row, actor) => sql`${row(column)} = ${actor.userId}`;
 }
 
+/**
+ * The subquery hides the list's length from the planner. Otherwise a short list always looks
+ * cheaper than the generic plan, and PostgreSQL plans the statement again on every execution.
+ */
+export function isOneOfIds(value: RawBuilder<unknown>, ids: string[]): RawBuilder<unknown> {
+  return sql`${value} = any((select ${ids}::uuid[])::uuid[])`;
+}
+
 /** `column` is the actor, their child, or a student of the class that they lead. */
 export function isOwnStudent<Column extends string>(column: Column): Predicate<Column> {
-  return (row, actor) => sql`${row(column)} = any(${actor.studentIds})`;
+  return (row, actor) => isOneOfIds(row(column), actor.studentIds);
 }
 
 export const teachesCourse: Predicate<'courseId'> = (row, actor) =>
-  sql`${row('courseId')} = any(${actor.courseIds})`;
+  isOneOfIds(row('courseId'), actor.courseIds);
 
 export const leadsClass: Predicate<'classId'> = (row, actor) =>
-  sql`${row('classId')} = any(${actor.homeroomClassIds})`;
+  isOneOfIds(row('classId'), actor.homeroomClassIds);
 
 export const isTaughtToOwnClass: Predicate<'courseId'> = (row, actor) => sql`
   ${row('courseId')} in (

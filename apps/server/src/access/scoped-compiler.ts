@@ -25,7 +25,7 @@ import {
   UsingNode,
   WhereNode,
 } from 'kysely';
-import { SCOPE_CHECK_COLUMN } from '../db/driver.ts';
+import { SCOPE_CHECK_COLUMN } from '../db/execute-statement.ts';
 import { SCHEMA_NAME } from '../db/tables.ts';
 import type { Actor } from './actor.ts';
 import type { Operation } from './policy.ts';

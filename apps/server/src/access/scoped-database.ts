@@ -13,13 +13,20 @@ const denyAllCompiler: QueryCompiler = {
 
 /** Creates the root handle, which runs no query itself. Scoped and system handles derive from it. */
 export function createAnonymousDatabase(pool: Pool): Database {
-  return createHandle({ client: pool, compiler: denyAllCompiler, plugins: [], actorId: null });
+  return createHandle({
+    client: pool,
+    scope: 'anonymous',
+    compiler: denyAllCompiler,
+    plugins: [],
+    actorId: null,
+  });
 }
 
 /** Returns a handle on the connection of `db` that applies the policies of `actor` to every query. */
 export function scopeDatabase(db: Database, actor: Actor): Database {
   return createHandle({
     client: getHandleConfig(db).client,
+    scope: actor,
     compiler: new ScopedQueryCompiler(actor),
     plugins: [],
     actorId: actor.userId,

@@ -8,6 +8,7 @@ import {
   type QueryCompiler,
 } from 'kysely';
 import type pg from 'pg';
+import type { Actor } from '../access/actor.ts';
 import { createDriver } from './driver.ts';
 import type { Database, Tables } from './tables.ts';
 
@@ -15,6 +16,8 @@ import type { Database, Tables } from './tables.ts';
 export interface HandleConfig {
   /** The pool, or the connection of an open transaction. */
   client: pg.Pool | pg.PoolClient;
+  /** Whose rules `compiler` applies. */
+  scope: Actor | 'system' | 'anonymous';
   compiler: QueryCompiler;
   plugins: KyselyPlugin[];
   /** The user whom history names for changes made in this handle's transactions. */
@@ -22,12 +25,19 @@ export interface HandleConfig {
 }
 
 const camelCasePlugin = new CamelCasePlugin();
+
+/** Converts identifiers only. `executeStatement` converts results once for each column, not each row. */
+const snakeCasePlugin: KyselyPlugin = {
+  transformQuery: (args) => camelCasePlugin.transformQuery(args),
+  transformResult: async ({ result }) => result,
+};
+
 const configsByHandle = new WeakMap<Database, HandleConfig>();
 
 export function createHandle(config: HandleConfig): Database {
   const compiledQueries = new WeakSet<CompiledQuery>();
   const db = new Kysely<Tables>({
-    plugins: [camelCasePlugin, ...config.plugins],
+    plugins: [snakeCasePlugin, ...config.plugins],
     dialect: {
       createAdapter: () => new PostgresAdapter(),
       createDriver: () => createDriver(config.client, compiledQueries),

@@ -2,9 +2,25 @@ import { createError } from '@sis/contract/errors';
 import { UUID_PATTERN } from '@sis/contract/fields';
 import { getRouteKey, HEADERS, type Route } from '@sis/contract/route';
 import type { FastifyRequest } from 'fastify';
+import type { Insertable } from 'kysely';
+import { prepareQuery } from '../access/prepare-query.ts';
+import type { Tables } from '../db/tables.ts';
 import type { ActorContext } from './handler.ts';
 
 const MAX_COMMAND_AGE_MS = 366 * 24 * 60 * 60_000;
+
+const insertReceipt = prepareQuery((db, receipt: Insertable<Tables['commandReceipt']>) =>
+  db
+    .insertInto('commandReceipt')
+    .values(receipt)
+    .onConflict((conflict) => conflict.doNothing())
+    .returning('commandId'),
+);
+
+const storeResult = prepareQuery(
+  (db, { commandId, result }: { commandId: string; result: string }) =>
+    db.updateTable('commandReceipt').set({ result }).where('commandId', '=', commandId),
+);
 
 function readCommandHeaders({ headers }: FastifyRequest): { commandId: string; ageMs: number } {
   const commandId = String(headers[HEADERS.commandId]);
@@ -32,18 +48,13 @@ export async function executeCommandOnce(
   const { commandId, ageMs } = readCommandHeaders(request);
   const routeKey = getRouteKey(route);
 
-  const newReceipt = await db
-    .insertInto('commandReceipt')
-    .values({
-      schoolId: actor.schoolId,
-      userId: actor.userId,
-      commandId,
-      route: routeKey,
-      createdAt: now,
-    })
-    .onConflict((conflict) => conflict.doNothing())
-    .returning('commandId')
-    .executeTakeFirst();
+  const [newReceipt] = await insertReceipt(db, {
+    schoolId: actor.schoolId,
+    userId: actor.userId,
+    commandId,
+    route: routeKey,
+    createdAt: now,
+  });
 
   if (!newReceipt) {
     const receipt = await db
@@ -56,10 +67,6 @@ export async function executeCommandOnce(
   }
 
   const result = await execute({ ...context, madeAt: new Date(now.getTime() - ageMs) });
-  await db
-    .updateTable('commandReceipt')
-    .set({ result: JSON.stringify(result) })
-    .where('commandId', '=', commandId)
-    .execute();
+  await storeResult(db, { commandId, result: JSON.stringify(result) });
   return result;
 }

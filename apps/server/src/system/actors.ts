@@ -2,6 +2,7 @@ import { COUNTRIES } from '@sis/rules/country';
 import { getCountryRules } from '@sis/rules/country-rules';
 import { getLocalTime } from '@sis/rules/local-time';
 import { type RawBuilder, sql } from 'kysely';
+import { prepareQuery } from '../access/prepare-query.ts';
 import type { Actor } from '../access/actor.ts';
 import { getSystemDatabase } from '../access/system-database.ts';
 import type { Database } from '../db/tables.ts';
@@ -28,18 +29,23 @@ const COURSE_IDS = sql`
   where teaching.school_id = actor.school_id and teaching.teacher_id = actor.id
     and today between teaching.valid_from and coalesce(teaching.valid_to, 'infinity')`;
 
-async function findActor(
-  db: Database,
-  now: Date,
-  condition: RawBuilder<unknown>,
-): Promise<Actor | undefined> {
-  const todayByCountry = Object.fromEntries(
-    COUNTRIES.map((country) => [
-      country,
-      getLocalTime(now, getCountryRules(country).timeZone).date,
-    ]),
-  );
-  const { rows } = await sql<Actor>`
+interface ActorLookup {
+  userId: string;
+  /** Null for an actor that needs no session. */
+  sessionId: string | null;
+  now: Date;
+}
+
+function buildSessionCondition({ sessionId, now }: ActorLookup): RawBuilder<unknown> {
+  if (sessionId === null) {
+    return sql`true`;
+  }
+  return sql`actor.auth_id = (
+    select account_id from sis.session where id = ${sessionId} and expires_at > ${now})`;
+}
+
+const selectActor = prepareQuery(
+  (_db, { todayByCountry, ...lookup }: ActorLookup & { todayByCountry: object }) => sql<Actor>`
     select
       actor.id as user_id, actor.school_id, actor.role, school.country, today,
       case actor.role
@@ -57,8 +63,19 @@ async function findActor(
         (${todayByCountry}::json ->> school.country::text)::date as today,
         actor.role in ('admin', 'teacher') as is_staff
     ) derived
-    where actor.status <> 'removed' and ${condition}`.execute(getSystemDatabase(db));
-  return rows[0];
+    where actor.status <> 'removed' and actor.id = ${lookup.userId}
+      and ${buildSessionCondition(lookup)}`,
+);
+
+async function findActor(db: Database, lookup: ActorLookup): Promise<Actor | undefined> {
+  const todayByCountry = Object.fromEntries(
+    COUNTRIES.map((country) => [
+      country,
+      getLocalTime(lookup.now, getCountryRules(country).timeZone).date,
+    ]),
+  );
+  const [actor] = await selectActor(getSystemDatabase(db), { ...lookup, todayByCountry });
+  return actor;
 }
 
 /** Loads the actor `userId` if it is a profile of the account whose session `sessionId` is live. */
@@ -68,14 +85,12 @@ export function findSessionActor(
   userId: string,
   now: Date,
 ): Promise<Actor | undefined> {
-  const condition = sql`actor.id = ${userId} and actor.auth_id = (
-    select account_id from sis.session where id = ${sessionId} and expires_at > ${now})`;
-  return findActor(db, now, condition);
+  return findActor(db, { userId, sessionId, now });
 }
 
 /** Loads the actor `userId` without a session, for jobs and operator commands that act for them. */
 export function findUserActor(db: Database, userId: string, now: Date): Promise<Actor | undefined> {
-  return findActor(db, now, sql`actor.id = ${userId}`);
+  return findActor(db, { userId, sessionId: null, now });
 }
 
 export async function isSessionLive(db: Database, sessionId: string, now: Date): Promise<boolean> {

@@ -27,12 +27,14 @@ type LessonColumn = 'courseId' | 'entryId' | 'date';
 
 const keepsClassBook = anyOf<LessonColumn>(teachesCourse, isTimetabledTeacher, isSubstitute);
 
+/** OFFSET keeps the subquery correlated. Without it the planner hashes every roster of the school. */
 const isOnRoster: Predicate<'courseId' | 'studentId' | 'classId' | 'date'> = (row, actor) => sql`
   exists (
     select from sis.course_student roster
     where roster.school_id = ${actor.schoolId} and roster.course_id = ${row('courseId')}
       and roster.student_id = ${row('studentId')} and roster.class_id = ${row('classId')}
-      and ${row('date')} between roster.valid_from and coalesce(roster.valid_to, 'infinity'))`;
+      and ${row('date')} between roster.valid_from and coalesce(roster.valid_to, 'infinity')
+    offset 0)`;
 
 const attendanceReaders: Grants<LessonColumn | 'studentId' | 'classId'> = {
   admin: wholeSchool,

@@ -4,6 +4,7 @@ import {
   allOf,
   anyOf,
   isActor,
+  isOneOfIds,
   isOwnStudent,
   isTaughtToOwnClass,
   leadsClass,
@@ -11,18 +12,20 @@ import {
   wholeSchool,
 } from '../predicates.ts';
 
+/** OFFSET keeps the subquery correlated. Without it the planner hashes every roster of the school. */
 const isCourseStudent: Predicate<'courseId' | 'studentId' | 'classId'> = (row, actor) => sql`
   exists (
     select from sis.course_student roster
     where roster.school_id = ${actor.schoolId} and roster.course_id = ${row('courseId')}
-      and roster.student_id = ${row('studentId')} and roster.class_id = ${row('classId')})`;
+      and roster.student_id = ${row('studentId')} and roster.class_id = ${row('classId')}
+    offset 0)`;
 
 /** Keeps a grade readable even if the student's membership of its course is later withdrawn. */
 const hasGradeOfOwnStudent: Predicate<'id'> = (row, actor) => sql`
   exists (
     select from sis.grade own_grade
     where own_grade.school_id = ${actor.schoolId} and own_grade.assessment_id = ${row('id')}
-      and own_grade.student_id = any(${actor.studentIds}))`;
+      and ${isOneOfIds(sql`own_grade.student_id`, actor.studentIds)})`;
 
 const graders: Grants<'courseId'> = { admin: wholeSchool, teacher: teachesCourse };
 

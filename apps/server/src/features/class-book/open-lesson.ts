@@ -1,13 +1,13 @@
-import { getClassBookLesson } from '@sis/contract/class-book';
+import { getClassBookLesson, type LessonKey } from '@sis/contract/class-book';
 import { sortByName } from '@sis/rules/names';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
+import { prepareQuery } from '../../access/prepare-query.ts';
 import { defineHandler } from '../../http/handler.ts';
 import { getAbsenceHints } from '../../system/class-book/absence-hints.ts';
 import { loadLesson } from './load-lesson.ts';
 
-export const getClassBookLessonHandler = defineHandler(getClassBookLesson, async (key, context) => {
-  const { db, actor } = context;
-  const recordQuery = db
+const selectLessonRecord = prepareQuery((db, key: LessonKey) =>
+  db
     .selectFrom('lesson')
     .select(['topic', 'number'])
     .select((eb) =>
@@ -21,10 +21,14 @@ export const getClassBookLessonHandler = defineHandler(getClassBookLesson, async
       ).as('marks'),
     )
     .where('entryId', '=', key.entryId)
-    .where('date', '=', key.date);
-  const [{ lesson, canRecord, proposedNumber, roster }, record] = await Promise.all([
+    .where('date', '=', key.date),
+);
+
+export const getClassBookLessonHandler = defineHandler(getClassBookLesson, async (key, context) => {
+  const { db, actor } = context;
+  const [{ lesson, canRecord, proposedNumber, roster }, [record]] = await Promise.all([
     loadLesson(context, key),
-    recordQuery.executeTakeFirst(),
+    selectLessonRecord(db, key),
   ]);
 
   const marks = record?.marks ?? [];

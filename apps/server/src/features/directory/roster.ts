@@ -1,5 +1,6 @@
 import type { IsoDate } from '@sis/rules/dates';
 import { type PersonName, sortByName } from '@sis/rules/names';
+import { prepareQuery } from '../../access/prepare-query.ts';
 import { isRowValidOn } from '../../db/expressions.ts';
 import type { ActorContext } from '../../http/handler.ts';
 
@@ -9,19 +10,22 @@ export interface RosterStudent extends PersonName {
   classId: string;
 }
 
+const selectRoster = prepareQuery((db, { courseId, date }: { courseId: string; date: IsoDate }) =>
+  db
+    .selectFrom('courseStudent')
+    .innerJoin('userDirectory as student', 'student.id', 'courseStudent.studentId')
+    .select(['student.id', 'student.givenName', 'student.familyName', 'courseStudent.classId'])
+    .distinct()
+    .where('courseStudent.courseId', '=', courseId)
+    .where(isRowValidOn('courseStudent', date)),
+);
+
 /** Lists the students who attend `courseId` on `date`, in alphabetical order. */
 export async function listCourseRoster(
   { db, actor }: Pick<ActorContext, 'db' | 'actor'>,
   courseId: string,
   date: IsoDate,
 ): Promise<RosterStudent[]> {
-  const students = await db
-    .selectFrom('courseStudent')
-    .innerJoin('userDirectory as student', 'student.id', 'courseStudent.studentId')
-    .select(['student.id', 'student.givenName', 'student.familyName', 'courseStudent.classId'])
-    .distinct()
-    .where('courseStudent.courseId', '=', courseId)
-    .where(isRowValidOn('courseStudent', date))
-    .execute();
+  const students = await selectRoster(db, { courseId, date });
   return sortByName(students, actor.country);
 }

@@ -1,14 +1,18 @@
 import { createError } from '@sis/contract/errors';
 import { getGradeScale, getStudentGrades, type Grade } from '@sis/contract/grades';
+import type { Input } from '@sis/contract/route';
 import { groupBy } from '@sis/rules/collections';
 import { computeAverage } from '@sis/rules/grades';
 import { sortByText } from '@sis/rules/names';
 import { canSeeWholeRecord } from '../../access/actor.ts';
+import { prepareQuery } from '../../access/prepare-query.ts';
 import type { Database } from '../../db/tables.ts';
 import { defineHandler } from '../../http/handler.ts';
 
-async function listGrades(db: Database, studentId: string, semesterId: string): Promise<Grade[]> {
-  const rows = await db
+type StudentSemester = Input<typeof getStudentGrades>;
+
+const selectGrades = prepareQuery((db, { studentId, semesterId }: StudentSemester) =>
+  db
     .selectFrom('grade')
     .innerJoin('assessment', 'assessment.id', 'grade.assessmentId')
     .leftJoin('userDirectory as teacher', 'teacher.id', 'assessment.teacherId')
@@ -31,8 +35,14 @@ async function listGrades(db: Database, studentId: string, semesterId: string): 
     .where('grade.studentId', '=', studentId)
     .where('grade.semesterId', '=', semesterId)
     .orderBy('assessment.date')
-    .orderBy('assessment.sequenceNumber')
-    .execute();
+    .orderBy('assessment.sequenceNumber'),
+);
+
+async function listGrades(
+  db: Database,
+  { studentId, semesterId }: StudentSemester,
+): Promise<Grade[]> {
+  const rows = await selectGrades(db, { studentId, semesterId });
   return rows.map((row) => ({
     ...row,
     studentId,
@@ -43,11 +53,7 @@ async function listGrades(db: Database, studentId: string, semesterId: string): 
 }
 
 /** Lists the subjects that the student attends in the semester or has a grade in. */
-function listSubjects(
-  db: Database,
-  studentId: string,
-  semesterId: string,
-): Promise<{ id: string; name: string }[]> {
+const listSubjects = prepareQuery((db, { studentId, semesterId }: StudentSemester) => {
   const attendedSubjectIds = db
     .selectFrom('courseStudent as membership')
     .innerJoin('course', 'course.id', 'membership.courseId')
@@ -71,9 +77,8 @@ function listSubjects(
   return db
     .selectFrom('subject')
     .select(['id', 'name'])
-    .where('id', 'in', attendedSubjectIds.union(gradedSubjectIds))
-    .execute();
-}
+    .where('id', 'in', attendedSubjectIds.union(gradedSubjectIds));
+});
 
 export const getStudentGradesHandler = defineHandler(
   getStudentGrades,
@@ -82,8 +87,8 @@ export const getStudentGradesHandler = defineHandler(
       throw createError('not_found');
     }
     const [subjects, allGrades] = await Promise.all([
-      listSubjects(db, studentId, semesterId),
-      listGrades(db, studentId, semesterId),
+      listSubjects(db, { studentId, semesterId }),
+      listGrades(db, { studentId, semesterId }),
     ]);
     const gradesBySubject = groupBy(allGrades, ({ subjectId }) => subjectId);
     return {

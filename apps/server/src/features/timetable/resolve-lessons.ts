@@ -2,20 +2,26 @@ import { createError } from '@sis/contract/errors';
 import type { ResolvedLesson } from '@sis/contract/lessons';
 import type { LessonKey } from '@sis/contract/timetable';
 import { groupBy } from '@sis/rules/collections';
+import { prepareQuery } from '../../access/prepare-query.ts';
+import { parseJsonRow } from '../../db/json-row.ts';
 import type { Database } from '../../db/tables.ts';
 import {
   type LessonChange,
   type LessonData,
-  loadLessonData,
+  selectLessonData,
 } from '../../system/timetable/lesson-data.ts';
 import { type LessonFilter, selectOccurrences } from './select-occurrences.ts';
+
+const loadLessonData = prepareQuery((db, filter: LessonFilter) =>
+  selectLessonData(db, selectOccurrences(db, filter)),
+);
 
 function createLookup<Item extends { id: string }>(items: Item[]): (id: string) => Item {
   const itemsById = new Map(items.map((item) => [item.id, item]));
   return (id) => {
     const item = itemsById.get(id);
     if (!item) {
-      throw new Error(`A lesson refers to id ${id}, which loadLessonData did not return`);
+      throw new Error(`A lesson refers to id ${id}, which selectLessonData did not return`);
     }
     return item;
   };
@@ -80,7 +86,7 @@ export async function resolveLessons(
   db: Database,
   filter: LessonFilter,
 ): Promise<ResolvedLesson[]> {
-  const data = await loadLessonData(db, selectOccurrences(db, filter));
+  const data = parseJsonRow<LessonData>(await loadLessonData(db, filter));
   return applyChanges(data).sort(compareLessons);
 }
 

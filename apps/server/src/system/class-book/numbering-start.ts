@@ -1,6 +1,7 @@
 import type { LessonKey } from '@sis/contract/class-book';
 import type { IsoDate } from '@sis/rules/dates';
 import { sql } from 'kysely';
+import { prepareQuery } from '../../access/prepare-query.ts';
 import { getSystemDatabase } from '../../access/system-database.ts';
 import type { ActorContext } from '../../http/handler.ts';
 
@@ -12,15 +13,12 @@ interface NumberingStart {
   number: number;
 }
 
-/**
- * Finds the course's latest numbered lesson up to and including the given one, or else the start of
- * the school year. It is unscoped because a substitute cannot read the course's other lessons.
- */
-export async function findNumberingStart(
-  { db, actor }: Pick<ActorContext, 'db' | 'actor'>,
-  { entryId, date }: LessonKey,
-): Promise<NumberingStart | undefined> {
-  const { rows } = await sql<NumberingStart>`
+interface NumberingStartQuery extends LessonKey {
+  schoolId: string;
+}
+
+const selectNumberingStart = prepareQuery(
+  (_db, { schoolId, entryId, date }: NumberingStartQuery) => sql<NumberingStart>`
     select
       entry.course_id,
       coalesce(numbered.date, school_year.start_date) as date,
@@ -41,8 +39,23 @@ export async function findNumberingStart(
       order by lesson.date desc, period.number desc
       limit 1
     ) numbered on true
-    where entry.school_id = ${actor.schoolId} and entry.id = ${entryId}
+    where entry.school_id = ${schoolId} and entry.id = ${entryId}
       and ${date}::date between school_year.start_date and school_year.end_date
-  `.execute(getSystemDatabase(db));
+  `,
+);
+
+/**
+ * Finds the course's latest numbered lesson up to and including the given one, or else the start of
+ * the school year. It is unscoped because a substitute cannot read the course's other lessons.
+ */
+export async function findNumberingStart(
+  { db, actor }: Pick<ActorContext, 'db' | 'actor'>,
+  { entryId, date }: LessonKey,
+): Promise<NumberingStart | undefined> {
+  const rows = await selectNumberingStart(getSystemDatabase(db), {
+    schoolId: actor.schoolId,
+    entryId,
+    date,
+  });
   return rows[0];
 }

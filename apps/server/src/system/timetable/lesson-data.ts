@@ -3,7 +3,6 @@ import type { IsoDate } from '@sis/rules/dates';
 import { type Compilable, type RawBuilder, sql } from 'kysely';
 import { getSystemDatabase } from '../../access/system-database.ts';
 import type { Database } from '../../db/tables.ts';
-import { queryJson } from './query-json.ts';
 
 /** A timetable entry on one of its dates. */
 export interface Occurrence {
@@ -48,17 +47,15 @@ function toScopedSubquery(query: Compilable): RawBuilder<unknown> {
 }
 
 /**
- * Loads those of `occurrences` that fall on a school day, with their changes and names. The scoped
- * query `occurrences` alone decides which lessons are read. The rest is data that everyone in their
- * school may read; as constant text, it skips the scoped compiler's work on each request.
+ * Selects those of `occurrences` that fall on a school day, with their changes and names, as the
+ * JSON text of `LessonData`. The scoped query `occurrences` alone decides which lessons are read.
+ * The rest is data that everyone in their school may read.
  */
-export function loadLessonData(
+export function selectLessonData(
   db: Database,
   occurrences: Compilable<Occurrence & { schoolId: string }>,
-): Promise<LessonData> {
-  return queryJson(
-    getSystemDatabase(db),
-    sql`
+): Compilable<{ json: string }> {
+  const query = sql<{ json: string }>`
     with lesson as materialized (
       select
         occurrence.*,
@@ -119,6 +116,6 @@ export function loadLessonData(
         where school_id = any(school_ids) and id = any(array(
           select unnest(room_ids) from lesson union select "roomId" from change))) item)
     )::text as json
-    from extent`,
-  );
+    from extent`;
+  return { compile: () => query.compile(getSystemDatabase(db)) };
 }

@@ -2,9 +2,10 @@ import type { TimetableWeek } from '@sis/contract/timetable';
 import type { IsoDate } from '@sis/rules/dates';
 import type { Validity } from '@sis/rules/occurrence';
 import { sql } from 'kysely';
+import { prepareQuery } from '../../access/prepare-query.ts';
 import { getSystemDatabase } from '../../access/system-database.ts';
+import { parseJsonRow } from '../../db/json-row.ts';
 import type { Database } from '../../db/tables.ts';
-import { queryJson } from './query-json.ts';
 
 /** A course taught to a group with no members. The validity is that of the student's enrolment. */
 export interface EmptyGroupCourse extends Validity {
@@ -24,17 +25,8 @@ interface WeekContextQuery {
   studentId: string | null;
 }
 
-/**
- * Loads what a week's grid needs besides its lessons, in one round trip. It is unscoped because a
- * family cannot read other students' group memberships, and so cannot tell that a group is empty.
- */
-export function loadWeekContext(
-  db: Database,
-  { schoolId, fromDate, toDate, studentId }: WeekContextQuery,
-): Promise<WeekContext> {
-  return queryJson(
-    getSystemDatabase(db),
-    sql`
+const selectWeekContext = prepareQuery(
+  (_db, { schoolId, fromDate, toDate, studentId }: WeekContextQuery) => sql<{ json: string }>`
     select json_build_object(
       'periods', array(
         select json_build_object(
@@ -74,5 +66,12 @@ export function loadWeekContext(
     left join sis.semester on semester.school_id = week.school_id
       and semester.start_date <= last_date and semester.end_date >= first_date
     limit 1`,
-  );
+);
+
+/**
+ * Loads what a week's grid needs besides its lessons, in one round trip. It is unscoped because a
+ * family cannot read other students' group memberships, and so cannot tell that a group is empty.
+ */
+export async function loadWeekContext(db: Database, query: WeekContextQuery): Promise<WeekContext> {
+  return parseJsonRow(await selectWeekContext(getSystemDatabase(db), query));
 }
