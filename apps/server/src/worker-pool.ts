@@ -9,4 +9,6 @@ export const workerPool = new Piscina({
   maxThreads: 2,
   idleTimeout: 10_000,
   execArgv: [],
+  // Under its default limits, V8 lets about 200 MB of garbage accumulate in each thread.
+  resourceLimits: { maxYoungGenerationSizeMb: 8, maxOldGenerationSizeMb: 1024 },
 });

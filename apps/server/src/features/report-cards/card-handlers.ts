@@ -7,7 +7,7 @@ import { getResultRules } from '@sis/rules/result-rules';
 import { canSeeWholeRecord } from '../../access/actor.ts';
 import { defineHandler } from '../../http/handler.ts';
 import { publishRefetchHint } from '../../live/refetch-hints.ts';
-import { PDF_CONTENT_TYPE, renderPdf } from '../../pdf/render-pdf.ts';
+import { PDF_CONTENT_TYPE, renderPdfInBatches } from '../../pdf/render-pdf.ts';
 import { contentColumn, listLatestCards } from './cards.ts';
 import { notifyFamilies } from './close-semester.ts';
 import { assertValidConduct, buildContent } from './content.ts';
@@ -134,7 +134,9 @@ export const printReportCardsHandler = defineHandler(
     return {
       fileName: `${title.replaceAll('/', '-')}.pdf`,
       contentType: PDF_CONTENT_TYPE,
-      content: await renderPdf(buildExtractDocument(title, sortedExtracts)),
+      content: await renderPdfInBatches(sortedExtracts, (batch) =>
+        buildExtractDocument(title, batch),
+      ),
     };
   },
 );
