@@ -60,6 +60,19 @@ export const useOverviewTexts = defineTexts('overview', {
     sk: 'Všetko je v poriadku',
     en: 'Nothing needs attention',
   },
+  uncoveredLessons: {
+    cs: {
+      one: '{{count}} hodina bez suplování',
+      few: '{{count}} hodiny bez suplování',
+      other: '{{count}} hodin bez suplování',
+    },
+    sk: {
+      one: '{{count}} hodina bez suplovania',
+      few: '{{count}} hodiny bez suplovania',
+      other: '{{count}} hodín bez suplovania',
+    },
+    en: { one: '{{count}} lesson without cover', other: '{{count}} lessons without cover' },
+  },
   studentsAtThreshold: {
     cs: {
       one: '{{count}} žák na hranici absence',

@@ -1,3 +1,4 @@
+import { listUncoveredDays } from '@sis/contract/cover';
 import {
   type ClassFigures,
   getTeachingOverview,
@@ -11,6 +12,8 @@ import FileClock from 'lucide-react-native/icons/file-clock';
 import Mail from 'lucide-react-native/icons/mail';
 import TrendingDown from 'lucide-react-native/icons/trending-down';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import UserX from 'lucide-react-native/icons/user-x';
+import { useFormatters } from '../../i18n/format.ts';
 import { useNavigator } from '../../shell/navigation.ts';
 import { type Query, useQuery } from '../../sync/use-query.ts';
 import type { IconComponent } from '../../ui/icon.tsx';
@@ -36,11 +39,14 @@ export function useAttentionItems(
   const t = useOverviewTexts();
   const warningTexts = useEarlyWarningTexts();
   const { navigate } = useNavigator();
+  const { formatDate } = useFormatters();
   const semesterId = semester.id;
+  const cover = useQuery(listUncoveredDays, {});
   const today = useQuery(getTodayOverview, {});
   const teaching = useQuery(getTeachingOverview, { semesterId });
   const warnings = useQuery(listEarlyWarnings, { semesterId, pageIndex: 0 });
 
+  const uncoveredDays = cover.data?.days ?? [];
   const classesAtThreshold = classes.filter(({ atThresholdCount }) => atThresholdCount > 0);
   const failingCount = warnings.data?.studentCounts.find(({ kind }) => kind === 'failing')?.count;
   const failedInvitationCount = today.data?.failedInvitationCount;
@@ -48,6 +54,14 @@ export function useAttentionItems(
     (left, right) => right.unrecordedLessonCount - left.unrecordedLessonCount,
   );
   const items: AttentionItem[] = [
+    {
+      titleKey: 'uncoveredLessons',
+      count: uncoveredDays.reduce((sum, { lessonCount }) => sum + lessonCount, 0),
+      subtitle: uncoveredDays.map(({ date }) => formatDate(date, 'shortWeekdayDate')).join(', '),
+      icon: UserX,
+      tone: 'danger',
+      onPress: () => navigate('Admin', { section: 'cover', coverDate: uncoveredDays[0]?.date }),
+    },
     {
       titleKey: 'warnedStudents',
       count: warnings.data?.totalCount ?? 0,
@@ -95,5 +109,8 @@ export function useAttentionItems(
       onPress: () => navigate('Admin', { section: 'invitations' }),
     },
   ];
-  return { items: items.filter(({ count }) => count > 0), queries: [today, teaching, warnings] };
+  return {
+    items: items.filter(({ count }) => count > 0),
+    queries: [cover, today, teaching, warnings],
+  };
 }

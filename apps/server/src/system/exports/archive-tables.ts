@@ -28,6 +28,7 @@ export const ARCHIVE_TABLES = [
   'entryTeacher',
   'entryRoom',
   'timetableChange',
+  'coverAbsence',
   'lesson',
   'attendance',
   'excuse',
