@@ -80,6 +80,7 @@ function buildTable(
 function buildLessonRow(lesson: ClassBookLesson, country: Country): TableCell[] {
   const { record, absences } = lesson;
   const teacherNames = lesson.teachers.map(({ name }) => name).join(', ');
+  const audienceLine = { text: lesson.audienceName, color: MUTED_COLOR };
   const missingRecordText = getText(lesson.isCancelled ? 'cancelled' : 'unrecorded', country);
   const absenceLines = ABSENCE_STATUSES.flatMap((status) => {
     const names = absences.filter((absence) => absence.status === status).map(formatRosterName);
@@ -88,7 +89,7 @@ function buildLessonRow(lesson: ClassBookLesson, country: Country): TableCell[] 
   });
   return [
     lesson.period.label,
-    { stack: [lesson.subjectName, { text: lesson.audienceName, color: MUTED_COLOR }] },
+    lesson.audienceName ? { stack: [lesson.subjectName, audienceLine] } : lesson.subjectName,
     record?.number ?? '',
     record ? record.topic : { text: missingRecordText, italics: true, color: MUTED_COLOR },
     lesson.hasSubstitute ? `${teacherNames} (${getText('substitute', country)})` : teacherNames,
