@@ -81,8 +81,10 @@ function dropDatabase(databaseName: string): Promise<void> {
   });
 }
 
-/** Creates a migrated database with a random name. */
-export async function createTemporaryDatabase(): Promise<TemporaryDatabase> {
+/** Creates a database with a random name. */
+export async function createTemporaryDatabase({
+  isMigrated = true,
+} = {}): Promise<TemporaryDatabase> {
   const databaseName = `sis_temporary_${randomBytes(6).toString('hex')}`;
   await createDatabaseIfMissing(databaseName);
   const config = getConnectionConfig(databaseName);
@@ -94,7 +96,9 @@ export async function createTemporaryDatabase(): Promise<TemporaryDatabase> {
   }
 
   try {
-    await migrateDatabase(pool);
+    if (isMigrated) {
+      await migrateDatabase(pool);
+    }
   } catch (error) {
     await drop();
     throw error;

@@ -3,8 +3,11 @@ import { fastify, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import { features } from './features.ts';
 import { handleError } from './http/error-handler.ts';
 import { acceptUploads } from './http/file-transfer.ts';
+import { registerHealthEndpoints } from './http/health.ts';
+import { serveOpenApi } from './http/openapi.ts';
 import { registerRoute } from './http/register-route.ts';
 import { RequestLogController } from './http/request-log.ts';
+import { addSecurityHeaders } from './http/security-headers.ts';
 import { registerLiveEndpoint } from './live/endpoint.ts';
 import { createLogger } from './logger.ts';
 import type { Services } from './services.ts';
@@ -38,12 +41,18 @@ export async function createServer(
     ajv: { customOptions: { coerceTypes: false, allowUnionTypes: true } },
   });
   server.setErrorHandler(handleError);
+  addSecurityHeaders(server);
   acceptUploads(server);
   await server.register(fastifyCookie);
   await registerLiveEndpoint(
     server,
     services,
     features.flatMap((feature) => feature.eventSources ?? []),
+  );
+  registerHealthEndpoints(server, services.db);
+  await serveOpenApi(
+    server,
+    features.flatMap((feature) => feature.handlers.map(({ route }) => route)),
   );
 
   for (const feature of features) {

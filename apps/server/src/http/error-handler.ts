@@ -1,6 +1,10 @@
-import { ApiError, type CommonErrorCode, createError } from '@sis/contract/errors';
+import { ApiError, type CommonErrorCode, createError, defineErrors } from '@sis/contract/errors';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { NoResultError } from 'kysely';
+import { isOutageError } from '../outage.ts';
+
+const RETRY_AFTER_SECONDS = 2;
+const createOutageError = defineErrors({ service_unavailable: 503 });
 
 /** Codes that start with SI are raised by this project's own SQL functions. */
 const ERROR_CODES_BY_SQLSTATE: Record<string, CommonErrorCode> = {
@@ -35,6 +39,9 @@ function toApiError(error: FastifyError, request: FastifyRequest): ApiError {
   if (error.statusCode !== undefined && error.statusCode < 500) {
     return createError('invalid_input', { field: getInvalidField(error) });
   }
+  if (isOutageError(error)) {
+    return createOutageError('service_unavailable');
+  }
   return createError('internal_error');
 }
 
@@ -54,11 +61,10 @@ export function handleError(
 ): void {
   const { status, body } = toApiError(error, request);
   if (status >= 500) {
-    // The other properties of a database error, such as `detail`, can hold personal data.
-    request.log.error(
-      { route: request.routeOptions.url, code: error.code, stack: error.stack },
-      'request failed',
-    );
+    request.log.error({ req: request, err: error, status }, 'request failed');
+  }
+  if (status === 503) {
+    void reply.header('retry-after', RETRY_AFTER_SECONDS);
   }
   void reply.status(status).send(body);
 }

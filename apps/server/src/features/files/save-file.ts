@@ -3,6 +3,7 @@ import { createFileError, type StoredFile } from '@sis/contract/files';
 import { sanitizeFileName } from '@sis/rules/file-names';
 import { fileTypeFromFile } from 'file-type';
 import type { ActorContext } from '../../http/handler.ts';
+import { isOutageError } from '../../outage.ts';
 import { deleteStoredFile, getStoredPath, writeStoredFile } from './file-store.ts';
 
 /** Types that cannot run as a page. Any other content is stored as a plain download. */
@@ -49,7 +50,10 @@ export async function saveFile(
       .returning(['id', 'name', 'mime', 'sizeBytes'])
       .executeTakeFirstOrThrow();
   } catch (error) {
-    await deleteStoredFile(config, storageKey);
+    // After a lost connection the row may have been committed, and must still find its bytes.
+    if (!isOutageError(error)) {
+      await deleteStoredFile(config, storageKey);
+    }
     throw error;
   }
 }
