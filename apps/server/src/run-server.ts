@@ -59,7 +59,7 @@ export async function runServer(settings: Settings): Promise<never> {
     logger.info({ processCount: 1 }, 'server ready');
   }
 
-  // The job worker stops by itself if it cannot record a result. A new process then takes over.
+  // The job worker stops by itself if it cannot recover from a failure. A new process then takes over.
   const exitCode = await Promise.race([stopSignal.then(() => 0), worker.promise.then(() => 1)]);
   logger.info({ exitCode }, 'shutting down');
   setTimeout(() => {

@@ -17,7 +17,9 @@ const SKIP_REASON_TEXTS: Record<SkipReason, string> = {
 /** Runs the queued invitation jobs, and no others. Returns the worker's error messages. */
 async function runInvitationJobs(services: Services, pool: Pool): Promise<string[]> {
   const errorMessages: string[] = [];
-  const options = createWorkerOptions(services, pool, (message) => errorMessages.push(message));
+  const options = createWorkerOptions(services, pool, (message, error) =>
+    errorMessages.push(error instanceof Error ? error.message : message),
+  );
   const { name } = sendInvitationJob;
   await runOnce({ ...options, taskList: { [name]: options.taskList?.[name] } });
   return errorMessages;

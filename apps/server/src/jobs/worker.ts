@@ -4,44 +4,89 @@ import {
   run,
   type Runner,
   type RunnerOptions,
-  type TaskList,
+  type Task,
 } from 'graphile-worker';
 import type { Pool } from '../db/pool.ts';
 import { features } from '../features.ts';
+import { isOutageError } from '../outage.ts';
 import type { Services } from '../services.ts';
+import type { Job } from './job.ts';
+import { pruneJob } from './prune-job.ts';
+import { OUTAGE_JOB_ERROR, recoverQueue, runWithHeartbeat } from './queue-recovery.ts';
 
 const CONCURRENCY = 4;
+const RECOVERY_INTERVAL_MS = 5000;
 
-const jobs = features.flatMap((feature) => feature.jobs ?? []);
+const jobs = [...features.flatMap((feature) => feature.jobs ?? []), pruneJob];
+
+/** `message` holds no personal data, but `error` can. */
+type LogError = (message: string, error?: unknown) => void;
+
+function createTask(job: Job<unknown>, services: Services, pool: Pool, logError: LogError): Task {
+  return async (payload, { job: { id, attempts: attempt, locked_by: workerId } }) => {
+    try {
+      await runWithHeartbeat(pool, workerId, () => job.run(payload, { ...services, attempt }));
+    } catch (error) {
+      logError(`job ${job.name} ${id} failed in attempt ${attempt}`, error);
+      // The queue stores the message, and the original one can quote an e-mail address.
+      throw new Error(isOutageError(error) ? OUTAGE_JOB_ERROR : 'see the server log', {
+        cause: error,
+      });
+    }
+  };
+}
 
 export function createWorkerOptions(
   services: Services,
   pool: Pool,
-  logError: (message: string) => void,
+  logError: LogError,
 ): RunnerOptions {
-  const taskList: TaskList = {};
-  for (const job of jobs) {
-    taskList[job.name] = (payload, helpers) =>
-      job.run(payload, { ...services, attempt: helpers.job.attempts });
-  }
-  const logger = new Logger(() => (level: string, message) => {
-    if (level === 'error') {
+  const taskList = Object.fromEntries(
+    jobs.map((job) => [job.name, createTask(job, services, pool, logError)]),
+  );
+  const logger = new Logger(() => (level: string, message, details) => {
+    // A task has logged its own failure.
+    if (level === 'error' && !details?.failure) {
       logError(message);
     }
   });
   return { pgPool: pool, taskList, logger, concurrency: CONCURRENCY, noHandleSignals: true };
 }
 
-export function startWorker(
+/**
+ * graphile-worker caches the outcome of its first query. If that failed, every later poll rejects
+ * with the same error object, and the runner would never run a job.
+ */
+function stopOnCachedFailure(runner: Runner): void {
+  let previousError: unknown;
+  runner.events.on('worker:getJob:error', ({ error }) => {
+    if (error === previousError) {
+      // `stop` rejects if the runner is already stopping.
+      runner.stop().catch(() => {});
+    }
+    previousError = error;
+  });
+}
+
+export async function startWorker(
   services: Services,
   pool: Pool,
-  logError: (message: string, error?: unknown) => void,
+  logError: LogError,
 ): Promise<Runner> {
   const cronItems = jobs.flatMap(({ name, schedule }) =>
     schedule ? [{ task: name, match: schedule }] : [],
   );
-  return run({
+  const runner = await run({
     ...createWorkerOptions(services, pool, logError),
     parsedCronItems: parseCronItems(cronItems),
+    // Only batched results are retried. An unbatched one that meets a database outage becomes an
+    // unhandled rejection, which would end the process.
+    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
   });
+  const recoveryTimer = setInterval(() => {
+    recoverQueue(pool).catch((error) => logError('job queue recovery failed', error));
+  }, RECOVERY_INTERVAL_MS);
+  runner.events.once('stop', () => clearInterval(recoveryTimer));
+  stopOnCachedFailure(runner);
+  return runner;
 }
