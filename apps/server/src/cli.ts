@@ -1,4 +1,5 @@
 import { Command } from 'commander';
+import { addBackupCommands } from './cli/backup-commands.ts';
 import { addCreateSchoolCommand } from './cli/create-school-command.ts';
 import { addInviteCommand } from './cli/invite-command.ts';
 import { addPeopleCommands } from './cli/people-commands.ts';
@@ -9,6 +10,7 @@ import { runMain } from './operator-error.ts';
 
 const program = new Command('npm run cli --').description("The operator's commands.");
 addCreateSchoolCommand(program);
+addBackupCommands(program);
 const fileCommands = {
   inspectCommand: program
     .command('inspect')

@@ -96,6 +96,7 @@ const settingsSchema = object({
 });
 
 export type Settings = InferType<typeof settingsSchema>;
+export type StorageSettings = Pick<Settings, 'DATABASE_URL' | 'DATA_DIRECTORY'>;
 
 /** An empty variable counts as unset. The error names every invalid setting and quotes no value. */
 export function readSettings(environment: NodeJS.ProcessEnv): Settings {
