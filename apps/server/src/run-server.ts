@@ -59,9 +59,8 @@ export async function runServer(settings: Settings): Promise<never> {
     logger.info({ processCount: 1 }, 'server ready');
   }
 
-  // The job worker stops by itself if it cannot recover from a failure. A new process then takes over.
-  const exitCode = await Promise.race([stopSignal.then(() => 0), worker.promise.then(() => 1)]);
-  logger.info({ exitCode }, 'shutting down');
+  await stopSignal;
+  logger.info('shutting down');
   setTimeout(() => {
     logger.error('shutdown timed out');
     process.exit(1);
@@ -70,5 +69,5 @@ export async function runServer(settings: Settings): Promise<never> {
   setInterval(() => server.server.closeIdleConnections(), IDLE_CONNECTION_CHECK_INTERVAL_MS);
   await Promise.allSettled([server.close(), worker.stop()]);
   await pool.end();
-  process.exit(exitCode);
+  process.exit(0);
 }

@@ -24,6 +24,10 @@ async function getJob() {
   return (await pool.query('select * from graphile_worker.jobs')).rows[0];
 }
 
+function renameQueueTable(oldName, newName) {
+  return pool.query(`alter table graphile_worker.${oldName} rename to ${newName}`);
+}
+
 function lockJob(age) {
   return pool.query(
     "update graphile_worker._private_jobs set locked_by = 'worker', locked_at = now() - $1::interval",
@@ -102,15 +106,33 @@ test('a rejected address reaches neither the log nor the queue', async () => {
   expect(log + (await getJob()).last_error).not.toContain(school.parent.email);
 });
 
-test('a worker whose first query fails stops, so that its process is replaced', async () => {
-  await pool.query('alter table graphile_worker._private_tasks rename to hidden_tasks');
-  onTestFinished(() =>
-    pool.query('alter table graphile_worker.hidden_tasks rename to _private_tasks'),
+test('a worker whose first query fails runs jobs once the database has recovered', async () => {
+  sendMail.mockReset();
+  const logError = vi.fn();
+  await renameQueueTable('_private_tasks', 'hidden');
+  const worker = await startWorker(server.services, pool, logError);
+  onTestFinished(() => worker.stop());
+  await vi.waitFor(() => expect(logError).toHaveBeenCalled(), 30_000);
+
+  await renameQueueTable('hidden', '_private_tasks');
+
+  await vi.waitFor(() => expect(sendMail).toHaveBeenCalled(), 30_000);
+});
+
+test('a worker that cannot record a result goes on to run later jobs', async () => {
+  sendMail.mockReset().mockImplementationOnce(() => renameQueueTable('_private_jobs', 'hidden'));
+  const logError = vi.fn();
+  const worker = await startWorker(server.services, pool, logError);
+  onTestFinished(() => worker.stop());
+  await vi.waitFor(
+    () => expect(logError).toHaveBeenCalledWith(expect.stringContaining('Failed to complete')),
+    30_000,
   );
 
-  const worker = await startWorker(server.services, pool, () => {});
+  await renameQueueTable('hidden', '_private_jobs');
+  await inviteAs(server, school.admin, [school.otherParent]);
 
-  await expect(worker.promise).resolves.toBeUndefined();
+  await vi.waitFor(() => expect(sendMail).toHaveBeenCalledTimes(2), 30_000);
 });
 
 test('receipts are kept for a year', async () => {

@@ -1,3 +1,4 @@
+import { setTimeout } from 'node:timers/promises';
 import {
   Logger,
   parseCronItems,
@@ -16,6 +17,7 @@ import { OUTAGE_JOB_ERROR, recoverQueue, runWithHeartbeat } from './queue-recove
 
 const CONCURRENCY = 4;
 const RECOVERY_INTERVAL_MS = 5000;
+const RESTART_DELAY_MS = 2000;
 
 const jobs = [...features.flatMap((feature) => feature.jobs ?? []), pruneJob];
 
@@ -53,6 +55,11 @@ export function createWorkerOptions(
   return { pgPool: pool, taskList, logger, concurrency: CONCURRENCY, noHandleSignals: true };
 }
 
+function stopRunner(runner: Runner): void {
+  // `stop` rejects if the runner is already stopping.
+  runner.stop().catch(() => {});
+}
+
 /**
  * graphile-worker caches the outcome of its first query. If that failed, every later poll rejects
  * with the same error object, and the runner would never run a job.
@@ -61,26 +68,21 @@ function stopOnCachedFailure(runner: Runner): void {
   let previousError: unknown;
   runner.events.on('worker:getJob:error', ({ error }) => {
     if (error === previousError) {
-      // `stop` rejects if the runner is already stopping.
-      runner.stop().catch(() => {});
+      stopRunner(runner);
     }
     previousError = error;
   });
 }
 
-export async function startWorker(
-  services: Services,
-  pool: Pool,
-  logError: LogError,
-): Promise<Runner> {
+async function startRunner(services: Services, pool: Pool, logError: LogError): Promise<Runner> {
   const cronItems = jobs.flatMap(({ name, schedule }) =>
     schedule ? [{ task: name, match: schedule }] : [],
   );
   const runner = await run({
     ...createWorkerOptions(services, pool, logError),
     parsedCronItems: parseCronItems(cronItems),
-    // Only batched results are retried. An unbatched one that meets a database outage becomes an
-    // unhandled rejection, which would end the process.
+    // A batched result that cannot be recorded stops the runner. An unbatched one would be an
+    // unhandled rejection, which ends the process.
     preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
   });
   const recoveryTimer = setInterval(() => {
@@ -89,4 +91,36 @@ export async function startWorker(
   runner.events.once('stop', () => clearInterval(recoveryTimer));
   stopOnCachedFailure(runner);
   return runner;
+}
+
+/** Runs jobs until `stop`. A runner that a database failure has stopped is replaced. */
+export async function startWorker(
+  services: Services,
+  pool: Pool,
+  logError: LogError,
+): Promise<{ stop: () => Promise<void> }> {
+  let runner = await startRunner(services, pool, logError);
+  let isStopping = false;
+
+  async function restartUntilStopped(): Promise<void> {
+    await runner.promise;
+    while (!isStopping) {
+      try {
+        await setTimeout(RESTART_DELAY_MS);
+        runner = await startRunner(services, pool, logError);
+        await (isStopping ? runner.stop() : runner.promise);
+      } catch (error) {
+        logError('job runner failed to restart', error);
+      }
+    }
+  }
+
+  const completion = restartUntilStopped();
+  return {
+    stop(): Promise<void> {
+      isStopping = true;
+      stopRunner(runner);
+      return completion;
+    },
+  };
 }
