@@ -1,4 +1,10 @@
-export type ImportLimitCode = 'fileTooLarge' | 'tooManyRows';
+export type ImportLimitCode =
+  | 'fileTooLarge'
+  | 'tooManyRows'
+  | 'rowTooLong'
+  | 'xmlEntityDefinitions'
+  | 'xmlTooDeep'
+  | 'xmlTooManyElements';
 
 export type PeopleNoticeCode =
   | 'unpackedTooLarge'
@@ -56,8 +62,6 @@ export type TimetableNoticeCode =
   | 'unknownTimetableFormat'
   | 'unknownEncoding'
   | 'malformedXml'
-  | 'xmlEntityDefinitions'
-  | 'xmlTooDeep'
   | 'malformedRow'
   | 'noLessons'
   | 'wrongAscExport'

@@ -22,16 +22,6 @@ export const TIMETABLE_NOTICE_TEXTS: Record<TimetableNoticeCode, Translation> = 
     sk: 'Súbor XML je poškodený alebo neúplný. Exportujte ho znova.',
     en: 'The XML file is damaged or incomplete. Export it again.',
   },
-  xmlEntityDefinitions: {
-    cs: 'XML s definicemi entit nelze načíst.',
-    sk: 'XML s definíciami entít nemožno načítať.',
-    en: 'XML with entity definitions is not accepted.',
-  },
-  xmlTooDeep: {
-    cs: 'XML má více než {{limit}} úrovní.',
-    sk: 'XML má viac ako {{limit}} úrovní.',
-    en: 'The XML is nested more than {{limit}} levels deep.',
-  },
   malformedRow: {
     cs: 'Řádek nelze přečíst. Exportujte soubor znovu.',
     sk: 'Riadok sa nedá prečítať. Exportujte súbor znova.',

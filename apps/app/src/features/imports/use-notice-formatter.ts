@@ -18,6 +18,26 @@ const LIMIT_TEXTS: Record<ImportLimitCode, Translation> = {
     sk: 'Súbor má viac ako {{limit}} riadkov.',
     en: 'The file has more than {{limit}} rows.',
   },
+  rowTooLong: {
+    cs: 'Některý řádek souboru má více než {{limit}} znaků.',
+    sk: 'Niektorý riadok súboru má viac ako {{limit}} znakov.',
+    en: 'A row of the file has more than {{limit}} characters.',
+  },
+  xmlEntityDefinitions: {
+    cs: 'XML s definicemi entit nelze načíst.',
+    sk: 'XML s definíciami entít nemožno načítať.',
+    en: 'XML with entity definitions is not accepted.',
+  },
+  xmlTooDeep: {
+    cs: 'XML má více než {{limit}} úrovní.',
+    sk: 'XML má viac ako {{limit}} úrovní.',
+    en: 'The XML is nested more than {{limit}} levels deep.',
+  },
+  xmlTooManyElements: {
+    cs: 'XML má více než {{limit}} prvků.',
+    sk: 'XML má viac ako {{limit}} prvkov.',
+    en: 'The XML has more than {{limit}} elements.',
+  },
 };
 
 const useNoticeTexts = defineTexts<ImportNoticeCode>('importNotices', {

@@ -10,8 +10,6 @@ export const { createError, createWarning } = defineImportNotices({
     `The XML declaration names the unknown encoding "${encoding}". Save the file as UTF-8.`,
   malformedXml: ({ cause }: { cause: string }) =>
     `The XML is not well-formed: ${cause} Export the file again.`,
-  xmlEntityDefinitions: () => 'XML with entity definitions is not accepted.',
-  xmlTooDeep: ({ limit }: { limit: number }) => `The XML is nested more than ${limit} levels deep.`,
   malformedRow: ({ cause }: { cause: string }) => `The row cannot be read: ${cause}.`,
   noLessons: () => 'The file has no placed lessons.',
   wrongAscExport: () => `This aSc file does not hold the whole timetable. ${ASC_EXPORT_HINT}`,

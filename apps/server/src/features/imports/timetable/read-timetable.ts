@@ -1,4 +1,4 @@
-import { assertFileSize, assertRowCount } from '../limits.ts';
+import { assertFileSize, assertLineLimits, assertRowCount } from '../limits.ts';
 import { createError } from './notices.ts';
 import { readAscTimetable } from './readers/asc.ts';
 import { readBakalariTimetable } from './readers/bakalari.ts';
@@ -6,12 +6,15 @@ import { findUntisDialect, readUntisTimetable } from './readers/untis.ts';
 import { decodeDocument, parseXml } from './readers/xml.ts';
 import type { SourceTimetable } from './source-timetable.ts';
 
-function countMatches(text: string, pattern: RegExp): number {
-  return text.match(pattern)?.length ?? 0;
+function assertCardCount(xml: string): void {
+  const cardPattern = /<(?:card|TimetableAtom)[\s/>]/g;
+  for (let cardCount = 1; cardPattern.test(xml); cardCount += 1) {
+    assertRowCount(cardCount);
+  }
 }
 
 function readXmlTimetable(text: string): SourceTimetable {
-  assertRowCount(countMatches(text, /<(?:card|TimetableAtom)[\s/>]/g));
+  assertCardCount(text);
   const document = parseXml(text);
   const ascRoot = document.findChild('timetable');
   if (ascRoot) {
@@ -29,7 +32,7 @@ function readDelimitedTimetable(text: string): SourceTimetable {
   if (!dialect) {
     throw createError('unknownTimetableFormat', {});
   }
-  assertRowCount(countMatches(text.trimEnd(), /\r\n?|\n/g) + 1);
+  assertLineLimits(text.trimEnd(), assertRowCount);
   return readUntisTimetable(text.trimEnd(), dialect);
 }
 

@@ -1,13 +1,13 @@
 import Papa from 'papaparse';
 import { decodeText } from '../../decode-text.ts';
 import { scoreHeader } from './headings.ts';
-import { assertRowCount } from '../../limits.ts';
+import { assertLineLimits, assertRowCount } from '../../limits.ts';
 import { createError } from '../notices.ts';
 import {
+  assertRowNumber,
   cleanCell,
   HEADER_SEARCH_ROW_COUNT,
   MAX_COLUMN_COUNT,
-  MAX_ROW_NUMBER,
   type Sheet,
   type SheetRow,
 } from './sheet.ts';
@@ -16,14 +16,16 @@ const DELIMITERS = [';', ',', '\t', '|'];
 const SAMPLE_LENGTH = 32_768;
 
 export function readCsv(bytes: Uint8Array): Sheet {
-  const text = decodeText(bytes).replaceAll(/\r\n?/g, '\n');
-  if (text.includes('\0') || /^\s*(<|%PDF)/.test(text)) {
+  const rawText = decodeText(bytes).trimEnd();
+  if (rawText.includes('\0') || /^(<|%PDF)/.test(rawText.trimStart())) {
     throw createError('unsupportedFormat', {});
   }
+  assertLineLimits(rawText, assertRowNumber);
+  const text = rawText.replaceAll(/\r\n?/g, '\n');
 
   const rows: SheetRow[] = [];
   let number = 0;
-  Papa.parse<string[]>(text.trimEnd(), {
+  Papa.parse<string[]>(text, {
     delimiter: chooseDelimiter(text.slice(0, SAMPLE_LENGTH)),
     newline: '\n',
     // Fast mode splits the whole text into lines before the first limit can be checked.
@@ -34,9 +36,6 @@ export function readCsv(bytes: Uint8Array): Sheet {
         throw createError('unbalancedQuotes', {}, number);
       }
       assertRowCount(rows.length - HEADER_SEARCH_ROW_COUNT);
-      if (number > MAX_ROW_NUMBER) {
-        throw createError('rowOutOfRange', { limit: MAX_ROW_NUMBER });
-      }
       if (data.findLastIndex(Boolean) >= MAX_COLUMN_COUNT) {
         throw createError('tooManyColumns', { limit: MAX_COLUMN_COUNT }, number);
       }

@@ -1,13 +1,13 @@
 import { strFromU8, unzipSync } from 'fflate';
 import readXlsxFile from 'read-excel-file/universal';
 import { ImportError } from '../../import-error.ts';
-import { assertRowCount } from '../../limits.ts';
+import { assertRowCount, assertXmlLimits } from '../../limits.ts';
 import { createError } from '../notices.ts';
 import {
+  assertRowNumber,
   cleanCell,
   HEADER_SEARCH_ROW_COUNT,
   MAX_COLUMN_COUNT,
-  MAX_ROW_NUMBER,
   type Sheet,
 } from './sheet.ts';
 
@@ -53,8 +53,9 @@ function assertSheetDimensions(bytes: Uint8Array): void {
   const parts = unzipSync(bytes, { filter: ({ name }) => name.endsWith('.xml') });
   let rowCount = 0;
   for (const part of Object.values(parts)) {
+    const xml = strFromU8(part);
     let lastRowNumber = HEADER_SEARCH_ROW_COUNT;
-    for (const [tag, letters, digits] of strFromU8(part).matchAll(ADDRESSED_TAG_PATTERN)) {
+    for (const [tag, letters, digits] of xml.matchAll(ADDRESSED_TAG_PATTERN)) {
       const rowNumber = Number(digits);
       if (letters && !tag.endsWith('/>')) {
         assertColumnInRange(letters, rowNumber);
@@ -62,10 +63,9 @@ function assertSheetDimensions(bytes: Uint8Array): void {
         lastRowNumber = Math.max(lastRowNumber, rowNumber);
       }
       assertRowCount(rowCount);
-      if (rowNumber > MAX_ROW_NUMBER) {
-        throw createError('rowOutOfRange', { limit: MAX_ROW_NUMBER });
-      }
+      assertRowNumber(rowNumber);
     }
+    assertXmlLimits(xml);
   }
 }
 

@@ -1,10 +1,11 @@
 import { isUtf8 } from 'node:buffer';
 import { XMLParser, XMLValidator } from 'fast-xml-parser';
 import { decodeText } from '../../decode-text.ts';
+import { assertXmlLimits } from '../../limits.ts';
 import { createError } from '../notices.ts';
 import { cleanText, type Field } from './fields.ts';
 
-const MAX_DEPTH = 50;
+const MAX_ELEMENT_COUNT = 1_000_000;
 const DECLARATION_BYTE_COUNT = 200;
 const DECLARATION_PATTERN = /<\?xml\s[^<>]*>/;
 const ATTRIBUTES_KEY = '@';
@@ -26,8 +27,6 @@ const parser = new XMLParser({
   // Also enables numeric character references.
   htmlEntities: true,
   captureMetaData: true,
-  // The parser counts the ancestors of an element.
-  maxNestedTags: MAX_DEPTH - 1,
 });
 
 /** An element of a parsed document. Missing attributes and children read as empty text. */
@@ -100,9 +99,7 @@ export function decodeDocument(bytes: Uint8Array): string {
 
 /** Parses `text` and returns the document node, whose child is the root element. */
 export function parseXml(text: string): XmlElement {
-  if (text.includes('<!ENTITY')) {
-    throw createError('xmlEntityDefinitions', {});
-  }
+  assertXmlLimits(text, MAX_ELEMENT_COUNT);
   // The parser alone accepts mismatched tags and a truncated file. The declaration is removed
   // because the validator refuses blank lines above it.
   const validation = XMLValidator.validate(text.replace(DECLARATION_PATTERN, ''));
@@ -117,8 +114,6 @@ export function parseXml(text: string): XmlElement {
     return new XmlElement(parser.parse(text) as ParsedNode, text);
   } catch (error) {
     const cause = error instanceof Error ? error.message : String(error);
-    throw cause.includes('nested tags')
-      ? createError('xmlTooDeep', { limit: MAX_DEPTH })
-      : createError('malformedXml', { cause });
+    throw createError('malformedXml', { cause });
   }
 }
