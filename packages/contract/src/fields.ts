@@ -1,9 +1,17 @@
 import { isIsoDate } from '@sis/rules/dates';
-import { array, type ArraySchema, type ISchema, setLocale, string, type StringSchema } from 'yup';
+import {
+  array,
+  type ArraySchema,
+  type ISchema,
+  NumberSchema,
+  setLocale,
+  string,
+  type StringSchema,
+} from 'yup';
 
 // Schemas take their messages from the locale when they are built, so every contract module
 // imports its builders from here and never from yup.
-export { boolean, type InferType, number, object, string } from 'yup';
+export { boolean, type InferType, object, string } from 'yup';
 
 // A validation message is a code that the app translates, optionally followed by ":" and a limit.
 setLocale({
@@ -34,6 +42,14 @@ export const LANGUAGES = ['cs', 'sk', 'en'] as const;
 export type Language = (typeof LANGUAGES)[number];
 
 export const UUID_PATTERN = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
+
+/**
+ * yup's `number` with default bounds, which `.min()` and `.max()` replace. A larger number would
+ * reach PostgreSQL in exponent notation, which its integer types do not read.
+ */
+export function number(): NumberSchema {
+  return new NumberSchema().min(Number.MIN_SAFE_INTEGER).max(Number.MAX_SAFE_INTEGER);
+}
 
 // Every field is mandatory until `.optional()` or `.nullable()` says otherwise.
 
