@@ -63,6 +63,7 @@ export type TimetableNoticeCode =
   | 'unknownEncoding'
   | 'malformedXml'
   | 'malformedRow'
+  | 'nameTooLong'
   | 'noLessons'
   | 'wrongAscExport'
   | 'wrongBakalariMessage'

@@ -32,6 +32,14 @@ function appendToWorksheet(content: string): Promise<Buffer> {
   return createWorkbook((xml) => xml.replace('</sheetData>', (endTag) => content + endTag));
 }
 
+let hugeWorkbook: Buffer | undefined;
+
+/** Compresses the content only once, because that takes seconds. */
+async function createHugeWorkbook(): Promise<Buffer> {
+  hugeWorkbook ??= await appendToWorksheet(fillWith(' ', 201));
+  return Buffer.from(hugeWorkbook);
+}
+
 function createWorksheetRows(rowCount: number): string {
   const rowNumbers = Array.from({ length: rowCount }, (_, index) => index + 4);
   return rowNumbers.map((row) => `<row r="${row}"><c r="A${row}"><v>1</v></c></row>`).join('');
@@ -53,11 +61,11 @@ export const oversizedFiles = [
     ['CsvEmptyCells', 'rowOutOfRange', () => `${PEOPLE_CSV}${fillWith('\n;;;;;;;')}x`],
     ['CsvColumns', 'rowTooLong', () => `${PEOPLE_CSV}${fillWith(';')}x`],
     ['CsvCell', 'rowTooLong', () => `${PEOPLE_CSV}\n"${fillWith(`${'a '.repeat(100)}\n`)}"`],
-    ['XlsxUnpackedSize', 'unpackedTooLarge', () => appendToWorksheet(fillWith(' ', 201))],
+    ['XlsxUnpackedSize', 'unpackedTooLarge', createHugeWorkbook],
     [
       'XlsxUnderstatedSize',
       'damagedWorkbook',
-      async () => setDeclaredSize(await appendToWorksheet(fillWith(' ', 201)), 1000),
+      async () => setDeclaredSize(await createHugeWorkbook(), 1000),
     ],
     ['XlsxRows', 'tooManyRows', () => appendToWorksheet(createWorksheetRows(200_000))],
     ['XlsxDepth', 'xmlTooDeep', () => appendToWorksheet(fillWith('<a>'))],
@@ -74,6 +82,7 @@ export const oversizedFiles = [
     ['XmlEntities', 'xmlEntityDefinitions', () => `${ENTITY_DEFINITIONS}<a>&e9;</a>`],
     ['UntisRows', 'tooManyRows', () => fillWith(`${UNTIS_TEXT}\n`)],
     ['UntisColumns', 'rowTooLong', () => UNTIS_TEXT + fillWith(';')],
+    ['UntisName', 'nameTooLong', () => UNTIS_TEXT.replace('204', 'x'.repeat(255))],
     ['UntisBlankLines', 'tooManyRows', () => UNTIS_TEXT + fillWith('\n') + UNTIS_TEXT],
   ]),
 ];

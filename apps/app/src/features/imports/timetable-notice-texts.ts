@@ -27,6 +27,11 @@ export const TIMETABLE_NOTICE_TEXTS: Record<TimetableNoticeCode, Translation> = 
     sk: 'Riadok sa nedá prečítať. Exportujte súbor znova.',
     en: 'The row cannot be read. Export the file again.',
   },
+  nameTooLong: {
+    cs: 'Název „{{value}}…“ má více než {{limit}} znaků.',
+    sk: 'Názov „{{value}}…“ má viac ako {{limit}} znakov.',
+    en: 'The name “{{value}}…” is longer than {{limit}} characters.',
+  },
   noLessons: {
     cs: 'V souboru nejsou žádné umístěné hodiny.',
     sk: 'V súbore nie sú žiadne umiestnené hodiny.',

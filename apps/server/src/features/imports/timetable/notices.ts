@@ -11,6 +11,8 @@ export const { createError, createWarning } = defineImportNotices({
   malformedXml: ({ cause }: { cause: string }) =>
     `The XML is not well-formed: ${cause} Export the file again.`,
   malformedRow: ({ cause }: { cause: string }) => `The row cannot be read: ${cause}.`,
+  nameTooLong: ({ value, limit }: { value: string; limit: number }) =>
+    `The name "${value}…" is longer than ${limit} characters.`,
   noLessons: () => 'The file has no placed lessons.',
   wrongAscExport: () => `This aSc file does not hold the whole timetable. ${ASC_EXPORT_HINT}`,
   wrongBakalariMessage: ({ messageType }: { messageType: string }) =>

@@ -6,6 +6,19 @@ import { findUntisDialect, readUntisTimetable } from './readers/untis.ts';
 import { decodeDocument, parseXml } from './readers/xml.ts';
 import type { SourceTimetable } from './source-timetable.ts';
 
+/** Also keeps a name within the size of a PostgreSQL index entry. */
+const MAX_NAME_LENGTH = 254;
+
+/** Checks every text in `value`, at any depth. */
+function assertNameLengths(value: unknown): void {
+  if (typeof value === 'string' && value.length > MAX_NAME_LENGTH) {
+    throw createError('nameTooLong', { value: value.slice(0, 40), limit: MAX_NAME_LENGTH });
+  }
+  if (typeof value === 'object' && value !== null) {
+    Object.values(value).forEach(assertNameLengths);
+  }
+}
+
 function assertCardCount(xml: string): void {
   const cardPattern = /<(?:card|TimetableAtom)[\s/>]/g;
   for (let cardCount = 1; cardPattern.test(xml); cardCount += 1) {
@@ -51,5 +64,6 @@ export function readTimetable(bytes: Uint8Array): SourceTimetable {
     throw createError('noLessons', {});
   }
   assertRowCount(timetable.lessons.length);
+  assertNameLengths([timetable.periods, timetable.classes, timetable.lessons]);
   return timetable;
 }

@@ -1,4 +1,4 @@
-import { strFromU8, unzipSync } from 'fflate';
+import { strFromU8, Unzip, UnzipInflate, unzipSync } from 'fflate';
 import readXlsxFile from 'read-excel-file/universal';
 import { ImportError } from '../../import-error.ts';
 import { assertRowCount, assertXmlLimits } from '../../limits.ts';
@@ -13,6 +13,8 @@ import {
 
 const MAX_UNPACKED_MEGABYTES = 200;
 const BYTES_PER_MEGABYTE = 1024 * 1024;
+/** Deflate expands a chunk at most about a thousand times. */
+const INFLATE_CHUNK_BYTES = 8192;
 
 /** Matches the start tag of a row (`r="7"`) or a cell (`r="B7"`). */
 const ADDRESSED_TAG_PATTERN =
@@ -45,6 +47,25 @@ function assertUnpackedSize(bytes: Uint8Array): void {
   });
   if (byteCount > MAX_UNPACKED_MEGABYTES * BYTES_PER_MEGABYTE) {
     throw createError('unpackedTooLarge', { limit: MAX_UNPACKED_MEGABYTES });
+  }
+  assertDeclaredSize(bytes, byteCount);
+}
+
+/** `unzipSync` discards what exceeds the declared size, but takes the time to inflate all of it. */
+function assertDeclaredSize(bytes: Uint8Array, declaredByteCount: number): void {
+  let byteCount = 0;
+  const unzip = new Unzip((file) => {
+    file.ondata = (error, chunk) => {
+      byteCount += error ? 0 : chunk.length;
+    };
+    file.start();
+  });
+  unzip.register(UnzipInflate);
+  for (let offset = 0; offset < bytes.length; offset += INFLATE_CHUNK_BYTES) {
+    unzip.push(bytes.subarray(offset, offset + INFLATE_CHUNK_BYTES));
+    if (byteCount > declaredByteCount) {
+      throw createError('damagedWorkbook', {});
+    }
   }
 }
 

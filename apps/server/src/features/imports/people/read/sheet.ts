@@ -34,7 +34,7 @@ export function cleanCell(text: string): string {
   assertRowLength(text.length);
   return text
     .normalize('NFC')
-    .replaceAll(/\p{Cf}/gu, '')
+    .replaceAll(/[\p{Cf}\p{Surrogate}]/gu, '')
     .replaceAll(/[\s\p{Cc}]+/gu, (spaces) => (spaces.includes('\n') ? '\n' : ' '))
     .trim();
 }

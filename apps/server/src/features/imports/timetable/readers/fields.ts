@@ -14,7 +14,7 @@ export interface Field {
 export function cleanText(text: string): string {
   return text
     .normalize('NFC')
-    .replaceAll(/[\s\p{Cc}]+/gu, ' ')
+    .replaceAll(/[\s\p{Cc}\p{Surrogate}]+/gu, ' ')
     .trim();
 }
 
