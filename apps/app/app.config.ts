@@ -38,6 +38,8 @@ const config: ExpoConfig = {
       backgroundColor: '#2450C5',
     },
     blockedPermissions: [
+      'android.permission.ACCESS_WIFI_STATE',
+      'android.permission.DOWNLOAD_WITHOUT_NOTIFICATION',
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.RECORD_AUDIO',
       'android.permission.SYSTEM_ALERT_WINDOW',
@@ -58,7 +60,10 @@ const config: ExpoConfig = {
     supportsTablet: true,
     associatedDomains: [`applinks:${serverUrl.hostname}`, `webcredentials:${serverUrl.hostname}`],
     config: { usesNonExemptEncryption: false },
-    infoPlist: { CFBundleAllowMixedLocalizations: true },
+    infoPlist: {
+      CFBundleAllowMixedLocalizations: true,
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+    },
   },
   web: { output: 'single', favicon: './public/icon-192.png' },
   plugins: [

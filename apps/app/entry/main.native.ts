@@ -8,6 +8,8 @@ import { createApp } from '../src/create-app.tsx';
 import { checkAlertsInBackground } from '../src/features/notifications/alerts.ts';
 import { registerBackgroundCheck } from '../src/platform/notifications/phone.ts';
 import { phonePlatform } from '../src/platform/phone.ts';
+import { excludeStorageFromBackup } from '../src/platform/storage/phone.ts';
 
+void excludeStorageFromBackup(phonePlatform.storage);
 void registerBackgroundCheck(() => checkAlertsInBackground(phonePlatform));
 registerRootComponent(createApp(phonePlatform));

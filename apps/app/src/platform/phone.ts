@@ -7,11 +7,12 @@ import { createPhoneLinks } from './links/phone.ts';
 import { subscribeToNetwork } from './network/device.ts';
 import { phoneNotifications } from './notifications/phone.ts';
 import type { Platform } from './platform.ts';
-import { phoneStorage } from './storage/phone.ts';
+import { createPhoneStorage } from './storage/phone.ts';
 import { createPhoneTabs } from './tabs/phone.ts';
 import { phoneUpdates } from './updates/phone.ts';
 
 const serverUrl: string = Constants.expoConfig?.extra?.serverUrl;
+const tabs = createPhoneTabs();
 
 export const phonePlatform: Platform = {
   serverUrl,
@@ -19,9 +20,9 @@ export const phonePlatform: Platform = {
   createId: randomUUID,
   refreshTokenStore: phoneRefreshTokenStore,
   DateInput: PhoneDateInput,
-  storage: phoneStorage,
+  storage: createPhoneStorage(tabs),
   sharedDevice: null,
-  tabs: createPhoneTabs(),
+  tabs,
   subscribeToNetwork,
   links: createPhoneLinks(serverUrl),
   notifications: phoneNotifications,
