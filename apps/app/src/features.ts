@@ -8,7 +8,6 @@ import { classBookFeature } from './features/class-book/feature.ts';
 import { coverFeature } from './features/cover/feature.ts';
 import { excusesFeature } from './features/excuses/feature.ts';
 import { exportsFeature } from './features/exports/feature.ts';
-import { filesFeature } from './features/files/feature.ts';
 import { gradeInsightsFeature } from './features/grade-insights/feature.ts';
 import { gradesFeature } from './features/grades/feature.ts';
 import { importsFeature } from './features/imports/feature.ts';
@@ -39,7 +38,6 @@ export const features: AppFeature[] = [
   coverFeature,
   excusesFeature,
   exportsFeature,
-  filesFeature,
   gradeInsightsFeature,
   gradesFeature,
   importsFeature,

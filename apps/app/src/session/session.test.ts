@@ -113,15 +113,14 @@ describe('sign-out', () => {
     expect(await platform.storage.getAllKeys()).toEqual(['outbox/other-profile/command']);
   });
 
-  test('runs every cleanup even if one fails', async () => {
-    const { session } = await launchApp();
-    const cleanup = jest.fn();
-    session.addCleanup(() => Promise.reject(new Error('cleanup failed')));
-    session.addCleanup(cleanup);
+  test('dismisses system notifications even if deleting the downloads fails', async () => {
+    const files = { deleteLocalCopies: () => Promise.reject(new Error('unlink failed')) };
+    const { session, platform } = await launchApp({ files });
+    platform.notifications.alerts.push({ title: 'New message' });
 
     await act(() => session.signOut());
 
-    expect(cleanup).toHaveBeenCalledTimes(1);
+    expect(platform.notifications.alerts).toEqual([]);
     expect(session.getState().status).toBe('signedOut');
   });
 });

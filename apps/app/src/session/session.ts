@@ -1,27 +1,27 @@
 import type { ProfileSummary, SessionGrant } from '@sis/contract/accounts';
 import { getProfile } from '@sis/contract/profile';
 import { buildRequest } from '@sis/contract/request';
-import { HEADERS, type Input, type Output, type Route } from '@sis/contract/route';
+import type { Input, Output, Route } from '@sis/contract/route';
 import type { Platform } from '../platform/platform.ts';
+import { AccessToken, type AuthenticatedSend } from './access-token.ts';
+import { eraseSignIn } from './erase-sign-in.ts';
 import {
   type ClientRequest,
   createHttpClient,
   type RequestFailure,
   type SendRequest,
 } from './http-client.ts';
-import { hasIdleTimeoutElapsed, recordActivity, removeActivityRecord } from './idle-timeout.ts';
+import { hasIdleTimeoutElapsed, recordActivity } from './idle-timeout.ts';
 import { createObservable } from './observable.ts';
 import {
   createProfileStorage,
   type ProfileStorage,
   removeCachesExcept,
-  removeProfileData,
   type StorageArea,
 } from './profile-storage.ts';
 import { RefreshToken } from './refresh-token.ts';
 import {
   readStoredSession,
-  removeStoredSession,
   type StoredSession,
   updateStoredSession,
   writeStoredSession,
@@ -38,19 +38,17 @@ function listIds(profiles: ProfileSummary[]): string[] {
   return profiles.map(({ id }) => id);
 }
 
-/** Holds who is signed in, and signs requests with their tokens. */
+/** Holds who is signed in, and sends requests as one of their profiles. */
 export class Session {
   /** True while the latest request got no answer from the server. */
   readonly isOffline = createObservable(false);
   readonly #state = createObservable<SessionState>({ status: 'restoring' });
-  readonly #cleanups = new Set<() => unknown>();
+  readonly #accessToken = new AccessToken(() => this.#rotateTokens());
   readonly #platform: Platform;
   readonly #sendRequest: SendRequest;
   readonly #refreshToken: RefreshToken;
   /** Aborts the requests and storage writes of the current sign-in. */
   #abortController = new AbortController();
-  #accessToken: string | null = null;
-  #pendingRefresh: Promise<void> | null = null;
 
   constructor(platform: Platform) {
     this.#platform = platform;
@@ -61,6 +59,11 @@ export class Session {
   readonly getState = this.#state.getValue;
 
   readonly subscribe = this.#state.subscribe;
+
+  readonly getAccessToken = this.#accessToken.getToken;
+
+  /** Also reloads the list of profiles. */
+  readonly refreshAccessToken = this.#accessToken.renewToken;
 
   /** How this device wants to receive refresh tokens. */
   get tokenTransport(): 'body' | 'cookie' {
@@ -79,7 +82,7 @@ export class Session {
       if (state.signInId === stored?.signInId) {
         return;
       }
-      await this.#closeSignIn();
+      this.#closeSignIn();
       this.#platform.links.clearCurrentUrl();
     }
     if (stored) {
@@ -104,12 +107,12 @@ export class Session {
       lastProfileId: profileId,
     };
     if (this.getState().status === 'signedIn') {
-      await this.#closeSignIn();
+      this.#closeSignIn();
     }
     await this.#refreshToken.saveGrant(grant);
     await recordActivity(this.#platform);
     await writeStoredSession(this.#platform, stored);
-    this.#accessToken = grant.accessToken;
+    this.#accessToken.value = grant.accessToken;
     this.#platform.tabs.broadcast({ type: 'sessionChanged' });
     await this.#openProfile(stored, profileId);
   }
@@ -137,15 +140,6 @@ export class Session {
     if (state.status === 'signedIn') {
       await this.#endSession(state, { hasExpired: true });
     }
-  }
-
-  /**
-   * Runs `cleanup` in each tab whenever a sign-in ends, for any reason. It can no longer send
-   * requests. Returns the function that unregisters it.
-   */
-  addCleanup(cleanup: () => unknown): () => void {
-    this.#cleanups.add(cleanup);
-    return () => this.#cleanups.delete(cleanup);
   }
 
   /** Returns storage that is writable until the current sign-in ends. */
@@ -186,47 +180,9 @@ export class Session {
     );
   }
 
-  /**
-   * Calls `send` with the authentication headers, and once more with new ones after a 401.
-   * `signal` aborts when the sign-in ends.
-   */
-  async runAuthenticated<Result>(
-    profileId: string,
-    send: (authHeaders: Record<string, string>, signal: AbortSignal) => Promise<Result>,
-  ): Promise<Result> {
-    const { signal } = this.#abortController;
-    const sendWithToken = async (): Promise<Result> => {
-      const authorization = `Bearer ${await this.getAccessToken()}`;
-      return send({ authorization, [HEADERS.profileId]: profileId }, signal);
-    };
-    try {
-      return await sendWithToken();
-    } catch (error) {
-      const failure = error as RequestFailure;
-      if (failure.status === 401 && !signal.aborted) {
-        await this.refreshAccessToken();
-        return sendWithToken();
-      }
-      if (failure.code === 'profile_unavailable') {
-        await this.refreshAccessToken();
-      }
-      throw failure;
-    }
-  }
-
-  async getAccessToken(): Promise<string | null> {
-    if (this.#accessToken === null) {
-      await this.refreshAccessToken();
-    }
-    return this.#accessToken;
-  }
-
-  /** Also reloads the list of profiles. Concurrent callers share one request. */
-  refreshAccessToken(): Promise<void> {
-    this.#pendingRefresh ??= this.#rotateTokens().finally(() => {
-      this.#pendingRefresh = null;
-    });
-    return this.#pendingRefresh;
+  /** Calls `send` with the authentication headers and a signal that aborts when the sign-in ends. */
+  runAuthenticated<Result>(profileId: string, send: AuthenticatedSend<Result>): Promise<Result> {
+    return this.#accessToken.signRequest(profileId, this.#abortController.signal, send);
   }
 
   async #rotateTokens(): Promise<void> {
@@ -249,7 +205,7 @@ export class Session {
     if (signal.aborted || state.status !== 'signedIn') {
       throw UNAUTHENTICATED;
     }
-    this.#accessToken = accessToken;
+    this.#accessToken.value = accessToken;
     const profileIds = listIds(profiles);
     if (!profileIds.includes(state.profileId)) {
       this.#platform.links.clearCurrentUrl();
@@ -272,30 +228,19 @@ export class Session {
   }
 
   /** Stops everything that this tab does for the current sign-in. */
-  async #closeSignIn(): Promise<void> {
-    const cleanups = [...this.#cleanups];
+  #closeSignIn(): void {
     this.#abortController.abort();
     this.#abortController = new AbortController();
-    this.#accessToken = null;
+    this.#accessToken.value = null;
     this.#state.setValue({ status: 'restoring' });
-    await Promise.allSettled(cleanups.map(async (cleanup) => cleanup()));
   }
 
   async #endSession(stored: StoredSession, { hasExpired }: { hasExpired: boolean }): Promise<void> {
-    const platform = this.#platform;
-    await this.#closeSignIn();
+    this.#closeSignIn();
     try {
-      await removeStoredSession(platform, stored.signInId, async () => {
-        if (!hasExpired) {
-          platform.links.clearCurrentUrl();
-          await removeProfileData(platform, stored.knownProfileIds);
-        }
-        await removeActivityRecord(platform);
-        await this.#refreshToken.scheduleRevocation();
-      });
-      await removeCachesExcept(platform, []);
+      await eraseSignIn(this.#platform, this.#refreshToken, stored, { hasExpired });
     } finally {
-      platform.tabs.broadcast({ type: 'sessionChanged' });
+      this.#platform.tabs.broadcast({ type: 'sessionChanged' });
       this.#state.setValue({ status: 'signedOut', hasExpired });
     }
     await this.checkConnection();

@@ -46,6 +46,14 @@ describe('the background task', () => {
     expect(notifications.alerts).toEqual([]);
   });
 
+  test('deletes the downloaded files when it finds the session revoked', async () => {
+    const files = { deleteLocalCopies: jest.fn() };
+    const platform = await createSignedInPlatform(server, { notifications, files });
+    server.hasSession = false;
+    await expect(checkAlertsInBackground(platform)).rejects.toMatchObject({ status: 401 });
+    expect(files.deleteLocalCopies).toHaveBeenCalled();
+  });
+
   test('shows nothing while nobody is signed in', async () => {
     await checkAlertsInBackground(createTestPlatform(server, { notifications }));
     expect(notifications.alerts).toEqual([]);

@@ -46,16 +46,11 @@ export function usePushToken(): void {
   }, [canRegister, mutate, notifications, session]);
 }
 
-/** Raises system notifications from socket events, and clears them when the sign-in ends. */
+/** Raises system notifications from socket events. */
 export function useSystemAlerts(): void {
   const platform = usePlatform();
   const session = useSession();
   const permission = usePermission();
-
-  useEffect(
-    () => session.addCleanup(() => platform.notifications.dismissAll()),
-    [platform, session],
-  );
 
   useLiveEvents((event) => {
     if (permission !== 'granted') {
