@@ -13,9 +13,15 @@ export const authenticationFrameSchema = object({
 });
 export type AuthenticationFrame = InferType<typeof authenticationFrameSchema>;
 
+/** How far back `recentTopics` of the `ready` event reaches. */
+export const RECENT_TOPICS_WINDOW_MS = 5000;
+
 export type LiveEvent =
-  /** Every later commit will be announced, so the client now fetches what it missed. */
-  | { type: 'ready' }
+  /**
+   * Every later commit will be announced, so the client now fetches what it missed. `recentTopics`
+   * have just changed somewhere in the school. It is null if the server cannot tell.
+   */
+  | { type: 'ready'; recentTopics: readonly Topic[] | null }
   | { type: 'refetch'; topics: readonly Topic[] }
   | {
       type: 'message.new';

@@ -1,3 +1,4 @@
+import type { Dispatch } from '@reduxjs/toolkit';
 import { createApi, fakeBaseQuery } from '@reduxjs/toolkit/query/react';
 import type { Topic } from '@sis/contract/route';
 import {
@@ -8,6 +9,7 @@ import {
 } from '../session/http-client.ts';
 import type { CachedResponse, ReadCache } from './read-cache.ts';
 import type { ReadCall } from './read-call.ts';
+import { readsSlice } from './reads-slice.ts';
 
 export interface StoreServices {
   /** Sends a request as the store's profile. */
@@ -51,6 +53,11 @@ export async function fetchIntoCache(
   }
 }
 
+function getInvalidationCount(state: unknown, { topics }: ReadCall): number {
+  const { selectInvalidationCount } = readsSlice.selectors;
+  return selectInvalidationCount(state as Parameters<typeof selectInvalidationCount>[0], topics);
+}
+
 /** Generic endpoints serve every route of the contract; `useQuery` and `useMutation` type them. */
 export const api = createApi({
   baseQuery: fakeBaseQuery<RequestFailure>(),
@@ -74,6 +81,18 @@ export const api = createApi({
           return cached ? { data: { ...cached, failure } } : { error: failure };
         }
       },
+      // RTK Query ignores an invalidation of a running read, which may have read the older state.
+      async onQueryStarted(call, lifecycle): Promise<void> {
+        const { dispatch, queryFulfilled } = lifecycle;
+        const countAtStart = getInvalidationCount(lifecycle.getState(), call);
+        await Promise.allSettled([queryFulfilled]);
+        if (getInvalidationCount(lifecycle.getState(), call) !== countAtStart) {
+          await dispatch(api.util.getRunningQueryThunk('read', call));
+          void dispatch(
+            api.endpoints.read.initiate(call, { subscribe: false, forceRefetch: true }),
+          );
+        }
+      },
       providesTags: (_result, _error, { topics }) => [TOPIC_TAG, ...toTags(topics)],
     }),
     readCached: builder.query<ReadResult, ReadCall>({
@@ -83,11 +102,13 @@ export const api = createApi({
       keepUnusedDataFor: 0,
     }),
     write: builder.mutation<unknown, WriteCall>({
-      async queryFn({ request, headers }, { extra }) {
+      async queryFn({ request, headers, topics }, { dispatch, extra }) {
         try {
           return { data: await (extra as StoreServices).sendRequest(request, headers) };
         } catch (failure) {
           return { error: failure as RequestFailure };
+        } finally {
+          dispatch(readsSlice.actions.countInvalidation(topics));
         }
       },
       invalidatesTags: (_result, _error, { topics }) => toTags(topics),
@@ -95,9 +116,10 @@ export const api = createApi({
   }),
 });
 
-/** Returns the action that refetches the open reads of `topics`, or all of them. */
-export function invalidateTopics(
-  topics?: readonly Topic[],
-): ReturnType<typeof api.util.invalidateTags> {
-  return api.util.invalidateTags(topics ? toTags(topics) : [TOPIC_TAG]);
+/** Returns the thunk that refetches the open reads of `topics`, or all of them. */
+export function invalidateTopics(topics?: readonly Topic[]): (dispatch: Dispatch) => void {
+  return (dispatch) => {
+    dispatch(readsSlice.actions.countInvalidation(topics));
+    dispatch(api.util.invalidateTags(topics ? toTags(topics) : [TOPIC_TAG]));
+  };
 }

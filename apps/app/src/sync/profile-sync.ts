@@ -21,6 +21,8 @@ const MIN_RECONNECT_INTERVAL_MS = 5000;
 /** The store of one profile, and what connects it to the device's storage and the server. */
 export interface ProfileSync extends StoreServices {
   profileId: string;
+  /** Epoch milliseconds. No read of `store` started earlier. */
+  loadedAt: number;
   store: ProfileStore;
   outbox: OutboxStorage;
   sender: OutboxSender;
@@ -54,7 +56,16 @@ export async function loadProfileSync(
   for (const [key, value] of Object.entries(drafts)) {
     store.dispatch(draftsSlice.actions.setDraft({ key, json: JSON.stringify(value) }));
   }
-  return { profileId, store, outbox, sender, draftRecords, sendRequest, cache };
+  return {
+    profileId,
+    loadedAt: Date.now(),
+    store,
+    outbox,
+    sender,
+    draftRecords,
+    sendRequest,
+    cache,
+  };
 }
 
 /**

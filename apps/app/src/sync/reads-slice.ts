@@ -1,4 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { Topic } from '@sis/contract/route';
 import type { ReadCall } from './read-call.ts';
 
 /** A mounted `useQuery`. */
@@ -15,9 +16,11 @@ interface OpenRead {
 interface ReadsState {
   openReadsById: Record<string, OpenRead>;
   reconnectCount: number;
+  /** `all` counts the invalidations that name no topic. */
+  invalidationCounts: Partial<Record<Topic | 'all', number>>;
 }
 
-const initialState: ReadsState = { openReadsById: {}, reconnectCount: 0 };
+const initialState: ReadsState = { openReadsById: {}, reconnectCount: 0, invalidationCounts: {} };
 
 export const readsSlice = createSlice({
   name: 'reads',
@@ -32,5 +35,20 @@ export const readsSlice = createSlice({
     countReconnect(state) {
       state.reconnectCount += 1;
     },
+    countInvalidation(
+      { invalidationCounts },
+      { payload }: PayloadAction<readonly Topic[] | undefined>,
+    ) {
+      for (const key of payload ?? (['all'] as const)) {
+        invalidationCounts[key] = (invalidationCounts[key] ?? 0) + 1;
+      }
+    },
+  },
+  selectors: {
+    selectInvalidationCount: ({ invalidationCounts }, topics: readonly Topic[]): number =>
+      topics.reduce(
+        (sum, topic) => sum + (invalidationCounts[topic] ?? 0),
+        invalidationCounts.all ?? 0,
+      ),
   },
 });

@@ -9,6 +9,8 @@ const RECONNECT_DELAY_MS = 500;
 
 interface ListenerCallbacks {
   handlersByChannel: Record<string, (payload: string) => void>;
+  /** No notification is missed from now on. */
+  onConnected: () => void;
   /** Notifications may have been missed. */
   onConnectionLost: () => void;
 }
@@ -54,7 +56,7 @@ export class ChannelListener {
   }
 
   async #listenUntilBroken(onListening: () => void): Promise<void> {
-    const { handlersByChannel, onConnectionLost } = this.#callbacks;
+    const { handlersByChannel, onConnected, onConnectionLost } = this.#callbacks;
     const client = new pg.Client(this.#clientConfig);
     const errorController = new AbortController();
     const signal = AbortSignal.any([this.#stopController.signal, errorController.signal]);
@@ -67,6 +69,7 @@ export class ChannelListener {
         await client.query(`listen ${pg.escapeIdentifier(channel)}`);
       }
       this.isListening = true;
+      onConnected();
       onListening();
       for (;;) {
         await sleep(HEARTBEAT_INTERVAL_MS, undefined, { signal });

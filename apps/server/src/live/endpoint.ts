@@ -85,6 +85,7 @@ export async function registerLiveEndpoint(
       [EVENT_CHANNEL]: (payload) => hub.deliverEvent(JSON.parse(payload)),
       access_changed: (accountId) => hub.closeRevokedSockets(accountId),
     },
+    onConnected: () => hub.recentTopics.startRecording(),
     onConnectionLost: () =>
       server.websocketServer.clients.forEach((socket) => socket.close(TRY_AGAIN_CLOSE_CODE)),
   });
@@ -117,7 +118,8 @@ export async function registerLiveEndpoint(
       } else if (socket.readyState === socket.OPEN) {
         hub.addSubscriber(subscriber);
         startPinging(socket);
-        socket.send(JSON.stringify({ type: 'ready' } satisfies LiveEvent));
+        const recentTopics = hub.recentTopics.listTopics(subscriber.schoolId);
+        socket.send(JSON.stringify({ type: 'ready', recentTopics } satisfies LiveEvent));
       }
     },
   );

@@ -1,4 +1,5 @@
 import type { LiveEvent } from '@sis/contract/live';
+import type { Topic } from '@sis/contract/route';
 import { sql } from 'kysely';
 import { getSystemDatabase } from '../access/system-database.ts';
 import type { Database } from '../db/tables.ts';
@@ -18,6 +19,8 @@ export interface DeliveryContext extends Services {
 /** One kind of live event. Each process that has sockets of the school resolves it on arrival. */
 export interface EventSource<Payload> {
   name: string;
+  /** The topics that a client must read again if it missed the event. */
+  listTopics(payload: Payload): readonly Topic[];
   /** Returns the event and who may receive it now, or null if nobody. */
   resolveDelivery(payload: Payload, context: DeliveryContext): Promise<Delivery | null>;
 }

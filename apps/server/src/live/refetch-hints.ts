@@ -16,6 +16,7 @@ interface RefetchHint {
 
 export const refetchHintSource: EventSource<RefetchHint> = {
   name: 'refetch',
+  listTopics: ({ topics }) => topics,
   async resolveDelivery({ topics, audience, date }, { db, schoolId }) {
     return {
       userIds: await resolveAudience(db, schoolId, date, audience),

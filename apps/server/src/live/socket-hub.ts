@@ -4,6 +4,7 @@ import type { AccessClaims } from '../http/access-token.ts';
 import type { Services } from '../services.ts';
 import { listLiveProfiles } from '../system/live/socket-access.ts';
 import type { EventEnvelope, EventSource } from './event-source.ts';
+import { RecentTopics } from './recent-topics.ts';
 
 /** The client reconnects and fetches what it missed. */
 export const TRY_AGAIN_CLOSE_CODE = 1013;
@@ -24,6 +25,7 @@ interface SchoolSubscribers {
 
 /** The authenticated sockets of this process. */
 export class SocketHub {
+  readonly recentTopics = new RecentTopics();
   readonly #services: Services;
   readonly #sourcesByName: Map<string, EventSource<unknown>>;
   readonly #logError: (error: unknown) => void;
@@ -52,6 +54,7 @@ export class SocketHub {
   deliverEvent({ sourceName, schoolId, payload }: EventEnvelope): void {
     const school = this.#schools.get(schoolId);
     const source = this.#sourcesByName.get(sourceName);
+    this.recentTopics.recordChange(schoolId, source?.listTopics(payload) ?? []);
     if (!source || !school?.subscribers.size) {
       return;
     }

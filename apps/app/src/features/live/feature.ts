@@ -1,3 +1,4 @@
+import { RECENT_TOPICS_WINDOW_MS } from '@sis/contract/live';
 import type { Topic } from '@sis/contract/route';
 import { useEffect, useRef } from 'react';
 import { AppState } from 'react-native';
@@ -5,6 +6,7 @@ import { usePlatform } from '../../platform/platform.ts';
 import { useSession } from '../../session/session-context.ts';
 import type { AppFeature } from '../../shell/feature.ts';
 import { useProfile } from '../../shell/profile-context.ts';
+import { useProfileSync } from '../../sync/profile-sync.ts';
 import { useRefetchTopics } from '../../sync/use-query.ts';
 import { LiveConnection } from './live-connection.ts';
 import { useLiveEvents } from './live-events.ts';
@@ -37,12 +39,15 @@ function useLiveConnection(): void {
 
 function LiveUpdates(): null {
   const refetchTopics = useRefetchTopics();
+  const { loadedAt } = useProfileSync();
   const hintedTopics = useRef<Topic[]>([]);
   useLiveConnection();
 
   useLiveEvents((event) => {
     if (event.type === 'ready') {
-      void refetchTopics();
+      // Just after launch, only `recentTopics` can have changed since the first reads.
+      const isJustLaunched = Math.abs(Date.now() - loadedAt) < RECENT_TOPICS_WINDOW_MS;
+      void refetchTopics(isJustLaunched && event.recentTopics ? event.recentTopics : undefined);
     }
     if (event.type === 'refetch') {
       if (hintedTopics.current.length === 0) {

@@ -1,5 +1,5 @@
 import { countUnreadMessages } from '@sis/contract/messages';
-import { type ReactNode, useRef } from 'react';
+import type { ReactNode } from 'react';
 import { useQuery, useRefetchTopics } from '../../sync/use-query.ts';
 import { CountBadge } from '../../ui/badge.tsx';
 import { useLiveEvents } from '../live/live-events.ts';
@@ -11,19 +11,9 @@ export function UnreadBadge(): ReactNode {
 /** Keeps the list and the badge current. A burst of messages causes one refetch at a time. */
 export function MessageUpdates(): null {
   const refetchTopics = useRefetchTopics();
-  const isRefetchScheduled = useRef(false);
-
-  async function scheduleRefetch(): Promise<void> {
-    isRefetchScheduled.current = true;
-    // Waits for running requests, which may have read the state before the message.
-    await refetchTopics([]);
-    isRefetchScheduled.current = false;
-    await refetchTopics(['messages']);
-  }
-
   useLiveEvents((event) => {
-    if (event.type === 'message.new' && !isRefetchScheduled.current) {
-      void scheduleRefetch();
+    if (event.type === 'message.new') {
+      void refetchTopics(['messages']);
     }
   });
   return null;

@@ -5,6 +5,7 @@ import type { EventSource } from '../../live/event-source.ts';
 /** Sends a message to those who may read it at the moment of delivery. */
 export const newMessageSource: EventSource<{ messageId: string }> = {
   name: 'message',
+  listTopics: () => ['messages'],
   async resolveDelivery({ messageId }, { db, schoolId }) {
     const row = await getSystemDatabase(db)
       .selectFrom('message')
