@@ -1,6 +1,6 @@
 import type { Role } from '@sis/contract/route';
 import type { IsoDate } from '@sis/rules/dates';
-import { sql } from 'kysely';
+import { type RawBuilder, sql } from 'kysely';
 import { getSystemDatabase } from '../../access/system-database.ts';
 import type { Database } from '../../db/tables.ts';
 
@@ -18,6 +18,52 @@ export interface Audience {
   roles?: readonly Role[];
 }
 
+/**
+ * Selects the users of each of `audiences`, by the relationships that hold on `date`. Its columns
+ * are `index` (into `audiences`), `user_id` and `family_student_id`, the student whose family the
+ * user was named as. A user has one row for each way in which the audience names them.
+ */
+export function selectAudienceMembers(
+  schoolId: string,
+  date: IsoDate,
+  audiences: readonly Audience[],
+): RawBuilder<unknown> {
+  const targets = audiences.flatMap((audience, index) =>
+    Object.entries<readonly string[] | undefined>({ ...audience }).flatMap(([field, values = []]) =>
+      values.map((value) => ({ index, field, [field === 'roles' ? 'role' : 'id']: value })),
+    ),
+  );
+  const isValid = sql`${date}::date between valid_from and coalesce(valid_to, 'infinity')`;
+  return sql`
+    select target.index, member.id as user_id,
+      case when target.field in ('familiesOf', 'parentsOf') then target.id end as family_student_id
+    from json_to_recordset(${JSON.stringify(targets)})
+      target (index int, field text, id uuid, role sis.role)
+    cross join unnest(array(
+      select target.id where target.field in ('userIds', 'familiesOf')
+      union all
+      select parent_id from sis.parent_link
+      where target.field in ('familiesOf', 'parentsOf')
+        and school_id = ${schoolId} and student_id = target.id and ${isValid}
+        and not exists (
+          select from sis.parent_view_withdrawal
+          where school_id = ${schoolId} and student_id = target.id)
+      union all
+      select class_teacher_id from sis.enrollment
+      join sis.class on class.school_id = enrollment.school_id and class.id = enrollment.class_id
+      where target.field = 'classTeachersOf'
+        and enrollment.school_id = ${schoolId} and student_id = target.id and ${isValid}
+      union all
+      select teacher_id from sis.course_teacher
+      where target.field = 'teachersOf'
+        and school_id = ${schoolId} and course_id = target.id and ${isValid}
+      union all
+      select id from sis.user
+      where target.field = 'roles' and school_id = ${schoolId} and role = target.role
+    )) member (id)
+    where (select status <> 'removed' from sis.user where school_id = ${schoolId} and id = member.id)`;
+}
+
 /** Lists the ids of the users in `audience`, by the relationships that hold on `date`. */
 export async function resolveAudience(
   db: Database,
@@ -25,35 +71,8 @@ export async function resolveAudience(
   date: IsoDate,
   audience: Audience,
 ): Promise<string[]> {
-  const {
-    userIds = [],
-    familiesOf = [],
-    parentsOf = [],
-    classTeachersOf = [],
-    teachersOf = [],
-    roles = [],
-  } = audience;
-  const isValid = sql`${date}::date between valid_from and coalesce(valid_to, 'infinity')`;
-  const { rows } = await sql<{ id: string }>`
-    select id from sis.user
-    where school_id = ${schoolId} and status <> 'removed' and id = any(array(
-      select unnest(${[...userIds, ...familiesOf]}::uuid[])
-      union all
-      select parent_id from sis.parent_link link
-      where school_id = ${schoolId} and student_id = any(${[...familiesOf, ...parentsOf]}) and ${isValid}
-        and not exists (
-          select from sis.parent_view_withdrawal withdrawal
-          where withdrawal.school_id = link.school_id and withdrawal.student_id = link.student_id)
-      union all
-      select class_teacher_id from sis.enrollment
-      join sis.class on class.school_id = enrollment.school_id and class.id = enrollment.class_id
-      where enrollment.school_id = ${schoolId} and student_id = any(${classTeachersOf}) and ${isValid}
-      union all
-      select teacher_id from sis.course_teacher
-      where school_id = ${schoolId} and course_id = any(${teachersOf}) and ${isValid}
-      union all
-      select id from sis.user
-      where ${roles.length > 0} and school_id = ${schoolId} and role = any(${roles})
-    ))`.execute(getSystemDatabase(db));
-  return rows.map(({ id }) => id);
+  const members = selectAudienceMembers(schoolId, date, [audience]);
+  const { rows } = await sql<{ userId: string }>`
+    select distinct user_id from (${members}) member`.execute(getSystemDatabase(db));
+  return rows.map(({ userId }) => userId);
 }
