@@ -21,6 +21,7 @@ const MESSAGE_ERRORS = {
   conversation_read_only: 403,
   group_too_large: 422,
   audience_empty: 422,
+  no_report_reviewer: 422,
 } as const;
 export type MessageErrorCode = keyof typeof MESSAGE_ERRORS;
 export const createMessageError = defineErrors(MESSAGE_ERRORS);

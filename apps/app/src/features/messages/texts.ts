@@ -250,6 +250,11 @@ export const useMessageTexts = defineTexts('messages', {
 });
 
 addErrorTexts<MessageErrorCode>({
+  no_report_reviewer: {
+    cs: 'Zprávu napsal jediný člen vedení školy, takže ji nemá kdo posoudit. Obraťte se na třídního učitele nebo zřizovatele školy.',
+    sk: 'Správu napísal jediný člen vedenia školy, takže ju nemá kto posúdiť. Obráťte sa na triedneho učiteľa alebo zriaďovateľa školy.',
+    en: "The only member of management wrote this message, so nobody can review it. Turn to the class teacher or the school's founding authority.",
+  },
   recipient_not_allowed: {
     cs: 'Některému z vybraných lidí nemůžete psát.',
     sk: 'Niektorému z vybraných ľudí nemôžete písať.',

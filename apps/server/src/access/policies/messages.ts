@@ -1,7 +1,7 @@
 import { isStaffRole } from '@sis/contract/route';
 import { type RawBuilder, sql } from 'kysely';
 import type { Actor } from '../actor.ts';
-import type { Policies, Predicate } from '../policy.ts';
+import type { Grants, Policies, Predicate } from '../policy.ts';
 import {
   allOf,
   anyOf,
@@ -109,6 +109,22 @@ const isOwnChat = allOf<'createdBy' | 'kind'>(
   (row) => sql`${row('kind')} <> 'announcement'`,
 );
 
+/** True if `userId`, or another profile of the same account, sent `messageId`. */
+export function isMessageAuthor(schoolId: string, userId: Sql, messageId: Sql): Sql {
+  return sql`exists (
+    select from sis.message authored
+    join sis.user author on author.id = authored.sender_id
+    join sis.user profile on profile.id = ${userId}
+    where authored.school_id = ${schoolId} and authored.id = ${messageId}
+      and (author.id = profile.id or author.auth_id = profile.auth_id))`;
+}
+
+// Even without the reporter's name, a report about a direct message would identify them.
+const reportReviewers: Grants<'messageId'> = {
+  admin: (row, { schoolId, userId }) =>
+    sql`not ${isMessageAuthor(schoolId, sql`${userId}`, row('messageId'))}`,
+};
+
 function limitEveryRoleTo<const Columns>(columns: Columns): Record<Actor['role'], Columns> {
   return { admin: columns, teacher: columns, student: columns, parent: columns };
 }
@@ -153,7 +169,7 @@ export const messagePolicies = {
     ),
   },
   messageReport: {
-    select: { ...grantToEveryRole(isActor('reportedBy')), admin: wholeSchool },
+    select: { ...grantToEveryRole(isActor('reportedBy')), ...reportReviewers },
     insert: grantToEveryRole(
       allOf<'reportedBy' | 'messageId'>(
         isActor('reportedBy'),
@@ -165,13 +181,13 @@ export const messagePolicies = {
         }),
       ),
     ),
-    update: { admin: wholeSchool },
+    update: reportReviewers,
     delete: {},
     updatableColumns: { admin: ['resolvedAt'] },
   },
   namedParticipant: { ...NO_WRITES, select: participantReaders },
   namedMessage: { ...NO_WRITES, select: messageReaders },
-  reportedMessage: { ...NO_WRITES, select: { admin: wholeSchool } },
+  reportedMessage: { ...NO_WRITES, select: reportReviewers },
   contact: { ...NO_WRITES, select: grantToEveryRole((row, actor) => isContact(row('id'), actor)) },
   classMember: {
     ...NO_WRITES,

@@ -105,7 +105,7 @@ select message.*, (select display_name from sis.user where id = sender_id) as se
 from sis.message;
 
 create view sis.reported_message as
-select report.school_id, report.id, reason, reported_at, resolved_at, body,
+select report.school_id, report.id, message_id, reason, reported_at, resolved_at, body,
   message.created_at as sent_at, sender.display_name as sender_name, sender.role as sender_role,
   reporter.display_name as reporter_name
 from sis.message_report report

@@ -1,5 +1,5 @@
 import { type Contact, createMessageError, listContacts } from '@sis/contract/messages';
-import { sortByName, sortByText } from '@sis/rules/names';
+import { formatRosterName, sortByText } from '@sis/rules/names';
 import { isAnyOf, isRowValidOn } from '../../db/expressions.ts';
 import type { Database } from '../../db/tables.ts';
 import { defineHandler } from '../../http/handler.ts';
@@ -95,8 +95,14 @@ export const listContactsHandler = defineHandler(listContacts, async (_input, co
       classTeacherId ? [{ userId: classTeacherId, classId: id }] : [],
     ),
   ];
+  // Staff get thousands of people, so each sort key is built once rather than for each comparison.
+  const sortedPeople = sortByText(
+    people.map((person) => ({ person, sortKey: formatRosterName(person) })),
+    ({ sortKey }) => sortKey,
+    actor.country,
+  ).map(({ person }) => person);
   return {
-    contacts: addClassDetails(sortByName(people, actor.country), memberships),
+    contacts: addClassDetails(sortedPeople, memberships),
     classes: sortByText(classes, ({ name }) => name, actor.country),
   };
 });

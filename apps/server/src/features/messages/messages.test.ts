@@ -234,6 +234,51 @@ describe('reports', () => {
   });
 });
 
+describe("a report about an admin's message", () => {
+  const listReports = async (user) =>
+    (await actAs(user).call(listMessageReports, { state: 'open' })).reports;
+
+  async function reportMessageFrom(sender) {
+    const messenger = actAs(sender);
+    const { id } = await messenger.sendMessage(await messenger.openDirect(school.jan), 'Urážka');
+    await jan.call(reportMessage, { messageId: id, reason: '' });
+  }
+
+  test('is listed only for the other admins', async () => {
+    const deputy = await school.createUser('admin', 'Iva', 'Malá');
+    await reportMessageFrom(school.admin);
+    expect(await listReports(school.admin)).toEqual([]);
+    expect(await listReports(deputy)).toMatchObject([{ reporterName: 'Jan Chalupa' }]);
+  });
+
+  test('notifies only the other admins', async () => {
+    const deputy = await school.createUser('admin', 'Iva', 'Malá');
+    await reportMessageFrom(school.admin);
+    expect(await listUnreadNotifications(school.admin)).toEqual([]);
+    expect(await listUnreadNotifications(deputy)).toHaveLength(1);
+  });
+
+  test('is resolved only by another admin', async () => {
+    const deputy = await school.createUser('admin', 'Iva', 'Malá');
+    await reportMessageFrom(school.admin);
+    const input = { reportId: (await listReports(deputy))[0].id, state: 'resolved' };
+    await expect(actAs(school.admin).call(setReportState, input)).rejects.toThrow('not_found');
+    await expect(actAs(deputy).call(setReportState, input)).resolves.toEqual({});
+  });
+
+  test('is hidden from an admin who sent the message as a teacher', async () => {
+    const { email } = school.mathTeacher;
+    const deputy = await school.createUser('admin', 'Iva', 'Malá', { email });
+    await reportMessageFrom(school.mathTeacher);
+    expect(await listReports(deputy)).toEqual([]);
+    expect(await listReports(school.admin)).toHaveLength(1);
+  });
+
+  test('is refused in a school with no other admin', async () => {
+    await expect(reportMessageFrom(school.admin)).rejects.toThrow('no_report_reviewer');
+  });
+});
+
 describe("deleting a removed user's messages", () => {
   test("keeps other people's messages", async () => {
     const { id } = await eva.sendMessage(group, 'Od Evy');

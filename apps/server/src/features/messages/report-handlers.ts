@@ -1,6 +1,8 @@
+import { createMessageError } from '@sis/contract/messages';
 import { listMessageReports, reportMessage, setReportState } from '@sis/contract/messages-reports';
 import { defineHandler } from '../../http/handler.ts';
 import { publishRefetchHint } from '../../live/refetch-hints.ts';
+import { listReportReviewerIds } from '../../system/messages/report-reviewers.ts';
 import { createNotifications } from '../notifications/create-notifications.ts';
 
 const PAGE_SIZE = 30;
@@ -15,6 +17,10 @@ const reportMessageHandler = defineHandler(
       .where('id', '=', messageId)
       .where('senderId', '<>', actor.userId)
       .executeTakeFirstOrThrow();
+    const userIds = await listReportReviewerIds(db, actor.schoolId, messageId);
+    if (userIds.length === 0) {
+      throw createMessageError('no_report_reviewer');
+    }
     const newReport = await db
       .insertInto('messageReport')
       .values({
@@ -28,8 +34,8 @@ const reportMessageHandler = defineHandler(
       .returning('id')
       .executeTakeFirst();
     if (newReport) {
-      await createNotifications(context, { roles: ['admin'] }, { kind: 'messageReported' });
-      await publishRefetchHint(context, ['messages'], { roles: ['admin'] });
+      await createNotifications(context, { userIds }, { kind: 'messageReported' });
+      await publishRefetchHint(context, ['messages'], { userIds });
     }
     return {};
   },
