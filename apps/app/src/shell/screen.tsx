@@ -3,9 +3,12 @@ import { type ReactNode, useState } from 'react';
 import { KeyboardAvoidingView, RefreshControl, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { OutboxBanner } from '../features/outbox/outbox-banner.tsx';
+import { UpdateBanner } from '../features/updates/update-banner.tsx';
 import { OfflineBanner } from '../sync/offline-banner.tsx';
 import { useRefetchTopics } from '../sync/use-query.ts';
+import { Button } from '../ui/button.tsx';
 import { defineStyles, useIsWideLayout } from '../ui/theme.ts';
+import { FooterLockContext } from './footer-lock.ts';
 import { ScreenHeader, type ScreenHeaderProps } from './screen-header.tsx';
 import { isTabName } from './tabs.ts';
 
@@ -44,7 +47,10 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const isWideLayout = useIsWideLayout();
   const pullToRefresh = usePullToRefresh();
-  const hasTabBar = isTabName(useRoute().name) && !isWideLayout;
+  const [[footerLockLabel], updateFooterLockLabels] = useState<string[]>([]);
+  const content = <FooterLockContext value={updateFooterLockLabels}>{children}</FooterLockContext>;
+  const isTab = isTabName(useRoute().name);
+  const hasTabBar = isTab && !isWideLayout;
   const bottomInset = hasTabBar ? 0 : insets.bottom;
   const contentInset = footer ? 0 : bottomInset;
   const column = [
@@ -69,6 +75,7 @@ export function Screen({
         <ScreenHeader {...headerProps} />
         <OfflineBanner />
         <OutboxBanner />
+        {isTab && <UpdateBanner />}
       </View>
       {isScrollable ? (
         <ScrollView
@@ -76,16 +83,22 @@ export function Screen({
           refreshControl={<RefreshControl {...pullToRefresh} />}
           contentContainerStyle={[column, { paddingBottom: contentInset + 24 }]}
         >
-          {children}
+          {content}
         </ScrollView>
       ) : (
         <View style={[column, styles.fixedContent, { paddingBottom: contentInset }]}>
-          {children}
+          {content}
         </View>
       )}
       {Boolean(footer) && (
         <View style={[styles.footer, { paddingBottom: bottomInset }]}>
-          <View style={[column, styles.footerRow]}>{footer}</View>
+          <View style={[column, styles.footerRow]}>
+            {footerLockLabel ? (
+              <Button disabled flex={1} label={footerLockLabel} onPress={() => {}} />
+            ) : (
+              footer
+            )}
+          </View>
         </View>
       )}
     </KeyboardAvoidingView>

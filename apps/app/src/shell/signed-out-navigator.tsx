@@ -1,6 +1,9 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { type ReactNode, useState } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { BackgroundUpdateCheck } from '../features/updates/background-update-check.ts';
+import { UpdateBanner } from '../features/updates/update-banner.tsx';
 import { usePlatform } from '../platform/platform.ts';
 import { listScreens, useFeatures } from './feature.ts';
 import { createLinking, getScreenPaths } from './linking.ts';
@@ -12,6 +15,7 @@ const Stack = createNativeStackNavigator();
 
 export function SignedOutNavigator(): ReactNode {
   const { links } = usePlatform();
+  const insets = useSafeAreaInsets();
   const screens = listScreens(useFeatures(), null);
   const [linking] = useState(() =>
     createLinking(links, {
@@ -26,6 +30,8 @@ export function SignedOutNavigator(): ReactNode {
           <Stack.Screen key={name} name={name} component={component} />
         ))}
       </Stack.Navigator>
+      <BackgroundUpdateCheck />
+      <UpdateBanner style={{ margin: 12, marginBottom: insets.bottom + 12 }} />
     </NavigationContainer>
   );
 }

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import { type ComponentType, type ReactNode, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ListCard } from '../ui/card.tsx';
@@ -12,7 +12,7 @@ import { defineStyles, TOUCH_TARGET, useIsWideLayout } from '../ui/theme.ts';
 import { Touchable } from '../ui/touchable.tsx';
 import { createNavigateAction } from './navigation.ts';
 import { TAB_ICONS, type TabName, useTabTexts } from './tabs.ts';
-import { useTabScreens } from './use-tab-screens.ts';
+import { type TabScreen, useTabScreens } from './use-tab-screens.ts';
 
 /** Six labels fit a 360 px phone. A role with more tabs gets four of them and "More". */
 const MAX_TAB_COUNT = 6;
@@ -23,10 +23,11 @@ interface TabButtonProps {
   icon: IconComponent;
   isSelected: boolean;
   onPress: () => void;
-  Badge?: ComponentType;
+  /** The tabs that the button leads to, whose badges it shows. */
+  tabs: TabScreen[];
 }
 
-function TabButton({ label, icon, isSelected, onPress, Badge }: TabButtonProps): ReactNode {
+function TabButton({ label, icon, isSelected, onPress, tabs }: TabButtonProps): ReactNode {
   const styles = useStyles();
   const color = isSelected ? 'primary' : 'muted';
   return (
@@ -40,7 +41,9 @@ function TabButton({ label, icon, isSelected, onPress, Badge }: TabButtonProps):
       >
         {label}
       </Text>
-      <View style={styles.badge}>{Badge && <Badge />}</View>
+      <View style={styles.badge}>
+        {tabs.map(({ name, TabBadge }) => TabBadge && <TabBadge key={name} />)}
+      </View>
     </Touchable>
   );
 }
@@ -71,20 +74,21 @@ export function TabBar({ activeTabName }: { activeTabName: string | undefined })
       style={[styles.bar, { paddingBottom: insets.bottom }]}
     >
       <View role="tablist" style={styles.tabList}>
-        {tabs.slice(0, visibleCount).map(({ name, TabBadge }) => (
+        {tabs.slice(0, visibleCount).map((tab) => (
           <TabButton
-            key={name}
-            label={t(name)}
-            icon={TAB_ICONS[name]}
-            Badge={TabBadge}
-            isSelected={name === activeTabName}
-            onPress={() => openTab(name)}
+            key={tab.name}
+            label={t(tab.name)}
+            icon={TAB_ICONS[tab.name]}
+            tabs={[tab]}
+            isSelected={tab.name === activeTabName}
+            onPress={() => openTab(tab.name)}
           />
         ))}
         {overflowTabs.length > 0 && (
           <TabButton
             label={t('more')}
             icon={Ellipsis}
+            tabs={overflowTabs}
             isSelected={overflowTabs.some(({ name }) => name === activeTabName)}
             onPress={() => setIsMoreOpen(true)}
           />
@@ -123,5 +127,5 @@ const useStyles = defineStyles(({ colors }) => ({
   },
   label: { fontSize: 10.5 },
   selectedLabel: { fontWeight: '600' },
-  badge: { position: 'absolute', top: 4, left: '54%' },
+  badge: { position: 'absolute', top: 4, left: '54%', flexDirection: 'row', gap: 2 },
 }));

@@ -9,6 +9,7 @@ import { getErrorMessage } from '../../i18n/error-texts.ts';
 import type { FileSource, PickedFile } from '../../platform/files/types.ts';
 import { usePlatform } from '../../platform/platform.ts';
 import type { RequestFailure } from '../../session/http-client.ts';
+import { useFooterLock } from '../../shell/footer-lock.ts';
 import { Button, IconButton } from '../../ui/button.tsx';
 import { FieldFrame, type FieldProps } from '../../ui/field.tsx';
 import { FormError } from '../../ui/form.tsx';
@@ -24,12 +25,11 @@ const SOURCE_ICONS = { document: Paperclip, photoLibrary: Image, camera: Camera 
 interface FileUploaderProps {
   /** A failed request that it throws is shown under the buttons. */
   onUploaded: (file: StoredFile) => unknown;
-  /** Lets a form wait for the upload before it is saved. */
   onBusyChange?: (isBusy: boolean) => void;
   variant?: 'solid' | 'soft';
 }
 
-/** Buttons that pick a file or a photo and upload it with progress. */
+/** Buttons that pick a file or a photo and upload it with progress. The screen's footer waits. */
 export function FileUploader({
   onUploaded,
   onBusyChange,
@@ -42,6 +42,7 @@ export function FileUploader({
   const [activeFile, setActiveFile] = useState<PickedFile>();
   // Keeps the file for a retry, because a photo from the camera cannot be picked again.
   const [failure, setFailure] = useState<{ message: string; retryFile?: PickedFile }>();
+  useFooterLock(activeFile ? t('waitingForUpload') : null);
 
   async function uploadPickedFile(file: PickedFile): Promise<void> {
     setFailure(undefined);

@@ -11,6 +11,11 @@ export const useFileTexts = defineTexts('files', {
     sk: 'Nahráva sa… {{percent}} %',
     en: 'Uploading… {{percent}}%',
   },
+  waitingForUpload: {
+    cs: 'Čeká se na nahrání souboru',
+    sk: 'Čaká sa na nahratie súboru',
+    en: 'Waiting for the upload',
+  },
   cancelUpload: { cs: 'Zrušit nahrávání', sk: 'Zrušiť nahrávanie', en: 'Cancel the upload' },
   downloading: { cs: 'Stahování', sk: 'Sťahuje sa', en: 'Downloading' },
   download: { cs: 'Stáhnout {{name}}', sk: 'Stiahnuť {{name}}', en: 'Download {{name}}' },

@@ -1,5 +1,6 @@
 import { ROLES } from '@sis/contract/route';
 import type { AppFeature } from '../../shell/feature.ts';
+import { UpdateDot } from '../updates/update-dot.tsx';
 import { SettingsScreen } from './settings-screen.tsx';
 
 declare module '../../shell/navigation.ts' {
@@ -9,5 +10,13 @@ declare module '../../shell/navigation.ts' {
 }
 
 export const settingsFeature: AppFeature = {
-  screens: [{ name: 'Settings', path: 'settings', access: ROLES, component: SettingsScreen }],
+  screens: [
+    {
+      name: 'Settings',
+      path: 'settings',
+      access: ROLES,
+      component: SettingsScreen,
+      TabBadge: UpdateDot,
+    },
+  ],
 };

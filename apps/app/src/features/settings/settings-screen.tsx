@@ -5,7 +5,6 @@ import { defineTexts } from '../../i18n/define-texts.ts';
 import { useLanguage } from '../../i18n/i18n.ts';
 import { LANGUAGE_OPTIONS } from '../../i18n/language-options.ts';
 import { useSignOut } from '../../session/use-sign-out.ts';
-import { useFeatures } from '../../shell/feature.ts';
 import { useProfile } from '../../shell/profile-context.ts';
 import { ProfileSwitcher } from '../../shell/profile-switcher.tsx';
 import { Screen } from '../../shell/screen.tsx';
@@ -13,9 +12,10 @@ import { useTabTexts } from '../../shell/tabs.ts';
 import { useShellTexts } from '../../shell/texts.ts';
 import { useMutation } from '../../sync/use-mutation.ts';
 import { Button } from '../../ui/button.tsx';
-import { Card, ListCard, Section } from '../../ui/card.tsx';
+import { Card, Section } from '../../ui/card.tsx';
 import { SegmentedControl } from '../../ui/segmented-control.tsx';
 import { showErrorToast } from '../../ui/toast.tsx';
+import { FeatureRows } from './feature-rows.tsx';
 
 const useTexts = defineTexts('settings', {
   language: { cs: 'Jazyk', sk: 'Jazyk', en: 'Language' },
@@ -29,9 +29,6 @@ export function SettingsScreen(): ReactNode {
   const language = useLanguage();
   const languageMutation = useMutation(setLanguage);
   const signOut = useSignOut();
-  const featureRows = useFeatures().flatMap(({ SettingsRow }, index) =>
-    SettingsRow ? [<SettingsRow key={index} />] : [],
-  );
 
   return (
     <Screen title={tabTexts('Settings')}>
@@ -50,7 +47,7 @@ export function SettingsScreen(): ReactNode {
           }
         />
       </Section>
-      {featureRows.length > 0 && <ListCard>{featureRows}</ListCard>}
+      <FeatureRows />
       <Button
         variant="soft"
         tone="danger"

@@ -1,15 +1,12 @@
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
-import { showToast } from '../../ui/toast.tsx';
-import { useUpdateTexts } from './texts.ts';
 import { useUpdateMonitor } from './update-monitor.ts';
 
 const CHECK_INTERVAL_MS = 60 * 60_000;
 
-/** Checks at start, on return to the foreground and hourly, and announces a downloaded version. */
+/** Checks at start, on return to the foreground and hourly. */
 export function BackgroundUpdateCheck(): null {
-  const t = useUpdateTexts();
-  const { status, checkForUpdate } = useUpdateMonitor();
+  const { checkForUpdate } = useUpdateMonitor();
 
   useEffect(() => {
     void checkForUpdate();
@@ -24,12 +21,6 @@ export function BackgroundUpdateCheck(): null {
       subscription.remove();
     };
   }, [checkForUpdate]);
-
-  useEffect(() => {
-    if (status === 'ready') {
-      showToast(t('readyToast'), 'info');
-    }
-  }, [status, t]);
 
   return null;
 }

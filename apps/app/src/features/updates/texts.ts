@@ -30,11 +30,8 @@ export const useUpdateTexts = defineTexts('updates', {
     en: 'The check failed. Check your connection.',
   },
   readyBadge: { cs: 'Nová verze', sk: 'Nová verzia', en: 'New version' },
-  readyToast: {
-    cs: 'Nová verze je stažená. Použít ji můžete v Nastavení.',
-    sk: 'Nová verzia je stiahnutá. Použiť ju môžete v Nastaveniach.',
-    en: 'A new version is downloaded. You can apply it in Settings.',
-  },
+  restartShort: { cs: 'Restartovat', sk: 'Reštartovať', en: 'Restart' },
+  later: { cs: 'Později', sk: 'Neskôr', en: 'Later' },
   checkNow: { cs: 'Zkontrolovat nyní', sk: 'Skontrolovať teraz', en: 'Check now' },
   restart: { cs: 'Restartovat a použít', sk: 'Reštartovať a použiť', en: 'Restart to apply' },
   explanation: {

@@ -8,6 +8,8 @@ export type UpdateStatus = 'unchecked' | 'checking' | 'upToDate' | 'ready' | 'fa
 /** Shares one update check, and its result, among the screens and profiles of the running app. */
 class UpdateMonitor {
   readonly status = createObservable<UpdateStatus>('unchecked');
+  /** True once the user has closed the banner. Settings still offers the restart. */
+  readonly isPostponed = createObservable(false);
   readonly #updates: AppUpdates;
 
   constructor(updates: AppUpdates) {
@@ -39,4 +41,14 @@ function getMonitor(updates: AppUpdates): UpdateMonitor {
 export function useUpdateMonitor(): { status: UpdateStatus; checkForUpdate: () => Promise<void> } {
   const { status, checkForUpdate } = getMonitor(usePlatform().updates);
   return { status: useSyncExternalStore(status.subscribe, status.getValue), checkForUpdate };
+}
+
+export function useUpdateOffer(): { isOffered: boolean; postponeUpdate: () => void } {
+  const { isPostponed } = getMonitor(usePlatform().updates);
+  const { status } = useUpdateMonitor();
+  const isHidden = useSyncExternalStore(isPostponed.subscribe, isPostponed.getValue);
+  return {
+    isOffered: status === 'ready' && !isHidden,
+    postponeUpdate: () => isPostponed.setValue(true),
+  };
 }
