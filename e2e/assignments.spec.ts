@@ -2,6 +2,7 @@ import { randomBytes } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import { ASSIGNMENT_PAGE_SIZE } from '@sis/contract/assignments';
 import { MAX_FILE_BYTES } from '@sis/contract/files';
+import { ensureTestAccount } from '@sis/server/test/test-accounts';
 import { AFTER_DUE_AT, createTestAssignment } from '@sis/server/test/test-assignments';
 import { DESKTOP, expect, openTab, test } from './fixtures.ts';
 
@@ -101,6 +102,19 @@ test.describe('a teacher', () => {
       .where('schoolId', '=', school.id)
       .execute();
     expect(columns).toEqual([{ title: 'Zlomky', type: 'homework' }]);
+  });
+
+  test('leaves no column by abandoning the grade form', async ({ signInAs, server, school }) => {
+    const assignment = await createTestAssignment(server, school);
+    const page = await signInAs(school.mathTeacher, { path: getDetailPath(assignment) });
+    await getButton(page, 'Známka: Horáková Eva').click();
+    await expect(page.getByRole('radio', { name: '2', exact: true })).toBeVisible();
+    await getButton(page, 'Zpět').click();
+    const columns = server.db
+      .selectFrom('assessment')
+      .select('id')
+      .where('schoolId', '=', school.id);
+    await expect.poll(() => columns.execute()).toEqual([]);
   });
 
   test('downloads every file as one archive', async ({ signInAs, server, school }) => {
@@ -206,6 +220,7 @@ test("a parent sees the state of the selected child's work", async ({
     teacher: school.otherTeacher,
     courseId: school.courses.otherMath.id,
   });
+  await ensureTestAccount(server.services, school.otherStudent);
   const page = await signInAs(school.otherParent, { path: '/assignments', ...DESKTOP });
   await expect(page.getByText('Žádný úkol nečeká')).toBeVisible();
 
@@ -213,4 +228,26 @@ test("a parent sees the state of the selected child's work", async ({
   await page.getByRole('radio', { name: 'Sofie' }).click();
   await expect(page.getByText('Zatím neodevzdáno')).toBeVisible();
   await expect(getButton(page, 'Vybrat soubor')).toBeHidden();
+});
+
+test('a parent hands in a file for a child without an account', async ({
+  signInAs,
+  server,
+  school,
+}) => {
+  const assignment = await createTestAssignment(server, school);
+  const page = await signInAs(school.parent, { path: getDetailPath(assignment) });
+  await chooseFile(page, 'foto.jpg');
+  await expect(getButton(page, 'Stáhnout foto.jpg')).toBeVisible();
+  expect(await assignment.getStatuses()).toMatchObject({ 'Horáková Eva': 'submitted' });
+});
+
+test('a form cannot be saved while its attachment uploads', async ({ signInAs, school }) => {
+  const page = await signInAs(school.mathTeacher, { path: '/assignments/new' });
+  await page.route(UPLOAD_URL, () => {});
+  await chooseFile(page, 'list.pdf');
+  await expect(getButton(page, 'Čeká se na nahrání souboru')).toBeDisabled();
+  await expect(getButton(page, 'Zadat úkol')).toBeHidden();
+  await getButton(page, 'Zrušit nahrávání').click();
+  await expect(getButton(page, 'Zadat úkol')).toBeEnabled();
 });

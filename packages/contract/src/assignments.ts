@@ -46,6 +46,8 @@ export const DUE_FILTERS = ['upcoming', 'past'] as const;
 
 const countField = number().required();
 const assignmentKey = object({ assignmentId: idField });
+/** `studentId` defaults to the caller. A parent names a child who has no account. */
+const workKey = assignmentKey.shape({ studentId: idField.optional() });
 
 /** `dueDate` and `dueTime` are in the school's time zone. */
 export const assignmentDetailsSchema = object({
@@ -136,6 +138,8 @@ export const getAssignment = defineRoute({
     isPastDue: boolean().required(),
     isRemindedToday: boolean().required(),
     canManage: boolean().required(),
+    /** The students for whom the caller may hand in work. */
+    representedStudentIds: createListField(idField),
     maxPoints: number().defined().nullable(),
     students: createListField(rosterEntrySchema),
   }),
@@ -188,10 +192,10 @@ export const submitWork = defineRoute({
   summary: 'Hand in an uploaded file in place of any earlier one, or tick work without a file',
   method: 'PUT',
   path: '/assignments/:assignmentId/submission',
-  access: ['student'],
+  access: FAMILY_ROLES,
   topics: ['assignments'],
   isCommand: true,
-  input: assignmentKey.shape({ fileId: idField.nullable() }),
+  input: workKey.shape({ fileId: idField.nullable() }),
   output: object({}),
 });
 
@@ -199,9 +203,9 @@ export const untickWork = defineRoute({
   summary: 'Mark ticked work as not done; a submitted file stays',
   method: 'DELETE',
   path: '/assignments/:assignmentId/submission',
-  access: ['student'],
+  access: FAMILY_ROLES,
   topics: ['assignments'],
-  input: assignmentKey,
+  input: workKey,
   output: object({}),
 });
 
@@ -232,7 +236,23 @@ export const startAssignmentGrading = defineRoute({
   access: STAFF_ROLES,
   topics: ['grades'],
   input: assignmentKey,
-  output: object({ assessmentId: idField, date: dateField, semesterId: idField }),
+  output: object({
+    assessmentId: idField,
+    date: dateField,
+    semesterId: idField,
+    /** Null if the column existed before this call. */
+    createdAt: instantField.nullable(),
+  }),
+});
+
+export const cancelAssignmentGrading = defineRoute({
+  summary: "Delete the assignment's gradebook column if it has no grade and was never edited",
+  method: 'POST',
+  path: '/assignments/:assignmentId/assessment/cancellation',
+  access: STAFF_ROLES,
+  topics: ['grades'],
+  input: assignmentKey.shape({ createdAt: instantField }),
+  output: object({}),
 });
 
 export const downloadSubmissions = defineRoute({

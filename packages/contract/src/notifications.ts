@@ -31,6 +31,7 @@ export type NotificationContent =
   | { kind: 'absenceWarning'; studentId: string; warning: AbsenceWarning; lessonCount?: number }
   | { kind: 'timetableChange'; change: TimetableChangeType; date: IsoDate; subjectName?: string }
   | { kind: 'assignment'; assignmentId: string; title: string }
+  | { kind: 'assignmentRescheduled'; assignmentId: string; title: string }
   | { kind: 'assignmentReminder'; assignmentId: string; title: string }
   | { kind: 'excuseSubmitted'; excuseId: string; studentId: string }
   | {

@@ -41,6 +41,7 @@ async function openAssignment() {
     isPastDue: false,
     isRemindedToday: false,
     canManage: false,
+    representedStudentIds: [profile.user.id],
     maxPoints: null,
     students: [
       {

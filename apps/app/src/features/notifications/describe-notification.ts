@@ -44,6 +44,7 @@ export function describeNotification(
             : joinParts(content.subjectName, formatDate(content.date, 'weekdayDate')),
       };
     case 'assignment':
+    case 'assignmentRescheduled':
     case 'assignmentReminder':
       return { title: t(content.kind), detail: content.title };
     case 'excuseDecided':

@@ -34,6 +34,7 @@ const TILES: Record<NotificationKind, { icon: IconComponent; tone: Tone }> = {
   absenceWarning: { icon: TriangleAlert, tone: 'danger' },
   timetableChange: { icon: TAB_ICONS.Timetable, tone: 'warning' },
   assignment: { icon: TAB_ICONS.Assignments, tone: 'accent' },
+  assignmentRescheduled: { icon: TAB_ICONS.Assignments, tone: 'warning' },
   assignmentReminder: { icon: AlarmClock, tone: 'warning' },
   excuseSubmitted: { icon: FilePen, tone: 'primary' },
   excuseDecided: { icon: FileCheck, tone: 'success' },

@@ -1,11 +1,14 @@
 import type { NotificationItem } from '@sis/contract/notifications';
 import { isStaffRole, type Role } from '@sis/contract/route';
 import { getWeekStart } from '@sis/rules/dates';
+import type { ScreenName, ScreenParams } from '../../shell/navigation.ts';
 
-export interface Target {
-  name: string;
-  params?: Record<string, string | undefined>;
-}
+type TargetOf<Name extends ScreenName> = undefined extends ScreenParams[Name]
+  ? { name: Name; params?: ScreenParams[Name] }
+  : { name: Name; params: ScreenParams[Name] };
+
+/** A screen with the parameters that it declares. */
+export type Target = { [Name in ScreenName]: TargetOf<Name> }[ScreenName];
 
 /** Returns the screen that shows the subject of `notification`. */
 export function getTarget({ content, student, grade }: NotificationItem, role: Role): Target {
@@ -15,11 +18,14 @@ export function getTarget({ content, student, grade }: NotificationItem, role: R
     case 'messageReported':
       return { name: 'MessageReports' };
     case 'grade':
+      if (!grade) {
+        return { name: 'Grades' };
+      }
       return {
         name: 'SubjectGrades',
         params: {
-          subjectId: grade?.subjectId,
-          semesterId: grade?.semesterId,
+          subjectId: grade.subjectId,
+          semesterId: grade.semesterId,
           studentId: content.studentId,
         },
       };
@@ -31,6 +37,7 @@ export function getTarget({ content, student, grade }: NotificationItem, role: R
     case 'timetableChange':
       return { name: 'Timetable', params: { week: getWeekStart(content.date) } };
     case 'assignment':
+    case 'assignmentRescheduled':
     case 'assignmentReminder':
       return { name: 'Assignment', params: { assignmentId: content.assignmentId } };
     case 'excuseSubmitted':
@@ -48,13 +55,14 @@ export function getTarget({ content, student, grade }: NotificationItem, role: R
   }
 }
 
-export function isTargetOpen({ name, params = {} }: Target, route: Target): boolean {
+export function isTargetOpen(target: Target, route: Target): boolean {
   // A wide layout shows a subject inside the Grades tab.
-  if (name === 'SubjectGrades' && route.name === 'Grades') {
-    return route.params?.subjectId === params.subjectId;
+  if (target.name === 'SubjectGrades' && route.name === 'Grades') {
+    return route.params?.subjectId === target.params.subjectId;
   }
+  const routeParams: Record<string, unknown> = { ...route.params };
   return (
-    name === route.name &&
-    Object.entries(params).every(([key, value]) => route.params?.[key] === value)
+    target.name === route.name &&
+    Object.entries(target.params ?? {}).every(([key, value]) => routeParams[key] === value)
   );
 }

@@ -90,6 +90,11 @@ export const useNotificationTexts = defineTexts('notifications', {
   },
   validFrom: { cs: 'Platí od {{date}}', sk: 'Platí od {{date}}', en: 'From {{date}}' },
   assignment: { cs: 'Nový úkol', sk: 'Nová úloha', en: 'New assignment' },
+  assignmentRescheduled: {
+    cs: 'Změna termínu úkolu',
+    sk: 'Zmena termínu úlohy',
+    en: 'Due date changed',
+  },
   assignmentReminder: {
     cs: 'Připomínka úkolu',
     sk: 'Pripomienka úlohy',

@@ -60,6 +60,18 @@ const isOwnNewAssignment = allOf<'teacherId' | 'attachmentFileId'>(
   isOwnFileOrNull('attachmentFileId'),
 );
 
+/** Lets a file that another member of the family handed in be replaced. */
+const hasUnchangedFile: Predicate<'studentId' | 'assignmentId' | 'fileId'> = (row, actor) => sql`
+  exists (
+    select from sis.submission stored
+    where stored.school_id = ${actor.schoolId} and stored.assignment_id = ${row('assignmentId')}
+      and stored.student_id = ${row('studentId')} and stored.file_id = ${row('fileId')})`;
+
+const hasAllowedFile = anyOf<'studentId' | 'assignmentId' | 'fileId'>(
+  isOwnFileOrNull('fileId'),
+  hasUnchangedFile,
+);
+
 const isOwnSubmission = allOf<'studentId' | 'assignmentId' | 'fileId'>(
   isActor('studentId'),
   hasAccessToRelatedRow({
@@ -68,8 +80,29 @@ const isOwnSubmission = allOf<'studentId' | 'assignmentId' | 'fileId'>(
     column: 'assignmentId',
     relatedColumn: 'id',
   }),
-  isOwnFileOrNull('fileId'),
+  hasAllowedFile,
 );
+
+const isChildWithoutAccount = allOf<'studentId'>(
+  isOwnStudent('studentId'),
+  (row) =>
+    sql`(select child.auth_id is null from sis.user child where child.id = ${row('studentId')})`,
+);
+
+/** A parent can also read a sibling's assignment, so reading it does not prove the roster. */
+const isOnRoster: Predicate<'studentId' | 'assignmentId'> = (row, actor) => sql`
+  exists (
+    select from sis.assignment_student roster
+    where roster.school_id = ${actor.schoolId} and roster.assignment_id = ${row('assignmentId')}
+      and roster.student_id = ${row('studentId')})`;
+
+const isSubmissionForChild = allOf<'studentId' | 'assignmentId' | 'fileId'>(
+  isChildWithoutAccount,
+  isOnRoster,
+  hasAllowedFile,
+);
+
+const isTick: Predicate<'fileId'> = (row) => sql`${row('fileId')} is null`;
 
 const workReaders: Grants<'studentId' | 'courseId'> = {
   admin: wholeSchool,
@@ -115,10 +148,13 @@ export const assignmentPolicies = {
   },
   submission: {
     select: workReaders,
-    insert: { student: isOwnSubmission },
-    update: { student: isOwnSubmission },
-    delete: { student: allOf(isActor('studentId'), (row) => sql`${row('fileId')} is null`) },
-    updatableColumns: { student: ['fileId', 'submittedAt'] },
+    insert: { student: isOwnSubmission, parent: isSubmissionForChild },
+    update: { student: isOwnSubmission, parent: isSubmissionForChild },
+    delete: {
+      student: allOf<'studentId' | 'fileId'>(isActor('studentId'), isTick),
+      parent: allOf<'studentId' | 'fileId'>(isChildWithoutAccount, isTick),
+    },
+    updatableColumns: { student: ['fileId', 'submittedAt'], parent: ['fileId', 'submittedAt'] },
   },
   assignmentStudent: { ...NO_WRITES, select: workReaders },
 } satisfies Partial<Policies>;

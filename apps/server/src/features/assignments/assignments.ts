@@ -2,6 +2,7 @@ import { createAssignmentError } from '@sis/contract/assignments';
 import { createError } from '@sis/contract/errors';
 import type { Selectable } from 'kysely';
 import type { Actor } from '../../access/actor.ts';
+import { isAnyOf } from '../../db/expressions.ts';
 import type { Tables } from '../../db/tables.ts';
 import type { ActorContext } from '../../http/handler.ts';
 import { publishRefetchHint } from '../../live/refetch-hints.ts';
@@ -10,6 +11,20 @@ export type AssignmentRow = Selectable<Tables['assignment']>;
 
 export function canManageCourse(actor: Actor, courseId: string): boolean {
   return actor.role === 'admin' || actor.courseIds.includes(courseId);
+}
+
+/** A student hands in their own work, and a parent that of each child who has no account. */
+export async function listRepresentedStudentIds({ db, actor }: ActorContext): Promise<string[]> {
+  if (actor.role !== 'parent') {
+    return actor.role === 'student' ? [actor.userId] : [];
+  }
+  const children = await db
+    .selectFrom('user')
+    .select('id')
+    .where(isAnyOf('id', actor.studentIds))
+    .where('authId', 'is', null)
+    .execute();
+  return children.map(({ id }) => id);
 }
 
 /** Loads an assignment for a write by its course's teacher or an admin. */

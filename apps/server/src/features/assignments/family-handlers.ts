@@ -4,14 +4,28 @@ import {
   submitWork,
   untickWork,
 } from '@sis/contract/assignments';
-import { defineHandler } from '../../http/handler.ts';
+import { createError } from '@sis/contract/errors';
+import { type ActorContext, defineHandler } from '../../http/handler.ts';
 import { markNotificationsRead } from '../notifications/create-notifications.ts';
-import { assertOwnUpload, publishAssignmentChange } from './assignments.ts';
+import {
+  assertOwnUpload,
+  listRepresentedStudentIds,
+  publishAssignmentChange,
+} from './assignments.ts';
+
+async function resolveStudentId(context: ActorContext, requestedId?: string): Promise<string> {
+  const studentId = requestedId ?? context.actor.userId;
+  if (!(await listRepresentedStudentIds(context)).includes(studentId)) {
+    throw createError('forbidden');
+  }
+  return studentId;
+}
 
 export const submitWorkHandler = defineHandler(
   submitWork,
-  async ({ assignmentId, fileId }, context) => {
+  async ({ assignmentId, fileId, ...input }, context) => {
     const { db, actor, now } = context;
+    const studentId = await resolveStudentId(context, input.studentId);
     const { courseId, requiresFile } = await db
       .selectFrom('assignment')
       .select(['courseId', 'requiresFile'])
@@ -34,7 +48,7 @@ export const submitWorkHandler = defineHandler(
         schoolId: actor.schoolId,
         assignmentId,
         courseId,
-        studentId: actor.userId,
+        studentId,
       })
       .onConflict((conflict) => {
         const target = conflict.columns(['schoolId', 'assignmentId', 'studentId']);
@@ -42,22 +56,22 @@ export const submitWorkHandler = defineHandler(
         return fileId === null ? target.doNothing() : target.doUpdateSet(work);
       })
       .execute();
-    await publishAssignmentChange(context, courseId, [actor.userId]);
+    await publishAssignmentChange(context, courseId, [studentId]);
     return {};
   },
 );
 
-export const untickWorkHandler = defineHandler(untickWork, async ({ assignmentId }, context) => {
-  const { db, actor } = context;
-  const deleted = await db
+export const untickWorkHandler = defineHandler(untickWork, async (input, context) => {
+  const studentId = await resolveStudentId(context, input.studentId);
+  const deleted = await context.db
     .deleteFrom('submission')
-    .where('assignmentId', '=', assignmentId)
-    .where('studentId', '=', actor.userId)
+    .where('assignmentId', '=', input.assignmentId)
+    .where('studentId', '=', studentId)
     .where('fileId', 'is', null)
     .returning('courseId')
     .executeTakeFirst();
   if (deleted) {
-    await publishAssignmentChange(context, deleted.courseId, [actor.userId]);
+    await publishAssignmentChange(context, deleted.courseId, [studentId]);
   }
   return {};
 });

@@ -5,7 +5,10 @@ import {
   submitWorkHandler,
   untickWorkHandler,
 } from './family-handlers.ts';
-import { startAssignmentGradingHandler } from './grading-handler.ts';
+import {
+  cancelAssignmentGradingHandler,
+  startAssignmentGradingHandler,
+} from './grading-handler.ts';
 import {
   getAssignmentHandler,
   listAssignmentsHandler,
@@ -33,6 +36,7 @@ export const assignmentsFeature: Feature = {
     untickWorkHandler,
     markAssignmentReadHandler,
     startAssignmentGradingHandler,
+    cancelAssignmentGradingHandler,
     downloadSubmissionsHandler,
   ],
 };

@@ -1,9 +1,10 @@
-import { startAssignmentGrading } from '@sis/contract/assignments';
+import { cancelAssignmentGrading, startAssignmentGrading } from '@sis/contract/assignments';
 import { createError } from '@sis/contract/errors';
 import type { Output } from '@sis/contract/route';
 import { sql } from 'kysely';
 import { type ActorContext, defineHandler } from '../../http/handler.ts';
 import { publishRefetchHint } from '../../live/refetch-hints.ts';
+import { lockAssessment } from '../grades/assessments.ts';
 import { type AssignmentRow, lockAssignment } from './assignments.ts';
 
 const OUTPUT_COLUMNS = ['id as assessmentId', 'date', 'semesterId'] as const;
@@ -12,7 +13,7 @@ const OUTPUT_COLUMNS = ['id as assessmentId', 'date', 'semesterId'] as const;
 async function insertAssessment(
   { db, actor, now }: ActorContext,
   { courseId, title, dueDate }: AssignmentRow,
-): Promise<Output<typeof startAssignmentGrading>> {
+): Promise<Omit<Output<typeof startAssignmentGrading>, 'createdAt'>> {
   const preferredDate = sql`least(${dueDate}::date, ${actor.today}::date)`;
   const nearestDate = sql<string>`least(greatest(${preferredDate}, semester.start_date), semester.end_date)`;
   const placement = await db
@@ -43,14 +44,15 @@ async function insertAssessment(
 export const startAssignmentGradingHandler = defineHandler(
   startAssignmentGrading,
   async ({ assignmentId }, context) => {
-    const { db } = context;
+    const { db, now } = context;
     const assignment = await lockAssignment(context, assignmentId);
     if (assignment.assessmentId) {
-      return db
+      const existingAssessment = await db
         .selectFrom('assessment')
         .select(OUTPUT_COLUMNS)
         .where('id', '=', assignment.assessmentId)
         .executeTakeFirstOrThrow();
+      return { ...existingAssessment, createdAt: null };
     }
     const assessment = await insertAssessment(context, assignment);
     await db
@@ -59,6 +61,22 @@ export const startAssignmentGradingHandler = defineHandler(
       .where('id', '=', assignmentId)
       .execute();
     await publishRefetchHint(context, ['grades'], { teachersOf: [assignment.courseId] });
-    return assessment;
+    return { ...assessment, createdAt: now.toISOString() };
+  },
+);
+
+export const cancelAssignmentGradingHandler = defineHandler(
+  cancelAssignmentGrading,
+  async ({ assignmentId, createdAt }, context) => {
+    const { assessmentId, courseId } = await lockAssignment(context, assignmentId);
+    if (!assessmentId) {
+      return {};
+    }
+    const { gradesByStudent, updatedAt } = await lockAssessment(context, assessmentId);
+    if (gradesByStudent.size === 0 && updatedAt.getTime() === Date.parse(createdAt)) {
+      await context.db.deleteFrom('assessment').where('id', '=', assessmentId).execute();
+      await publishRefetchHint(context, ['grades'], { teachersOf: [courseId] });
+    }
+    return {};
   },
 );

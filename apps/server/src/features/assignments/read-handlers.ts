@@ -5,7 +5,7 @@ import type { NotNull } from 'kysely';
 import { isAnyOf } from '../../db/expressions.ts';
 import { defineHandler } from '../../http/handler.ts';
 import { resolveLessons } from '../timetable/resolve-lessons.ts';
-import { canManageCourse } from './assignments.ts';
+import { canManageCourse, listRepresentedStudentIds } from './assignments.ts';
 import { IS_SUBMITTED, selectStoredFile, SUMMARY_COLUMNS } from './expressions.ts';
 import { createPage, isAfterCursor, PAGE_ROW_LIMIT } from './paging.ts';
 import { listRoster } from './roster.ts';
@@ -52,7 +52,7 @@ export const getAssignmentHandler = defineHandler(
   getAssignment,
   async ({ assignmentId }, context) => {
     const { db, actor, now } = context;
-    const [assignment, students] = await Promise.all([
+    const [assignment, students, representedStudentIds] = await Promise.all([
       db
         .selectFrom('assignment')
         .innerJoin('courseLabel', 'courseLabel.id', 'assignment.courseId')
@@ -70,10 +70,12 @@ export const getAssignmentHandler = defineHandler(
         .where('assignment.id', '=', assignmentId)
         .executeTakeFirstOrThrow(),
       listRoster(context, assignmentId),
+      listRepresentedStudentIds(context),
     ]);
     return {
       ...assignment,
       students,
+      representedStudentIds,
       dueAt: assignment.dueAt.toISOString(),
       teacherName: [assignment.givenName, assignment.familyName].filter(Boolean).join(' '),
       isPastDue: assignment.dueAt < now,

@@ -5,14 +5,7 @@ import {
 } from '@sis/contract/assignments';
 import { createError } from '@sis/contract/errors';
 import type { IsoDate } from '@sis/rules/dates';
-import {
-  type Expression,
-  expressionBuilder,
-  type Nullable,
-  type SelectQueryBuilder,
-  sql,
-  type SqlBool,
-} from 'kysely';
+import { type Expression, type Nullable, type SelectQueryBuilder, sql, type SqlBool } from 'kysely';
 import { canSeeWholeRecord } from '../../access/actor.ts';
 import { selectArray } from '../../db/expressions.ts';
 import type { Tables } from '../../db/tables.ts';
@@ -25,16 +18,46 @@ type WorkTables = Omit<Tables, 'submission'> & { submission: Nullable<Tables['su
 type WorkQuery = SelectQueryBuilder<WorkTables, 'assignment' | 'submission', object>;
 
 interface WorkOptions {
+  /** An array, which is evaluated once. As a join, the planner can re-evaluate a view for each row. */
+  assignmentIds: Expression<unknown>;
   conditions: Expression<SqlBool>[];
   direction: SortDirection;
   limit: number | null;
 }
 
-function selectWork({ db }: ReadContext, studentId: string): WorkQuery {
-  // An array is evaluated once. As a join, the planner can re-evaluate the view for each row.
-  const assignmentIds = selectArray(
-    db.selectFrom('assignmentStudent').select('assignmentId').where('studentId', '=', studentId),
+/** Selects the student's assignments of the school years that end on `fromDate` or later. */
+function selectAssignedIds(
+  { db }: ReadContext,
+  studentId: string,
+  fromDate: IsoDate,
+): Expression<unknown> {
+  const courseIds = db
+    .selectFrom('courseStudent')
+    .innerJoin('course', 'course.id', 'courseStudent.courseId')
+    .innerJoin('schoolYear', 'schoolYear.id', 'course.schoolYearId')
+    .select('course.id')
+    .where('courseStudent.studentId', '=', studentId)
+    .where('schoolYear.endDate', '>=', fromDate);
+  return selectArray(
+    db
+      .selectFrom('assignmentStudent')
+      .select('assignmentId')
+      .where('studentId', '=', studentId)
+      .where(sql<boolean>`course_id = any(${selectArray(courseIds)})`),
   );
+}
+
+function selectSubmittedIds({ db }: ReadContext, studentId: string): Expression<unknown> {
+  return selectArray(
+    db.selectFrom('submission').select('assignmentId').where('studentId', '=', studentId),
+  );
+}
+
+function selectWork(
+  { db }: ReadContext,
+  studentId: string,
+  assignmentIds: Expression<unknown>,
+): WorkQuery {
   return db
     .selectFrom('assignment')
     .leftJoin('submission', (join) =>
@@ -48,9 +71,9 @@ function selectWork({ db }: ReadContext, studentId: string): WorkQuery {
 async function listWork(
   context: ReadContext,
   studentId: string,
-  { conditions, direction, limit }: WorkOptions,
+  { assignmentIds, conditions, direction, limit }: WorkOptions,
 ): Promise<StudentWork[]> {
-  const rows = await selectWork(context, studentId)
+  const rows = await selectWork(context, studentId, assignmentIds)
     .innerJoin('courseLabel', 'courseLabel.id', 'assignment.courseId')
     .select([...SUMMARY_COLUMNS, selectWorkStatus(context.now).as('status')])
     .where((eb) => eb.and(conditions))
@@ -61,21 +84,14 @@ async function listWork(
   return rows.map((row) => ({ ...row, dueAt: row.dueAt.toISOString() }));
 }
 
-function matchesFilter({ actor, now }: ReadContext, filter: WorkFilter): Expression<SqlBool> {
+function matchesFilter({ now }: ReadContext, filter: WorkFilter): Expression<SqlBool> {
   if (filter === 'done') {
     return IS_SUBMITTED;
   }
   if (filter === 'due') {
     return sql`not ${IS_SUBMITTED} and assignment.due_at >= ${now}`;
   }
-  // Missing work stops being listed when its school year ends.
-  const runningCourseIds = expressionBuilder<Tables>()
-    .selectFrom('course')
-    .innerJoin('schoolYear', 'schoolYear.id', 'course.schoolYearId')
-    .select('course.id')
-    .where('schoolYear.endDate', '>=', actor.today);
-  return sql`not ${IS_SUBMITTED} and assignment.due_at < ${now}
-    and assignment.course_id = any(${selectArray(runningCourseIds)})`;
+  return sql`not ${IS_SUBMITTED} and assignment.due_at < ${now}`;
 }
 
 interface WorkRange {
@@ -93,6 +109,7 @@ export function listStudentWork(
 ): Promise<StudentWork[]> {
   const date = sql.ref(`assignment.${dateColumn}`);
   return listWork(context, studentId, {
+    assignmentIds: selectAssignedIds(context, studentId, fromDate),
     conditions: [sql`${date} between ${fromDate} and ${toDate}`],
     direction: 'asc',
     limit: null,
@@ -106,13 +123,16 @@ export const listStudentAssignmentsHandler = defineHandler(
       throw createError('not_found');
     }
     const direction = filter === 'due' ? 'asc' : 'desc';
+    // Missing work stops being listed when its school year ends.
+    const assignedIds = selectAssignedIds(context, studentId, context.actor.today);
     const [work, counts] = await Promise.all([
       listWork(context, studentId, {
+        assignmentIds: filter === 'done' ? selectSubmittedIds(context, studentId) : assignedIds,
         conditions: [matchesFilter(context, filter), isAfterCursor(cursor, direction)],
         direction,
         limit: PAGE_ROW_LIMIT,
       }),
-      selectWork(context, studentId)
+      selectWork(context, studentId, assignedIds)
         .select(({ fn }) => [
           fn.countAll<number>().filterWhere(matchesFilter(context, 'due')).as('due'),
           fn.countAll<number>().filterWhere(matchesFilter(context, 'overdue')).as('overdue'),

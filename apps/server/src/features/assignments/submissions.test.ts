@@ -3,6 +3,7 @@ import { uploadFile } from '@sis/contract/files';
 import { HEADERS } from '@sis/contract/route';
 import { addDays } from '@sis/rules/dates';
 import { afterAll, beforeEach, describe, expect, test } from 'vitest';
+import { ensureTestAccount } from '../../../test/test-accounts.ts';
 import { AFTER_DUE_AT, createTestAssignment, TEST_DUE_AT } from '../../../test/test-assignments.ts';
 import { createTestSchool } from '../../../test/test-school.ts';
 import { createTestServer, TEST_NOW } from '../../../test/test-server.ts';
@@ -107,6 +108,63 @@ describe('work without a file', () => {
     expect((await assignment.callRoute(getAssignment, school.eva)).students).toMatchObject([
       { file },
     ]);
+  });
+});
+
+describe('a parent of a child without an account', () => {
+  async function submitFileFor(assignment, parent, child) {
+    const file = await server
+      .actAs(parent)
+      .upload(uploadFile, { name: 'foto.txt' }, Buffer.from('1'));
+    await assignment.callRoute(submitWork, parent, { studentId: child.id, fileId: file.id });
+    return file;
+  }
+
+  test('hands in a file that the teacher can read', async () => {
+    const assignment = await createTestAssignment(server, school);
+    const file = await submitFileFor(assignment, school.parent, school.eva);
+    const { students } = await assignment.callRoute(getAssignment);
+    expect(students).toContainEqual(
+      expect.objectContaining({ name: EVA, status: 'submitted', file }),
+    );
+  });
+
+  test('ticks and unticks work', async () => {
+    const assignment = await createTestAssignment(server, school, { requiresFile: false });
+    const input = { studentId: school.eva.id };
+    await assignment.callRoute(submitWork, school.parent, { ...input, fileId: null });
+    expect(await assignment.getStatuses(school.parent)).toEqual({ [EVA]: 'submitted' });
+    await assignment.callRoute(untickWork, school.parent, input);
+    expect(await assignment.getStatuses(school.parent)).toEqual({ [EVA]: 'due' });
+  });
+
+  test("cannot hand in for another parent's child", async () => {
+    const assignment = await createTestAssignment(server, school);
+    await expect(submitFileFor(assignment, school.parent, school.jan)).rejects.toThrow('forbidden');
+    await expect(submitFileFor(assignment, school.otherParent, school.jan)).resolves.toBeDefined();
+  });
+
+  test("cannot hand in one child's assignment for their sibling", async () => {
+    const assignment = await createTestAssignment(server, school);
+    await expect(
+      submitFileFor(assignment, school.otherParent, school.otherStudent),
+    ).rejects.toThrow('forbidden');
+    await expect(submitFileFor(assignment, school.otherParent, school.jan)).resolves.toBeDefined();
+  });
+
+  test('stops handing in once the child has an account', async () => {
+    const assignment = await createTestAssignment(server, school);
+    await submitFileFor(assignment, school.parent, school.eva);
+    await ensureTestAccount(server.services, school.eva);
+    await expect(submitFileFor(assignment, school.parent, school.eva)).rejects.toThrow('forbidden');
+  });
+
+  test('has their file replaced by the child who later signs in', async () => {
+    const assignment = await createTestAssignment(server, school);
+    await submitFileFor(assignment, school.parent, school.eva);
+    const file = await assignment.submitFile(school.eva);
+    const { students } = await assignment.callRoute(getAssignment, school.parent);
+    expect(students).toMatchObject([{ file }]);
   });
 });
 

@@ -71,10 +71,8 @@ export const createAssignmentHandler = defineHandler(
 export const editAssignmentHandler = defineHandler(
   editAssignment,
   async ({ assignmentId, dueDate, dueTime, ...details }, context) => {
-    const { courseId, assignedDate, attachmentFileId } = await lockAssignment(
-      context,
-      assignmentId,
-    );
+    const stored = await lockAssignment(context, assignmentId);
+    const { courseId, assignedDate, attachmentFileId } = stored;
     const dueAt = await resolveDueAt(context, courseId, { dueDate, dueTime });
     if (dueDate < assignedDate) {
       throw createAssignmentError('due_in_past', { field: 'dueDate' });
@@ -91,6 +89,13 @@ export const editAssignmentHandler = defineHandler(
       .where('id', '=', assignmentId)
       .execute();
     const studentIds = await listRosterStudentIds(context, assignmentId);
+    if (dueAt.getTime() !== stored.dueAt.getTime()) {
+      await createNotifications(
+        context,
+        { familiesOf: studentIds },
+        { kind: 'assignmentRescheduled', assignmentId, title: details.title },
+      );
+    }
     await publishAssignmentChange(context, courseId, [
       ...new Set([...previousStudentIds, ...studentIds]),
     ]);

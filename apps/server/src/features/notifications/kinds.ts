@@ -37,6 +37,10 @@ export const KINDS: Record<NotificationKind, KindDefinition> = {
     category: 'assignments',
     title: { cs: 'Nový úkol', sk: 'Nová úloha', en: 'New assignment' },
   },
+  assignmentRescheduled: {
+    category: 'assignments',
+    title: { cs: 'Změna termínu úkolu', sk: 'Zmena termínu úlohy', en: 'Due date changed' },
+  },
   assignmentReminder: {
     category: 'assignments',
     title: { cs: 'Připomínka úkolu', sk: 'Pripomienka úlohy', en: 'Assignment reminder' },

@@ -11,7 +11,7 @@ export async function deleteAssignmentNotifications(
   await getSystemDatabase(db)
     .deleteFrom('notification')
     .where('schoolId', '=', schoolId)
-    .where('kind', 'in', ['assignment', 'assignmentReminder'])
+    .where('kind', 'in', ['assignment', 'assignmentRescheduled', 'assignmentReminder'])
     .where(sql`content ->> 'assignmentId'`, '=', assignmentId)
     .execute();
 }

@@ -32,9 +32,10 @@ export const cases = {
   submission: {
     buildRow: async (context) => ({ submittedAt: TEST_NOW, ...(await buildRosterRow(context)) }),
     select: WORK_READERS,
-    insert: ['student'],
-    update: ['student'],
-    delete: ['student'],
+    // The student of this matrix has no account, so the parent hands in too.
+    insert: FAMILY,
+    update: FAMILY,
+    delete: FAMILY,
   },
   assignmentStudent: { buildRow: buildRosterRow, isExistingRow: true, select: WORK_READERS },
 };

@@ -85,7 +85,7 @@ function FileSubmission({ assignment, work }: WorkProps): ReactNode {
   const wouldBecomeLate = assignment.isPastDue && work.status === 'submitted';
 
   async function submitFile(file: StoredFile): Promise<void> {
-    await submission.mutate({ assignmentId: assignment.id, fileId: file.id });
+    await submission.mutate({ assignmentId: assignment.id, studentId: work.id, fileId: file.id });
     showToast(assignmentTexts('submitted'));
   }
 
@@ -106,13 +106,14 @@ function TickButton({ assignment: { id: assignmentId }, work }: WorkProps): Reac
   const t = useFamilyTexts();
   const tick = useMutation(submitWork);
   const untick = useMutation(untickWork);
+  const workKey = { assignmentId, studentId: work.id };
   if (isMissingWork(work.status)) {
     return (
       <Button
         icon={Check}
         label={t('markDone')}
         isBusy={tick.isPending}
-        onPress={() => tick.mutate({ assignmentId, fileId: null }).catch(showErrorToast)}
+        onPress={() => tick.mutate({ ...workKey, fileId: null }).catch(showErrorToast)}
       />
     );
   }
@@ -121,24 +122,25 @@ function TickButton({ assignment: { id: assignmentId }, work }: WorkProps): Reac
       variant="soft"
       label={t('markNotDone')}
       isBusy={untick.isPending}
-      onPress={() => untick.mutate({ assignmentId }).catch(showErrorToast)}
+      onPress={() => untick.mutate(workKey).catch(showErrorToast)}
     />
   );
 }
 
-/** One student's work on an assignment. The student can change it; a parent only reads it. */
+/** One student's work on an assignment. A parent can change it only for a child without an account. */
 export function WorkCard(props: WorkProps): ReactNode {
   const { assignment, work } = props;
   const t = useFamilyTexts();
   const { formatResult } = useGradeFormatters();
   const isOwnWork = useProfile().user.id === work.id;
+  const canSubmit = assignment.representedStudentIds.includes(work.id);
   return (
     <Section title={isOwnWork ? t('ownWork') : work.name}>
       <Card>
         <StatusRow {...props} />
         {work.file && <FileRow file={work.file} />}
-        {isOwnWork && assignment.requiresFile && <FileSubmission {...props} />}
-        {isOwnWork && !assignment.requiresFile && !work.file && <TickButton {...props} />}
+        {canSubmit && assignment.requiresFile && <FileSubmission {...props} />}
+        {canSubmit && !assignment.requiresFile && !work.file && <TickButton {...props} />}
         {work.mark && (
           <>
             <Divider />

@@ -57,12 +57,7 @@ function DraftForm({
   const footer = (
     <Stack flex={1} gap={8}>
       <FormError message={form.error} />
-      <Button
-        label={submitLabel}
-        disabled={isUploading}
-        isBusy={form.isSubmitting}
-        onPress={form.submit}
-      />
+      <Button label={submitLabel} isBusy={form.isSubmitting} onPress={form.submit} />
     </Stack>
   );
   return (

@@ -3,17 +3,13 @@ import {
   downloadSubmissions,
   isMissingWork,
   remindMissingStudents,
-  startAssignmentGrading,
   type WorkStatus,
 } from '@sis/contract/assignments';
-import { getGradebook } from '@sis/contract/grades';
 import Bell from 'lucide-react-native/icons/bell';
 import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { useNavigator } from '../../../shell/navigation.ts';
 import { useMutation } from '../../../sync/use-mutation.ts';
-import { useFetchQuery } from '../../../sync/use-query.ts';
 import { Banner } from '../../../ui/banner.tsx';
 import { Button } from '../../../ui/button.tsx';
 import { ListCard, Section } from '../../../ui/card.tsx';
@@ -26,6 +22,7 @@ import { getStatusTextKey } from '../status.ts';
 import { useAssignmentTexts } from '../texts.ts';
 import { RosterRow } from './roster-row.tsx';
 import { useStaffTexts } from './texts.ts';
+import { useGrading } from './use-grading.ts';
 
 function RemindButton({
   assignment,
@@ -64,22 +61,13 @@ function RemindButton({
 }
 
 export function Roster({ assignment }: { assignment: Assignment }): ReactNode {
-  const { id: assignmentId, courseId, students, requiresFile, canManage } = assignment;
+  const { id: assignmentId, students, requiresFile, canManage } = assignment;
   const t = useStaffTexts();
   const assignmentTexts = useAssignmentTexts();
-  const { navigate } = useNavigator();
-  const fetchQuery = useFetchQuery();
-  const grading = useMutation(startAssignmentGrading);
+  const { openGradeEntry, isPending: isOpeningGrades } = useGrading(assignment);
   const countStatus = (expected: WorkStatus): number =>
     students.filter(({ status }) => status === expected).length;
   const missingCount = students.filter(({ status }) => isMissingWork(status)).length;
-
-  async function openGradeEntry(studentId?: string): Promise<void> {
-    const { assessmentId, date, semesterId } = await grading.mutate({ assignmentId });
-    // GradeEntry renders the cached gradebook first, which must already hold a new column.
-    await fetchQuery(getGradebook, { courseId, semesterId });
-    navigate('GradeEntry', { courseId, assessmentId, date, studentId });
-  }
 
   if (students.length === 0) {
     return <Banner tone="warning" message={t('noStudents')} />;
@@ -103,7 +91,7 @@ export function Roster({ assignment }: { assignment: Assignment }): ReactNode {
           <Button
             icon={GraduationCap}
             label={t('grade')}
-            isBusy={grading.isPending}
+            isBusy={isOpeningGrades}
             style={styles.action}
             onPress={() => openGradeEntry().catch(showErrorToast)}
           />
