@@ -230,6 +230,45 @@ test("a tap on a system notification opens its subject in the recipient's profil
   await expect(page.getByText('Eva · 7.A').filter({ visible: true })).toBeVisible();
 });
 
+test("a phone's browser notifies through a service worker, and a tap opens the subject", async ({
+  signInAs,
+  server,
+  school,
+}) => {
+  const page = await signInAs(school.parent, { ...NOTIFICATIONS_ALLOWED, serviceWorkers: 'allow' });
+  await waitForPushToken(server, school.parent);
+  await page.evaluate(() => {
+    window.Notification = new Proxy(Notification, {
+      construct() {
+        throw new TypeError('Illegal constructor');
+      },
+    });
+  });
+  await setPageVisibility(page, 'hidden');
+  const pendingWorker = page
+    .context()
+    .waitForEvent('serviceworker', (worker) => worker.url().endsWith('/notification-worker.js'));
+
+  await notifyAbsence(server, school.parent, school.eva);
+
+  const worker = await pendingWorker;
+  await expect
+    .poll(() =>
+      worker.evaluate(async () =>
+        (await self.registration.getNotifications()).map(({ title }) => title),
+      ),
+    )
+    .toEqual([ABSENCE_ALERT.title]);
+  await worker.evaluate(async () => {
+    const [notification] = await self.registration.getNotifications();
+    const event = new NotificationEvent('notificationclick', { notification });
+    // Only a real tap may extend the event and focus a window.
+    event.waitUntil = (task) => task.catch(() => {});
+    self.dispatchEvent(event);
+  });
+  await expect(page.getByRole('heading', { name: 'Docházka' })).toBeVisible();
+});
+
 test.describe('without a push sender', () => {
   let pushSender;
   test.beforeEach(({ server }) => {
