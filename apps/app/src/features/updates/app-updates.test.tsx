@@ -47,7 +47,7 @@ test('"Check now" repeats a check that failed', async () => {
 
 test('someone who is signed out can apply a downloaded update', async () => {
   Updates.checkForUpdateAsync.mockResolvedValue({ isAvailable: true });
-  await renderApp(createTestPlatform(new FakeServer(), { updates: phoneUpdates }));
+  await renderApp(createTestPlatform(new FakeServer(), { updates: { ...phoneUpdates } }));
 
   await userEvent.press(await screen.findByText('Restart'));
 
@@ -57,7 +57,9 @@ test('someone who is signed out can apply a downloaded update', async () => {
 describe('a downloaded update', () => {
   beforeEach(async () => {
     Updates.checkForUpdateAsync.mockResolvedValue({ isAvailable: true });
-    const platform = await createSignedInPlatform(new FakeServer(), { updates: phoneUpdates });
+    const platform = await createSignedInPlatform(new FakeServer(), {
+      updates: { ...phoneUpdates },
+    });
     await renderApp(platform, '/settings');
     await screen.findByText('Restart');
   });
