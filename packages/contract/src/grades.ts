@@ -34,7 +34,7 @@ export const createGradeError = defineErrors(GRADE_ERRORS);
 
 const valueField = createEnumField(GRADE_VALUES).nullable();
 
-const pointsField = number()
+export const pointsField = number()
   .defined()
   .nullable()
   .min(0)

@@ -15,8 +15,11 @@ export function getGradeHundredths(value: GradeValue | null): number | null {
   return Number.parseInt(value, 10) * 100 + (value.endsWith('-') ? 50 : 0);
 }
 
-/** Returns the weighted average in hundredths, rounded half up, or null if no grade counts. */
-export function computeAverage(grades: readonly WeightedGrade[]): number | null {
+/** `weightedSum` is in hundredths. */
+export function sumCountedGrades(grades: readonly WeightedGrade[]): {
+  weightedSum: number;
+  totalWeight: number;
+} {
   let weightedSum = 0;
   let totalWeight = 0;
   for (const { value, weight } of grades) {
@@ -26,6 +29,12 @@ export function computeAverage(grades: readonly WeightedGrade[]): number | null 
       totalWeight += weight;
     }
   }
+  return { weightedSum, totalWeight };
+}
+
+/** Returns the weighted average in hundredths, rounded half up, or null if no grade counts. */
+export function computeAverage(grades: readonly WeightedGrade[]): number | null {
+  const { weightedSum, totalWeight } = sumCountedGrades(grades);
   if (totalWeight === 0) {
     return null;
   }

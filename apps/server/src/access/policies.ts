@@ -6,6 +6,7 @@ import { calendarFeedPolicies } from './policies/calendar-feed.ts';
 import { coverPolicies } from './policies/cover.ts';
 import { excusePolicies } from './policies/excuses.ts';
 import { filePolicies } from './policies/files.ts';
+import { gradeInsightPolicies } from './policies/grade-insights.ts';
 import { gradePolicies } from './policies/grades.ts';
 import { messagePolicies } from './policies/messages.ts';
 import { notificationPolicies } from './policies/notifications.ts';
@@ -27,6 +28,7 @@ export const policies: Policies = {
   ...coverPolicies,
   ...excusePolicies,
   ...filePolicies,
+  ...gradeInsightPolicies,
   ...gradePolicies,
   ...messagePolicies,
   ...notificationPolicies,

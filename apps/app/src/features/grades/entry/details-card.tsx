@@ -1,6 +1,7 @@
 import { type GradedCourse, MAX_TITLE_LENGTH } from '@sis/contract/grades';
 import { isIsoDate, type IsoDate } from '@sis/rules/dates';
-import { ASSESSMENT_TYPES, MAX_WEIGHT } from '@sis/rules/grades';
+import { WEIGHTS } from '@sis/rules/grade-insights';
+import { ASSESSMENT_TYPES } from '@sis/rules/grades';
 import { findSemesterOn } from '@sis/rules/semesters';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, TextInput } from 'react-native';
@@ -22,8 +23,6 @@ import { useGradeFormatters } from '../use-grade-formatters.ts';
 import { useOpenSemesters } from './open-semesters.ts';
 import { useEntryTexts } from './texts.ts';
 import type { EntryValues } from './use-entry-form.ts';
-
-const WEIGHTS = Array.from({ length: MAX_WEIGHT }, (_, index) => index + 1);
 
 interface DatePillProps {
   course: GradedCourse;

@@ -20,6 +20,8 @@ import { Stack } from '../../../ui/layout.tsx';
 import { SegmentedControl } from '../../../ui/segmented-control.tsx';
 import { NumberField } from '../../../ui/text-field.tsx';
 import { Text } from '../../../ui/text.tsx';
+import { ConversionControls } from '../../grade-insights/points/conversion-controls.tsx';
+import { usePointsConversion } from '../../grade-insights/points/use-points-conversion.ts';
 import { useGradeTexts } from '../texts.ts';
 import { DeleteButton } from './delete-button.tsx';
 import { DetailsCard } from './details-card.tsx';
@@ -43,7 +45,11 @@ export function EntryForm({ requestedDate, onDiscard, ...options }: EntryFormPro
   const confirm = useConfirm();
   const { formatDate } = useFormatters();
   const [{ studentId }] = useScreenParams<'GradeEntry'>();
-  const entry = useEntryForm(options);
+  const baseEntry = useEntryForm(options);
+  // With `studentId`, no classmate's value may be converted unseen.
+  const editableStudents = options.students.filter(({ id }) => !studentId || id === studentId);
+  const conversion = usePointsConversion(baseEntry, editableStudents);
+  const entry = { ...baseEntry, setMark: conversion.setMark };
   const { form } = entry;
   const maxPointsField = form.bindField('maxPoints');
   const [isDraftRestored] = useState(entry.draft.value !== undefined);
@@ -51,13 +57,12 @@ export function EntryForm({ requestedDate, onDiscard, ...options }: EntryFormPro
   const hasPoints = inputMode === 'points' || maxPointsField.value !== null;
 
   // A student with a mark stays listed when the date changes, so that no mark is saved unseen.
-  const students = options.students.filter(
+  const students = editableStudents.filter(
     (student) =>
-      (!studentId || student.id === studentId) &&
-      (attendsCourse(student, form.values.date) ||
-        column?.gradesByStudent.has(student.id) ||
-        hasResult(entry.getMark(student.id)) ||
-        entry.getMarkError(student.id)),
+      attendsCourse(student, form.values.date) ||
+      column?.gradesByStudent.has(student.id) ||
+      hasResult(entry.getMark(student.id)) ||
+      entry.getMarkError(student.id),
   );
   const singleStudent = studentId ? students[0] : undefined;
 
@@ -146,7 +151,13 @@ export function EntryForm({ requestedDate, onDiscard, ...options }: EntryFormPro
       />
       {hasPoints && (
         <Card>
-          <NumberField {...maxPointsField} label={t('maxPoints')} hint={t('pointsHint')} />
+          <NumberField
+            {...maxPointsField}
+            label={t('maxPoints')}
+            hint={conversion.steps ? undefined : t('pointsHint')}
+            onChange={conversion.setMaxPoints}
+          />
+          <ConversionControls conversion={conversion} maxPoints={maxPointsField.value} />
         </Card>
       )}
       {students.length === 0 && <EmptyState icon={Users} tone="neutral" title={t('noStudents')} />}

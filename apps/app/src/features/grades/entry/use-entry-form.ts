@@ -1,5 +1,5 @@
 import { createError } from '@sis/contract/errors';
-import { idField, type InferType } from '@sis/contract/fields';
+import { createListField, idField, type InferType } from '@sis/contract/fields';
 import {
   assessmentDetailsSchema,
   type AssessmentDetails,
@@ -12,6 +12,7 @@ import type { IsoDate } from '@sis/rules/dates';
 import { listChangedKeys } from '@sis/rules/edits';
 import { ASSESSMENT_TYPES, EMPTY_MARK, hasResult, type Mark, pickMark } from '@sis/rules/grades';
 import { formatRosterName } from '@sis/rules/names';
+import type { ScaleStep } from '@sis/rules/points-scale';
 import { findSemesterOn } from '@sis/rules/semesters';
 import { mixed, ValidationError } from 'yup';
 import { useCommonTexts } from '../../../i18n/common-texts.ts';
@@ -32,6 +33,10 @@ const entrySchema = assessmentDetailsSchema.shape({
   seenDetails: mixed<AssessmentDetails>().required(),
   /** Only the students whom the teacher touched. `getMarkError` validates them. */
   changes: mixed<MarkChange[]>().required(),
+  /** The percentage table that fills in values, or null while points are not converted. */
+  scaleSteps: mixed<ScaleStep[]>().defined().nullable(),
+  /** Students whose value the teacher chose against `scaleSteps`. */
+  overriddenStudentIds: createListField(idField),
 });
 export type EntryValues = InferType<typeof entrySchema>;
 
@@ -43,6 +48,11 @@ export interface EntryOptions {
   defaultDate: IsoDate;
 }
 
+interface StudentMark {
+  student: CourseStudent;
+  mark: Mark;
+}
+
 export interface Entry {
   form: Form<EntryValues>;
   draft: Draft<EntryValues>;
@@ -52,6 +62,7 @@ export interface Entry {
   getMark: (studentId: string) => Mark;
   getMarkError: (studentId: string) => string | undefined;
   setMark: (student: CourseStudent, mark: Mark) => void;
+  setMarks: (marks: StudentMark[]) => void;
   save: () => Promise<void>;
 }
 
@@ -106,6 +117,8 @@ export function useEntryForm({ course, column, students, defaultDate }: EntryOpt
       assessmentId: column?.id ?? createId(),
       seenDetails: initialDetails,
       changes: [],
+      scaleSteps: null,
+      overriddenStudentIds: [],
     },
     draft,
     onSubmit: submitValues,
@@ -137,19 +150,23 @@ export function useEntryForm({ course, column, students, defaultDate }: EntryOpt
     return hasNoteOnly ? getErrorMessage({ code: 'grade_result_missing' }) : undefined;
   }
 
-  function setMark(student: CourseStudent, mark: Mark): void {
-    // The running save does not include this mark and then discards the draft.
+  function setMarks(marks: StudentMark[]): void {
+    // The running save does not include these marks and then discards the draft.
     if (form.isSubmitting) {
       return;
     }
-    const change = findChange(student.id) ?? {
-      studentId: student.id,
-      studentName: formatRosterName(student),
-      seenGrade: column?.gradesByStudent.get(student.id) ?? null,
-    };
+    const newChanges = marks.map(({ student, mark }) => {
+      const change = findChange(student.id) ?? {
+        studentId: student.id,
+        studentName: formatRosterName(student),
+        seenGrade: column?.gradesByStudent.get(student.id) ?? null,
+      };
+      return { ...change, mark };
+    });
+    const changedIds = new Set(newChanges.map(({ studentId }) => studentId));
     form.setValue('changes', [
-      ...changes.filter(({ studentId }) => studentId !== student.id),
-      { ...change, mark },
+      ...changes.filter(({ studentId }) => !changedIds.has(studentId)),
+      ...newChanges,
     ]);
   }
 
@@ -182,7 +199,8 @@ export function useEntryForm({ course, column, students, defaultDate }: EntryOpt
     canSave: effectiveChanges.length > 0 || (column !== null && hasChangedDetails),
     getMark,
     getMarkError,
-    setMark,
+    setMark: (student, mark) => setMarks([{ student, mark }]),
+    setMarks,
     async save() {
       if (await commands.confirmDeletions(effectiveChanges)) {
         await form.submit();

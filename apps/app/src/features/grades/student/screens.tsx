@@ -60,7 +60,9 @@ export function SubjectGradesScreen(): ReactNode {
   );
   const subject = query.data?.subjects.find(({ id }) => id === subjectId);
   const student = students.find(({ id }) => id === studentId);
-  const detail = <SubjectDetail subject={subject} semester={semester} />;
+  const detail = (
+    <SubjectDetail studentId={studentId ?? ''} subject={subject} semester={semester} />
+  );
   return (
     <Screen
       title={subject?.name ?? t('grades')}

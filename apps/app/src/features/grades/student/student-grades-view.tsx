@@ -162,7 +162,7 @@ function SemesterGrades({ studentId, semester, subjects }: SemesterGradesProps):
       </ScrollView>
       <ScrollView style={styles.pane} contentContainerStyle={styles.paneContent}>
         <Section title={selectedSubject.name}>
-          <SubjectDetail subject={selectedSubject} semester={semester} />
+          <SubjectDetail studentId={studentId} subject={selectedSubject} semester={semester} />
         </Section>
       </ScrollView>
     </Row>

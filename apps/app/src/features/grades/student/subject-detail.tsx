@@ -9,16 +9,18 @@ import { EmptyState } from '../../../ui/empty-state.tsx';
 import { Stack } from '../../../ui/layout.tsx';
 import { ListRow } from '../../../ui/list-row.tsx';
 import { Text } from '../../../ui/text.tsx';
+import { InsightLinks } from '../../grade-insights/insight-links.tsx';
 import { GradeRow, useGradeLabels } from '../grade-row.tsx';
 import { useGradeTexts } from '../texts.ts';
 import { useStudentGradeTexts } from './texts.ts';
 
 interface SubjectDetailProps {
+  studentId: string;
   subject: GradedSubject | undefined;
   semester: Semester;
 }
 
-export function SubjectDetail({ subject, semester }: SubjectDetailProps): ReactNode {
+export function SubjectDetail({ studentId, subject, semester }: SubjectDetailProps): ReactNode {
   const t = useStudentGradeTexts();
   const gradeTexts = useGradeTexts();
   const { formatAverage } = useFormatters();
@@ -37,6 +39,7 @@ export function SubjectDetail({ subject, semester }: SubjectDetailProps): ReactN
           )}
           trailing={<Text variant="title">{formatAverage(subject.averageHundredths)}</Text>}
         />
+        <InsightLinks studentId={studentId} subjectId={subject.id} semester={semester} />
       </ListCard>
       <ListCard>
         {[...subject.grades].reverse().map((grade) => (
