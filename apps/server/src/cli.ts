@@ -5,6 +5,7 @@ import { addInviteCommand } from './cli/invite-command.ts';
 import { addPeopleCommands } from './cli/people-commands.ts';
 import { addPublishUpdateCommand } from './cli/publish-update-command.ts';
 import { addReopenSemesterCommand } from './cli/reopen-semester-command.ts';
+import { addResetAuthenticatorCommand } from './cli/reset-authenticator-command.ts';
 import { addTimetableCommands } from './cli/timetable-commands.ts';
 import { runMain } from './operator-error.ts';
 
@@ -20,6 +21,7 @@ const fileCommands = {
 addTimetableCommands(fileCommands);
 addPeopleCommands(fileCommands);
 addInviteCommand(program);
+addResetAuthenticatorCommand(program);
 addReopenSemesterCommand(program);
 addPublishUpdateCommand(program);
 

@@ -3,6 +3,7 @@ import {
   boolean,
   createEnumField,
   createListField,
+  createTextField,
   emailField,
   idField,
   type InferType,
@@ -17,6 +18,7 @@ import { defineRoute, ROLES } from './route.ts';
 export const INVITATION_LIFETIME_DAYS = 14;
 export const RESET_LIFETIME_MINUTES = 60;
 export const MIN_PASSWORD_LENGTH = 8;
+export const MAX_DEVICE_NAME_LENGTH = 100;
 
 const ACCOUNT_ERRORS = {
   invalid_credentials: 400,
@@ -36,14 +38,19 @@ const ACCOUNT_ERRORS = {
 export type AccountErrorCode = keyof typeof ACCOUNT_ERRORS;
 export const createAccountError = defineErrors(ACCOUNT_ERRORS);
 
-const passwordField = string().required().max(256);
-const newPasswordField = passwordField.min(MIN_PASSWORD_LENGTH);
+export const passwordField = string().required().max(256);
+export const newPasswordField = passwordField.min(MIN_PASSWORD_LENGTH);
+
+/** An authenticator's code or a recovery code, as typed. */
+export const secondFactorCodeField = string().trim().max(64);
 
 const profileSummarySchema = object({
   id: idField,
   role: createEnumField(ROLES),
   displayName: stringField,
   schoolName: stringField,
+  /** The school refuses this profile's requests until the account has an authenticator. */
+  needsAuthenticator: boolean().optional(),
 });
 export type ProfileSummary = InferType<typeof profileSummarySchema>;
 
@@ -61,6 +68,10 @@ const deviceSchema = object({
   isOwnDevice: boolean().required(),
   /** From the previous `SignInGrant` on this device. */
   deviceToken: string().optional().max(1024),
+  /** The installed app names its device. A browser is named after its User-Agent header. */
+  deviceName: createTextField(MAX_DEVICE_NAME_LENGTH).optional(),
+  /** Needed after the answer `second_factor_required`. */
+  secondFactorCode: secondFactorCodeField,
   /** A language chosen before sign-in. It becomes the language of the account's profiles. */
   language: createEnumField(LANGUAGES).optional(),
 });

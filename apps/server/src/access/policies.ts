@@ -1,3 +1,4 @@
+import { accountSafetyPolicies } from './policies/account-safety.ts';
 import { accountPolicies } from './policies/accounts.ts';
 import { assignmentPolicies } from './policies/assignments.ts';
 import { attendancePolicies } from './policies/attendance.ts';
@@ -21,6 +22,7 @@ import type { Policies } from './policy.ts';
 /** A table or view that is missing here is a type error. */
 export const policies: Policies = {
   ...accountPolicies,
+  ...accountSafetyPolicies,
   ...assignmentPolicies,
   ...attendancePolicies,
   ...auditPolicies,

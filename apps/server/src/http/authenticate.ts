@@ -1,6 +1,7 @@
 import { createError } from '@sis/contract/errors';
 import { UUID_PATTERN } from '@sis/contract/fields';
-import { HEADERS, type Role } from '@sis/contract/route';
+import { getProfile } from '@sis/contract/profile';
+import { API_PREFIX, HEADERS, type Role } from '@sis/contract/route';
 import { scopeDatabase } from '../access/scoped-database.ts';
 import { findSessionActor, isSessionLive } from '../system/actors.ts';
 import { type AccessClaims, verifyAccessToken } from './access-token.ts';
@@ -32,8 +33,13 @@ export async function authenticateActor(
   const { db, now, request } = context;
   const session = await verifyBearerToken(context);
   const profileId = String(request.headers[HEADERS.profileId]);
+  // The app loads the user's own profile before it can lead them to set up an authenticator.
+  const allowsUnenrolled =
+    request.method === getProfile.method &&
+    request.routeOptions.url === API_PREFIX + getProfile.path;
   const actor =
-    UUID_PATTERN.test(profileId) && (await findSessionActor(db, session.sessionId, profileId, now));
+    UUID_PATTERN.test(profileId) &&
+    (await findSessionActor(db, session.sessionId, profileId, now, { allowsUnenrolled }));
   if (!actor) {
     const isSignedIn = await isSessionLive(db, session.sessionId, now);
     throw createError(isSignedIn ? 'profile_unavailable' : 'unauthenticated');

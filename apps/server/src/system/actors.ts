@@ -6,6 +6,7 @@ import { prepareQuery } from '../access/prepare-query.ts';
 import type { Actor } from '../access/actor.ts';
 import { getSystemDatabase } from '../access/system-database.ts';
 import type { Database } from '../db/tables.ts';
+import { needsAuthenticator } from './accounts/authenticators.ts';
 
 const CHILD_IDS = sql`
   select link.student_id from sis.parent_link link
@@ -33,14 +34,21 @@ interface ActorLookup {
   userId: string;
   /** Null for an actor that needs no session. */
   sessionId: string | null;
+  /** Admits staff who lack an authenticator that their school requires. */
+  allowsUnenrolled?: boolean;
   now: Date;
 }
 
-function buildSessionCondition({ sessionId, now }: ActorLookup): RawBuilder<unknown> {
+function buildSessionCondition({
+  sessionId,
+  allowsUnenrolled,
+  now,
+}: ActorLookup): RawBuilder<unknown> {
   if (sessionId === null) {
     return sql`true`;
   }
-  return sql`actor.auth_id = (
+  const isAdmitted = allowsUnenrolled ? sql`true` : sql`not ${needsAuthenticator('actor')}`;
+  return sql`${isAdmitted} and actor.auth_id = (
     select account_id from sis.session where id = ${sessionId} and expires_at > ${now})`;
 }
 
@@ -63,7 +71,7 @@ const selectActor = prepareQuery(
         (${todayByCountry}::json ->> school.country::text)::date as today,
         actor.role in ('admin', 'teacher') as is_staff
     ) derived
-    where actor.status <> 'removed' and actor.id = ${lookup.userId}
+    where actor.status <> 'removed' and actor.suspended_at is null and actor.id = ${lookup.userId}
       and ${buildSessionCondition(lookup)}`,
 );
 
@@ -84,8 +92,9 @@ export function findSessionActor(
   sessionId: string,
   userId: string,
   now: Date,
+  { allowsUnenrolled = false } = {},
 ): Promise<Actor | undefined> {
-  return findActor(db, { userId, sessionId, now });
+  return findActor(db, { userId, sessionId, allowsUnenrolled, now });
 }
 
 /** Loads the actor `userId` without a session, for jobs and operator commands that act for them. */

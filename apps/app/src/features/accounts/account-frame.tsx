@@ -18,11 +18,16 @@ interface AccountFrameProps {
 }
 
 /** The frame of the screens that work without a profile. */
-export function AccountFrame({ title, children, footer }: AccountFrameProps): ReactNode {
+export function AccountFrame(props: AccountFrameProps): ReactNode {
+  useDocumentTitle(props.title);
+  return <AccountLayout {...props} />;
+}
+
+/** The layout of `AccountFrame`, for use outside a navigator's screen. */
+export function AccountLayout({ title, children, footer }: AccountFrameProps): ReactNode {
   const styles = useStyles();
   const isWideLayout = useIsWideLayout();
   const isSignedOut = useSessionState().status !== 'signedIn';
-  useDocumentTitle(title);
 
   return (
     <SafeAreaView style={styles.page}>

@@ -1,7 +1,13 @@
+import { ROLES } from '@sis/contract/route';
 import type { AppFeature } from '../../shell/feature.ts';
 import './error-texts.ts';
 import { INVITATION_PATH, InvitationScreen } from './invitation-screen.tsx';
 import { RESET_PASSWORD_PATH, ResetPasswordScreen } from './reset-password-screen.tsx';
+import { AccountScreen } from './safety/account-screen.tsx';
+import { AccountSettingsRow } from './safety/account-settings-row.tsx';
+import { AuthenticatorGate } from './safety/authenticator-gate.tsx';
+import { CONFIRM_EMAIL_PATH, ConfirmEmailScreen } from './safety/confirm-email-screen.tsx';
+import './safety/error-texts.ts';
 import { SignInScreen } from './sign-in-screen.tsx';
 
 declare module '../../shell/navigation.ts' {
@@ -9,6 +15,8 @@ declare module '../../shell/navigation.ts' {
     SignIn: undefined;
     Invitation: undefined;
     ResetPassword: undefined;
+    Account: undefined;
+    ConfirmEmail: undefined;
   }
 }
 
@@ -23,5 +31,14 @@ export const accountsFeature: AppFeature = {
       access: 'everyone',
       component: ResetPasswordScreen,
     },
+    { name: 'Account', path: 'settings/account', access: ROLES, component: AccountScreen },
+    {
+      name: 'ConfirmEmail',
+      path: CONFIRM_EMAIL_PATH,
+      access: 'everyone',
+      component: ConfirmEmailScreen,
+    },
   ],
+  SettingsRow: AccountSettingsRow,
+  ProfileEffects: AuthenticatorGate,
 };

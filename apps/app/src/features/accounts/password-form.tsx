@@ -10,10 +10,11 @@ import {
   PasswordField,
   useIsInstalledApp,
 } from './credential-fields.tsx';
+import { SecondFactorField, useSecondFactorPrompt } from './safety/second-factor-field.tsx';
 import { useAccountTexts } from './texts.ts';
 import { useSessionStart } from './use-session-start.ts';
 
-const passwordSchema = acceptInvitation.input.pick(['password', 'isOwnDevice']);
+const passwordSchema = acceptInvitation.input.pick(['password', 'secondFactorCode', 'isOwnDevice']);
 
 interface PasswordFormProps {
   email: string;
@@ -34,11 +35,18 @@ export function PasswordForm({
   const isSignedIn = state.status === 'signedIn';
   const isInstalledApp = useIsInstalledApp();
   const { describeDevice } = useSessionStart();
+  const secondFactorPrompt = useSecondFactorPrompt();
   const form = useForm({
     schema: passwordSchema,
-    initialValues: { password: '', isOwnDevice: isSignedIn ? state.isOwnDevice : isInstalledApp },
-    onSubmit: async ({ password, isOwnDevice }) =>
-      onSubmit({ password, ...(await describeDevice(isOwnDevice)) }),
+    initialValues: {
+      password: '',
+      secondFactorCode: '',
+      isOwnDevice: isSignedIn ? state.isOwnDevice : isInstalledApp,
+    },
+    onSubmit: async ({ isOwnDevice, ...credentials }) =>
+      onSubmit({ ...credentials, ...(await describeDevice(isOwnDevice)) }).catch(
+        secondFactorPrompt.handleFailure,
+      ),
   });
   return (
     <Stack role="form">
@@ -54,6 +62,13 @@ export function PasswordForm({
         {...form.bindField('password')}
         onSubmitEditing={form.submit}
       />
+      {secondFactorPrompt.isShown && (
+        <SecondFactorField
+          autoFocus
+          {...form.bindField('secondFactorCode')}
+          onSubmitEditing={form.submit}
+        />
+      )}
       <OwnDeviceField {...form.bindField('isOwnDevice')} />
       <FormError message={form.error} />
       <Button label={submitLabel} isBusy={form.isSubmitting} onPress={form.submit} />

@@ -19,10 +19,11 @@ import {
   useIsInstalledApp,
 } from './credential-fields.tsx';
 import { ResetRequestButton } from './reset-request.tsx';
+import { SecondFactorField, useSecondFactorPrompt } from './safety/second-factor-field.tsx';
 import { useAccountTexts } from './texts.ts';
 import { useSessionStart } from './use-session-start.ts';
 
-const signInSchema = signIn.input.pick(['email', 'password', 'isOwnDevice']);
+const signInSchema = signIn.input.pick(['email', 'password', 'secondFactorCode', 'isOwnDevice']);
 
 /** Rethrows `failure`, as `sign_in_unavailable` if the server is unreachable or broken. */
 function rethrowSignInFailure(failure: RequestFailure): never {
@@ -56,13 +57,16 @@ export function SignInScreen(): ReactNode {
   const isInstalledApp = useIsInstalledApp();
   const { describeDevice, startSession } = useSessionStart();
   const passwordInput = useRef<TextInputInstance>(null);
+  const secondFactorPrompt = useSecondFactorPrompt();
   const form = useForm({
     schema: signInSchema,
-    initialValues: { email: '', password: '', isOwnDevice: isInstalledApp },
+    initialValues: { email: '', password: '', secondFactorCode: '', isOwnDevice: isInstalledApp },
     async onSubmit({ isOwnDevice, ...credentials }) {
       const input = { ...credentials, ...(await describeDevice(isOwnDevice)) };
-      const grant = await session.callPublicRoute(signIn, input).catch(rethrowSignInFailure);
-      await startSession(grant, { isOwnDevice });
+      await session
+        .callPublicRoute(signIn, input)
+        .catch(rethrowSignInFailure)
+        .then((grant) => startSession(grant, { isOwnDevice }), secondFactorPrompt.handleFailure);
     },
   });
 
@@ -88,6 +92,13 @@ export function SignInScreen(): ReactNode {
             {...form.bindField('password')}
             onSubmitEditing={form.submit}
           />
+          {secondFactorPrompt.isShown && (
+            <SecondFactorField
+              autoFocus
+              {...form.bindField('secondFactorCode')}
+              onSubmitEditing={form.submit}
+            />
+          )}
           <OwnDeviceField {...form.bindField('isOwnDevice')} />
           <FormError message={form.error} />
           <Button label={t('signIn')} isBusy={form.isSubmitting} onPress={form.submit} />

@@ -1,6 +1,13 @@
-import { type DeviceInput, type SignInGrant, signOut } from '@sis/contract/accounts';
+import {
+  type DeviceInput,
+  MAX_DEVICE_NAME_LENGTH,
+  type SignInGrant,
+  signOut,
+} from '@sis/contract/accounts';
+import Constants from 'expo-constants';
 import { usePlatform } from '../../platform/platform.ts';
 import { useSession } from '../../session/session-context.ts';
+import { useIsInstalledApp } from './credential-fields.tsx';
 import { CHOSEN_LANGUAGE_KEY, readChosenLanguage } from './language-choice.tsx';
 
 /** Outlives sign-out: the token names nobody, and it spares this device from others' guesses. */
@@ -21,6 +28,7 @@ interface SessionStart {
 /** The steps before and after a request that starts a session. */
 export function useSessionStart(): SessionStart {
   const session = useSession();
+  const isInstalledApp = useIsInstalledApp();
   const { storage, links, refreshTokenStore } = usePlatform();
 
   async function describeDevice(isOwnDevice: boolean): Promise<DeviceInput> {
@@ -28,6 +36,9 @@ export function useSessionStart(): SessionStart {
       isOwnDevice,
       tokenTransport: session.tokenTransport,
       deviceToken: (await storage.getItem(DEVICE_TOKEN_KEY)) ?? undefined,
+      deviceName: isInstalledApp
+        ? Constants.deviceName?.slice(0, MAX_DEVICE_NAME_LENGTH)
+        : undefined,
       language: await readChosenLanguage(storage),
     };
   }

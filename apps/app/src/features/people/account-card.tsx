@@ -7,6 +7,7 @@ import { Button } from '../../ui/button.tsx';
 import { Card, Section } from '../../ui/card.tsx';
 import { Row } from '../../ui/layout.tsx';
 import { Text } from '../../ui/text.tsx';
+import { PersonAccessActions } from '../accounts/safety/person-access-actions.tsx';
 import { InvitationBadge } from './invitation-badge.tsx';
 import { InvitationButtons } from './invitation-buttons.tsx';
 import { useInvitationTexts } from './invitation-texts.ts';
@@ -69,6 +70,7 @@ export function AccountCard({ person }: { person: Person }): ReactNode {
           </Text>
         </Row>
         <InvitationButtons person={person} />
+        <PersonAccessActions person={person} />
         {person.signInEmail !== null && (
           <DetachAction person={person} signInEmail={person.signInEmail} />
         )}

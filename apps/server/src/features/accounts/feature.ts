@@ -5,6 +5,11 @@ import { invitationHandlers } from './invitation-handlers.ts';
 import { sendInvitationJob } from './invitation-mail.ts';
 import { passwordResetHandlers } from './password-reset-handlers.ts';
 import { sendPasswordResetJob } from './password-reset-mail.ts';
+import { accountHandlers } from './safety/account-handlers.ts';
+import { authenticatorHandlers } from './safety/authenticator-handlers.ts';
+import { sendEmailChangeJob } from './safety/email-change-mail.ts';
+import { managementHandlers } from './safety/management-handlers.ts';
+import { sendAccountNoticeJob } from './safety/notice-mail.ts';
 import { sessionHandlers } from './session-handlers.ts';
 
 const cleanUpJob: Job<unknown> = {
@@ -14,6 +19,19 @@ const cleanUpJob: Job<unknown> = {
 };
 
 export const accountsFeature: Feature = {
-  handlers: [...sessionHandlers, ...invitationHandlers, ...passwordResetHandlers],
-  jobs: [sendInvitationJob, sendPasswordResetJob, cleanUpJob],
+  handlers: [
+    ...sessionHandlers,
+    ...invitationHandlers,
+    ...passwordResetHandlers,
+    ...accountHandlers,
+    ...authenticatorHandlers,
+    ...managementHandlers,
+  ],
+  jobs: [
+    sendInvitationJob,
+    sendPasswordResetJob,
+    sendEmailChangeJob,
+    sendAccountNoticeJob,
+    cleanUpJob,
+  ],
 };

@@ -9,6 +9,7 @@ import {
 } from '../../system/accounts/invitation-acceptance.ts';
 import { hashNewPassword } from './new-password.ts';
 import { hashCode } from './one-time-code.ts';
+import { verifySecondFactor } from './safety/second-factor.ts';
 import { startSession } from './session-grant.ts';
 import { verifyCredentials } from './verify-credentials.ts';
 
@@ -44,8 +45,12 @@ const acceptInvitationHandler = defineHandler(acceptInvitation, async (input, co
   const credentials = (await findAccountByEmail(db, email))
     ? { verifiedAccount: await verifyAccountOwner(context, email, input) }
     : { newPasswordHash: await hashNewPassword(input.password, [email, displayName, schoolName]) };
+  const hasPassedSecondFactor =
+    credentials.verifiedAccount !== undefined &&
+    (await verifySecondFactor(context, credentials.verifiedAccount.id, input.secondFactorCode));
   const account = await redeemInvitation(db, invitation, credentials, now);
-  return { grant: await startSession(context, account, input), profileId: invitation.userId };
+  const grant = await startSession(context, account, { ...input, hasPassedSecondFactor });
+  return { grant, profileId: invitation.userId };
 });
 
 export const invitationHandlers: RouteHandler[] = [

@@ -10,6 +10,7 @@ import { reserveAttempt, resetThrottle } from '../../system/accounts/throttle.ts
 import { hashNewPassword } from './new-password.ts';
 import { hashCode } from './one-time-code.ts';
 import { sendPasswordResetJob } from './password-reset-mail.ts';
+import { verifySecondFactor } from './safety/second-factor.ts';
 import { startSession } from './session-grant.ts';
 import { getGuessThrottle, getIpThrottle, getThrottle } from './throttles.ts';
 
@@ -38,10 +39,16 @@ const resetHandler = defineHandler(resetPassword, async (input, context) => {
   const profiles = await listProfiles(db, accountId);
   const names = profiles.flatMap(({ displayName, schoolName }) => [displayName, schoolName]);
   const passwordHash = await hashNewPassword(input.password, [email, ...names]);
+  const hasPassedSecondFactor = await verifySecondFactor(
+    context,
+    accountId,
+    input.secondFactorCode,
+  );
 
   const account = await redeemPasswordReset(db, { accountId, codeHash, passwordHash });
   await resetThrottle(db, getGuessThrottle(context, email, null));
-  return { grant: profiles.length > 0 ? await startSession(context, account, input) : null };
+  const device = { ...input, hasPassedSecondFactor };
+  return { grant: profiles.length > 0 ? await startSession(context, account, device) : null };
 });
 
 export const passwordResetHandlers: RouteHandler[] = [requestHandler, previewHandler, resetHandler];

@@ -9,6 +9,7 @@ import { DAY_MS, SECOND_MS } from '../../system/accounts/durations.ts';
 import { createSession, deleteSession, type Session } from '../../system/accounts/sessions.ts';
 import { extendDeviceToken } from './device-token.ts';
 import { createRefreshToken, type RefreshClaims, verifyRefreshToken } from './refresh-token.ts';
+import { describeUserAgent } from './safety/device-name.ts';
 
 const REFRESH_COOKIE_NAME = 'refresh_token';
 const DEVICE_COOKIE_NAME = 'device_token';
@@ -78,10 +79,12 @@ export function readDeviceToken({ request }: PublicContext, device: DeviceInput)
 export async function startSession(
   context: PublicContext,
   account: Account,
-  device: DeviceInput,
+  { hasPassedSecondFactor, ...device }: DeviceInput & { hasPassedSecondFactor: boolean },
 ): Promise<SignInGrant> {
-  const { db, config, now, reply } = context;
-  const session = await createSession(db, account, device.isOwnDevice, now);
+  const { db, config, now, request, reply } = context;
+  const deviceName = device.deviceName || describeUserAgent(request.headers['user-agent']);
+  const options = { isOwnDevice: device.isOwnDevice, deviceName, hasPassedSecondFactor };
+  const session = await createSession(db, account, options, now);
   if (device.language) {
     await setProfileLanguages(db, account.id, device.language);
   }

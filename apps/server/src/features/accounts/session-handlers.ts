@@ -3,6 +3,7 @@ import { createError } from '@sis/contract/errors';
 import { defineHandler, type RouteHandler } from '../../http/handler.ts';
 import { listProfiles } from '../../system/accounts/accounts.ts';
 import { deleteSession, rotateSession } from '../../system/accounts/sessions.ts';
+import { verifySecondFactor } from './safety/second-factor.ts';
 import {
   clearRefreshCookie,
   issueGrant,
@@ -20,7 +21,12 @@ const signInHandler = defineHandler(signIn, async (input, context) => {
   if (profiles.length === 0) {
     throw createAccountError('no_active_profile');
   }
-  return startSession(context, account, input);
+  const hasPassedSecondFactor = await verifySecondFactor(
+    context,
+    account.id,
+    input.secondFactorCode,
+  );
+  return startSession(context, account, { ...input, hasPassedSecondFactor });
 });
 
 const refreshSessionHandler = defineHandler(refreshSession, async ({ refreshToken }, context) => {

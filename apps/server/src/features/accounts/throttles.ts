@@ -1,6 +1,6 @@
 import { normalizeIP } from '@fastify/rate-limit';
 import type { PublicContext } from '../../http/handler.ts';
-import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../../system/accounts/durations.ts';
+import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '../../system/accounts/durations.ts';
 import type { Throttle } from '../../system/accounts/throttle.ts';
 import { signText } from './signatures.ts';
 
@@ -8,7 +8,6 @@ type ThrottleRule = Omit<Throttle, 'key'>;
 
 const UNDELAYED_GUESS_COUNT = 5;
 const FIRST_DELAY_MS = 30 * SECOND_MS;
-const MAX_DELAY_MS = 5 * MINUTE_MS;
 
 function createCeiling(maxAttemptCount: number, windowMs: number): ThrottleRule {
   return {
@@ -18,15 +17,22 @@ function createCeiling(maxAttemptCount: number, windowMs: number): ThrottleRule 
   };
 }
 
-const RULES = {
-  passwordGuesses: {
-    windowMs: HOUR_MS,
+function createBackoff(maxDelayMs: number, windowMs: number): ThrottleRule {
+  return {
+    windowMs,
     isSliding: true,
     getDelayMs: (attemptCount) =>
       attemptCount < UNDELAYED_GUESS_COUNT
         ? 0
-        : Math.min(FIRST_DELAY_MS * 2 ** (attemptCount - UNDELAYED_GUESS_COUNT), MAX_DELAY_MS),
-  },
+        : Math.min(FIRST_DELAY_MS * 2 ** (attemptCount - UNDELAYED_GUESS_COUNT), maxDelayMs),
+  };
+}
+
+const RULES = {
+  passwordGuesses: createBackoff(5 * MINUTE_MS, HOUR_MS),
+  // Six digits are far easier to guess than a password.
+  totpGuesses: createBackoff(DAY_MS, 30 * DAY_MS),
+  emailChangeRequests: createCeiling(3, HOUR_MS / 2),
   // The ceilings per IP address are sized for a whole school behind one address.
   passwordGuessesPerIp: createCeiling(1000, 10 * MINUTE_MS),
   resetRequests: createCeiling(3, HOUR_MS / 2),
@@ -35,7 +41,7 @@ const RULES = {
 
 /** Returns the counter of `subject`, such as an e-mail address, under the rule `ruleName`. */
 export function getThrottle(
-  { config }: PublicContext,
+  { config }: Pick<PublicContext, 'config'>,
   ruleName: keyof typeof RULES,
   subject: string,
 ): Throttle {

@@ -66,6 +66,7 @@ export async function assertOtherAdminRemains(db: Database, user: User): Promise
     .where('id', '<>', user.id)
     .where('status', '<>', 'removed')
     .where('authId', 'is not', null)
+    .where('suspendedAt', 'is', null)
     .executeTakeFirstOrThrow(() => createPeopleError('last_admin_required'));
 }
 

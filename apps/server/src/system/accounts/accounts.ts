@@ -3,6 +3,7 @@ import type { Language } from '@sis/contract/fields';
 import type { Selectable } from 'kysely';
 import { getSystemDatabase } from '../../access/system-database.ts';
 import type { Database, Tables } from '../../db/tables.ts';
+import { needsAuthenticator } from './authenticators.ts';
 
 export type Account = Selectable<Tables['account']>;
 
@@ -19,8 +20,10 @@ export function listProfiles(db: Database, accountId: string): Promise<ProfileSu
     .selectFrom('user')
     .innerJoin('school', 'school.id', 'user.schoolId')
     .select(['user.id', 'user.role', 'user.displayName', 'school.name as schoolName'])
+    .select(needsAuthenticator('user').as('needsAuthenticator'))
     .where('user.authId', '=', accountId)
     .where('user.status', '<>', 'removed')
+    .where('user.suspendedAt', 'is', null)
     .orderBy('user.role')
     .orderBy('school.name')
     .execute();
@@ -53,7 +56,8 @@ export async function setProfileLanguages(
 }
 
 export async function deleteExpiredCredentials(db: Database, now: Date): Promise<void> {
-  for (const table of ['session', 'passwordReset', 'throttle'] as const) {
+  const tables = ['session', 'passwordReset', 'emailChange', 'accountNotice', 'throttle'] as const;
+  for (const table of tables) {
     await getSystemDatabase(db).deleteFrom(table).where('expiresAt', '<=', now).execute();
   }
 }

@@ -4,7 +4,7 @@ import type { Selectable } from 'kysely';
 import { getSystemDatabase } from '../../access/system-database.ts';
 import type { Database, Tables } from '../../db/tables.ts';
 import { runInTransaction } from '../../db/transaction.ts';
-import { type Account, listProfiles, lockUnchangedAccount } from './accounts.ts';
+import { type Account, lockUnchangedAccount } from './accounts.ts';
 
 interface PendingInvitation extends Selectable<Tables['invitation']> {
   codeHash: string;
@@ -43,13 +43,18 @@ export async function getPendingInvitation(
   return invitation;
 }
 
-/** A student never shares an account with another active profile. */
+/** A student never shares an account with another profile, even a suspended one. */
 export async function assertCanJoinAccount(
   db: Database,
   account: Account,
   role: Role,
 ): Promise<void> {
-  const profiles = await listProfiles(db, account.id);
+  const profiles = await getSystemDatabase(db)
+    .selectFrom('user')
+    .select('role')
+    .where('authId', '=', account.id)
+    .where('status', '<>', 'removed')
+    .execute();
   if (profiles.some((profile) => role === 'student' || profile.role === 'student')) {
     throw createAccountError('account_not_shareable');
   }

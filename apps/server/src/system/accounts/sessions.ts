@@ -1,8 +1,10 @@
+import { createSafetyError } from '@sis/contract/accounts-safety';
 import type { Selectable } from 'kysely';
 import { getSystemDatabase } from '../../access/system-database.ts';
 import type { Database, Tables } from '../../db/tables.ts';
 import { runInTransaction } from '../../db/transaction.ts';
 import { type Account, lockUnchangedAccount } from './accounts.ts';
+import { findAuthenticator } from './authenticators.ts';
 import { DAY_MS, MINUTE_MS } from './durations.ts';
 
 export type Session = Selectable<Tables['session']>;
@@ -18,16 +20,25 @@ function computeExpiry(
   return new Date(Math.min(now.getTime() + idleMs, createdAt.getTime() + absoluteMs));
 }
 
-/** Throws `invalid_credentials` if the password has changed since `account` was read. */
+interface SessionOptions {
+  isOwnDevice: boolean;
+  deviceName: string;
+  hasPassedSecondFactor: boolean;
+}
+
+/** Throws if the password has changed, or an authenticator was enabled, since the caller verified them. */
 export function createSession(
   db: Database,
   account: Account,
-  isOwnDevice: boolean,
+  { hasPassedSecondFactor, ...device }: SessionOptions,
   now: Date,
 ): Promise<Session> {
-  const session = { accountId: account.id, isOwnDevice, createdAt: now };
+  const session = { accountId: account.id, ...device, createdAt: now };
   return runInTransaction(getSystemDatabase(db), async (transaction) => {
     await lockUnchangedAccount(transaction, account);
+    if (!hasPassedSecondFactor && (await findAuthenticator(transaction, account.id))?.isConfirmed) {
+      throw createSafetyError('second_factor_required');
+    }
     return transaction
       .insertInto('session')
       .values({ ...session, expiresAt: computeExpiry(session, now) })
@@ -64,7 +75,11 @@ export function rotateSession(
     }
     return transaction
       .updateTable('session')
-      .set({ tokenGeneration: presentedGeneration + 1, expiresAt: computeExpiry(session, now) })
+      .set({
+        tokenGeneration: presentedGeneration + 1,
+        refreshedAt: now,
+        expiresAt: computeExpiry(session, now),
+      })
       .where('id', '=', sessionId)
       .returningAll()
       .executeTakeFirst();
