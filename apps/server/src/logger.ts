@@ -12,7 +12,7 @@ function getStackFrames(stack = ''): string[] {
 }
 
 /** Omits the message: PostgreSQL quotes values in it, and a mail server quotes addresses. */
-export function serializeError(error: unknown): Record<string, unknown> {
+function serializeError(error: unknown): Record<string, unknown> {
   if (!(error instanceof Error)) {
     return { type: typeof error };
   }
