@@ -173,3 +173,22 @@ test("a Slovak class teacher downloads last month's totals", async ({ signInAs, 
 
   expect((await download).suggestedFilename()).toBe('vymeskane-hodiny-2026-12.xlsx');
 });
+
+test("an excuse cannot be sent while its doctor's note is uploading", async ({
+  signInAs,
+  school,
+}) => {
+  const page = await signInAs(school.parent, { path: '/excuses/new' });
+  const heldUploads = [];
+  await page.route(/\/files\?/, (route) => heldUploads.push(route));
+  const fileChooser = page.waitForEvent('filechooser');
+  await getButton(page, /soubor/i).click();
+  await (
+    await fileChooser
+  ).setFiles({ name: 'zpráva.txt', mimeType: 'text/plain', buffer: Buffer.from('Angína') });
+
+  await expect.poll(() => heldUploads).toHaveLength(1);
+  await expect(getButton(page, 'Odeslat omluvenku')).toBeDisabled();
+  await heldUploads[0].continue();
+  await expect(getButton(page, 'Odeslat omluvenku')).toBeEnabled();
+});

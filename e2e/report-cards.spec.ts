@@ -1,5 +1,6 @@
 import { createAssessment } from '@sis/contract/grades';
 import { setLanguage } from '@sis/contract/profile';
+import { createExcuseClient } from '@sis/server/test/test-excuses';
 import { createAssessmentInput } from '@sis/server/test/test-grades';
 import { insertGrade } from '@sis/server/test/test-records';
 import {
@@ -118,6 +119,36 @@ test('an open item leads to its course', async ({ signInAs, school }) => {
   await getButton(page, /Matematika · 7\.A.*2× bez hodnocení/).click();
 
   await expect(getButton(page, 'Potvrdit 1 návrh')).toBeVisible();
+});
+
+test('a pending excuse on the closing screen leads to its decision', async ({
+  signInAs,
+  school,
+  server,
+}) => {
+  await createExcuseClient(server, school).submit();
+  const page = await signInAs(school.admin, { path: '/report-cards/close' });
+
+  await getButton(page, /omluvenky/i).click();
+
+  await expect(
+    getButton(page.getByRole('group', { name: 'Eva Horáková' }), /^Schválit/),
+  ).toBeVisible();
+});
+
+test("unrecorded lessons on the closing screen lead to that teacher's class book", async ({
+  signInAs,
+  school,
+}) => {
+  const page = await signInAs(school.admin, { path: '/report-cards/close' });
+
+  await getButton(page, /^Marek Šimek/).click();
+
+  await expect(page).toHaveURL(new RegExp(`class-book.*${school.englishTeacher.id}`));
+  await getButton(page, /Anglický jazyk/)
+    .first()
+    .click();
+  await expect(page.getByRole('radiogroup', { name: EVA })).toBeVisible();
 });
 
 test('an early close asks twice', async ({ signInAs, school, server }) => {

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { removePerson } from '@sis/contract/people';
 import { createSchool } from '@sis/server/system/schools/create-school';
 import { extractLink, inviteAs, listMailsTo } from '@sis/server/test/test-invitations';
 import { insertAttendance } from '@sis/server/test/test-records';
@@ -187,4 +188,49 @@ test('an unused class is deleted from its own screen', async ({ signInAs, school
   await clickButton(page.getByRole('dialog', { name: 'Smazat „9.Z“?' }), 'Smazat');
   await expect(page.getByRole('button', { name: '7.A' })).toBeVisible();
   await expect(page.getByRole('button', { name: '9.Z' })).toBeHidden();
+});
+
+test("a group's unsaved choices are still there after leaving its screen", async ({
+  signInAs,
+  school,
+}) => {
+  const page = await signInAs(school.admin, { path: '/admin?section=classes&list=groups' });
+  const checkbox = page.getByRole('checkbox', { name: 'Chalupa Jan' });
+  await clickButton(page, '7.A AJ1');
+  await checkbox.click();
+  await page.goBack();
+  await clickButton(page, '7.A AJ1');
+
+  await expect(checkbox).toBeChecked();
+  await clickButton(page, 'Zahodit');
+  await expect(checkbox).not.toBeChecked();
+});
+
+test("a removed teacher's course is pointed out until it has a new teacher", async ({
+  signInAs,
+  server,
+  school,
+}) => {
+  await server.actAs(school.admin).call(removePerson, { userId: school.mathTeacher.id });
+  const page = await signInAs(school.admin, { path: '/admin?section=people' });
+  await clickButton(page, 'Přidělit');
+  await clickButton(page, 'Matematika.*Učitel odešel');
+  await toggleOptions(page, 'Vyučující', ['Šimek Marek']);
+  await submitSheet(page);
+
+  await expect(page.getByText(/odešel/)).toHaveCount(0);
+});
+
+test("the browser's Back returns from another tab to the Admin section that was open", async ({
+  signInAs,
+  school,
+}) => {
+  const page = await signInAs(school.admin, { ...SCHOOL_SECTION, ...DESKTOP });
+  await openSection(page, 'Lidé');
+  await openTab(page, 'Známky');
+  await expect(page).toHaveURL(/grades/);
+
+  await page.goBack();
+
+  await expect(page.getByRole('tab', { name: 'Lidé', selected: true })).toBeVisible();
 });
