@@ -98,6 +98,12 @@ async function fillEmptyTables(server, school) {
 
 async function createSchoolWithRecords(server, overrides) {
   const school = await createTestSchool(server, overrides);
+  await school.insertRow('freeDay', {
+    schoolYearId: school.schoolYear.id,
+    name: 'Prázdniny',
+    fromDate: '2027-03-01',
+    toDate: '2027-03-05',
+  });
   school.assignment = await createTestAssignment(server, school, {
     teacher: school.classTeacher,
     courseId: school.courses.czech.id,
@@ -117,7 +123,9 @@ async function createRouteValues(server, { admin }) {
     (await server.actAs(admin).upload(uploadFile, { name: 'import' }, Buffer.from(text))).id;
   return {
     '/session': { email: [admin.email] },
+    '/courses/:courseId/assessments': { assessmentId: [randomUUID()], value: ['2'] },
     '/setup': {
+      endTime: ['08:45'],
       startDate: ['2026-09-01'],
       secondStartDate: ['2027-02-01'],
       endDate: ['2027-06-30'],

@@ -8,16 +8,14 @@ import { getRouteKey, hasJsonBody, ROLES } from '@sis/contract/route';
 import { afterAll, describe, expect, test } from 'vitest';
 import { createTestServer } from '../test-server.ts';
 import { createRouteFuzzer, listAllowedRoles, routes } from './route-fuzzer.ts';
-import { sampleValues } from './sampling.ts';
-import { acceptsValue, createInputArbitrary } from './valid-input.ts';
+import { acceptsValue, createTypicalInput } from './valid-input.ts';
 
 const server = await createTestServer();
 afterAll(() => server.close());
 const { school, foreignSchool, getOwnValues, sendRequest, listLeaks } =
   await createRouteFuzzer(server);
 
-const createInput = (route) =>
-  sampleValues(createInputArbitrary(route, getOwnValues(route)), 1, getRouteKey(route))[0];
+const createInput = (route) => createTypicalInput(route, getOwnValues(route));
 
 function listUnboundedFields(schema, path) {
   if (schema.type === 'object') {

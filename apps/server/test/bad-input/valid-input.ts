@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { TEST_NOW, TEST_TODAY } from '../test-server.ts';
+import { sampleValues } from './sampling.ts';
 
 const ANY_ID = '00000000-0000-4000-8000-000000000000';
 
@@ -32,13 +33,6 @@ export function acceptsValue(schema, value) {
   return schema.isValidSync(value, { parent: {} });
 }
 
-function preferFirst(values) {
-  return fc.oneof(
-    { weight: 2, arbitrary: fc.constant(values[0]) },
-    { weight: 1, arbitrary: fc.constantFrom(...values) },
-  );
-}
-
 /** Finds the ids for `studentIds`, `reportId` (`messageReportId`), or `id` in `/rooms/:id`. */
 export function listCandidateIds(idsByField, route, fieldName) {
   const collection = /([\w-]+?)(?:(?<=ss)e)?s\/:id\b/.exec(route.path)?.[1] ?? 'student';
@@ -50,58 +44,70 @@ export function listCandidateIds(idsByField, route, fieldName) {
   return idsByField[name] ?? idsByField[similarField] ?? idsByField.studentId;
 }
 
-function createScalarArbitrary(schema) {
+/** Lists generators for a scalar field, the one that is most likely to be accepted first. */
+function listScalarArbitraries(schema) {
   const { oneOf, tests } = schema.describe();
-  if (oneOf.length > 0) {
-    return fc.constantFrom(...oneOf);
+  const values = [...oneOf, ...ORDINARY_VALUES[schema.type]].filter((value) =>
+    acceptsValue(schema, value),
+  );
+  if (values.length > 0) {
+    return toConstants(values);
   }
   const { min, regex } = Object.assign({}, ...tests.map(({ params }) => params));
-  const values = ORDINARY_VALUES[schema.type].filter((value) => acceptsValue(schema, value));
-  if (values.length > 0) {
-    return preferFirst(values);
-  }
   // fast-check generates no text for a lookahead.
   return regex
-    ? fc.stringMatching(new RegExp(regex.source.replace(/\(\?=.*?\)/, '')))
-    : fc.constant(min ?? '');
+    ? [fc.stringMatching(new RegExp(regex.source.replace(/\(\?=.*?\)/, '')))]
+    : toConstants([min ?? '']);
+}
+
+function toConstants(values) {
+  return values.map((value) => fc.constant(value));
+}
+
+/** `combineArbitraries` makes one generator of a field's alternatives. */
+function buildInputArbitrary(route, valuesByField, combineArbitraries) {
+  function listPresentArbitraries(schema, fieldName) {
+    if (schema.type === 'object') {
+      const fields = Object.entries(schema.fields).map(([name, field]) => [
+        name,
+        createFieldArbitrary(field, name),
+      ]);
+      return [fc.record(Object.fromEntries(fields), { noNullPrototype: true })];
+    }
+    if (schema.type === 'array') {
+      const singleItem = fc.tuple(
+        combineArbitraries(listPresentArbitraries(schema.innerType, fieldName)),
+      );
+      return acceptsValue(schema, []) ? [singleItem, fc.constant([])] : [singleItem];
+    }
+    // A client makes the id of some new records.
+    return isIdField(schema)
+      ? [...toConstants(listCandidateIds(valuesByField, route, fieldName)), fc.uuid()]
+      : listScalarArbitraries(schema);
+  }
+
+  function createFieldArbitrary(schema, fieldName) {
+    if (valuesByField[fieldName] && !isIdField(schema)) {
+      return combineArbitraries(toConstants(valuesByField[fieldName]));
+    }
+    const present = combineArbitraries(listPresentArbitraries(schema, fieldName));
+    const { nullable, optional } = schema.describe();
+    const absent = fc.constant(nullable ? null : undefined);
+    return nullable || optional ? combineArbitraries([absent, present]) : present;
+  }
+
+  return listPresentArbitraries(route.input, '')[0];
 }
 
 /** Generates ordinary inputs of `route` from its schema, with ids from `valuesByField`. */
 export function createInputArbitrary(route, valuesByField) {
-  function createPresentArbitrary(schema, fieldName) {
-    if (schema.type === 'object') {
-      const fields = Object.entries(schema.fields);
-      return fc.record(
-        Object.fromEntries(
-          fields.map(([name, field]) => [name, createFieldArbitrary(field, name)]),
-        ),
-        { noNullPrototype: true },
-      );
-    }
-    if (schema.type === 'array') {
-      const singleItem = fc.tuple(createPresentArbitrary(schema.innerType, fieldName));
-      return acceptsValue(schema, [])
-        ? fc.oneof({ weight: 2, arbitrary: singleItem }, fc.constant([]))
-        : singleItem;
-    }
-    if (isIdField(schema)) {
-      // A client makes the id of some new records.
-      return fc.oneof(
-        { weight: 6, arbitrary: preferFirst(listCandidateIds(valuesByField, route, fieldName)) },
-        { weight: route.isCommand ? 3 : 1, arbitrary: fc.uuid() },
-      );
-    }
-    const knownValues = valuesByField[fieldName];
-    return knownValues ? preferFirst(knownValues) : createScalarArbitrary(schema);
-  }
+  return buildInputArbitrary(route, valuesByField, ([first, ...others]) =>
+    others.length > 0 ? fc.oneof({ weight: 2, arbitrary: first }, fc.oneof(...others)) : first,
+  );
+}
 
-  function createFieldArbitrary(schema, fieldName) {
-    const arbitrary = createPresentArbitrary(schema, fieldName);
-    const { nullable, optional } = schema.describe();
-    return nullable || optional
-      ? fc.oneof(arbitrary, { weight: 2, arbitrary: fc.constant(nullable ? null : undefined) })
-      : arbitrary;
-  }
-
-  return createPresentArbitrary(route.input, '');
+/** Returns the input in which every field has its most likely value. */
+export function createTypicalInput(route, valuesByField) {
+  const arbitrary = buildInputArbitrary(route, valuesByField, ([first]) => first);
+  return sampleValues(arbitrary, 1, route.path)[0];
 }
