@@ -43,6 +43,8 @@ export const listGradeCorrections = defineRoute({
 });
 export type GradeCorrection = Output<typeof listGradeCorrections>['corrections'][number];
 
+const OPTIONAL_VALUES = SCALE_VALUES.filter(isMinusMark);
+
 const stepsField = createListField(
   object({
     value: createEnumField(SCALE_VALUES),
@@ -52,7 +54,7 @@ const stepsField = createListField(
       .test(
         'whole-value',
         'required',
-        (minPercent, { parent }) => minPercent !== null || isMinusMark(parent.value),
+        (minPercent, { parent }) => minPercent !== null || OPTIONAL_VALUES.includes(parent.value),
       ),
   }),
 ).max(SCALE_VALUES.length);

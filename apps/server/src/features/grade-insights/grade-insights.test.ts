@@ -179,6 +179,7 @@ test.each([
   ['required', replaceBound('3', null)],
   ['too_large', replaceBound('1', 101)],
   ['invalid', DEFAULT_SCALE_STEPS.slice(1)],
+  ['invalid', [{ minPercent: null }, null]],
 ])('a malformed table is refused as %s', async (reason, steps) => {
   const school = await createTestSchool(server);
   await expect(server.actAs(school.mathTeacher).call(setPointsScale, { steps })).rejects.toThrow(
