@@ -208,7 +208,7 @@ test('a holiday week offers the next school week', async ({ signInAs, school }) 
     toDate: '2027-01-22',
   });
   const page = await signInAs(school.eva, TIMETABLE);
-  await expect(page.getByText('Chřipkové prázdniny')).toBeVisible();
+  await expect(page.getByText('Chřipkové prázdniny', { exact: true })).toBeVisible();
 
   await clickButton(page, 'Zobrazit 25.–29. ledna');
 

@@ -5,6 +5,7 @@ import { loadExcuseSamples } from './features/excuses.ts';
 import { loadNotificationSamples } from './features/notifications.ts';
 import { loadSampleMessages } from './features/messages.ts';
 import { loadPrivacySample } from './features/privacy.ts';
+import { loadPlannedTestSamples } from './features/planned-tests.ts';
 import { loadReportCardSample } from './features/report-cards.ts';
 import type { SampleSchool } from './model.ts';
 
@@ -16,6 +17,7 @@ export const featureSamples: FeatureSample[] = [
   loadSampleMessages,
   loadNotificationSamples,
   loadAssignmentSamples,
+  loadPlannedTestSamples,
   loadExcuseSamples,
   loadCoverSamples,
   loadPrivacySample,

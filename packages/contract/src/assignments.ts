@@ -72,7 +72,7 @@ const summarySchema = object({
   requiresFile: boolean().required(),
 });
 
-const studentWorkSchema = summarySchema.shape({ status: createEnumField(WORK_STATUSES) });
+export const studentWorkSchema = summarySchema.shape({ status: createEnumField(WORK_STATUSES) });
 export type StudentWork = InferType<typeof studentWorkSchema>;
 
 /** The sort key of the last item of the previous page. The first page has neither field. */

@@ -20,6 +20,7 @@ export type AbsenceWarning = 'threshold' | 'monthly' | 'yearly' | 'doctorNote';
 
 export type TimetableChangeType =
   'cancelled' | 'substitute' | 'room' | 'added' | 'moved' | 'restored' | 'permanent';
+export type PlannedTestChange = 'testAnnounced' | 'testRescheduled' | 'testWithdrawn';
 
 /** What a notification stores. Names of people and values of grades are joined on read. */
 export type NotificationContent =
@@ -30,6 +31,13 @@ export type NotificationContent =
   | { kind: 'absence'; studentId: string; date: IsoDate }
   | { kind: 'absenceWarning'; studentId: string; warning: AbsenceWarning; lessonCount?: number }
   | { kind: 'timetableChange'; change: TimetableChangeType; date: IsoDate; subjectName?: string }
+  | {
+      kind: 'plannedTest';
+      change: PlannedTestChange;
+      date: IsoDate;
+      subjectName: string;
+      title: string;
+    }
   | { kind: 'assignment'; assignmentId: string; title: string }
   | { kind: 'assignmentRescheduled'; assignmentId: string; title: string }
   | { kind: 'assignmentReminder'; assignmentId: string; title: string }

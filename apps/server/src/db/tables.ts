@@ -18,6 +18,10 @@ interface Views {
   namedParticipant: View<DB['namedParticipant'], 'confirmedAt'>;
   reportedMessage: View<DB['reportedMessage'], 'resolvedAt'>;
   resolvedAttendance: View<DB['resolvedAttendance'], 'lateMinutes'>;
+  resolvedPlannedTest: View<
+    DB['resolvedPlannedTest'],
+    'assessmentId' | 'periodId' | 'plannedPeriodId'
+  >;
   userDirectory: View<DB['userDirectory'], 'shortCode'>;
 }
 

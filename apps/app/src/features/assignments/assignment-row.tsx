@@ -21,7 +21,9 @@ interface AssignmentRowProps {
 }
 
 /** A student's status, or for staff how many students are done. */
-function useProgressLabel(assignment: ListedAssignment): { text: string; color: TextColor } | null {
+export function useProgressLabel(
+  assignment: ListedAssignment,
+): { text: string; color: TextColor } | null {
   const t = useAssignmentTexts();
   const { requiresFile } = assignment;
   if (!('status' in assignment)) {

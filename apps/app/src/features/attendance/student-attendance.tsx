@@ -8,6 +8,7 @@ import { useQuery } from '../../sync/use-query.ts';
 import { Row } from '../../ui/layout.tsx';
 import { SegmentedControl } from '../../ui/segmented-control.tsx';
 import { StatTile } from '../../ui/stat-tile.tsx';
+import { CatchUpButton } from '../agenda/catch-up-button.tsx';
 import { StudentExcuseList } from '../excuses/excuse-list.tsx';
 import { StatutoryWarnings, StudentNotices } from '../excuses/warnings/student-notices.tsx';
 import { DayList } from './day-list.tsx';
@@ -53,6 +54,10 @@ export function StudentAttendance({ studentId, excuseButton }: StudentAttendance
               <StatTile label={t('late')} value={totals.lateCount} />
             </Row>
             {excuseButton}
+            <CatchUpButton
+              studentId={studentId}
+              date={absences.find(({ status }) => status !== 'late')?.date}
+            />
             <StatutoryWarnings warnings={noticesQuery.data?.warnings ?? []} />
             <SegmentedControl
               label={t('view')}

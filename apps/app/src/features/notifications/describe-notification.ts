@@ -43,6 +43,15 @@ export function describeNotification(
             ? t('validFrom', { date: formatDate(content.date) })
             : joinParts(content.subjectName, formatDate(content.date, 'weekdayDate')),
       };
+    case 'plannedTest':
+      return {
+        title: t(content.change),
+        detail: joinParts(
+          content.subjectName,
+          content.title,
+          formatDate(content.date, 'weekdayDate'),
+        ),
+      };
     case 'assignment':
     case 'assignmentRescheduled':
     case 'assignmentReminder':

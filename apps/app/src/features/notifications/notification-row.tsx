@@ -8,6 +8,7 @@ import FilePen from 'lucide-react-native/icons/file-pen';
 import FileX from 'lucide-react-native/icons/file-x';
 import Flag from 'lucide-react-native/icons/flag';
 import Shield from 'lucide-react-native/icons/shield';
+import PencilLine from 'lucide-react-native/icons/pencil-line';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import UserX from 'lucide-react-native/icons/user-x';
 import type { ReactNode } from 'react';
@@ -35,6 +36,7 @@ const TILES: Record<NotificationKind, { icon: IconComponent; tone: Tone }> = {
   timetableChange: { icon: TAB_ICONS.Timetable, tone: 'warning' },
   assignment: { icon: TAB_ICONS.Assignments, tone: 'accent' },
   assignmentRescheduled: { icon: TAB_ICONS.Assignments, tone: 'warning' },
+  plannedTest: { icon: PencilLine, tone: 'primary' },
   assignmentReminder: { icon: AlarmClock, tone: 'warning' },
   excuseSubmitted: { icon: FilePen, tone: 'primary' },
   excuseDecided: { icon: FileCheck, tone: 'success' },

@@ -34,6 +34,7 @@ export function getTarget({ content, student, grade }: NotificationItem, role: R
       return isStaffRole(role) && student?.classId
         ? { name: 'StudentAttendance', params: { classId: student.classId, studentId: student.id } }
         : { name: 'Attendance' };
+    case 'plannedTest':
     case 'timetableChange':
       return { name: 'Timetable', params: { week: getWeekStart(content.date) } };
     case 'assignment':

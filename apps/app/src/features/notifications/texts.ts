@@ -95,6 +95,9 @@ export const useNotificationTexts = defineTexts('notifications', {
     sk: 'Zmena termínu úlohy',
     en: 'Due date changed',
   },
+  testAnnounced: { cs: 'Ohlášená písemka', sk: 'Ohlásená písomka', en: 'Test announced' },
+  testRescheduled: { cs: 'Nový termín písemky', sk: 'Nový termín písomky', en: 'Test rescheduled' },
+  testWithdrawn: { cs: 'Zrušená písemka', sk: 'Zrušená písomka', en: 'Test called off' },
   assignmentReminder: {
     cs: 'Připomínka úkolu',
     sk: 'Pripomienka úlohy',

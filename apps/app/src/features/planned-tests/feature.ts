@@ -1,3 +1,35 @@
+import { ROLES, STAFF_ROLES } from '@sis/contract/route';
+import type { LessonKey } from '@sis/contract/timetable';
+import { lazy } from 'react';
 import type { AppFeature } from '../../shell/feature.ts';
+import { TestScreen } from './test-screen.tsx';
 
-export const plannedTestsFeature: AppFeature = { screens: [] };
+declare module '../../shell/navigation.ts' {
+  interface ScreenParams {
+    PlannedTest: { testId: string };
+    NewPlannedTest: LessonKey & { courseId: string };
+    EditPlannedTest: { testId: string };
+  }
+}
+
+export const plannedTestsFeature: AppFeature = {
+  screens: [
+    { name: 'PlannedTest', path: 'timetable/tests/:testId', access: ROLES, component: TestScreen },
+    {
+      name: 'NewPlannedTest',
+      path: 'timetable/courses/:courseId/new-test',
+      access: STAFF_ROLES,
+      component: lazy(async () => ({
+        default: (await import('./form-screens.tsx')).NewTestScreen,
+      })),
+    },
+    {
+      name: 'EditPlannedTest',
+      path: 'timetable/tests/:testId/edit',
+      access: STAFF_ROLES,
+      component: lazy(async () => ({
+        default: (await import('./form-screens.tsx')).EditTestScreen,
+      })),
+    },
+  ],
+};

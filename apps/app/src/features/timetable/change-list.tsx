@@ -12,7 +12,13 @@ import { LessonBadges } from './lesson-badges.tsx';
 import { listLessonMarks } from './lesson-marks.ts';
 import { useTimetableTexts } from './texts.ts';
 
-function ChangeRow({ lesson, view }: { lesson: ResolvedLesson; view: TimetableView }): ReactNode {
+export function ChangeRow({
+  lesson,
+  view,
+}: {
+  lesson: ResolvedLesson;
+  view: TimetableView;
+}): ReactNode {
   const { navigate } = useNavigator();
   const { formatSlot } = useTimetableLabels();
   const { entryId, date } = lesson;

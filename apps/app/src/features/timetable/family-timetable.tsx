@@ -1,3 +1,4 @@
+import { listWeekTests } from '@sis/contract/planned-tests';
 import { getTimetableWeek, type TimetableOwner } from '@sis/contract/timetable';
 import { addDays } from '@sis/rules/dates';
 import { type ReactNode, useEffect } from 'react';
@@ -6,6 +7,7 @@ import { Screen } from '../../shell/screen.tsx';
 import { useTabTexts } from '../../shell/tabs.ts';
 import { QueryView } from '../../sync/query-view.tsx';
 import { useFetchQuery } from '../../sync/use-query.ts';
+import { FamilyAgendaCard } from '../agenda/family/family-card.tsx';
 import { useSelectedWeek } from './use-selected-week.ts';
 import { WeekNavigator } from './week-navigator.tsx';
 import { useWeekQuery, WeekView } from './week-view.tsx';
@@ -18,7 +20,11 @@ function usePrefetchAdjacentWeeks(studentId: string, isEnabled: boolean): void {
       const weeks = [addDays(weekStart, 7), addDays(weekStart, -7)];
       // A week that fails here is requested again, with its error shown, when it is opened.
       void Promise.allSettled(
-        weeks.map((week) => fetchQuery(getTimetableWeek, { week, view: 'student', id: studentId })),
+        weeks.flatMap((week) =>
+          [getTimetableWeek, listWeekTests].map((route) =>
+            fetchQuery(route, { week, view: 'student', id: studentId }),
+          ),
+        ),
       );
     }
   }, [fetchQuery, isEnabled, studentId, weekStart]);
@@ -30,6 +36,7 @@ function StudentWeek({ studentId }: { studentId: string }): ReactNode {
   usePrefetchAdjacentWeeks(studentId, query.data !== undefined);
   return (
     <>
+      <FamilyAgendaCard studentId={studentId} />
       <WeekNavigator cycle={query.data?.cycle} />
       <QueryView query={query}>{(week) => <WeekView week={week} owner={owner} />}</QueryView>
     </>

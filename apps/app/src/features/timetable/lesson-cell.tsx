@@ -1,7 +1,10 @@
 import type { TimetableOwner } from '@sis/contract/timetable';
+import PencilLine from 'lucide-react-native/icons/pencil-line';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { joinParts } from '../../i18n/join-parts.ts';
 import { useNavigator } from '../../shell/navigation.ts';
+import { Icon } from '../../ui/icon.tsx';
 import { Text } from '../../ui/text.tsx';
 import { defineStyles, RADIUS, useIsWideLayout, useTheme } from '../../ui/theme.ts';
 import { Touchable } from '../../ui/touchable.tsx';
@@ -117,6 +120,11 @@ export function LessonCell({
           {markText}
         </Text>
       )}
+      {lesson.hasTest && (
+        <View style={styles.testIcon}>
+          <Icon icon={PencilLine} color={tone} size={isWideLayout ? 14 : 10} />
+        </View>
+      )}
     </Touchable>
   );
 }
@@ -132,6 +140,7 @@ const useStyles = defineStyles(({ colors, scheme, tones }) => ({
   wideCell: { alignItems: 'stretch', paddingHorizontal: 8 },
   tentative: { borderWidth: 1, borderStyle: 'dashed', borderColor: colors.controlBorder },
   current: { boxShadow: `inset 0 0 0 2px ${tones.primary.foreground}` },
+  testIcon: { position: 'absolute', top: 4, right: 4 },
   subject: { fontWeight: '700' },
   groupName: { fontWeight: '400' },
   struckOut: { textDecorationLine: 'line-through' },

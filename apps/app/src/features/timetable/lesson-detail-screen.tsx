@@ -11,6 +11,7 @@ import { Button } from '../../ui/button.tsx';
 import { Section } from '../../ui/card.tsx';
 import { Stack } from '../../ui/layout.tsx';
 import { useIsWideLayout } from '../../ui/theme.ts';
+import { LessonTests } from '../planned-tests/lesson-tests.tsx';
 import { useTimetableLabels } from './labels.ts';
 import { LessonFacts } from './lesson-facts.tsx';
 import { useTimetableTexts } from './texts.ts';
@@ -55,6 +56,7 @@ export function LessonDetailScreen(): ReactNode {
               ) : (
                 <LessonFacts detail={detail} />
               )}
+              <LessonTests lesson={detail.lesson} />
             </Stack>
             {isAdmin && (
               <Stack style={hasTwoColumns && styles.column}>

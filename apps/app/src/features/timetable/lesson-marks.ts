@@ -5,10 +5,11 @@ import type { Tone } from '../../ui/theme.ts';
 export interface GridLesson extends ResolvedLesson {
   /** Its group has no members yet, so it may or may not be the student's lesson. */
   isTentative?: boolean;
+  hasTest?: boolean;
 }
 
 export interface LessonMark {
-  name: 'cancelled' | 'added' | 'substitute' | 'roomChange' | 'tentative';
+  name: 'cancelled' | 'added' | 'substitute' | 'roomChange' | 'test' | 'tentative';
   flag: keyof GridLesson;
   tone: Tone;
 }
@@ -19,6 +20,7 @@ const LESSON_MARKS: LessonMark[] = [
   { name: 'added', flag: 'isAdded', tone: 'success' },
   { name: 'substitute', flag: 'hasSubstitute', tone: 'warning' },
   { name: 'roomChange', flag: 'hasRoomChange', tone: 'accent' },
+  { name: 'test', flag: 'hasTest', tone: 'primary' },
   { name: 'tentative', flag: 'isTentative', tone: 'neutral' },
 ];
 

@@ -11,6 +11,7 @@ import { Row, Stack } from '../../ui/layout.tsx';
 import { SegmentedControl } from '../../ui/segmented-control.tsx';
 import { SelectPill } from '../../ui/select.tsx';
 import { useIsWideLayout } from '../../ui/theme.ts';
+import { TeacherAgendaCard } from '../agenda/teacher/teacher-card.tsx';
 import type { Slot } from './day-row.tsx';
 import { AddLessonSheet } from './editor/add-lesson-sheet.tsx';
 import { useTimetableTexts } from './texts.ts';
@@ -35,6 +36,7 @@ export function StaffTimetable(): ReactNode {
       width="wide"
       headerRight={view !== 'student' && <SelectPill label={t(view)} {...pickers[view]} />}
     >
+      <TeacherAgendaCard />
       <Stack style={isWideLayout && styles.wideToolbar}>
         <View style={isWideLayout && styles.wideViewPicker}>
           <SegmentedControl

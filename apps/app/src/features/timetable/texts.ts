@@ -35,6 +35,8 @@ export const useTimetableTexts = defineTexts('timetable', {
   roomChange: { cs: 'Jiná učebna', sk: 'Iná učebňa', en: 'Room change' },
   added: { cs: 'Hodina navíc', sk: 'Hodina navyše', en: 'Added lesson' },
   tentative: { cs: 'Podle skupiny', sk: 'Podľa skupiny', en: 'Depends on group' },
+  test: { cs: 'Písemka', sk: 'Písomka', en: 'Test' },
+  testShort: { cs: 'Test', sk: 'Test', en: 'Test' },
   cancelledShort: { cs: 'Odpadá', sk: 'Odpadá', en: 'Off' },
   substituteShort: { cs: 'Supl.', sk: 'Supl.', en: 'Sub' },
   roomChangeShort: { cs: 'Učebna', sk: 'Učebňa', en: 'Room' },

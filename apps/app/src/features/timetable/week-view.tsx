@@ -8,6 +8,8 @@ import { type Query, useQuery } from '../../sync/use-query.ts';
 import { Banner } from '../../ui/banner.tsx';
 import { Button } from '../../ui/button.tsx';
 import { EmptyState } from '../../ui/empty-state.tsx';
+import { TestList } from '../planned-tests/test-list.tsx';
+import { markTestLessons, useWeekTests } from '../planned-tests/week-tests.ts';
 import { ChangeList } from './change-list.tsx';
 import type { Slot } from './day-row.tsx';
 import { useTimetableLabels } from './labels.ts';
@@ -32,6 +34,7 @@ export function WeekView({ week, owner, onAddLesson }: WeekViewProps): ReactNode
   const { semesters } = useProfile();
   const { formatWeekRange } = useTimetableLabels();
   const { weekStart, selectWeek } = useSelectedWeek();
+  const tests = useWeekTests(owner, weekStart);
   const { freeDays, lessons, tentativeLessons } = week;
 
   const schoolWeekStart = findNearestSchoolWeek({ semesters, freeDays }, weekStart);
@@ -58,8 +61,14 @@ export function WeekView({ week, owner, onAddLesson }: WeekViewProps): ReactNode
   }
   return (
     <>
-      <WeekGrid week={week} weekStart={weekStart} owner={owner} onAddLesson={onAddLesson} />
+      <WeekGrid
+        week={markTestLessons(week, tests)}
+        weekStart={weekStart}
+        owner={owner}
+        onAddLesson={onAddLesson}
+      />
       {tentativeLessons.length > 0 && <Banner message={t('tentativeNotice')} />}
+      <TestList tests={tests} />
       <ChangeList lessons={[...lessons, ...tentativeLessons]} view={owner.view} />
     </>
   );

@@ -33,6 +33,10 @@ export const KINDS: Record<NotificationKind, KindDefinition> = {
     category: 'timetable',
     title: { cs: 'Změna v rozvrhu', sk: 'Zmena v rozvrhu', en: 'Timetable change' },
   },
+  plannedTest: {
+    category: 'timetable',
+    title: { cs: 'Plánovaná písemka', sk: 'Plánovaná písomka', en: 'Planned test' },
+  },
   assignment: {
     category: 'assignments',
     title: { cs: 'Nový úkol', sk: 'Nová úloha', en: 'New assignment' },

@@ -10,7 +10,7 @@ import { listCourseRoster } from '../directory/roster.ts';
 import { createNotifications } from '../notifications/create-notifications.ts';
 
 /** Refreshes the timetables that show `courseId`, and returns the ids of its students on `date`. */
-async function refreshTimetables(
+export async function refreshTimetables(
   context: ActorContext,
   courseId: string,
   date: IsoDate,

@@ -69,7 +69,7 @@ function applyChanges(data: LessonData): ResolvedLesson[] {
   });
 }
 
-function compareLessons(left: ResolvedLesson, right: ResolvedLesson): number {
+export function compareLessons(left: ResolvedLesson, right: ResolvedLesson): number {
   return (
     left.date.localeCompare(right.date) ||
     left.period.number - right.period.number ||

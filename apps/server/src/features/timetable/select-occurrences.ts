@@ -7,7 +7,7 @@ import {
   sql,
   type SqlBool,
 } from 'kysely';
-import { isRowValidOn, selectArray } from '../../db/expressions.ts';
+import { isAnyOf, isRowValidOn, selectArray } from '../../db/expressions.ts';
 import type { Database, Tables } from '../../db/tables.ts';
 import type { Occurrence } from '../../system/timetable/lesson-data.ts';
 
@@ -17,6 +17,7 @@ export interface LessonFilter {
   toDate: IsoDate;
   entryId?: string;
   courseId?: string;
+  courseIds?: readonly string[];
   classId?: string;
   /** Matches the lessons on whose roster the student is on that date. */
   studentId?: string;
@@ -121,6 +122,7 @@ function buildLessonCondition(filter: LessonFilter): Condition {
   const conditions = [
     entryId !== undefined && lessonBuilder('entry.id', '=', entryId),
     courseId !== undefined && lessonBuilder('entry.courseId', '=', courseId),
+    filter.courseIds !== undefined && isAnyOf('entry.courseId', filter.courseIds),
     classId !== undefined && isOfClass(classId),
     teacherId !== undefined && isOfTeacher(teacherId, filter),
     roomId !== undefined && isInRoom(roomId, filter),

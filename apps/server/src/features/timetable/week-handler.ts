@@ -1,12 +1,17 @@
 import { createError } from '@sis/contract/errors';
 import type { ResolvedLesson } from '@sis/contract/lessons';
 import { isStaffRole } from '@sis/contract/route';
-import { getTimetableWeek, type TimetableView } from '@sis/contract/timetable';
+import {
+  getTimetableWeek,
+  type TimetableOwner,
+  type TimetableView,
+  type TimetableWeek,
+} from '@sis/contract/timetable';
 import { groupBy } from '@sis/rules/collections';
 import { addDays, getWeekStart } from '@sis/rules/dates';
 import { isValidOn } from '@sis/rules/occurrence';
 import type { Database } from '../../db/tables.ts';
-import { defineHandler } from '../../http/handler.ts';
+import { type ActorContext, defineHandler } from '../../http/handler.ts';
 import { type EmptyGroupCourse, loadWeekContext } from '../../system/timetable/week-context.ts';
 import type { LessonFilter } from './select-occurrences.ts';
 import { resolveLessons } from './resolve-lessons.ts';
@@ -41,6 +46,27 @@ function isDuringOwnLesson(lesson: ResolvedLesson, ownLessons: ResolvedLesson[])
   );
 }
 
+/** The caller must have checked that the actor may see this timetable. */
+export async function loadTimetable(
+  { db, actor }: Pick<ActorContext, 'db' | 'actor'>,
+  { view, id }: TimetableOwner,
+  dateRange: Pick<LessonFilter, 'fromDate' | 'toDate'>,
+): Promise<TimetableWeek> {
+  const [lessons, { emptyGroupCourses, ...calendar }] = await Promise.all([
+    resolveLessons(db, { ...dateRange, [FILTER_KEYS[view]]: id }),
+    loadWeekContext(db, {
+      ...dateRange,
+      schoolId: actor.schoolId,
+      studentId: view === 'student' ? id : null,
+    }),
+  ]);
+  const emptyGroupLessons = await resolveEmptyGroupLessons(db, dateRange, emptyGroupCourses);
+  const tentativeLessons = emptyGroupLessons.filter(
+    (lesson) => !isDuringOwnLesson(lesson, lessons),
+  );
+  return { ...calendar, lessons, tentativeLessons };
+}
+
 export const getTimetableWeekHandler = defineHandler(
   getTimetableWeek,
   async ({ week, view, id }, { db, actor }) => {
@@ -49,19 +75,6 @@ export const getTimetableWeekHandler = defineHandler(
       throw createError('not_found');
     }
     const fromDate = getWeekStart(week);
-    const dateRange = { fromDate, toDate: addDays(fromDate, 4) };
-    const [lessons, { emptyGroupCourses, ...calendar }] = await Promise.all([
-      resolveLessons(db, { ...dateRange, [FILTER_KEYS[view]]: id }),
-      loadWeekContext(db, {
-        ...dateRange,
-        schoolId: actor.schoolId,
-        studentId: view === 'student' ? id : null,
-      }),
-    ]);
-    const emptyGroupLessons = await resolveEmptyGroupLessons(db, dateRange, emptyGroupCourses);
-    const tentativeLessons = emptyGroupLessons.filter(
-      (lesson) => !isDuringOwnLesson(lesson, lessons),
-    );
-    return { ...calendar, lessons, tentativeLessons };
+    return loadTimetable({ db, actor }, { view, id }, { fromDate, toDate: addDays(fromDate, 4) });
   },
 );

@@ -32,12 +32,13 @@ function UnexcusedHoursBanner({ warnings, pendingHours }: AbsenceNotices): React
   );
 }
 
-/** Opens the form with the days of the absence filled in. */
-function MissingExcuseBanner({
+/** By default opens the form with the days of the absence filled in. */
+export function MissingExcuseBanner({
   fromDate,
   toDate,
   dueDate,
-}: NonNullable<AbsenceNotices['absenceToExcuse']>): ReactNode {
+  onPress,
+}: NonNullable<AbsenceNotices['absenceToExcuse']> & { onPress?: () => void }): ReactNode {
   const t = useWarningTexts();
   const { formatDate } = useFormatters();
   const { navigate } = useNavigator();
@@ -48,7 +49,7 @@ function MissingExcuseBanner({
       ? t('noDeadline')
       : t(dueDate < today ? 'overdue' : 'due', { date: formatDate(dueDate, 'dayMonth') });
   return (
-    <Touchable onPress={() => navigate('NewExcuse', { fromDate, toDate })}>
+    <Touchable onPress={onPress ?? (() => navigate('NewExcuse', { fromDate, toDate }))}>
       <Banner
         tone="warning"
         icon={CalendarClock}

@@ -1,0 +1,28 @@
+import type { IsoDate } from '@sis/rules/dates';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import type { ReactNode } from 'react';
+import { useNavigator } from '../../shell/navigation.ts';
+import { Button } from '../../ui/button.tsx';
+import { useAgendaTexts } from './texts.ts';
+
+/** Opens the catch-up list of the absence on `date`. Renders nothing without a date. */
+export function CatchUpButton({
+  studentId,
+  date,
+}: {
+  studentId: string;
+  date: IsoDate | undefined;
+}): ReactNode {
+  const t = useAgendaTexts();
+  const { navigate } = useNavigator();
+  return (
+    date !== undefined && (
+      <Button
+        variant="soft"
+        icon={ListChecks}
+        label={t('catchUpAfterAbsence')}
+        onPress={() => navigate('CatchUp', { studentId, date })}
+      />
+    )
+  );
+}

@@ -1,0 +1,152 @@
+import { getGradebook } from '@sis/contract/grades';
+import {
+  getPlannedTest,
+  type PlannedTest,
+  startTestGrading,
+  withdrawPlannedTest,
+} from '@sis/contract/planned-tests';
+import GraduationCap from 'lucide-react-native/icons/graduation-cap';
+import PencilLine from 'lucide-react-native/icons/pencil-line';
+import type { ReactNode } from 'react';
+import { useCommonTexts } from '../../i18n/common-texts.ts';
+import { joinParts } from '../../i18n/join-parts.ts';
+import { useNavigator, useScreenParams } from '../../shell/navigation.ts';
+import { useToday } from '../../shell/school-time.ts';
+import { Screen } from '../../shell/screen.tsx';
+import { QueryView } from '../../sync/query-view.tsx';
+import { useMutation } from '../../sync/use-mutation.ts';
+import { useFetchQuery, useQuery } from '../../sync/use-query.ts';
+import { Banner } from '../../ui/banner.tsx';
+import { Button } from '../../ui/button.tsx';
+import { Card, Section } from '../../ui/card.tsx';
+import { useConfirm } from '../../ui/confirm.tsx';
+import { IconTile } from '../../ui/icon.tsx';
+import { Row, Stack } from '../../ui/layout.tsx';
+import { Text } from '../../ui/text.tsx';
+import { showErrorToast } from '../../ui/toast.tsx';
+import { useGradeTexts } from '../grades/texts.ts';
+import { useTestSlotLabel } from './test-list.tsx';
+import { usePlannedTestTexts } from './texts.ts';
+
+function TestFacts({ test }: { test: PlannedTest }): ReactNode {
+  const t = usePlannedTestTexts();
+  const gradeTexts = useGradeTexts();
+  const slotLabel = useTestSlotLabel(test);
+  return (
+    <>
+      {!test.lesson && (
+        <Banner tone="warning" title={t('needsDate')} message={t('needsDateMessage')} />
+      )}
+      {test.isMoved && <Banner message={t('moved')} />}
+      <Card>
+        <Row gap={12}>
+          <IconTile icon={PencilLine} size={44} />
+          <Stack flex={1} gap={2}>
+            <Text variant="heading">{test.title}</Text>
+            <Text>{slotLabel}</Text>
+            <Text variant="caption" color="muted">
+              {joinParts(
+                gradeTexts(test.type),
+                gradeTexts('weightNumber', { weight: test.weight }),
+              )}
+            </Text>
+          </Stack>
+        </Row>
+      </Card>
+      {Boolean(test.description) && (
+        <Section title={t('description')}>
+          <Card>
+            <Text selectable>{test.description}</Text>
+          </Card>
+        </Section>
+      )}
+    </>
+  );
+}
+
+function WithdrawButton({ testId }: { testId: string }): ReactNode {
+  const t = usePlannedTestTexts();
+  const confirm = useConfirm();
+  const { goBack } = useNavigator();
+  const { mutate, isPending } = useMutation(withdrawPlannedTest);
+
+  async function withdrawTest(): Promise<void> {
+    const isConfirmed = await confirm({
+      title: t('withdraw'),
+      message: t('withdrawMessage'),
+      confirmLabel: t('withdraw'),
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      await mutate({ testId });
+      goBack();
+    }
+  }
+
+  return (
+    <Button
+      variant="plain"
+      tone="danger"
+      label={t('withdraw')}
+      isBusy={isPending}
+      onPress={() => withdrawTest().catch(showErrorToast)}
+    />
+  );
+}
+
+function TestActions({ test }: { test: PlannedTest }): ReactNode {
+  const t = usePlannedTestTexts();
+  const common = useCommonTexts();
+  const today = useToday();
+  const { navigate } = useNavigator();
+  const fetchQuery = useFetchQuery();
+  const grading = useMutation(startTestGrading);
+  const { id: testId, courseId, lesson, hasGradeColumn } = test;
+  const canGrade = hasGradeColumn || (lesson !== null && test.date <= today);
+
+  async function openGradeColumn(): Promise<void> {
+    const { semesterId, ...column } = await grading.mutate({ testId });
+    // GradeEntry starts from the cached gradebook, which does not hold a new column yet.
+    await fetchQuery(getGradebook, { courseId, semesterId });
+    navigate('GradeEntry', { ...column, courseId, entryId: lesson?.entryId });
+  }
+
+  return (
+    <>
+      {!hasGradeColumn && (
+        <Button
+          flex={canGrade ? undefined : 1}
+          variant={canGrade ? 'soft' : 'solid'}
+          label={lesson ? common('edit') : t('reschedule')}
+          onPress={() => navigate('EditPlannedTest', { testId })}
+        />
+      )}
+      {canGrade && (
+        <Button
+          flex={1}
+          icon={GraduationCap}
+          label={t('enterGrades')}
+          isBusy={grading.isPending}
+          onPress={() => openGradeColumn().catch(showErrorToast)}
+        />
+      )}
+    </>
+  );
+}
+
+export function TestScreen(): ReactNode {
+  const t = usePlannedTestTexts();
+  const [{ testId }] = useScreenParams<'PlannedTest'>();
+  const query = useQuery(getPlannedTest, { testId });
+  const { data } = query;
+  return (
+    <Screen
+      title={t('test')}
+      subtitle={data && joinParts(data.subjectName, data.audienceName)}
+      footer={data?.canManage && <TestActions test={data} />}
+    >
+      <QueryView query={query}>{(test) => <TestFacts test={test} />}</QueryView>
+      {data?.canManage && !data.hasGradeColumn && <WithdrawButton testId={testId} />}
+    </Screen>
+  );
+}
