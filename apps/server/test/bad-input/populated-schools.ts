@@ -22,6 +22,9 @@ const EXCUSE_DATE = '2027-01-25';
 /** The SQLSTATE class of integrity constraint violations. */
 const CONSTRAINT_VIOLATION_CLASS = '23';
 
+/** The matrix's report card has no content, and a withdrawal would hide Eva from her parent. */
+const UNFILLED_TABLES = ['reportCard', 'parentViewWithdrawal'];
+
 const accessCases = Object.assign(
   {},
   ...Object.values(
@@ -75,8 +78,7 @@ async function createStudentRecords(server, school, { student, parent, text }) {
 async function fillEmptyTables(server, school) {
   for (const [table, { buildRow, isExistingRow }] of Object.entries(accessCases)) {
     const query = server.db.selectFrom(table).selectAll().where('schoolId', '=', school.id);
-    // The matrix's report card has no content; real ones come from closing the semester.
-    const isExcluded = isExistingRow || policies[table].tenant || table === 'reportCard';
+    const isExcluded = isExistingRow || policies[table].tenant || UNFILLED_TABLES.includes(table);
     if (isExcluded || (await query.executeTakeFirst())) {
       continue;
     }

@@ -98,6 +98,12 @@ describe('the checks of the generated requests', () => {
     expect(listLeaks('admin', {}, response)).not.toEqual([]);
   });
 
+  test.each(ROLES)("reach Eva's records as the %s", async (role) => {
+    const response = await sendRequest(role, getStudentGrades, createInput(getStudentGrades));
+
+    expect(response.body).toContain('Poznámka');
+  });
+
   test("detect a classmate's grade", async () => {
     const input = { studentId: school.jan.id, semesterId: school.firstSemester.id };
     const response = await server.actAs(school.jan).send(getStudentGrades, input);

@@ -12,9 +12,11 @@ export async function declareRouteTests({ includesRoute, minAcceptedShare, ...sc
   const acceptedKeys = new Set();
   const cases = routes
     .filter(includesRoute)
-    .flatMap((route) => listAllowedRoles(route).map((role) => [getRouteKey(route), role, route]));
+    .flatMap((route) =>
+      listAllowedRoles(route).map((role) => [`${getRouteKey(route)} as ${role}`, role, route]),
+    );
 
-  test.each(cases)('%s as %s neither fails nor leaks', async (key, role, route) => {
+  test.each(cases)('%s neither fails nor leaks', async (key, role, route) => {
     const { failures, isAccepted } = await fuzzer.fuzzRoute(route, role);
     testedKeys.add(key);
     if (isAccepted) {
@@ -23,9 +25,9 @@ export async function declareRouteTests({ includesRoute, minAcceptedShare, ...sc
     expect(failures, failures[0]).toEqual([]);
   });
 
-  test('most routes answered a generated input with 200', async ({ annotate }) => {
+  test('most routes and roles answered a generated input with 200', async ({ annotate }) => {
     const refusingKeys = [...testedKeys].filter((key) => !acceptedKeys.has(key));
-    await annotate(`Of ${testedKeys.size} routes, these never did: ${refusingKeys.join(', ')}`);
+    await annotate(`Of ${testedKeys.size}, these never did: ${refusingKeys.join(', ')}`);
     expect(acceptedKeys.size).toBeGreaterThanOrEqual(testedKeys.size * minAcceptedShare);
   });
 }
