@@ -1,9 +1,24 @@
-import { defineConfig } from 'vitest/config';
+import { defaultExclude, defineConfig } from 'vitest/config';
+
+/** `vi.mock` needs a module graph of its own. */
+const MODULE_MOCKING_TESTS = ['apps/server/**/{exports,throttles}.test.ts'];
 
 export default defineConfig({
   test: {
-    include: ['{packages,apps/server,dev,bench}/**/*.test.ts'],
     testTimeout: 60_000,
     hookTimeout: 60_000,
+    projects: [
+      {
+        extends: true,
+        test: {
+          name: 'shared-modules',
+          include: ['{packages,apps/server,dev,bench}/**/*.test.ts'],
+          exclude: [...defaultExclude, ...MODULE_MOCKING_TESTS],
+          // Importing the server takes longer than most files. Each still has its own database.
+          isolate: false,
+        },
+      },
+      { extends: true, test: { name: 'isolated-modules', include: MODULE_MOCKING_TESTS } },
+    ],
   },
 });
