@@ -11,7 +11,11 @@ const LOOPBACK_HOSTNAME_PATTERN = /^(localhost|127(\.\d+){3}|\[::1\])$/;
 const MAIL_SENDER_PATTERN = /^([^\s<>@]+@[^\s<>@]+|[^<>]*<[^\s<>@]+@[^\s<>@]+>)$/;
 
 const requiredText = string().required('${path} is not set');
-const positiveInteger = number().typeError('${path} must be a number').integer().min(1);
+// Every rule names its message, because the contract replaces yup's defaults with codes.
+const positiveInteger = number()
+  .typeError('${path} must be a number')
+  .integer('${path} must be a whole number')
+  .min(1, '${path} must be at least ${min}');
 
 function createUrlSetting(protocols: string[]): typeof requiredText {
   return requiredText.test(
@@ -79,7 +83,7 @@ const settingsSchema = object({
   /** Who runs the server. The privacy screen names them as the data processor. */
   OPERATOR_NAME: string().trim(),
   HOST: string().default('127.0.0.1'),
-  PORT: positiveInteger.max(MAX_PORT).default(3000),
+  PORT: positiveInteger.max(MAX_PORT, '${path} must be at most ${max}').default(3000),
   /** The peers whose X-Forwarded-For header names the client. */
   TRUSTED_PROXIES: string()
     .default('loopback')
@@ -92,7 +96,7 @@ const settingsSchema = object({
   PROCESS_COUNT: positiveInteger,
   /** For all processes of this machine. The default leaves 20 of PostgreSQL's 100 to other clients. */
   DATABASE_MAX_CONNECTIONS: positiveInteger.default(80),
-  LOG_LEVEL: string().oneOf(LOG_LEVELS).default('info'),
+  LOG_LEVEL: string().oneOf(LOG_LEVELS, '${path} must be one of: ${values}').default('info'),
 });
 
 export type Settings = InferType<typeof settingsSchema>;
