@@ -7,6 +7,8 @@ import type { Settings } from './settings.ts';
 import { SHUTDOWN_TIMEOUT_MS, waitForStopSignal } from './stop-signal.ts';
 
 const RESTART_DELAY_MS = 1000;
+/** On a machine with much memory, V8 lets short-lived garbage grow to over 100 MB a process. */
+const YOUNG_GENERATION_FLAG = '--max-semi-space-size=8';
 const KILL_TIMEOUT_MS = SHUTDOWN_TIMEOUT_MS + 2000;
 
 function waitUntilListening(worker: Worker): Promise<void> {
@@ -29,7 +31,10 @@ export async function superviseProcesses(settings: Settings, processCount: numbe
   await connectAndMigrate(settings.DATABASE_URL);
   // Workers inherit the settings, so a replacement does not pick up a changed settings file.
   cluster.setupPrimary({
-    execArgv: process.execArgv.filter((flag) => !flag.startsWith('--env-file')),
+    execArgv: [
+      YOUNG_GENERATION_FLAG,
+      ...process.execArgv.filter((flag) => !flag.startsWith('--env-file')),
+    ],
   });
   const workers = new Set<Worker>();
   let isStopping = false;

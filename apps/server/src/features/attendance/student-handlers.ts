@@ -8,9 +8,10 @@ import { createError } from '@sis/contract/errors';
 import { groupBy } from '@sis/rules/collections';
 import { sortByText } from '@sis/rules/names';
 import type { SelectQueryBuilder } from 'kysely';
-import { canSeeWholeRecord } from '../../access/actor.ts';
+import { type Actor, canSeeWholeRecord } from '../../access/actor.ts';
+import { prepareQuery } from '../../access/prepare-query.ts';
 import { isAnyOf } from '../../db/expressions.ts';
-import type { Tables } from '../../db/tables.ts';
+import type { Database, Tables } from '../../db/tables.ts';
 import { type ActorContext, defineHandler } from '../../http/handler.ts';
 import { isAwaitingDecision } from '../excuses/expressions.ts';
 import { attendanceStatus, isNotPresent, missedShareColumns } from './expressions.ts';
@@ -34,30 +35,39 @@ type AttendanceQuery = SelectQueryBuilder<
 >;
 
 /** Refuses an actor who sees only part of the record, because their totals would be too low. */
-function selectWholeRecord(
-  { db, actor }: ActorContext,
-  { studentId, semesterId }: StudentSemester,
-): AttendanceQuery {
+function assertWholeRecordVisible(actor: Actor, studentId: string): void {
   if (!canSeeWholeRecord(actor, studentId)) {
     throw createError('not_found');
   }
+}
+
+function selectRecord(db: Database, { studentId, semesterId }: StudentSemester): AttendanceQuery {
   return db
     .selectFrom('resolvedAttendance as attendance')
     .where('attendance.studentId', '=', studentId)
     .where('attendance.semesterId', '=', semesterId);
 }
 
+function selectWholeRecord({ db, actor }: ActorContext, input: StudentSemester): AttendanceQuery {
+  assertWholeRecordVisible(actor, input.studentId);
+  return selectRecord(db, input);
+}
+
+const selectAbsences = prepareQuery((db, input: StudentSemester) =>
+  selectRecord(db, input)
+    .innerJoin('course', 'course.id', 'attendance.courseId')
+    .select(LESSON_COLUMNS)
+    .where(isNotPresent)
+    .orderBy('attendance.date', 'desc')
+    .orderBy('attendance.periodNumber'),
+);
+
 export const getStudentAttendanceHandler = defineHandler(
   getStudentAttendance,
   async (input, context) => {
+    assertWholeRecordVisible(context.actor, input.studentId);
     const [absences, thresholdHours] = await Promise.all([
-      selectWholeRecord(context, input)
-        .innerJoin('course', 'course.id', 'attendance.courseId')
-        .select(LESSON_COLUMNS)
-        .where(isNotPresent)
-        .orderBy('attendance.date', 'desc')
-        .orderBy('attendance.periodNumber')
-        .execute(),
+      selectAbsences(context.db, input),
       getThresholdHours(context.db),
     ]);
     const totals = countTotals(absences);

@@ -1,6 +1,7 @@
 import type { AbsenceDay, AbsenceRecord } from '@sis/rules/absence';
 import type { IsoDate } from '@sis/rules/dates';
 import { sql } from 'kysely';
+import { isOneOfIds } from '../../access/predicates.ts';
 import { getSystemDatabase } from '../../access/system-database.ts';
 import type { Database } from '../../db/tables.ts';
 import { coversAttendance } from './covers-attendance.ts';
@@ -91,7 +92,7 @@ export async function loadAbsenceRecords(
       ) as school_year_days
     from sis.school
     join sis.semester on semester.school_id = school.id and semester.id = ${semesterId}
-    join sis.user student on student.school_id = school.id and student.id = any(${studentIds})
+    join sis.user student on student.school_id = school.id and ${isOneOfIds(sql`student.id`, studentIds)}
     cross join least(greatest(${actor.today}::date, semester.start_date), semester.end_date) timetable_date
     where school.id = ${actor.schoolId}`.execute(getSystemDatabase(db));
   return rows.map((row) => ({
