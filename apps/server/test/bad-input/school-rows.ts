@@ -6,7 +6,7 @@ function toCamelCase(name) {
   return name.replaceAll(/_(\w)/g, (_, letter) => letter.toUpperCase());
 }
 
-export async function listSchoolTables({ database }) {
+async function listSchoolTables({ database }) {
   const { rows } = await database.pool.query(`
     select table_name::text as name, array_agg(column_name::text) as columns
     from information_schema.tables join information_schema.columns using (table_schema, table_name)
