@@ -42,6 +42,6 @@ export const downloadCalendar = defineRoute({
   access: 'public',
   topics: [],
   transfer: 'download',
-  input: object({ token: stringField }),
+  input: object({ token: stringField.max(100) }),
   output: object({}),
 });
