@@ -3,6 +3,7 @@ import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import ClipboardX from 'lucide-react-native/icons/clipboard-x';
 import type { ReactNode } from 'react';
 import { useFormatters } from '../../i18n/format.ts';
+import { joinParts } from '../../i18n/join-parts.ts';
 import { QueryView } from '../../sync/query-view.tsx';
 import { useQuery } from '../../sync/use-query.ts';
 import { Card, Divider } from '../../ui/card.tsx';
@@ -11,7 +12,6 @@ import { Icon } from '../../ui/icon.tsx';
 import { Row, Stack } from '../../ui/layout.tsx';
 import { Text } from '../../ui/text.tsx';
 import { FileRow } from '../files/file-row.tsx';
-import { joinParts } from '../grades/use-grade-formatters.ts';
 import { useAssignmentTexts } from './texts.ts';
 import { useDueFormatters } from './use-due-formatters.ts';
 

@@ -20,8 +20,6 @@ interface GradeFormatters {
   formatDetails: (details: AssessmentDetails) => string;
 }
 
-export { joinParts };
-
 export function useGradeFormatters(): GradeFormatters {
   const t = useGradeTexts();
   const common = useCommonTexts();

@@ -1,6 +1,6 @@
 import type { NotificationItem } from '@sis/contract/notifications';
 import type { Formatters } from '../../i18n/format.ts';
-import { joinParts } from '../grades/use-grade-formatters.ts';
+import { joinParts } from '../../i18n/join-parts.ts';
 import type { useNotificationTexts } from './texts.ts';
 
 interface Description {

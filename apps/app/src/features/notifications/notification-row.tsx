@@ -13,6 +13,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import UserX from 'lucide-react-native/icons/user-x';
 import type { ReactNode } from 'react';
 import { formatTime, useFormatters } from '../../i18n/format.ts';
+import { joinParts } from '../../i18n/join-parts.ts';
 import { useProfile } from '../../shell/profile-context.ts';
 import { useSchoolTimeZone } from '../../shell/school-time.ts';
 import { TAB_ICONS } from '../../shell/tabs.ts';
@@ -23,7 +24,7 @@ import { ListRow } from '../../ui/list-row.tsx';
 import { Text } from '../../ui/text.tsx';
 import { type Tone, TOUCH_TARGET } from '../../ui/theme.ts';
 import { GradeChip } from '../grades/grade-chip.tsx';
-import { joinParts, useGradeFormatters } from '../grades/use-grade-formatters.ts';
+import { useGradeFormatters } from '../grades/use-grade-formatters.ts';
 import { describeNotification } from './describe-notification.ts';
 import { useNotificationTexts } from './texts.ts';
 

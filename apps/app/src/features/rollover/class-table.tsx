@@ -1,11 +1,11 @@
 import type { SchoolStructure } from '@sis/contract/school-structure';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import type { ReactNode } from 'react';
+import { joinParts } from '../../i18n/join-parts.ts';
 import { Badge } from '../../ui/badge.tsx';
 import { DataTable } from '../../ui/data-table.tsx';
 import { findTeacherName } from '../school-setup/labels.ts';
 import { useSetupTexts } from '../school-setup/texts.ts';
-import { joinParts } from '../timetable/labels.ts';
 import { type DecidedClass, OUTCOMES } from './class-decisions.ts';
 import { useRolloverTexts } from './texts.ts';
 
@@ -50,7 +50,7 @@ export function ClassTable({ structure, classes, onClassPress }: ClassTableProps
       getPhoneRow={(row) => ({
         title: row.name,
         subtitle: joinParts(
-          OUTCOMES.filter((outcome) => row.counts[outcome] > 0).map(
+          ...OUTCOMES.filter((outcome) => row.counts[outcome] > 0).map(
             (outcome) => `${t(outcome)}: ${row.counts[outcome]}`,
           ),
         ),

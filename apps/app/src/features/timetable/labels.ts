@@ -1,6 +1,7 @@
 import type { WeeklyRule } from '@sis/contract/timetable';
 import { addDays, type IsoDate } from '@sis/rules/dates';
 import { useFormatters } from '../../i18n/format.ts';
+import { joinParts } from '../../i18n/join-parts.ts';
 import { useTimetableTexts } from './texts.ts';
 
 interface TimetableLabels {
@@ -16,10 +17,6 @@ interface TimetableLabels {
 
 export function joinNames(items: readonly { name: string }[]): string {
   return items.map(({ name }) => name).join(', ');
-}
-
-export function joinParts(parts: (string | false | null)[]): string {
-  return parts.filter(Boolean).join(' · ');
 }
 
 export function getDayOfMonth(date: IsoDate): number {
@@ -42,7 +39,7 @@ export function useTimetableLabels(): TimetableLabels {
   return {
     formatPeriod,
     formatSlot: (date, periodLabel) =>
-      joinParts([formatDate(date, 'shortWeekdayDate'), formatPeriod(periodLabel)]),
+      joinParts(formatDate(date, 'shortWeekdayDate'), formatPeriod(periodLabel)),
     formatWeekRange(weekStart) {
       const friday = addDays(weekStart, 4);
       const firstDay = getDayOfMonth(weekStart);

@@ -1,6 +1,7 @@
 import { createAssignment, editAssignment, getAssignment } from '@sis/contract/assignments';
 import type { ReactNode } from 'react';
 import { useCommonTexts } from '../../../i18n/common-texts.ts';
+import { joinParts } from '../../../i18n/join-parts.ts';
 import { useNavigator, useScreenParams } from '../../../shell/navigation.ts';
 import { Screen } from '../../../shell/screen.tsx';
 import { QueryView } from '../../../sync/query-view.tsx';
@@ -8,7 +9,6 @@ import { useMutation } from '../../../sync/use-mutation.ts';
 import { type Query, useQuery } from '../../../sync/use-query.ts';
 import { useIsWideLayout } from '../../../ui/theme.ts';
 import { showToast } from '../../../ui/toast.tsx';
-import { joinParts } from '../../grades/use-grade-formatters.ts';
 import { useDueFormatters } from '../use-due-formatters.ts';
 import { AssignmentForm } from './assignment-form.tsx';
 import { type AssignmentFormValues, toAssignmentDetails } from './form-values.ts';

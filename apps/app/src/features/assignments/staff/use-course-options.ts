@@ -1,9 +1,9 @@
 import { type Directory, getDirectory } from '@sis/contract/directory';
+import { joinParts } from '../../../i18n/join-parts.ts';
 import { useProfile } from '../../../shell/profile-context.ts';
 import { useCurrentSemester } from '../../../shell/school-time.ts';
 import { type Query, useQuery } from '../../../sync/use-query.ts';
 import type { Option } from '../../../ui/option-sheet.tsx';
-import { joinParts } from '../../grades/use-grade-formatters.ts';
 
 export interface CourseOptions {
   /** The courses for which the user can set an assignment, their own first. */

@@ -6,6 +6,7 @@ import {
 import { isVerbalResult, type SubjectResult } from '@sis/rules/results';
 import { type ReactNode, useState } from 'react';
 import { useCommonTexts } from '../../../i18n/common-texts.ts';
+import { joinParts } from '../../../i18n/join-parts.ts';
 import { useScreenParams } from '../../../shell/navigation.ts';
 import { Screen } from '../../../shell/screen.tsx';
 import { useSemester } from '../../../shell/semester-switcher.tsx';
@@ -18,7 +19,6 @@ import { ListCard } from '../../../ui/card.tsx';
 import { useConfirm } from '../../../ui/confirm.tsx';
 import { OptionSheet } from '../../../ui/option-sheet.tsx';
 import { showErrorToast, showToast } from '../../../ui/toast.tsx';
-import { joinParts } from '../../grades/use-grade-formatters.ts';
 import { useReportCardTexts } from '../texts.ts';
 import { useSemesterName, useTerms } from '../use-terms.ts';
 import { EditableResultRow, IssuedResultRow } from './course-row.tsx';

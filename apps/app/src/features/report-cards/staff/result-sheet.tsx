@@ -3,6 +3,7 @@ import { isFinalGrade, proposeResult, type SubjectResult } from '@sis/rules/resu
 import type { ReactNode } from 'react';
 import { useCommonTexts } from '../../../i18n/common-texts.ts';
 import { useFormatters } from '../../../i18n/format.ts';
+import { joinParts } from '../../../i18n/join-parts.ts';
 import { useDraft } from '../../../sync/use-draft.ts';
 import { Button } from '../../../ui/button.tsx';
 import { ChoiceRow } from '../../../ui/choice-row.tsx';
@@ -10,7 +11,6 @@ import { FormError, useForm } from '../../../ui/form.tsx';
 import { Row, Stack } from '../../../ui/layout.tsx';
 import { Sheet } from '../../../ui/sheet.tsx';
 import { TextField } from '../../../ui/text-field.tsx';
-import { joinParts } from '../../grades/use-grade-formatters.ts';
 import { useTerms } from '../use-terms.ts';
 import { GradePicker } from './result-chip.tsx';
 import { useStaffTexts } from './texts.ts';

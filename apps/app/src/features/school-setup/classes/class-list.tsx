@@ -1,11 +1,11 @@
 import { matchesSearch } from '@sis/rules/names';
 import Users from 'lucide-react-native/icons/users';
 import { type ReactNode, useState } from 'react';
+import { joinParts } from '../../../i18n/join-parts.ts';
 import { useNavigator } from '../../../shell/navigation.ts';
 import { Badge } from '../../../ui/badge.tsx';
 import { DataTable } from '../../../ui/data-table.tsx';
 import { EmptyState } from '../../../ui/empty-state.tsx';
-import { joinParts } from '../../timetable/labels.ts';
 import { AddAction } from '../card-action.tsx';
 import { findTeacherName } from '../labels.ts';
 import type { StructureListProps } from '../list-section.tsx';
@@ -57,7 +57,7 @@ export function ClassList({ structure, searchText }: StructureListProps): ReactN
         ]}
         getPhoneRow={({ name, teacherName, studentCount }) => ({
           title: name,
-          subtitle: joinParts([setup('studentCount', { count: studentCount }), teacherName]),
+          subtitle: joinParts(setup('studentCount', { count: studentCount }), teacherName),
           trailing: !teacherName && missingTeacherBadge,
         })}
         onItemPress={({ id }) =>

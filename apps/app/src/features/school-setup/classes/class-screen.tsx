@@ -4,6 +4,7 @@ import type { IsoDate } from '@sis/rules/dates';
 import { formatRosterName } from '@sis/rules/names';
 import Backpack from 'lucide-react-native/icons/backpack';
 import { type ReactNode, useState } from 'react';
+import { joinParts } from '../../../i18n/join-parts.ts';
 import { useNavigator, useScreenParams } from '../../../shell/navigation.ts';
 import { Screen } from '../../../shell/screen.tsx';
 import { QueryView } from '../../../sync/query-view.tsx';
@@ -11,7 +12,6 @@ import { useQuery } from '../../../sync/use-query.ts';
 import { Button } from '../../../ui/button.tsx';
 import { DataTable } from '../../../ui/data-table.tsx';
 import { EmptyState } from '../../../ui/empty-state.tsx';
-import { joinParts } from '../../timetable/labels.ts';
 import { EditAction } from '../card-action.tsx';
 import { Columns } from '../columns.tsx';
 import { findTeacherName } from '../labels.ts';
@@ -80,10 +80,10 @@ export function ClassScreen(): ReactNode {
     <Screen
       width="wide"
       title={title}
-      subtitle={joinParts([
+      subtitle={joinParts(
         yearLevel === null ? '' : t('yearLevelNumber', { number: yearLevel }),
         findTeacherName(structure, classTeacherId) ?? setup('noClassTeacher'),
-      ])}
+      )}
       headerRight={<EditAction title={title} onPress={() => setIsEditing(true)} />}
     >
       <Columns

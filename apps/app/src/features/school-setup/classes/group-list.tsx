@@ -1,11 +1,11 @@
 import { matchesSearch } from '@sis/rules/names';
 import Split from 'lucide-react-native/icons/split';
 import { type ReactNode, useState } from 'react';
+import { joinParts } from '../../../i18n/join-parts.ts';
 import { useNavigator } from '../../../shell/navigation.ts';
 import { Badge } from '../../../ui/badge.tsx';
 import { DataTable } from '../../../ui/data-table.tsx';
 import { EmptyState } from '../../../ui/empty-state.tsx';
-import { joinParts } from '../../timetable/labels.ts';
 import { AddAction } from '../card-action.tsx';
 import { getGroupLabel, getGroupSubjectNames } from '../labels.ts';
 import type { StructureListProps } from '../list-section.tsx';
@@ -58,10 +58,10 @@ export function GroupList({
         ]}
         getPhoneRow={({ label, memberCount, subjectNames }) => ({
           title: label,
-          subtitle: joinParts([
+          subtitle: joinParts(
             memberCount > 0 ? setup('studentCount', { count: memberCount }) : '',
             subjectNames,
-          ]),
+          ),
           trailing: memberCount === 0 && emptyBadge,
         })}
         onItemPress={({ id }) =>

@@ -8,13 +8,13 @@ import Backpack from 'lucide-react-native/icons/backpack';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useCommonTexts } from '../../../i18n/common-texts.ts';
+import { joinParts } from '../../../i18n/join-parts.ts';
 import { Card, Section } from '../../../ui/card.tsx';
 import { ChoiceRow } from '../../../ui/choice-row.tsx';
 import { EmptyState } from '../../../ui/empty-state.tsx';
 import { Row } from '../../../ui/layout.tsx';
 import { SearchField } from '../../../ui/text-field.tsx';
 import { useIsWideLayout } from '../../../ui/theme.ts';
-import { joinParts } from '../../timetable/labels.ts';
 import { getGroupLabel, useValidityFormatter } from '../labels.ts';
 import { QuickFill } from './quick-fill.tsx';
 import { useClassTexts } from './texts.ts';
@@ -58,11 +58,11 @@ export function MemberPicker({
     const groupNames = otherGroups
       .filter(({ id }) => findMembership(student, id))
       .map(({ name }) => name);
-    return joinParts([
+    return joinParts(
       membership ? formatValidity(membership) : '',
       group.classId ? '' : student.className,
       groupNames.join(', '),
-    ]);
+    );
   }
 
   return (

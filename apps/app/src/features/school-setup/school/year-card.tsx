@@ -5,6 +5,7 @@ import ListChecks from 'lucide-react-native/icons/list-checks';
 import { type ReactNode, useState } from 'react';
 import { useCommonTexts } from '../../../i18n/common-texts.ts';
 import { useFormatters } from '../../../i18n/format.ts';
+import { joinParts } from '../../../i18n/join-parts.ts';
 import { useNavigator, useScreenParams } from '../../../shell/navigation.ts';
 import { useProfile } from '../../../shell/profile-context.ts';
 import { useMutation } from '../../../sync/use-mutation.ts';
@@ -13,7 +14,6 @@ import { FormSheet, useSheetForm } from '../../../ui/form-sheet.tsx';
 import { IconTile } from '../../../ui/icon.tsx';
 import { ListRow } from '../../../ui/list-row.tsx';
 import { TextField } from '../../../ui/text-field.tsx';
-import { joinParts } from '../../timetable/labels.ts';
 import { useSetupTexts } from '../texts.ts';
 import { FactsCard } from './facts-card.tsx';
 import { useSchoolTexts } from './texts.ts';
@@ -69,7 +69,7 @@ export function YearCard({ year }: Pick<YearCalendar, 'year'>): ReactNode {
         title={t('yearTitle', { name: year.name })}
         onEdit={() => setIsEditing(true)}
         facts={semesters.map(({ number, state, startDate, endDate }) => [
-          joinParts([common('semesterNumber', { number }), state === 'closed' ? t('closed') : '']),
+          joinParts(common('semesterNumber', { number }), state === 'closed' ? t('closed') : ''),
           `${formatDate(startDate)} – ${formatDate(endDate)}`,
         ])}
       >

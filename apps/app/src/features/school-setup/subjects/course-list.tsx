@@ -2,10 +2,10 @@ import type { StructureCourse } from '@sis/contract/school-structure';
 import { matchesSearch } from '@sis/rules/names';
 import Presentation from 'lucide-react-native/icons/presentation';
 import { type ReactNode, useState } from 'react';
+import { joinParts } from '../../../i18n/join-parts.ts';
 import { Badge } from '../../../ui/badge.tsx';
 import { DataTable } from '../../../ui/data-table.tsx';
 import { EmptyState } from '../../../ui/empty-state.tsx';
-import { joinParts } from '../../timetable/labels.ts';
 import { AddAction } from '../card-action.tsx';
 import type { StructureListProps } from '../list-section.tsx';
 import { useSetupTexts } from '../texts.ts';
@@ -71,7 +71,7 @@ export function CourseList({
           hasRemovedTeacher,
         }) => ({
           title: subjectName,
-          subtitle: joinParts([audienceName, teacherNames || t('noTeacher')]),
+          subtitle: joinParts(audienceName, teacherNames || t('noTeacher')),
           trailing: hasRemovedTeacher ? removedTeacherBadge : !isTimetabled && unplacedBadge,
         })}
         onItemPress={(row) => setEditedCourse(row)}

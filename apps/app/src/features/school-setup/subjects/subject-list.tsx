@@ -3,11 +3,11 @@ import { matchesSearch } from '@sis/rules/names';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import ListPlus from 'lucide-react-native/icons/list-plus';
 import { type ReactNode, useState } from 'react';
+import { joinParts } from '../../../i18n/join-parts.ts';
 import { Button } from '../../../ui/button.tsx';
 import { DataTable } from '../../../ui/data-table.tsx';
 import { EmptyState } from '../../../ui/empty-state.tsx';
 import { Row } from '../../../ui/layout.tsx';
-import { joinParts } from '../../timetable/labels.ts';
 import { AddAction } from '../card-action.tsx';
 import type { StructureListProps } from '../list-section.tsx';
 import { type Subject, SubjectSheet, UsualSubjectsSheet } from './subject-sheets.tsx';
@@ -62,7 +62,7 @@ export function SubjectList({ structure, searchText }: StructureListProps): Reac
         ]}
         getPhoneRow={(subject) => ({
           title: subject.name,
-          subtitle: joinParts([subject.shortCode, getKindText(subject)]),
+          subtitle: joinParts(subject.shortCode, getKindText(subject)),
           trailing: subject.isArchived && <UsageBadge item={subject} />,
         })}
         onItemPress={(subject) => setEditor({ subject })}
