@@ -11,7 +11,7 @@ import { useMutation } from '../../sync/use-mutation.ts';
 import { IconButton } from '../../ui/button.tsx';
 import { IconTile } from '../../ui/icon.tsx';
 import { ListRow } from '../../ui/list-row.tsx';
-import { useConfirmedAction } from '../people/use-confirmed-action.ts';
+import { useConfirmedAction } from '../../ui/use-confirmed-action.ts';
 import { useDirectoryOn } from '../timetable/directory-options.ts';
 import { useCoverTexts } from './texts.ts';
 import { TitledList } from './titled-list.tsx';

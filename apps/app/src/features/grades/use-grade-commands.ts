@@ -13,6 +13,7 @@ import { hasResult, type Mark, pickMark } from '@sis/rules/grades';
 import { useCommonTexts } from '../../i18n/common-texts.ts';
 import { joinParts } from '../../i18n/join-parts.ts';
 import { usePlatform } from '../../platform/platform.ts';
+import type { SubmitOutcome } from '../../sync/submit-command.ts';
 import { useQueuedCommand } from '../../sync/use-queued-command.ts';
 import { useConfirm } from '../../ui/confirm.tsx';
 import type { Column, ColumnGrade } from './columns.ts';
@@ -27,20 +28,18 @@ export interface MarkChange {
   mark: Mark;
 }
 
-export type SaveStatus = 'sent' | 'pending';
-
 interface GradeCommands {
   createColumn: (
     assessmentId: string,
     details: AssessmentDetails,
     changes: MarkChange[],
-  ) => Promise<SaveStatus>;
+  ) => Promise<SubmitOutcome>;
   updateColumn: (
     column: Column,
     changes: MarkChange[],
     details?: Edit<AssessmentDetails>,
-  ) => Promise<SaveStatus>;
-  deleteColumn: (column: Column) => Promise<SaveStatus>;
+  ) => Promise<SubmitOutcome>;
+  deleteColumn: (column: Column) => Promise<SubmitOutcome>;
   /** Asks before `changes` delete any grade, and resolves to true if they may be saved. */
   confirmDeletions: (changes: MarkChange[]) => Promise<boolean>;
 }
@@ -95,7 +94,7 @@ export function useGradeCommands(course: GradedCourse): GradeCommands {
   function deleteColumn(
     column: Column,
     seenGrades = [...column.gradesByStudent.values()],
-  ): Promise<SaveStatus> {
+  ): Promise<SubmitOutcome> {
     return submitDeletion(
       { assessmentId: column.id, grades: seenGrades.map(toSeenGrade) },
       { ...summarizeChanges(column, []), details: t('deletion') },
@@ -106,7 +105,7 @@ export function useGradeCommands(course: GradedCourse): GradeCommands {
     column: Column,
     changes: MarkChange[],
     details: Edit<AssessmentDetails> = { seen: column, edited: column },
-  ): Promise<SaveStatus> {
+  ): Promise<SubmitOutcome> {
     const assessmentId = column.id;
     const additions = changes.filter(({ seenGrade }) => seenGrade === null);
     const edits = changes.filter(({ seenGrade, mark }) => seenGrade !== null && hasResult(mark));
@@ -122,7 +121,7 @@ export function useGradeCommands(course: GradedCourse): GradeCommands {
     }
 
     // In this order, points are checked against the maximum that they were entered for.
-    const statuses: SaveStatus[] = [];
+    const statuses: SubmitOutcome[] = [];
     if (deletions.length > 0) {
       const input = { assessmentId, grades: deletedGrades.map(toSeenGrade) };
       statuses.push(await submitGradeDeletion(input, summarizeChanges(details.edited, deletions)));

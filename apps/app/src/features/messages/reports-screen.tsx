@@ -8,6 +8,7 @@ import Flag from 'lucide-react-native/icons/flag';
 import { type ReactNode, useState } from 'react';
 import { useRoleTexts } from '../../i18n/common-texts.ts';
 import { Screen } from '../../shell/screen.tsx';
+import { useTimeLabels } from '../../shell/use-time-labels.ts';
 import { QueryView } from '../../sync/query-view.tsx';
 import { useMutation } from '../../sync/use-mutation.ts';
 import { useQuery } from '../../sync/use-query.ts';
@@ -22,7 +23,6 @@ import { defineStyles, RADIUS } from '../../ui/theme.ts';
 import { showErrorToast } from '../../ui/toast.tsx';
 import { NextPage } from './next-page.tsx';
 import { useMessageTexts } from './texts.ts';
-import { useTimeLabels } from './use-time-labels.ts';
 
 type ReportState = (typeof REPORT_STATES)[number];
 

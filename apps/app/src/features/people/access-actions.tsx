@@ -7,8 +7,8 @@ import { useMutation } from '../../sync/use-mutation.ts';
 import { Banner } from '../../ui/banner.tsx';
 import { Button } from '../../ui/button.tsx';
 import { showErrorToast } from '../../ui/toast.tsx';
+import { useConfirmedAction } from '../../ui/use-confirmed-action.ts';
 import { usePeopleTexts } from './texts.ts';
-import { useConfirmedAction } from './use-confirmed-action.ts';
 
 export function StaffRoleButton({ person }: { person: Person }): ReactNode {
   const t = usePeopleTexts();

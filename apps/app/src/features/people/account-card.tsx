@@ -7,12 +7,12 @@ import { Button } from '../../ui/button.tsx';
 import { Card, Section } from '../../ui/card.tsx';
 import { Row } from '../../ui/layout.tsx';
 import { Text } from '../../ui/text.tsx';
+import { useConfirmedAction } from '../../ui/use-confirmed-action.ts';
 import { PersonAccessActions } from '../accounts/safety/person-access-actions.tsx';
 import { InvitationBadge } from './invitation-badge.tsx';
 import { InvitationButtons } from './invitation-buttons.tsx';
 import { useInvitationTexts } from './invitation-texts.ts';
 import { usePeopleTexts } from './texts.ts';
-import { useConfirmedAction } from './use-confirmed-action.ts';
 
 function useAccountDescription({ signInEmail, invitationExpiryDate, email }: Person): string {
   const t = useInvitationTexts();

@@ -13,10 +13,10 @@ import { Row, Stack } from '../../ui/layout.tsx';
 import { ListRow } from '../../ui/list-row.tsx';
 import { Sheet } from '../../ui/sheet.tsx';
 import { SearchField } from '../../ui/text-field.tsx';
+import { useConfirmedAction } from '../../ui/use-confirmed-action.ts';
 import { CardActions, CardNote, PersonCard } from './person-card.tsx';
 import { NewPersonSheet } from './person-sheets.tsx';
 import { usePeopleTexts } from './texts.ts';
-import { useConfirmedAction } from './use-confirmed-action.ts';
 import { usePeoplePage } from './use-people-page.ts';
 
 interface RelativePickerProps {

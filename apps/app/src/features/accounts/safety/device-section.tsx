@@ -2,14 +2,14 @@ import { type AccountOverview, signOutDevices } from '@sis/contract/accounts-saf
 import LogOut from 'lucide-react-native/icons/log-out';
 import MonitorSmartphone from 'lucide-react-native/icons/monitor-smartphone';
 import type { ReactNode } from 'react';
+import { useTimeLabels } from '../../../shell/use-time-labels.ts';
 import { useMutation } from '../../../sync/use-mutation.ts';
 import { Button, IconButton } from '../../../ui/button.tsx';
 import { ListCard, Section } from '../../../ui/card.tsx';
 import { IconTile } from '../../../ui/icon.tsx';
 import { ListRow } from '../../../ui/list-row.tsx';
 import { Text } from '../../../ui/text.tsx';
-import { useTimeLabels } from '../../messages/use-time-labels.ts';
-import { useConfirmedAction } from '../../people/use-confirmed-action.ts';
+import { useConfirmedAction } from '../../../ui/use-confirmed-action.ts';
 import { useSafetyTexts } from './texts.ts';
 
 export function DeviceSection({ account }: { account: AccountOverview }): ReactNode {

@@ -3,14 +3,14 @@ import type { Person } from '@sis/contract/people';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactNode } from 'react';
 import { useProfile } from '../../../shell/profile-context.ts';
+import { useTimeLabels } from '../../../shell/use-time-labels.ts';
 import { useMutation } from '../../../sync/use-mutation.ts';
 import { useQuery } from '../../../sync/use-query.ts';
 import { Badge } from '../../../ui/badge.tsx';
 import { Banner } from '../../../ui/banner.tsx';
 import { Button } from '../../../ui/button.tsx';
 import { Row } from '../../../ui/layout.tsx';
-import { useTimeLabels } from '../../messages/use-time-labels.ts';
-import { useConfirmedAction } from '../../people/use-confirmed-action.ts';
+import { useConfirmedAction } from '../../../ui/use-confirmed-action.ts';
 import { useAuthenticatorTexts } from './authenticator-texts.ts';
 import { useSafetyTexts } from './texts.ts';
 

@@ -11,7 +11,7 @@ import { useQuery } from '../../../sync/use-query.ts';
 import { Card, Section } from '../../../ui/card.tsx';
 import { SwitchRow } from '../../../ui/choice-row.tsx';
 import { showErrorToast } from '../../../ui/toast.tsx';
-import { useConfirmedAction } from '../../people/use-confirmed-action.ts';
+import { useConfirmedAction } from '../../../ui/use-confirmed-action.ts';
 import { useAuthenticatorTexts } from './authenticator-texts.ts';
 
 export function SchoolPolicySection({ account }: { account: AccountOverview }): ReactNode {

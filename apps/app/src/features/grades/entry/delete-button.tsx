@@ -5,12 +5,13 @@ import Trash from 'lucide-react-native/icons/trash';
 import { type ReactNode, useState } from 'react';
 import { useCommonTexts } from '../../../i18n/common-texts.ts';
 import { useNavigator } from '../../../shell/navigation.ts';
+import type { SubmitOutcome } from '../../../sync/submit-command.ts';
 import { IconButton } from '../../../ui/button.tsx';
 import { useConfirm } from '../../../ui/confirm.tsx';
 import { showErrorToast, showToast } from '../../../ui/toast.tsx';
 import type { Column } from '../columns.ts';
 import { useGradeTexts } from '../texts.ts';
-import { type SaveStatus, useGradeCommands } from '../use-grade-commands.ts';
+import { useGradeCommands } from '../use-grade-commands.ts';
 import { useGradeFormatters } from '../use-grade-formatters.ts';
 import { useEntryTexts } from './texts.ts';
 
@@ -33,7 +34,7 @@ export function DeleteButton({ course, column, student, onDeleted }: DeleteButto
   const [isDeleting, setIsDeleting] = useState(false);
   const seenGrade = student && column.gradesByStudent.get(student.id);
 
-  async function awaitDeletion(deletion: Promise<SaveStatus>): Promise<void> {
+  async function awaitDeletion(deletion: Promise<SubmitOutcome>): Promise<void> {
     setIsDeleting(true);
     try {
       const status = await deletion;

@@ -3,6 +3,7 @@ import BellOff from 'lucide-react-native/icons/bell-off';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useProfile } from '../../../shell/profile-context.ts';
+import { useTimeLabels } from '../../../shell/use-time-labels.ts';
 import { Badge, CountBadge } from '../../../ui/badge.tsx';
 import { Icon } from '../../../ui/icon.tsx';
 import { Row, Stack } from '../../../ui/layout.tsx';
@@ -12,7 +13,6 @@ import { Touchable } from '../../../ui/touchable.tsx';
 import { ConversationAvatar } from '../conversation-avatar.tsx';
 import { useMessageTexts } from '../texts.ts';
 import { useMessageDraft, useUnsentMessages } from '../unsent-messages.ts';
-import { useTimeLabels } from '../use-time-labels.ts';
 
 interface ConversationRowProps {
   conversation: ConversationSummary;

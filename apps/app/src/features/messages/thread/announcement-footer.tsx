@@ -4,6 +4,7 @@ import CheckCheck from 'lucide-react-native/icons/check-check';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import type { ReactNode } from 'react';
 import { useNavigator } from '../../../shell/navigation.ts';
+import { useTimeLabels } from '../../../shell/use-time-labels.ts';
 import { useMutation } from '../../../sync/use-mutation.ts';
 import { Banner } from '../../../ui/banner.tsx';
 import { Button } from '../../../ui/button.tsx';
@@ -13,7 +14,6 @@ import { ListRow } from '../../../ui/list-row.tsx';
 import { useIsWideLayout } from '../../../ui/theme.ts';
 import { showErrorToast } from '../../../ui/toast.tsx';
 import { useMessageTexts } from '../texts.ts';
-import { useTimeLabels } from '../use-time-labels.ts';
 
 interface AnnouncementFooterProps {
   conversation: Conversation;

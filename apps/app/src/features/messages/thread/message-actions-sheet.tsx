@@ -5,6 +5,7 @@ import { setStringAsync } from 'expo-clipboard';
 import Copy from 'lucide-react-native/icons/copy';
 import Flag from 'lucide-react-native/icons/flag';
 import { type ReactNode, useState } from 'react';
+import { useTimeLabels } from '../../../shell/use-time-labels.ts';
 import { useDraft } from '../../../sync/use-draft.ts';
 import { useMutation } from '../../../sync/use-mutation.ts';
 import { Banner } from '../../../ui/banner.tsx';
@@ -18,7 +19,6 @@ import { TextField } from '../../../ui/text-field.tsx';
 import { Text } from '../../../ui/text.tsx';
 import { showErrorToast, showToast } from '../../../ui/toast.tsx';
 import { useMessageTexts } from '../texts.ts';
-import { useTimeLabels } from '../use-time-labels.ts';
 
 interface MessageActionsProps {
   message: Message;

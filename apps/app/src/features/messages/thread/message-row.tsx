@@ -6,6 +6,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useCommonTexts } from '../../../i18n/common-texts.ts';
 import { useProfile } from '../../../shell/profile-context.ts';
+import { useTimeLabels } from '../../../shell/use-time-labels.ts';
 import { Badge } from '../../../ui/badge.tsx';
 import { Button, IconButton } from '../../../ui/button.tsx';
 import { useConfirm } from '../../../ui/confirm.tsx';
@@ -16,7 +17,6 @@ import { defineStyles, TOUCH_TARGET } from '../../../ui/theme.ts';
 import { Touchable } from '../../../ui/touchable.tsx';
 import { useMessageTexts } from '../texts.ts';
 import type { MessageSender, UnsentMessage } from '../unsent-messages.ts';
-import { useTimeLabels } from '../use-time-labels.ts';
 import { MessageText } from './message-text.tsx';
 import type { ThreadItem } from './thread-items.ts';
 

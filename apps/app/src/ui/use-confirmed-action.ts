@@ -1,6 +1,6 @@
-import { useCommonTexts } from '../../i18n/common-texts.ts';
-import { useConfirm } from '../../ui/confirm.tsx';
-import { showErrorToast, showToast } from '../../ui/toast.tsx';
+import { useCommonTexts } from '../i18n/common-texts.ts';
+import { useConfirm } from './confirm.tsx';
+import { showErrorToast, showToast } from './toast.tsx';
 
 interface ConfirmedAction {
   label: string;

@@ -1,9 +1,9 @@
 import { addDays, type IsoDate } from '@sis/rules/dates';
 import { getLocalTime } from '@sis/rules/local-time';
 import { useMemo } from 'react';
-import { useCommonTexts } from '../../i18n/common-texts.ts';
-import { formatTime, useFormatters } from '../../i18n/format.ts';
-import { useSchoolTimeZone, useToday } from '../../shell/school-time.ts';
+import { useCommonTexts } from '../i18n/common-texts.ts';
+import { formatTime, useFormatters } from '../i18n/format.ts';
+import { useSchoolTimeZone, useToday } from './school-time.ts';
 
 interface TimeLabels {
   getDate: (instant: string) => IsoDate;
