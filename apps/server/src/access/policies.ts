@@ -11,6 +11,7 @@ import { gradeInsightPolicies } from './policies/grade-insights.ts';
 import { gradePolicies } from './policies/grades.ts';
 import { messagePolicies } from './policies/messages.ts';
 import { notificationPolicies } from './policies/notifications.ts';
+import { overviewPolicies } from './policies/overview.ts';
 import { peoplePolicies } from './policies/people.ts';
 import { plannedTestPolicies } from './policies/planned-tests.ts';
 import { privacyPolicies } from './policies/privacy.ts';
@@ -34,6 +35,7 @@ export const policies: Policies = {
   ...gradePolicies,
   ...messagePolicies,
   ...notificationPolicies,
+  ...overviewPolicies,
   ...peoplePolicies,
   ...plannedTestPolicies,
   ...privacyPolicies,

@@ -1,4 +1,3 @@
-import type { MissedShare } from '@sis/contract/attendance';
 import { createError } from '@sis/contract/errors';
 import {
   listEarlyWarnings,
@@ -20,12 +19,12 @@ import { type Actor, canSeeWholeRecord } from '../../access/actor.ts';
 import { isAnyOf } from '../../db/expressions.ts';
 import type { Database } from '../../db/tables.ts';
 import { type ActorContext, defineHandler } from '../../http/handler.ts';
+import { listSubjectHours } from '../../system/overview/student-figures.ts';
 import {
   listSubjectRecords,
   type RecordFilter,
   type SubjectRecord,
 } from '../../system/report-cards/semester-records.ts';
-import { missedShareColumns } from '../attendance/expressions.ts';
 import { listSemesterClasses } from './class-figures.ts';
 import { getSemester } from './semester.ts';
 
@@ -62,6 +61,7 @@ async function loadGrades(
         json_agg(json_build_array(value, weight) order by date, sequence_number)`.as('grades'),
     ])
     .where('grade.semesterId', '=', semesterId)
+    .where('assessment.semesterId', '=', semesterId)
     .where('grade.value', 'is not', null)
     .where(isAnyOf('grade.studentId', studentIds))
     .groupBy(['grade.studentId', 'grade.subjectId'])
@@ -74,22 +74,6 @@ async function loadGrades(
   );
 }
 
-async function loadMissedShares(
-  db: Database,
-  semesterId: string,
-  studentIds: string[],
-): Promise<Map<string, MissedShare>> {
-  const rows = await db
-    .selectFrom('resolvedAttendance as attendance')
-    .innerJoin('course', 'course.id', 'attendance.courseId')
-    .select(['attendance.studentId', 'course.subjectId', ...missedShareColumns])
-    .where('attendance.semesterId', '=', semesterId)
-    .where(isAnyOf('attendance.studentId', studentIds))
-    .groupBy(['attendance.studentId', 'course.subjectId'])
-    .execute();
-  return new Map(rows.map((row) => [getRecordKey(row), row]));
-}
-
 async function findSubjectWarnings(
   context: ActorContext,
   filter: RecordFilter,
@@ -100,10 +84,11 @@ async function findSubjectWarnings(
     ({ studentId, final }) => canSeeWholeRecord(actor, studentId) && final !== 'exempt',
   );
   const studentIds = [...new Set(records.map(({ studentId }) => studentId))];
-  const [gradesByKey, sharesByKey] = await Promise.all([
+  const [gradesByKey, shares] = await Promise.all([
     loadGrades(db, semester.id, studentIds),
-    loadMissedShares(db, semester.id, studentIds),
+    listSubjectHours(context, semester.id, studentIds),
   ]);
+  const sharesByKey = new Map(shares.map((share) => [getRecordKey(share), share]));
   // A subject in which nobody in the class has a grade may be ungraded or assessed in words.
   const getClassSubjectKey = ({ classId, subjectId }: SubjectRecord): string =>
     `${classId}:${subjectId}`;

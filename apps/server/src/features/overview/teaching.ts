@@ -50,11 +50,16 @@ function countGivenGrades(
   db: Database,
   semesterId: string,
 ): Promise<(ValueCount & { teacherId: string })[]> {
-  return db
+  const valueCounts = expressionBuilder<Tables, 'assessment'>()
     .selectFrom('grade')
-    .innerJoin('assessment', 'assessment.id', 'grade.assessmentId')
-    .select(({ fn }) => ['teacherId', 'value', fn.countAll<number>().as('count')])
-    .where('grade.semesterId', '=', semesterId)
+    .select(({ fn }) => ['value', fn.countAll<number>().as('count')])
+    .whereRef('grade.assessmentId', '=', 'assessment.id')
+    .groupBy('value');
+  return db
+    .selectFrom('assessment')
+    .crossJoinLateral(valueCounts.as('valueCount'))
+    .select(({ fn }) => ['teacherId', 'value', fn.sum<number>('count').as('count')])
+    .where('assessment.semesterId', '=', semesterId)
     .groupBy(['teacherId', 'value'])
     .execute();
 }

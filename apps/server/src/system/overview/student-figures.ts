@@ -1,8 +1,9 @@
-import { getGradeHundredths, GRADE_VALUES } from '@sis/rules/grades';
+import type { MissedShare } from '@sis/contract/attendance';
 import type { PersonName } from '@sis/rules/names';
 import { sql } from 'kysely';
 import { getSystemDatabase } from '../../access/system-database.ts';
 import type { RecordContext } from '../report-cards/semester-records.ts';
+import { refreshCourseTotals } from './course-totals.ts';
 
 /** A student's whole semester, under the class that they were in last. */
 export interface StudentFigures extends PersonName {
@@ -22,29 +23,22 @@ interface FiguresFilter {
   classId?: string;
 }
 
-const gradeHundredths = sql`case grade.value ${sql.join(
-  GRADE_VALUES.map(
-    (value) => sql`when ${sql.lit(value)} then ${sql.lit(getGradeHundredths(value))}`,
-  ),
-  sql` `,
-)} end`;
-
 /**
  * Sums the records of the school or of `classId`; the caller must be management. The subject
- * average is the SQL form of `computeAverage`, and a test keeps the two in agreement. Recorded
- * hours are counted from an index alone, and those of cancelled lessons are then subtracted.
+ * average is the SQL form of `computeAverage`, and a test keeps the two in agreement.
  */
 export async function listStudentFigures(
   { db, actor: { schoolId, today } }: RecordContext,
   { semesterId, classId }: FiguresFilter,
 ): Promise<StudentFigures[]> {
+  await refreshCourseTotals(db, { schoolId, semesterId });
   const isSelected = classId
     ? sql`student_id = any(array(select student_id from roster))`
     : sql`true`;
   const { rows } = await sql<StudentFigures>`
     with roster as materialized (
       select * from (
-        select distinct on (student_id) student_id, class_id, start_date, end_date,
+        select distinct on (student_id) student_id, class_id,
           coalesce(valid_to < roster_date, false) as has_left
         from sis.semester
         cross join greatest(start_date, least(end_date, ${today}::date)) roster_date
@@ -57,26 +51,19 @@ export async function listStudentFigures(
       where ${classId ? sql`class_id = ${classId}` : sql`true`}
     ),
     subject_totals as (
-      select student_id, sum(${gradeHundredths} * weight) as weighted_sum, sum(weight) as total_weight
-      from sis.assessment
-      join sis.grade on grade.school_id = ${schoolId} and grade.assessment_id = assessment.id
-      where assessment.school_id = ${schoolId} and grade.semester_id = ${semesterId}
-        and grade.value <> 'missed' and ${isSelected}
-      group by student_id, grade.subject_id
+      select student_id, sum(recorded_hours)::integer as recorded_hours,
+        sum(missed_hours)::integer as missed_hours, sum(excused_hours)::integer as excused_hours,
+        ((2 * sum(weighted_sum) + sum(total_weight)) / nullif(2 * sum(total_weight), 0))::integer
+          as average
+      from sis.course_total
+      where school_id = ${schoolId} and semester_id = ${semesterId} and ${isSelected}
+      group by student_id, subject_id
     ),
     student_totals as (
       select student_id, sum(average) as average_sum, count(average) as average_count,
-        sum(cancelled_hours) as cancelled_hours
-      from (
-        select student_id, 0 as cancelled_hours,
-          ((2 * weighted_sum + total_weight) / (2 * total_weight))::integer as average
-        from subject_totals
-        union all
-        select student_id, 1, null
-        from sis.timetable_change
-        join sis.attendance using (school_id, entry_id, date)
-        where school_id = ${schoolId} and kind = 'cancelled' and semester_id = ${semesterId}
-      ) item
+        sum(recorded_hours) as recorded_hours, sum(missed_hours) as missed_hours,
+        sum(excused_hours) as excused_hours
+      from subject_totals
       group by student_id
     ),
     -- The planner underestimates roster. Unlike a left join, a full join is never a nested loop.
@@ -84,20 +71,28 @@ export async function listStudentFigures(
     select
       student.id, student.given_name, student.family_name, class_id, has_left,
       coalesce(average_sum, 0) as average_sum, coalesce(average_count, 0) as average_count,
-      excused_hours, missed_hours - excused_hours as unexcused_hours,
-      (
-        select count(*) from sis.attendance
-        where school_id = ${schoolId} and student_id = figures.student_id
-          and date between figures.start_date and figures.end_date
-      ) - coalesce(cancelled_hours, 0) as recorded_hours
+      coalesce(recorded_hours, 0) as recorded_hours, coalesce(excused_hours, 0) as excused_hours,
+      coalesce(missed_hours - excused_hours, 0) as unexcused_hours
     from figures
     join sis.user student on student.id = figures.student_id
-    cross join lateral (
-      select count(*) as missed_hours, count(*) filter (where is_excused) as excused_hours
-      from sis.resolved_attendance
-      where school_id = ${schoolId} and student_id = figures.student_id
-        and semester_id = ${semesterId} and status = 'absent'
-    ) absences
     where class_id is not null`.execute(getSystemDatabase(db));
+  return rows;
+}
+
+type SubjectHours = MissedShare & { studentId: string; subjectId: string };
+
+/** The caller must be allowed to see the whole record of each of `studentIds`. */
+export async function listSubjectHours(
+  { db, actor: { schoolId } }: RecordContext,
+  semesterId: string,
+  studentIds: string[],
+): Promise<SubjectHours[]> {
+  await refreshCourseTotals(db, { schoolId, semesterId });
+  const { rows } = await sql<SubjectHours>`
+    select student_id, subject_id,
+      sum(recorded_hours) as recorded_hours, sum(missed_hours) as missed_hours
+    from sis.course_total
+    where school_id = ${schoolId} and semester_id = ${semesterId} and student_id = any(${studentIds})
+    group by student_id, subject_id`.execute(getSystemDatabase(db));
   return rows;
 }
