@@ -1,4 +1,4 @@
-import { copyWithStructuralSharing } from '@reduxjs/toolkit/query';
+import { copyWithStructuralSharing } from '@reduxjs/toolkit/query/react';
 import type { Tabs } from '../platform/tabs/types.ts';
 import { type Command, isOverlaid } from './command.ts';
 import { outboxSlice } from './outbox-slice.ts';

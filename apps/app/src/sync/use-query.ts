@@ -1,5 +1,5 @@
 import { NavigationContext, NavigationRouteContext } from '@react-navigation/native';
-import { skipToken } from '@reduxjs/toolkit/query';
+import { skipToken } from '@reduxjs/toolkit/query/react';
 import type { Input, Output, Route, Topic } from '@sis/contract/route';
 import { use, useCallback, useEffect, useId } from 'react';
 import type { RequestFailure } from '../session/http-client.ts';

@@ -1,9 +1,9 @@
 import { ROLES } from '@sis/contract/route';
+import { lazy } from 'react';
 import type { AppFeature } from '../../shell/feature.ts';
 import './error-texts.ts';
 import { INVITATION_PATH, InvitationScreen } from './invitation-screen.tsx';
 import { RESET_PASSWORD_PATH, ResetPasswordScreen } from './reset-password-screen.tsx';
-import { AccountScreen } from './safety/account-screen.tsx';
 import { AccountSettingsRow } from './safety/account-settings-row.tsx';
 import { AuthenticatorGate } from './safety/authenticator-gate.tsx';
 import { CONFIRM_EMAIL_PATH, ConfirmEmailScreen } from './safety/confirm-email-screen.tsx';
@@ -31,7 +31,14 @@ export const accountsFeature: AppFeature = {
       access: 'everyone',
       component: ResetPasswordScreen,
     },
-    { name: 'Account', path: 'settings/account', access: ROLES, component: AccountScreen },
+    {
+      name: 'Account',
+      path: 'settings/account',
+      access: ROLES,
+      component: lazy(async () => ({
+        default: (await import('./safety/account-screen.tsx')).AccountScreen,
+      })),
+    },
     {
       name: 'ConfirmEmail',
       path: CONFIRM_EMAIL_PATH,

@@ -2,7 +2,6 @@ import { FAMILY_ROLES, STAFF_ROLES } from '@sis/contract/route';
 import { lazy } from 'react';
 import type { AppFeature, ScreenDefinition } from '../../shell/feature.ts';
 import './error-texts.ts';
-import { FamilyAssignmentScreen, FamilyListScreen } from './family/screens.tsx';
 
 declare module '../../shell/navigation.ts' {
   interface ScreenParams {
@@ -36,12 +35,21 @@ function defineStaffScreen(
 
 export const assignmentsFeature: AppFeature = {
   screens: [
-    { name: 'Assignments', path: 'assignments', access: FAMILY_ROLES, component: FamilyListScreen },
+    {
+      name: 'Assignments',
+      path: 'assignments',
+      access: FAMILY_ROLES,
+      component: lazy(async () => ({
+        default: (await import('./family/screens.tsx')).FamilyListScreen,
+      })),
+    },
     {
       name: 'Assignment',
       path: 'assignments/:assignmentId',
       access: FAMILY_ROLES,
-      component: FamilyAssignmentScreen,
+      component: lazy(async () => ({
+        default: (await import('./family/screens.tsx')).FamilyAssignmentScreen,
+      })),
     },
     defineStaffScreen('Assignments', 'assignments'),
     defineStaffScreen('NewAssignment', 'assignments/new'),

@@ -1,10 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
 import { type Directory, getDirectory } from '@sis/contract/directory';
 import { matchesSearch } from '@sis/rules/names';
 import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import Search from 'lucide-react-native/icons/search';
 import { type ReactNode, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { useCommonTexts } from '../../i18n/common-texts.ts';
 import { joinParts } from '../../i18n/join-parts.ts';
 import { useNavigator, useScreenParams } from '../../shell/navigation.ts';
@@ -123,12 +122,11 @@ function CourseList({
       {(user.role === 'admin' || courseCount >= MIN_SEARCHABLE_COURSE_COUNT) && (
         <SearchField label={t('searchCourses')} value={searchText} onChange={setSearchText} />
       )}
-      <FlashList
+      <FlatList
         {...pullToRefresh}
         data={matchingSections}
         keyExtractor={({ title }) => title}
         keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
         ListEmptyComponent={<EmptyState icon={Search} tone="neutral" title={common('noResults')} />}
         renderItem={({ item: { title, isOwn, courses } }) => (
           <View style={styles.section}>

@@ -2,7 +2,6 @@ import { ROLES, STAFF_ROLES } from '@sis/contract/route';
 import { type ComponentType, lazy } from 'react';
 import type { AppFeature } from '../../shell/feature.ts';
 import './error-texts.ts';
-import { ReportCardScreen } from './report-card-screen.tsx';
 
 declare module '../../shell/navigation.ts' {
   interface ScreenParams {
@@ -51,7 +50,9 @@ export const reportCardsFeature: AppFeature = {
       name: 'ReportCard',
       path: 'report-cards/students/:studentId',
       access: ROLES,
-      component: ReportCardScreen,
+      component: lazy(async () => ({
+        default: (await import('./report-card-screen.tsx')).ReportCardScreen,
+      })),
     },
     {
       name: 'ReissueReportCard',
