@@ -24,7 +24,10 @@ export function sortByText<Item>(
   country: Country,
 ): Item[] {
   const collator = getCollator(country);
-  return [...items].sort((left, right) => collator.compare(getText(left), getText(right)));
+  return items
+    .map((item) => ({ item, text: getText(item) }))
+    .sort((left, right) => collator.compare(left.text, right.text))
+    .map(({ item }) => item);
 }
 
 /** Sorts a copy of `people` by family name, then given name. */

@@ -37,11 +37,13 @@ const leadsStudentInSemester: Predicate<'studentId' | 'semesterId'> = (row, acto
       and latest.valid_from <= least(latest.valid_to, ${selectRosterDate(row('semesterId'), actor)})
     order by latest.valid_from desc limit 1) = any(${actor.homeroomClassIds})`;
 
+/** OFFSET keeps the subquery correlated. Without it the planner hashes every roster of the school. */
 const isCourseMember: Predicate<'courseId' | 'studentId'> = (row, actor) => sql`
   exists (
     select from sis.course_student roster
     where roster.school_id = ${actor.schoolId} and roster.course_id = ${row('courseId')}
-      and roster.student_id = ${row('studentId')})`;
+      and roster.student_id = ${row('studentId')}
+    offset 0)`;
 
 const isInClosedSemester: Predicate<'semesterId'> = (row, actor) => sql`
   ${row('semesterId')} in (

@@ -51,7 +51,8 @@ create table sis.attendance (
   foreign key (school_id, updated_by) references sis.user,
   check (status = 'late' or late_minutes is null)
 );
-create index on sis.attendance (school_id, student_id, date);
+-- With semester_id, a semester's rows are found without reading those of the student's other years.
+create index on sis.attendance (school_id, student_id, date, semester_id);
 create index attendance_absence_by_student on sis.attendance (school_id, student_id, semester_id)
   where status <> 'present';
 create index attendance_absence_by_class on sis.attendance (school_id, semester_id, class_id)

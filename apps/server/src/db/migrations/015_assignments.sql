@@ -57,3 +57,6 @@ join sis.course_student member
   and assignment.due_date between member.valid_from and coalesce(member.valid_to, 'infinity')
 union
 select school_id, assignment_id, course_id, student_id from sis.submission;
+
+create index notification_by_assignment on sis.notification (school_id, (content ->> 'assignmentId'))
+  where content ->> 'assignmentId' is not null;

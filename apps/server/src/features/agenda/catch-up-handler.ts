@@ -20,19 +20,29 @@ function listMissedLessons(
   db: Database,
   { studentId, fromDate, toDate }: StudentAbsence,
 ): Promise<MissedLesson[]> {
-  return db
-    .selectFrom('resolvedAttendance as attendance')
-    .innerJoin('courseLabel', 'courseLabel.id', 'attendance.courseId')
-    .innerJoin('lesson', 'lesson.entryId', 'attendance.entryId')
-    .select(['lesson.entryId', 'lesson.date', 'lesson.courseId', 'lesson.topic'])
-    .select(['attendance.periodLabel', 'courseLabel.subjectName'])
-    .whereRef('lesson.date', '=', 'attendance.date')
-    .where('attendance.studentId', '=', studentId)
-    .where('attendance.status', '=', 'absent')
-    .where((eb) => eb.between('attendance.date', fromDate, toDate))
-    .orderBy('attendance.date')
-    .orderBy('attendance.periodNumber')
-    .execute();
+  return (
+    db
+      .selectFrom('resolvedAttendance as attendance')
+      .innerJoin('courseLabel', 'courseLabel.id', 'attendance.courseId')
+      // The limit keeps this a lookup by key. As a join it can be planned from the policy's side.
+      .crossJoinLateral((eb) =>
+        eb
+          .selectFrom('lesson')
+          .select('lesson.topic')
+          .whereRef('lesson.entryId', '=', 'attendance.entryId')
+          .whereRef('lesson.date', '=', 'attendance.date')
+          .limit(1)
+          .as('record'),
+      )
+      .select(['attendance.entryId', 'attendance.date', 'attendance.courseId', 'record.topic'])
+      .select(['attendance.periodLabel', 'courseLabel.subjectName'])
+      .where('attendance.studentId', '=', studentId)
+      .where('attendance.status', '=', 'absent')
+      .where((eb) => eb.between('attendance.date', fromDate, toDate))
+      .orderBy('attendance.date')
+      .orderBy('attendance.periodNumber')
+      .execute()
+  );
 }
 
 /** A planned test is matched by its lesson. Any other has only a course and a date. */

@@ -74,6 +74,10 @@ export const getGradebookHandler = defineHandler(
   async ({ courseId, semesterId }, context) => {
     const { db, actor } = context;
     const course = await getReadableCourse(context, courseId);
+    const courseAssessments = db
+      .selectFrom('assessment')
+      .where('courseId', '=', courseId)
+      .where('semesterId', '=', semesterId);
     const [semester, assessments, grades] = await Promise.all([
       db
         .selectFrom('semester')
@@ -81,19 +85,15 @@ export const getGradebookHandler = defineHandler(
         .where('id', '=', semesterId)
         .where('schoolYearId', '=', course.schoolYearId)
         .executeTakeFirstOrThrow(),
-      db
-        .selectFrom('assessment')
+      courseAssessments
         .select(['id', 'title', 'type', 'weight', 'date', 'maxPoints'])
-        .where('courseId', '=', courseId)
-        .where('semesterId', '=', semesterId)
         .orderBy('date')
         .orderBy('sequenceNumber')
         .execute(),
       db
         .selectFrom('grade')
         .select(['id', 'assessmentId', 'studentId', 'value', 'points', 'note'])
-        .where('courseId', '=', courseId)
-        .where('semesterId', '=', semesterId)
+        .where('assessmentId', '=', ({ fn }) => fn.any(selectArray(courseAssessments.select('id'))))
         .execute(),
     ]);
     const gradedStudentIds = new Set(grades.map(({ studentId }) => studentId));

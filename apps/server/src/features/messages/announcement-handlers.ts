@@ -102,7 +102,7 @@ const listRecipientsHandler = defineHandler(
         .where('conversationId', '=', conversationId)
         .where('userId', '<>', actor.userId)
         .execute(),
-      listFamilyMemberships(context, conversationId),
+      listFamilyMemberships(context),
     ]);
     const recipients = sortByName(rows, actor.country).map((row) => ({
       ...row,

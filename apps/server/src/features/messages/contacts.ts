@@ -24,24 +24,14 @@ export async function assertContacts(db: Database, userIds: string[]): Promise<v
   }
 }
 
-/** With `conversationId`, only the memberships of that conversation's participants. */
-export function listFamilyMemberships(
-  { db, actor }: MessagingContext,
-  conversationId?: string,
-): Promise<ClassMembership[]> {
-  const query = db
+export function listFamilyMemberships({ db, actor }: MessagingContext): Promise<ClassMembership[]> {
+  return db
     .selectFrom('classMember as member')
     .leftJoin('userDirectory as child', (join) =>
       join.onRef('child.id', '=', 'member.studentId').on('member.role', '=', 'parent'),
     )
     .select(['member.userId', 'member.classId', 'child.displayName as childName'])
-    .where(isRowValidOn('member', actor.today));
-  if (!conversationId) {
-    return query.execute();
-  }
-  return query
-    .innerJoin('participant', 'participant.userId', 'member.userId')
-    .where('participant.conversationId', '=', conversationId)
+    .where(isRowValidOn('member', actor.today))
     .execute();
 }
 

@@ -13,7 +13,8 @@ import { defineSetupHandler } from './setup-handler.ts';
 const getSchoolHandler = defineHandler(getSchool, async (_input, { db }) => {
   const [school, grade] = await Promise.all([
     db.selectFrom('school').selectAll().executeTakeFirstOrThrow(),
-    db.selectFrom('grade').select('id').limit(1).executeTakeFirst(),
+    // Without an order PostgreSQL scans the table, through the rows of other schools.
+    db.selectFrom('grade').select('id').orderBy('id').limit(1).executeTakeFirst(),
   ]);
   const regions = COUNTRIES.flatMap((country) =>
     getSchoolCalendar(country).regions.map((name) => ({ country, name })),

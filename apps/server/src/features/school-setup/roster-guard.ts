@@ -1,4 +1,4 @@
-import { isAnyOf, isRowValidOn } from '../../db/expressions.ts';
+import { isAnyOf, isRowValidOn, selectArray } from '../../db/expressions.ts';
 import type { Database } from '../../db/tables.ts';
 
 interface OffRosterCount {
@@ -9,10 +9,15 @@ interface OffRosterCount {
 
 /** Counts, for each student, the marks and grades on whose date they are not on the course's roster. */
 function countOffRosterRecords(db: Database, courseIds: string[]): Promise<OffRosterCount[]> {
+  // Attendance is indexed by entry, not by course.
+  const entryIds = db
+    .selectFrom('timetableEntry')
+    .select('id')
+    .where(isAnyOf('courseId', courseIds));
   const marks = db
     .selectFrom('attendance')
     .select(['courseId', 'studentId', 'date'])
-    .where(isAnyOf('courseId', courseIds));
+    .where('entryId', '=', ({ fn }) => fn.any(selectArray(entryIds)));
   const grades = db
     .selectFrom('assessment')
     .innerJoin('grade', 'grade.assessmentId', 'assessment.id')

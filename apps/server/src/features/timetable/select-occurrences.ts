@@ -109,17 +109,22 @@ function isInRoom(roomId: string, filter: LessonFilter): Condition {
   return isRegularOrChangedTo(entryIds, 'roomId', roomId, filter);
 }
 
-const hasRecord = lessonBuilder.exists(
-  lessonBuilder
-    .selectFrom('lesson as record')
-    .select('record.date')
-    .whereRef('record.entryId', '=', 'entry.id')
-    .whereRef('record.date', '=', 'occurrence.date'),
-);
+/** The date range keeps past years out of the hash table of the anti-join. */
+function hasRecord({ fromDate, toDate }: LessonFilter): Condition {
+  return lessonBuilder.exists(
+    lessonBuilder
+      .selectFrom('lesson as record')
+      .select('record.date')
+      .whereRef('record.entryId', '=', 'entry.id')
+      .whereRef('record.date', '=', 'occurrence.date')
+      .where((eb) => eb.between('record.date', fromDate, toDate)),
+  );
+}
 
 function buildLessonCondition(filter: LessonFilter): Condition {
   const { entryId, courseId, classId, teacherId, roomId, periodId, weekday } = filter;
   const conditions = [
+    sql<boolean>`coalesce(entry.valid_to, 'infinity') >= ${filter.fromDate}::date`,
     entryId !== undefined && lessonBuilder('entry.id', '=', entryId),
     courseId !== undefined && lessonBuilder('entry.courseId', '=', courseId),
     filter.courseIds !== undefined && isAnyOf('entry.courseId', filter.courseIds),
@@ -128,7 +133,7 @@ function buildLessonCondition(filter: LessonFilter): Condition {
     roomId !== undefined && isInRoom(roomId, filter),
     periodId !== undefined && lessonBuilder('entry.periodId', '=', periodId),
     weekday !== undefined && lessonBuilder('entry.weekday', '=', weekday),
-    filter.isUnrecorded === true && lessonBuilder.not(hasRecord),
+    filter.isUnrecorded === true && lessonBuilder.not(hasRecord(filter)),
   ];
   return lessonBuilder.and(conditions.filter((condition) => condition !== false));
 }

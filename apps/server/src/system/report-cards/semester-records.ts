@@ -134,8 +134,12 @@ export function selectSubjectRecords(
           and last_date between valid_from and coalesce(valid_to, 'infinity'))
       union all
       select student_id, class_id, subject_id, course_id, final, verbal_text
-      from roster join sis.final_grade using (school_id, student_id)
-      where school_id = ${schoolId} and semester_id = ${semesterId}
+      from roster cross join lateral (
+        select subject_id, course_id, final, verbal_text from sis.final_grade
+        where school_id = ${schoolId} and semester_id = ${semesterId} and student_id = roster.student_id
+        -- Keeps this a lookup for each student while the statistics know no result of the semester.
+        offset 0
+      ) result
     )
     select * from (
       select student_id, class_id, subject_id,
