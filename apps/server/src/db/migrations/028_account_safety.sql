@@ -57,3 +57,21 @@ end $$;
 
 create trigger revoke_pending_credentials after update of email, password_hash on sis.account
 for each row execute function sis.revoke_pending_credentials();
+
+-- Whoever knew the old password could have created a calendar feed, which needs no session.
+create function sis.delete_account_calendar_feeds() returns trigger
+language plpgsql set search_path = sis as $$
+begin
+  delete from calendar_feed
+  where (school_id, user_id) in (select school_id, id from sis.user where auth_id = new.id);
+  return null;
+end $$;
+
+create trigger delete_account_calendar_feeds after update of password_hash on sis.account
+for each row when (new.password_hash <> old.password_hash)
+execute function sis.delete_account_calendar_feeds();
+
+-- Like its sessions, the feeds of a suspended profile do not return when it is reinstated.
+create trigger delete_suspended_calendar_feeds after update of suspended_at on sis.user
+for each row when (new.suspended_at is not null)
+execute function sis.delete_calendar_feeds();

@@ -1,11 +1,17 @@
+import { randomUUID } from 'node:crypto';
+import { requestPasswordReset, resetPassword } from '@sis/contract/accounts';
+import { changePassword, setSuspension } from '@sis/contract/accounts-safety';
 import {
   createCalendarFeed,
   listCalendarFeeds,
   revokeCalendarFeed,
 } from '@sis/contract/calendar-feed';
+import { detachAccount } from '@sis/contract/people';
 import { afterAll, beforeEach, expect, test } from 'vitest';
 import { parseCalendar } from '../../../test/parse-calendar.ts';
+import { TEST_PASSWORD } from '../../../test/test-accounts.ts';
 import { createTestAssignment } from '../../../test/test-assignments.ts';
+import { extractCode, listMailsTo } from '../../../test/test-invitations.ts';
 import {
   assignSubstitute,
   cancelLesson,
@@ -15,6 +21,7 @@ import {
 import { insertGrade } from '../../../test/test-records.ts';
 import { createTestSchool } from '../../../test/test-school.ts';
 import { createTestServer } from '../../../test/test-server.ts';
+import { PHONE } from '../../../test/test-sign-in.ts';
 
 const server = await createTestServer();
 afterAll(() => server.close());
@@ -158,4 +165,36 @@ test('the feed of a removed user stays revoked when they are restored', async ()
   await updateUser(school.parent, { status: 'removed' });
   await updateUser(school.parent, { status: 'active' });
   expect(await getStatus()).toBe(404);
+});
+
+test('the feed of a suspended user stays revoked when they are reinstated', async () => {
+  for (const isSuspended of [true, false]) {
+    await server.actAs(school.admin).call(setSuspension, { userId: school.parent.id, isSuspended });
+    expect(await getStatus()).toBe(404);
+  }
+  expect(await getStatus(await createFeed(school.parent, school.eva))).toBe(200);
+});
+
+test('the feed ends when its profile is detached from the account', async () => {
+  expect(await getStatus()).toBe(200);
+  await server.actAs(school.admin).call(detachAccount, { userId: school.parent.id });
+  expect(await getStatus()).toBe(404);
+});
+
+test("a password reset ends the account's feeds and nobody else's", async () => {
+  const { email } = school.parent;
+  const studentUrl = await createFeed(school.eva);
+  await server.anonymous.call(requestPasswordReset, { email, language: 'cs' });
+  await server.runJobs();
+  const code = extractCode(listMailsTo(server, email).at(-1));
+  await server.anonymous.call(resetPassword, { ...PHONE, code, password: randomUUID() });
+  expect([await getStatus(parentUrl), await getStatus(studentUrl)]).toEqual([404, 200]);
+});
+
+test("a password change ends the account's feeds and nobody else's", async () => {
+  const studentUrl = await createFeed(school.eva);
+  await server
+    .actAs(school.parent)
+    .call(changePassword, { currentPassword: TEST_PASSWORD, password: randomUUID() });
+  expect([await getStatus(parentUrl), await getStatus(studentUrl)]).toEqual([404, 200]);
 });
