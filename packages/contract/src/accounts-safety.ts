@@ -21,6 +21,7 @@ const SAFETY_ERRORS = {
   email_unchanged: 400,
   email_unavailable: 409,
   authenticator_already_enabled: 409,
+  authenticator_unreadable: 409,
   own_authenticator_missing: 409,
   email_code_invalid: 410,
 };

@@ -5,7 +5,10 @@ import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
 import { afterAll, expect, test, vi } from 'vitest';
 import { startSmtpListener } from '../../test/smtp-listener.ts';
+import { enrollAuthenticator } from '../../test/test-authenticator.ts';
+import { createTestSchool } from '../../test/test-school.ts';
 import { createTestServer } from '../../test/test-server.ts';
+import { signInOnPhone } from '../../test/test-sign-in.ts';
 import { createAscXml } from '../../test/timetable-files.ts';
 import { createSchool } from '../system/schools/create-school.ts';
 
@@ -113,4 +116,21 @@ test("import timetable replaces a new school's usual bell schedule", async () =>
     .orderBy('number')
     .execute();
   expect(periods.map(({ startTime }) => startTime)).toEqual(['07:10', '08:00', '08:55']);
+});
+
+test('reset-authenticator lets the password sign in again', async () => {
+  const { mathTeacher } = await createTestSchool(server);
+  await enrollAuthenticator(server, mathTeacher);
+  await expect(signInOnPhone(server, mathTeacher.email)).rejects.toThrow('second_factor_required');
+  await runCli(['reset-authenticator', '--email', mathTeacher.email.toUpperCase()]);
+  await expect(signInOnPhone(server, mathTeacher.email)).resolves.toHaveProperty('accessToken');
+});
+
+test('reset-authenticator names an address that has no account', async () => {
+  await expect(
+    runCli(['reset-authenticator', '--email', 'nikdo@example.org']),
+  ).rejects.toMatchObject({
+    code: 1,
+    stderr: expect.stringContaining('"nikdo@example.org" has no account'),
+  });
 });

@@ -27,6 +27,11 @@ addErrorTexts<SafetyErrorCode>({
     sk: 'Dvojstupňové overenie už máte zapnuté. Záložné kódy si vytvorte v nastaveniach účtu.',
     en: 'Two-step verification is already on. Create recovery codes in your account settings.',
   },
+  authenticator_unreadable: {
+    cs: 'Kódy z vaší aplikace už nelze ověřit. Použijte záložní kód, nebo se obraťte na svou školu.',
+    sk: 'Kódy z vašej aplikácie už nemožno overiť. Použite záložný kód alebo sa obráťte na svoju školu.',
+    en: 'Codes from your app can no longer be verified. Use a recovery code, or contact your school.',
+  },
   own_authenticator_missing: {
     cs: 'Nejdřív si ověření zapněte sami.',
     sk: 'Najprv si overenie zapnite sami.',

@@ -22,7 +22,7 @@ import {
 import { resetAuthenticator } from '../../../cli/reset-authenticator-command.ts';
 import { findAuthenticator } from '../../../system/accounts/authenticators.ts';
 import { createSession } from '../../../system/accounts/sessions.ts';
-import { findTimeStep } from './totp.ts';
+import { findTimeStep, generateTotp } from './totp.ts';
 
 const server = await createTestServer();
 afterAll(() => server.close());
@@ -197,7 +197,23 @@ test("the stored secret is unreadable without the server's key", async () => {
   expect(row.encryptedSecret).not.toContain(secret);
   await expect(
     findTimeStep(row, getNextCode(), randomUUID(), server.services.clock()),
-  ).rejects.toThrow('decryption');
+  ).rejects.toThrow('authenticator_unreadable');
+});
+
+test('a secret from before a change of SECRET_KEY leaves only the recovery codes', async () => {
+  const { user, signInWith, getNextCode, recoveryCodes } = await createEnrolledTeacher();
+  const { id: accountId } = await ensureTestAccount(server.services, user);
+  const formerKey = randomUUID();
+  const { encryptedSecret } = await generateTotp({ accountId, label: '', issuer: '' }, formerKey);
+  await server.db
+    .updateTable('authenticator')
+    .set({ encryptedSecret })
+    .where('accountId', '=', accountId)
+    .execute();
+
+  await expect(signInWith()).rejects.toThrow('second_factor_required');
+  await expect(signInWith(getNextCode())).rejects.toThrow('authenticator_unreadable');
+  await expect(signInWith(recoveryCodes[0])).resolves.toHaveProperty('accessToken');
 });
 
 test("the operator's reset ends the sessions and lets the password sign in", async () => {

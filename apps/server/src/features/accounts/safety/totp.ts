@@ -1,5 +1,6 @@
 import { hkdfSync } from 'node:crypto';
-import { compactDecrypt, CompactEncrypt } from 'jose';
+import { createSafetyError } from '@sis/contract/accounts-safety';
+import { compactDecrypt, CompactEncrypt, errors } from 'jose';
 import { Secret, TOTP } from 'otpauth';
 import type { Authenticator } from '../../../system/accounts/authenticators.ts';
 
@@ -31,15 +32,29 @@ export async function generateTotp(
   return { secret: totp.secret.base32, otpauthUri: totp.toString(), encryptedSecret };
 }
 
+/** Throws `authenticator_unreadable` if the secret was encrypted under another `secretKey`. */
+async function decryptSecret(
+  { accountId, encryptedSecret }: Authenticator,
+  secretKey: string,
+): Promise<Secret> {
+  try {
+    const { plaintext } = await compactDecrypt(encryptedSecret, deriveKey(accountId, secretKey));
+    return new Secret({ buffer: Uint8Array.from(plaintext).buffer });
+  } catch (error) {
+    throw error instanceof errors.JWEDecryptionFailed
+      ? createSafetyError('authenticator_unreadable', { field: 'secondFactorCode' })
+      : error;
+  }
+}
+
 /** Returns the time step whose code is `token`, or null if none near `now` matches. */
 export async function findTimeStep(
-  { accountId, encryptedSecret }: Authenticator,
+  authenticator: Authenticator,
   token: string,
   secretKey: string,
   now: Date,
 ): Promise<number | null> {
-  const { plaintext } = await compactDecrypt(encryptedSecret, deriveKey(accountId, secretKey));
-  const totp = new TOTP({ secret: new Secret({ buffer: Uint8Array.from(plaintext).buffer }) });
+  const totp = new TOTP({ secret: await decryptSecret(authenticator, secretKey) });
   const timestamp = now.getTime();
   const stepOffset = /^\d+$/.test(token)
     ? totp.validate({ token, timestamp, window: STEP_TOLERANCE })
