@@ -19,7 +19,7 @@ import { defineRoute, ROLES } from './route.ts';
 export type AbsenceWarning = 'threshold' | 'monthly' | 'yearly' | 'doctorNote';
 
 export type TimetableChangeType =
-  'cancelled' | 'substitute' | 'room' | 'added' | 'moved' | 'restored' | 'permanent';
+  'cancelled' | 'substitute' | 'room' | 'added' | 'moved' | 'restored' | 'permanent' | 'mixed';
 export type PlannedTestChange = 'testAnnounced' | 'testRescheduled' | 'testWithdrawn';
 
 /** What a notification stores. Names of people and values of grades are joined on read. */

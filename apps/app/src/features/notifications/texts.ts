@@ -78,6 +78,7 @@ export const useNotificationTexts = defineTexts('notifications', {
   room: { cs: 'Změna učebny', sk: 'Zmena učebne', en: 'Room change' },
   added: { cs: 'Přidaná hodina', sk: 'Pridaná hodina', en: 'Lesson added' },
   moved: { cs: 'Přesunutá hodina', sk: 'Presunutá hodina', en: 'Lesson moved' },
+  mixed: { cs: 'Změny v rozvrhu', sk: 'Zmeny v rozvrhu', en: 'Timetable changes' },
   restored: {
     cs: 'Změna rozvrhu zrušena',
     sk: 'Zmena rozvrhu zrušená',

@@ -23,7 +23,6 @@ interface UserChange {
   change: CoverChange;
 }
 
-/** Changes of mixed types are announced as cover, which is what schools call all of them. */
 function summarizeChanges(items: UserChange[], country: Country): NotificationContent {
   const changes = items.map(({ change }) => change);
   const earliest = changes.reduce((left, right) =>
@@ -32,7 +31,7 @@ function summarizeChanges(items: UserChange[], country: Country): NotificationCo
   const subjectNames = [...new Set(changes.map(({ lesson }) => lesson.subjectName))];
   return {
     kind: 'timetableChange',
-    change: changes.every(({ type }) => type === earliest.type) ? earliest.type : 'substitute',
+    change: changes.every(({ type }) => type === earliest.type) ? earliest.type : 'mixed',
     date: earliest.lesson.date,
     subjectName: sortByText(subjectNames, (name) => name, country).join(', '),
   };

@@ -8,6 +8,7 @@ import {
   printCoverSheet,
   publishCover,
 } from '@sis/contract/cover';
+import { getTeachingOverview } from '@sis/contract/overview';
 import { changeLesson } from '@sis/contract/timetable';
 import { getWeekday } from '@sis/rules/dates';
 import { readSheet } from 'read-excel-file/node';
@@ -160,6 +161,16 @@ describe('publishing', () => {
     ]);
   });
 
+  test('announces a cancellation together with a substitution as mixed changes', async () => {
+    await publishDecisions(buildSubstitution(school.otherTeacher), {
+      ...getKey('czech'),
+      action: 'cancel',
+    });
+    expect(await listUserNotifications(server, school.eva)).toMatchObject([
+      { content: { change: 'mixed' } },
+    ]);
+  });
+
   test('the same decision again notifies nobody', async () => {
     await publishDecisions(buildSubstitution(school.otherTeacher));
     await publishDecisions(buildSubstitution(school.otherTeacher));
@@ -257,17 +268,6 @@ describe('payroll', () => {
     expect(await listMonthlyCounts()).toEqual([['Dvořáková Jana', 1]]);
   });
 
-  test('leaves out a cover on a day that became free', async () => {
-    await publishDecisions(buildSubstitution(school.otherTeacher));
-    await school.insertRow('freeDay', {
-      schoolYearId: school.schoolYear.id,
-      name: 'Ředitelské volno',
-      fromDate: TEST_TODAY,
-      toDate: TEST_TODAY,
-    });
-    expect(await listMonthlyCounts()).toEqual([]);
-  });
-
   test('has planned and recorded totals in its workbook', async () => {
     await publishDecisions(
       buildSubstitution(school.otherTeacher),
@@ -276,6 +276,50 @@ describe('payroll', () => {
     await insertAttendance(server, school);
     const { rawPayload } = await admin.send(downloadCoverMonth, { date: TEST_TODAY });
     expect((await readSheet(rawPayload)).slice(1)).toEqual([['Dvořáková Jana', 2, 1]]);
+  });
+});
+
+describe('payroll and the overview', () => {
+  beforeEach(async () => {
+    await publishDecisions(buildSubstitution(school.otherTeacher));
+  });
+
+  async function getCoverCounts() {
+    const isSubstitute = ({ id }) => id === school.otherTeacher.id;
+    const month = await admin.call(getCoverMonth, { date: TEST_TODAY });
+    const teaching = await admin.call(getTeachingOverview, { semesterId: school.firstSemester.id });
+    return {
+      payroll: month.teachers.find(isSubstitute)?.covers.length ?? 0,
+      overview: teaching.teachers.find(isSubstitute).coverCount,
+    };
+  }
+
+  test('count a published cover', async () => {
+    expect(await getCoverCounts()).toEqual({ payroll: 1, overview: 1 });
+  });
+
+  test('leave out a cover on a day that became free', async () => {
+    await school.insertRow('freeDay', {
+      schoolYearId: school.schoolYear.id,
+      name: 'Ředitelské volno',
+      fromDate: TEST_TODAY,
+      toDate: TEST_TODAY,
+    });
+    expect(await getCoverCounts()).toEqual({ payroll: 0, overview: 0 });
+  });
+
+  test('leave out a cover after the end of its timetable entry', async () => {
+    await server.db
+      .updateTable('timetableEntry')
+      .set({ validTo: '2027-01-11' })
+      .where('id', '=', getKey('math').entryId)
+      .execute();
+    expect(await getCoverCounts()).toEqual({ payroll: 0, overview: 0 });
+  });
+
+  test('leave out a cover of a cancelled lesson', async () => {
+    await school.insertRow('timetableChange', { ...getKey('math'), kind: 'cancelled' });
+    expect(await getCoverCounts()).toEqual({ payroll: 0, overview: 0 });
   });
 });
 

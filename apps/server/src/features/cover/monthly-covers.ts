@@ -3,8 +3,9 @@ import { groupBy } from '@sis/rules/collections';
 import type { IsoDate } from '@sis/rules/dates';
 import { formatRosterName, sortByName } from '@sis/rules/names';
 import { sql } from 'kysely';
-import { isAnyOf, isRowValidOn } from '../../db/expressions.ts';
+import { isAnyOf } from '../../db/expressions.ts';
 import type { ActorContext } from '../../http/handler.ts';
+import { isCountedCover } from './counted-cover.ts';
 
 /** Lists the substitutions in the month of `date` by teacher, wherever they were entered. */
 export async function listMonthlyCovers(
@@ -36,21 +37,9 @@ export async function listMonthlyCovers(
         .$castTo<boolean>()
         .as('isRecorded'),
     )
-    .where('substituteTeacherId', 'is not', null)
+    .where(isCountedCover('change'))
     .where('change.date', '>=', monthStart)
     .where('change.date', '<', sql<IsoDate>`(${monthStart} + interval '1 month')::date`)
-    .where(isRowValidOn('entry', sql.ref<IsoDate>('change.date')))
-    // A free day that was added later hides the lesson but leaves its change.
-    .where((eb) =>
-      eb.not(
-        eb.exists(
-          eb
-            .selectFrom('freeDay')
-            .whereRef('freeDay.fromDate', '<=', 'change.date')
-            .whereRef('freeDay.toDate', '>=', 'change.date'),
-        ),
-      ),
-    )
     .orderBy('change.date')
     .orderBy('period.number')
     .execute();

@@ -9,6 +9,7 @@ import { isRowValidOn } from '../../db/expressions.ts';
 import type { Database, Tables } from '../../db/tables.ts';
 import { type ActorContext, defineHandler } from '../../http/handler.ts';
 import { findUnrecordedLessons } from '../class-book/lesson-lists.ts';
+import { isCountedCover } from '../cover/counted-cover.ts';
 import { countByWholeGrade, sumCounts, type ValueCount } from './grade-counts.ts';
 import { getSemester, type ReportedSemester } from './semester.ts';
 
@@ -71,9 +72,8 @@ async function countCovers(
   const rows = await db
     .selectFrom('timetableChange as cover')
     .select(({ fn }) => ['substituteTeacherId', fn.countAll<number>().as('count')])
-    .where('kind', '=', 'substitute')
     .where((eb) => eb.between('date', semester.startDate, semester.referenceDate))
-    .where(isNotCancelled('cover'))
+    .where(isCountedCover('cover'))
     .groupBy('substituteTeacherId')
     .execute();
   return new Map(rows.map(({ substituteTeacherId, count }) => [substituteTeacherId, count]));
