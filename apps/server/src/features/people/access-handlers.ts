@@ -9,7 +9,7 @@ import { STAFF_ROLES } from '@sis/contract/route';
 import { addDays } from '@sis/rules/dates';
 import { endRowsBefore, isRowValidSince } from '../../db/dated-rows.ts';
 import { isAnyOf } from '../../db/expressions.ts';
-import { defineHandler } from '../../http/handler.ts';
+import { type ActorContext, defineHandler } from '../../http/handler.ts';
 import { publishRefetchHint } from '../../live/refetch-hints.ts';
 import { detachUserAccount } from '../../system/people/user-accounts.ts';
 import { inviteUsers } from '../accounts/invite-users.ts';
@@ -74,7 +74,8 @@ async function endTeaching(context: PeopleContext, userId: string): Promise<void
   await endRowsBefore(db, 'courseTeacher', actor.today, [isAnyOf('teacherId', [userId])]);
 }
 
-export const removePersonHandler = defineHandler(removePerson, async ({ userId }, context) => {
+/** Ends the sign-in, parent links and teaching of `userId`. Their records stay. */
+export async function removeUser(context: ActorContext, userId: string): Promise<void> {
   const { db, actor } = context;
   const user = await lockUser(db, userId);
   await assertOtherAdminRemains(db, user);
@@ -100,6 +101,10 @@ export const removePersonHandler = defineHandler(removePerson, async ({ userId }
     userIds: links.map(({ parentId }) => parentId),
     roles: STAFF_ROLES,
   });
+}
+
+export const removePersonHandler = defineHandler(removePerson, async ({ userId }, context) => {
+  await removeUser(context, userId);
   return {};
 });
 

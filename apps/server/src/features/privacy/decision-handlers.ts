@@ -19,7 +19,7 @@ import {
   createNotifications,
   withdrawNotifications,
 } from '../notifications/create-notifications.ts';
-import { removePersonHandler } from '../people/access-handlers.ts';
+import { removeUser } from '../people/access-handlers.ts';
 import { assertOtherAdminRemains, lockPeople, type User } from '../people/guards.ts';
 import { getNotificationKey, listRequests } from './deletion-requests.ts';
 
@@ -85,7 +85,7 @@ export const approveDeletionHandler = defineHandler(
       .execute();
     const [request] = await listRequests(context, requestId);
     if (!isRemoved && !request?.isStillAtSchool) {
-      await removePersonHandler.handle({ userId: user.id }, context);
+      await removeUser(context, user.id);
     }
     await publishRefetchHint(context, ['people', 'messages', 'notifications'], {
       userIds: correspondentIds,

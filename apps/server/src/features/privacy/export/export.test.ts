@@ -41,6 +41,12 @@ test.each(['eva', 'parent'])("%s gets Eva's records and no classmate's", async (
   });
 });
 
+test("a parent gets their own e-mail address and not the child's", async () => {
+  const text = JSON.stringify((await downloadArchive(school.parent)).data);
+  expect(text).toContain(school.parent.email);
+  expect(text).not.toContain(school.eva.email);
+});
+
 test('a parent whose link has ended gets nothing about the child', async () => {
   await endParentLinks(server, school.parent);
   expect((await downloadArchive(school.parent)).html).not.toContain('Eva');

@@ -19,13 +19,17 @@ export async function loadUserData(
     .$narrowType<{ kind: NotificationKind }>()
     .orderBy('createdAt')
     .execute();
+  const people = await db
+    .selectFrom('user')
+    .select(['id', 'displayName as name', 'role', 'email', 'birthDate', 'sex'])
+    .where(isAnyOf('id', [actor.userId, ...studentIds]))
+    .orderBy('role', 'desc')
+    .execute();
   return {
-    people: await db
-      .selectFrom('user')
-      .select(['displayName as name', 'role', 'email', 'birthDate', 'sex'])
-      .where(isAnyOf('id', [actor.userId, ...studentIds]))
-      .orderBy('role', 'desc')
-      .execute(),
+    // Only staff may see another person's e-mail address.
+    people: people.map(({ id, ...person }) =>
+      id === actor.userId ? person : { ...person, email: null },
+    ),
     messages: await db
       .selectFrom('conversation')
       .innerJoin('namedMessage as message', 'message.conversationId', 'conversation.id')
