@@ -6,6 +6,7 @@ import { afterAll, beforeEach, describe, expect, test, vi } from 'vitest';
 import { createTestAssignment } from '../../../test/test-assignments.ts';
 import { insertExcusedRange } from '../../../test/test-class-book.ts';
 import { createMessenger } from '../../../test/test-messages.ts';
+import { createPlannedTest } from '../../../test/test-planned-tests.ts';
 import { insertAttendance, insertGrade } from '../../../test/test-records.ts';
 import { createTestSchool } from '../../../test/test-school.ts';
 import { createTestServer, TEST_NOW } from '../../../test/test-server.ts';
@@ -23,14 +24,12 @@ beforeEach(async () => {
 });
 
 function downloadFile(route, input = {}, user = school.admin) {
-  return server
-    .actAs(user)
-    .send(route, {
-      semesterId: school.firstSemester.id,
-      classId: school.classA.id,
-      kind: 'students',
-      ...input,
-    });
+  return server.actAs(user).send(route, {
+    semesterId: school.firstSemester.id,
+    classId: school.classA.id,
+    kind: 'students',
+    ...input,
+  });
 }
 
 test.each([downloadClassBook, downloadList, downloadSchoolArchive])(
@@ -162,6 +161,13 @@ describe('archive', () => {
     const [{ file_id: fileId }] = parseTable(archive['submission.csv']);
     const { path } = parseTable(archive['file.csv']).find(({ id }) => id === fileId);
     expect(archive[path]).toBe('x = 3');
+  });
+
+  test('it holds the planned tests', async () => {
+    await createPlannedTest(server, school);
+    expect(parseTable((await readArchive())['planned_test.csv'])).toMatchObject([
+      { title: 'Zlomky' },
+    ]);
   });
 
   test('it holds no conversation, no credentials and no other school', async () => {

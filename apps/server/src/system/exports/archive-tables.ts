@@ -33,6 +33,7 @@ export const ARCHIVE_TABLES = [
   'attendance',
   'excuse',
   'excusedRange',
+  'plannedTest',
   'assessment',
   'grade',
   'finalGrade',
