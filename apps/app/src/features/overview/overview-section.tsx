@@ -3,6 +3,7 @@ import { getGradingProgress } from '@sis/contract/report-cards';
 import type { ReactNode } from 'react';
 import { QueryView } from '../../sync/query-view.tsx';
 import { useQuery } from '../../sync/use-query.ts';
+import { RemovedTeacherBanner } from '../school-setup/subjects/removed-teacher-banner.tsx';
 import { PhoneSemesterSwitcher, useAdminSemester } from './admin-semester.tsx';
 import { AttentionCard } from './attention-card.tsx';
 import { GradeDistribution } from './grade-distribution.tsx';
@@ -39,6 +40,7 @@ export function OverviewSection(): ReactNode {
   return (
     <>
       <PhoneSemesterSwitcher />
+      <RemovedTeacherBanner />
       <QueryView query={overview}>
         {({ averageHundredths, classes }) => (
           <>
