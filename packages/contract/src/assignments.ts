@@ -229,30 +229,14 @@ export const remindMissingStudents = defineRoute({
   output: object({}),
 });
 
-export const startAssignmentGrading = defineRoute({
-  summary: "Return the assignment's gradebook column, which the first call creates",
-  method: 'PUT',
+export const getAssignmentColumn = defineRoute({
+  summary: "The assignment's gradebook column, or the id and date reserved for it",
+  method: 'GET',
   path: '/assignments/:assignmentId/assessment',
   access: STAFF_ROLES,
   topics: ['grades'],
   input: assignmentKey,
-  output: object({
-    assessmentId: idField,
-    date: dateField,
-    semesterId: idField,
-    /** Null if the column existed before this call. */
-    createdAt: instantField.nullable(),
-  }),
-});
-
-export const cancelAssignmentGrading = defineRoute({
-  summary: "Delete the assignment's gradebook column if it has no grade and was never edited",
-  method: 'POST',
-  path: '/assignments/:assignmentId/assessment/cancellation',
-  access: STAFF_ROLES,
-  topics: ['grades'],
-  input: assignmentKey.shape({ createdAt: instantField }),
-  output: object({}),
+  output: object({ assessmentId: idField, date: dateField, semesterId: idField }),
 });
 
 export const downloadSubmissions = defineRoute({

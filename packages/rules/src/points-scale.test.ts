@@ -1,6 +1,11 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { convertPoints, DEFAULT_SCALE_STEPS } from './points-scale.ts';
+import {
+  convertPoints,
+  DEFAULT_SCALE_STEPS,
+  isConvertedColumn,
+  setConvertedPoints,
+} from './points-scale.ts';
 
 test.each([
   [20, 20, '1'],
@@ -39,4 +44,25 @@ test('points exactly on a bound reach it and a hundredth less does not', () => {
     },
   );
   fc.assert(property, { seed: 20270112, numRuns: 2000 });
+});
+
+const buildMark = (points, value) => ({ points, value, note: '' });
+
+test.each([
+  ['values from the table', [buildMark(18, '1'), buildMark(null, 'missed')], true],
+  ['one override in two', [buildMark(18, '1'), buildMark(17, '1')], true],
+  ['mostly other values', [buildMark(18, '1'), buildMark(17, '1'), buildMark(12, '2')], false],
+  ['mostly points alone', [buildMark(18, '1'), buildMark(17, null), buildMark(12, null)], false],
+  ['no points', [buildMark(null, '2')], false],
+])('isConvertedColumn recognizes a column with %s', (_name, marks, expected) => {
+  expect(isConvertedColumn(marks, 20, DEFAULT_SCALE_STEPS)).toBe(expected);
+});
+
+test.each([
+  ['fill in a missing value', buildMark(null, null), '3'],
+  ['replace a converted value', buildMark(18, '1'), '3'],
+  ['replace "missed"', buildMark(null, 'missed'), '3'],
+  ['keep an overridden value', buildMark(17, '1'), '1'],
+])('new points %s', (_name, mark, expected) => {
+  expect(setConvertedPoints(mark, 10, 20, DEFAULT_SCALE_STEPS)).toEqual(buildMark(10, expected));
 });

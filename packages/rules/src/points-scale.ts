@@ -1,4 +1,4 @@
-import { type GradeValue, isMinusMark } from './grades.ts';
+import { type GradeValue, isMinusMark, type Mark, setMarkPoints } from './grades.ts';
 
 /** A result below every step is a 5. */
 export const SCALE_VALUES = ['1', '1-', '2', '2-', '3', '3-', '4', '4-'] as const;
@@ -50,6 +50,41 @@ export function convertPoints(
     ({ minPercent }) => minPercent !== null && points >= computeMinPoints(minPercent, maxPoints),
   );
   return step?.value ?? '5';
+}
+
+/** Tells whether `mark` has a value other than the one that `steps` give for its points. */
+export function isOverriddenMark(
+  { value, points }: Mark,
+  maxPoints: number | null,
+  steps: readonly ScaleStep[],
+): boolean {
+  return value !== null && value !== convertPoints(points, maxPoints, steps);
+}
+
+/** A column stores no table, so it counts as converted if `steps` explain at least half of its points. */
+export function isConvertedColumn(
+  marks: readonly Mark[],
+  maxPoints: number | null,
+  steps: readonly ScaleStep[],
+): boolean {
+  const marksWithPoints = marks.filter(({ points }) => points !== null);
+  const convertedCount = marksWithPoints.filter(
+    (mark) => mark.value !== null && !isOverriddenMark(mark, maxPoints, steps),
+  ).length;
+  return convertedCount > 0 && convertedCount >= marksWithPoints.length / 2;
+}
+
+/** Returns a copy of `mark` with `points` and their value. An overridden value stays. */
+export function setConvertedPoints(
+  mark: Mark,
+  points: number,
+  maxPoints: number,
+  steps: readonly ScaleStep[],
+): Mark {
+  const newMark = setMarkPoints(mark, points);
+  return newMark.value !== null && isOverriddenMark(mark, maxPoints, steps)
+    ? newMark
+    : { ...newMark, value: convertPoints(points, maxPoints, steps) };
 }
 
 /** Returns the index of the first step whose bound is not below every earlier one, or -1. */

@@ -24,6 +24,8 @@ declare module '../../shell/navigation.ts' {
       entryId?: string;
       /** Opens an existing assessment. */
       assessmentId?: string;
+      /** Marks `assessmentId` as reserved: if no assessment has it, saving creates one. */
+      ifMissing?: 'create';
       /** Shows one student instead of the roster. */
       studentId?: string;
       title?: string;

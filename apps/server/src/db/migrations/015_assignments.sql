@@ -60,3 +60,16 @@ select school_id, assignment_id, course_id, student_id from sis.submission;
 
 create index notification_by_assignment on sis.notification (school_id, (content ->> 'assignmentId'))
   where content ->> 'assignmentId' is not null;
+
+-- An assignment's id is reserved for its gradebook column, which the first saved grade creates.
+create function sis.link_assignment_column() returns trigger
+language plpgsql set search_path = sis as $$
+begin
+  update assignment set assessment_id = new.id
+  where school_id = new.school_id and id = new.id and course_id = new.course_id
+    and assessment_id is null;
+  return null;
+end $$;
+
+create trigger link_assignment_column after insert on sis.assessment
+for each row execute function sis.link_assignment_column();

@@ -1,17 +1,16 @@
 import { randomUUID } from 'node:crypto';
 import {
   ASSIGNMENT_PAGE_SIZE,
-  cancelAssignmentGrading,
   deleteAssignment,
   getAssignment,
+  getAssignmentColumn,
   listAssignments,
   listNextLessons,
   listStudentAssignments,
   markAssignmentRead,
   remindMissingStudents,
-  startAssignmentGrading,
 } from '@sis/contract/assignments';
-import { addGrades, deleteAssessment } from '@sis/contract/grades';
+import { createAssessment, deleteAssessment } from '@sis/contract/grades';
 import { afterAll, beforeEach, describe, expect, test } from 'vitest';
 import { AFTER_DUE_AT, createTestAssignment, TEST_DUE_AT } from '../../../test/test-assignments.ts';
 import { createTestSchool } from '../../../test/test-school.ts';
@@ -74,7 +73,7 @@ describe('setting an assignment', () => {
     });
   });
 
-  test.each([remindMissingStudents, startAssignmentGrading, deleteAssignment])(
+  test.each([remindMissingStudents, getAssignmentColumn, deleteAssignment])(
     "$method $path is for the course's teacher, not the class teacher",
     async (route) => {
       const assignment = await setAssignment();
@@ -145,43 +144,73 @@ describe('notifications', () => {
 });
 
 describe('grading', () => {
-  test('two people who start grading at once get the same column', async () => {
-    const assignment = await setAssignment();
-    const [first, second] = await Promise.all([
-      assignment.callRoute(startAssignmentGrading),
-      assignment.callRoute(startAssignmentGrading, school.admin),
-    ]);
-    expect(second.assessmentId).toBe(first.assessmentId);
-  });
+  const MARK = { value: '2', points: null, note: '' };
 
   const listColumns = () =>
     server.db.selectFrom('assessment').select('id').where('schoolId', '=', school.id).execute();
 
-  test('cancelled grading leaves no column', async () => {
-    const assignment = await setAssignment();
-    const { createdAt } = await assignment.callRoute(startAssignmentGrading);
-    await assignment.callRoute(cancelAssignmentGrading, school.mathTeacher, { createdAt });
+  async function saveFirstGrade(assessmentId, courseId = school.courses.math.id) {
+    const grade = { ...MARK, id: randomUUID(), studentId: school.eva.id };
+    const details = {
+      title: 'Zlomky',
+      type: 'homework',
+      weight: 1,
+      date: TEST_TODAY,
+      maxPoints: null,
+    };
+    await server
+      .actAs(school.admin)
+      .call(createAssessment, { ...details, assessmentId, courseId, grades: [grade] });
+    return grade;
+  }
+
+  async function getLinkedColumnId({ key }) {
+    const { assessmentId } = await server.db
+      .selectFrom('assignment')
+      .select('assessmentId')
+      .where('id', '=', key.assignmentId)
+      .executeTakeFirstOrThrow();
+    return assessmentId;
+  }
+
+  test('opening the grade form creates no column', async () => {
+    await (await setAssignment()).callRoute(getAssignmentColumn);
     expect(await listColumns()).toEqual([]);
   });
 
-  test('cancelled grading keeps a column that someone has graded in', async () => {
+  test('the first saved grade links the column to the assignment', async () => {
     const assignment = await setAssignment();
-    const { assessmentId, createdAt } = await assignment.callRoute(startAssignmentGrading);
-    const grades = [
-      { id: randomUUID(), studentId: school.eva.id, value: '2', points: null, note: '' },
-    ];
-    await server.actAs(school.admin).call(addGrades, { assessmentId, grades });
-    await assignment.callRoute(cancelAssignmentGrading, school.mathTeacher, { createdAt });
-    expect(await listColumns()).toEqual([{ id: assessmentId }]);
+    const { assessmentId } = await assignment.callRoute(getAssignmentColumn);
+    await saveFirstGrade(assessmentId);
+    expect(await getLinkedColumnId(assignment)).toBe(assessmentId);
+  });
+
+  test('a column of another course is not linked', async () => {
+    const assignment = await setAssignment();
+    const { assessmentId } = await assignment.callRoute(getAssignmentColumn);
+    await saveFirstGrade(assessmentId, school.courses.czech.id);
+    expect(await getLinkedColumnId(assignment)).toBeNull();
+  });
+
+  test('two people who start grading at once get the same column', async () => {
+    const assignment = await setAssignment();
+    const [first, second] = await Promise.all([
+      assignment.callRoute(getAssignmentColumn),
+      assignment.callRoute(getAssignmentColumn, school.admin),
+    ]);
+    expect(second.assessmentId).toBe(first.assessmentId);
   });
 
   test('grading starts a new column after the first is deleted', async () => {
     const assignment = await setAssignment();
-    const { assessmentId } = await assignment.callRoute(startAssignmentGrading);
-    await server.actAs(school.mathTeacher).call(deleteAssessment, { assessmentId, grades: [] });
-    expect((await assignment.callRoute(startAssignmentGrading)).assessmentId).not.toBe(
-      assessmentId,
-    );
+    const { assessmentId } = await assignment.callRoute(getAssignmentColumn);
+    const grades = [{ ...(await saveFirstGrade(assessmentId)), seen: MARK }];
+    await server.actAs(school.admin).call(deleteAssessment, { assessmentId, grades });
+    expect(await getLinkedColumnId(assignment)).toBeNull();
+
+    const newColumn = await assignment.callRoute(getAssignmentColumn);
+    await saveFirstGrade(newColumn.assessmentId);
+    expect(await getLinkedColumnId(assignment)).toBe(newColumn.assessmentId);
   });
 
   test('work due in a closed semester is graded in the open one', async () => {
@@ -192,7 +221,7 @@ describe('grading', () => {
       .set({ state: 'closed' })
       .where('id', '=', school.firstSemester.id)
       .execute();
-    expect(await assignment.callRoute(startAssignmentGrading)).toMatchObject({
+    expect(await assignment.callRoute(getAssignmentColumn)).toMatchObject({
       semesterId: school.secondSemester.id,
       date: '2027-02-01',
     });

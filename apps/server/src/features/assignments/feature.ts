@@ -5,10 +5,7 @@ import {
   submitWorkHandler,
   untickWorkHandler,
 } from './family-handlers.ts';
-import {
-  cancelAssignmentGradingHandler,
-  startAssignmentGradingHandler,
-} from './grading-handler.ts';
+import { getAssignmentColumnHandler } from './grading-handler.ts';
 import {
   getAssignmentHandler,
   listAssignmentsHandler,
@@ -35,8 +32,7 @@ export const assignmentsFeature: Feature = {
     submitWorkHandler,
     untickWorkHandler,
     markAssignmentReadHandler,
-    startAssignmentGradingHandler,
-    cancelAssignmentGradingHandler,
+    getAssignmentColumnHandler,
     downloadSubmissionsHandler,
   ],
 };

@@ -1,14 +1,7 @@
-import { useNavigation } from '@react-navigation/native';
-import {
-  type Assignment,
-  cancelAssignmentGrading,
-  startAssignmentGrading,
-} from '@sis/contract/assignments';
+import { type Assignment, getAssignmentColumn } from '@sis/contract/assignments';
 import { getGradebook } from '@sis/contract/grades';
+import { useState } from 'react';
 import { useNavigator } from '../../../shell/navigation.ts';
-import { useProfileSync } from '../../../sync/profile-sync.ts';
-import type { StoreState } from '../../../sync/store.ts';
-import { useMutation } from '../../../sync/use-mutation.ts';
 import { useFetchQuery } from '../../../sync/use-query.ts';
 
 interface Grading {
@@ -16,45 +9,30 @@ interface Grading {
   isPending: boolean;
 }
 
-function hasUnsentGrades({ drafts, outbox }: StoreState, assessmentId: string): boolean {
-  return (
-    Object.entries(drafts).some(
-      ([key, json]) => json !== undefined && key.includes(assessmentId),
-    ) ||
-    outbox.commands.some(
-      ({ input }) => 'assessmentId' in input && input.assessmentId === assessmentId,
-    )
-  );
-}
-
-/** Opens the assignment's gradebook column. A new one is deleted if the teacher returns without a grade. */
-export function useGrading({ id: assignmentId, courseId }: Assignment): Grading {
-  const navigation = useNavigation();
+/** Opens the assignment's gradebook column, which the first saved grade creates. */
+export function useGrading({ id: assignmentId, courseId, title }: Assignment): Grading {
   const { navigate } = useNavigator();
-  const { store } = useProfileSync();
   const fetchQuery = useFetchQuery();
-  const start = useMutation(startAssignmentGrading);
-  const cancellation = useMutation(cancelAssignmentGrading);
+  const [isPending, setIsPending] = useState(false);
 
-  function cancelOnReturn(assessmentId: string, createdAt: string): void {
-    const unsubscribe = navigation.addListener('focus', () => {
-      unsubscribe();
-      if (!hasUnsentGrades(store.getState(), assessmentId)) {
-        // After a failure the empty column stays, and the teacher can delete it in the gradebook.
-        cancellation.mutate({ assignmentId, createdAt }).catch(() => {});
-      }
+  async function openColumn(studentId?: string): Promise<void> {
+    const { semesterId, ...column } = await fetchQuery(getAssignmentColumn, { assignmentId });
+    // GradeEntry starts from the cached gradebook, which may lack a column from another device.
+    await fetchQuery(getGradebook, { courseId, semesterId });
+    navigate('GradeEntry', {
+      ...column,
+      courseId,
+      studentId,
+      title,
+      type: 'homework',
+      ifMissing: 'create',
     });
   }
 
-  async function openGradeEntry(studentId?: string): Promise<void> {
-    const { assessmentId, date, semesterId, createdAt } = await start.mutate({ assignmentId });
-    // GradeEntry renders the cached gradebook first, which must already hold a new column.
-    await fetchQuery(getGradebook, { courseId, semesterId });
-    if (createdAt) {
-      cancelOnReturn(assessmentId, createdAt);
-    }
-    navigate('GradeEntry', { courseId, assessmentId, date, studentId });
+  function openGradeEntry(studentId?: string): Promise<void> {
+    setIsPending(true);
+    return openColumn(studentId).finally(() => setIsPending(false));
   }
 
-  return { openGradeEntry, isPending: start.isPending || cancellation.isPending };
+  return { openGradeEntry, isPending };
 }

@@ -1,6 +1,6 @@
 import type { CourseStudent } from '@sis/contract/grades';
 import type { Mark } from '@sis/rules/grades';
-import { convertPoints, type ScaleStep } from '@sis/rules/points-scale';
+import { convertPoints, isOverriddenMark, type ScaleStep } from '@sis/rules/points-scale';
 import type { Entry, EntryValues } from '../../grades/entry/use-entry-form.ts';
 
 type ConversionInputs = Pick<EntryValues, 'maxPoints' | 'scaleSteps' | 'overriddenStudentIds'>;
@@ -45,10 +45,7 @@ export function usePointsConversion(entry: Entry, students: CourseStudent[]): Po
   function listDifferingIds(steps: ScaleStep[]): string[] {
     return students
       .map(({ id }) => id)
-      .filter((id) => {
-        const { value, points } = getMark(id);
-        return value !== null && value !== convertPoints(points, maxPoints, steps);
-      });
+      .filter((id) => isOverriddenMark(getMark(id), maxPoints, steps));
   }
 
   function setSteps(steps: ScaleStep[] | null): void {

@@ -1,3 +1,4 @@
+import { getPointsScale } from '@sis/contract/grade-insights';
 import { getGradedCourse, type GradedCourse } from '@sis/contract/grades';
 import { isIsoDate, type IsoDate } from '@sis/rules/dates';
 import { findSemesterOn } from '@sis/rules/semesters';
@@ -12,6 +13,7 @@ import { useSemester } from '../../../shell/semester-switcher.tsx';
 import { QueryView } from '../../../sync/query-view.tsx';
 import { type Query, useQuery } from '../../../sync/use-query.ts';
 import { EmptyState } from '../../../ui/empty-state.tsx';
+import { findColumnSteps } from '../../grade-insights/points/column-steps.ts';
 import type { Column } from '../columns.ts';
 import { useGradeTexts } from '../texts.ts';
 import { useGradebook } from '../use-gradebook.ts';
@@ -54,16 +56,18 @@ function NewColumnEntry(props: EntryProps): ReactNode {
     <EntryForm
       {...props}
       column={null}
+      columnSteps={null}
       students={props.course.students}
       defaultDate={defaultDate}
     />
   );
 }
 
-function ExistingColumnEntry({
+function IdentifiedColumnEntry({
   assessmentId,
+  isReserved,
   ...props
-}: EntryProps & { assessmentId: string }): ReactNode {
+}: EntryProps & { assessmentId: string; isReserved: boolean }): ReactNode {
   const t = useEntryTexts();
   const semester = useSemester(findSemesterOn(useProfile().semesters, props.requestedDate)?.id);
   const query = useGradebook(props.course.id, semester);
@@ -74,11 +78,20 @@ function ExistingColumnEntry({
     setOpenedColumn(currentColumn);
   }
   const column = currentColumn ?? openedColumn;
+  // The form reads the table once, on mount. It opens without a table that failed to load.
+  const scale = useQuery(getPointsScale, {});
+  const [isScaleSettled, setIsScaleSettled] = useState(false);
+  if (!isScaleSettled && (scale.data || scale.error)) {
+    setIsScaleSettled(true);
+  }
 
   if (!query.data) {
     return <LoadingScreen query={query} />;
   }
-  if (!column) {
+  if (!isScaleSettled) {
+    return <LoadingScreen query={scale} />;
+  }
+  if (!column && !isReserved) {
     return <RefusalScreen message={t('assessmentMissing')} />;
   }
   if (semester.state === 'closed') {
@@ -87,7 +100,8 @@ function ExistingColumnEntry({
   return (
     <EntryForm
       {...props}
-      column={column}
+      column={column ?? null}
+      columnSteps={column ? findColumnSteps(column, scale.data?.steps) : null}
       students={query.data.students}
       defaultDate={props.requestedDate}
     />
@@ -113,7 +127,12 @@ export function GradeEntryScreen(): ReactNode {
     onDiscard: () => setDiscardCount(discardCount + 1),
   };
   return params.assessmentId ? (
-    <ExistingColumnEntry key={formKey} {...props} assessmentId={params.assessmentId} />
+    <IdentifiedColumnEntry
+      key={formKey}
+      {...props}
+      assessmentId={params.assessmentId}
+      isReserved={params.ifMissing === 'create'}
+    />
   ) : (
     <NewColumnEntry key={formKey} {...props} />
   );

@@ -12,7 +12,7 @@ import type { IsoDate } from '@sis/rules/dates';
 import { listChangedKeys } from '@sis/rules/edits';
 import { ASSESSMENT_TYPES, EMPTY_MARK, hasResult, type Mark, pickMark } from '@sis/rules/grades';
 import { formatRosterName } from '@sis/rules/names';
-import type { ScaleStep } from '@sis/rules/points-scale';
+import { convertPoints, type ScaleStep } from '@sis/rules/points-scale';
 import { findSemesterOn } from '@sis/rules/semesters';
 import { mixed, ValidationError } from 'yup';
 import { useCommonTexts } from '../../../i18n/common-texts.ts';
@@ -46,6 +46,8 @@ export interface EntryOptions {
   column: Column | null;
   students: CourseStudent[];
   defaultDate: IsoDate;
+  /** The percentage table that the saved values of `column` follow, or null. */
+  columnSteps: ScaleStep[] | null;
 }
 
 interface StudentMark {
@@ -90,7 +92,20 @@ function getPointsError(points: number, maxPoints: number | null): string | unde
   return points > maxPoints ? getValidationMessage(`too_large:${maxPoints}`) : undefined;
 }
 
-export function useEntryForm({ course, column, students, defaultDate }: EntryOptions): Entry {
+/** Includes a student whose points were saved without a value, so that they stay so. */
+function listOverriddenIds({ gradesByStudent, maxPoints }: Column, steps: ScaleStep[]): string[] {
+  return [...gradesByStudent.values()]
+    .filter(({ value, points }) => value !== convertPoints(points, maxPoints, steps))
+    .map(({ studentId }) => studentId);
+}
+
+export function useEntryForm({
+  course,
+  column,
+  students,
+  defaultDate,
+  columnSteps,
+}: EntryOptions): Entry {
   const common = useCommonTexts();
   const { createId } = usePlatform();
   const { goBack } = useNavigator();
@@ -114,11 +129,11 @@ export function useEntryForm({ course, column, students, defaultDate }: EntryOpt
     schema: entrySchema,
     initialValues: {
       ...initialDetails,
-      assessmentId: column?.id ?? createId(),
+      assessmentId: params.assessmentId ?? createId(),
       seenDetails: initialDetails,
       changes: [],
-      scaleSteps: null,
-      overriddenStudentIds: [],
+      scaleSteps: columnSteps,
+      overriddenStudentIds: column && columnSteps ? listOverriddenIds(column, columnSteps) : [],
     },
     draft,
     onSubmit: submitValues,

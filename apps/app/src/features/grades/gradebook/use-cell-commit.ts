@@ -1,3 +1,4 @@
+import { getPointsScale } from '@sis/contract/grade-insights';
 import { type GradedCourse, markSchema } from '@sis/contract/grades';
 import {
   EMPTY_MARK,
@@ -8,20 +9,27 @@ import {
   setMarkValue,
 } from '@sis/rules/grades';
 import { formatRosterName } from '@sis/rules/names';
+import { type ScaleStep, setConvertedPoints } from '@sis/rules/points-scale';
 import { useFormatters } from '../../../i18n/format.ts';
 import { useProfile } from '../../../shell/profile-context.ts';
+import { useQuery } from '../../../sync/use-query.ts';
 import { parseDecimal } from '../../../ui/text-field.tsx';
 import { showErrorToast, showToast } from '../../../ui/toast.tsx';
+import { findColumnSteps } from '../../grade-insights/points/column-steps.ts';
 import type { Column } from '../columns.ts';
 import { isEffectiveChange, type MarkChange, useGradeCommands } from '../use-grade-commands.ts';
 import type { GradebookStudent } from '../use-gradebook.ts';
 import { useGradebookTexts } from './texts.ts';
 
-/** Applies typed `text` to `mark`. A number is points in a column with a maximum, else a value. */
+/**
+ * Applies typed `text` to `mark`. A number is points in a column with a maximum, else a value.
+ * `scaleSteps` is null in a column whose points are not converted.
+ */
 function parseCellText(
   text: string,
   mark: Mark,
   maxPoints: number | null,
+  scaleSteps: ScaleStep[] | null,
   allowsMinusMarks: boolean,
 ): Mark | undefined {
   const points = parseDecimal(text);
@@ -32,7 +40,9 @@ function parseCellText(
   if (maxPoints === null || value === 'missed') {
     return value && setMarkValue(mark, value);
   }
-  const newMark = setMarkPoints(mark, points);
+  const newMark = scaleSteps
+    ? setConvertedPoints(mark, points, maxPoints, scaleSteps)
+    : setMarkPoints(mark, points);
   return points <= maxPoints && markSchema.isValidSync(newMark) ? newMark : undefined;
 }
 
@@ -44,6 +54,7 @@ export function useCellCommit(
   const { school } = useProfile();
   const { formatNumber } = useFormatters();
   const commands = useGradeCommands(course);
+  const scale = useQuery(getPointsScale, {}).data;
 
   async function saveChange(column: Column, change: MarkChange): Promise<void> {
     if (isEffectiveChange(change) && (await commands.confirmDeletions([change]))) {
@@ -58,6 +69,7 @@ export function useCellCommit(
       text,
       pickMark(seenGrade ?? EMPTY_MARK),
       maxPoints,
+      findColumnSteps(column, scale?.steps),
       school.allowsMinusMarks,
     );
     if (!mark) {
