@@ -1,5 +1,7 @@
+import { basename } from 'node:path';
 import { downloadClassBook, downloadList, downloadSchoolArchive } from '@sis/contract/exports';
 import { unzipSync } from 'fflate';
+import { sql } from 'kysely';
 import Papa from 'papaparse';
 import { readSheet } from 'read-excel-file/node';
 import { afterAll, beforeEach, describe, expect, test, vi } from 'vitest';
@@ -14,6 +16,33 @@ import { renderPdf } from '../../pdf/render-pdf.ts';
 import { ARCHIVE_PAGE_SIZE } from '../../system/exports/archive-tables.ts';
 
 vi.mock('../../pdf/render-pdf.ts', { spy: true });
+
+/** Tables that hold no school records. Any other table belongs in `ARCHIVE_TABLES`. */
+const OMITTED_TABLES_BY_REASON = {
+  credentials: [
+    'account',
+    'account_notice',
+    'authenticator',
+    'calendar_feed',
+    'email_change',
+    'invitation',
+    'invitation_code',
+    'password_reset',
+    'push_token',
+    'recovery_code',
+    'session',
+    'throttle',
+  ],
+  conversations: ['conversation', 'message', 'message_report', 'participant'],
+  profileData: [
+    'deletion_request',
+    'notification',
+    'notification_preference',
+    'points_scale',
+    'unread_mail',
+  ],
+  serverData: ['app_update', 'command_receipt', 'deleted_file', 'grade_scale'],
+};
 
 const server = await createTestServer();
 afterAll(() => server.close());
@@ -123,6 +152,17 @@ describe('archive', () => {
   function parseTable(text) {
     return Papa.parse(text, { header: true, delimiter: ';', skipEmptyLines: true }).data;
   }
+
+  test('every table is either archived or deliberately omitted', async () => {
+    const { rows } = await sql`select tablename from pg_tables where schemaname = 'sis'`.execute(
+      server.db,
+    );
+    const archivedTables = Object.keys(await readArchive()).map((path) => basename(path, '.csv'));
+    const omittedTables = Object.values(OMITTED_TABLES_BY_REASON).flat();
+    expect(new Set([...archivedTables, ...omittedTables])).toEqual(
+      new Set(rows.map(({ tablename }) => tablename)),
+    );
+  });
 
   test('an empty table has a byte order mark and its header', async () => {
     expect((await readArchive())['free_day.csv']).toMatch(/^\uFEFFid;.*from_date.*\r\n$/);

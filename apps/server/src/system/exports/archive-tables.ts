@@ -1,7 +1,7 @@
 import { type RawBuilder, sql } from 'kysely';
 import { getSystemDatabase } from '../../access/system-database.ts';
+import { parseJsonRow } from '../../db/json-row.ts';
 import { type Database, SCHEMA_NAME, type TableName, toSnakeCase } from '../../db/tables.ts';
-import { queryJson } from '../timetable/query-json.ts';
 
 export const ARCHIVE_PAGE_SIZE = 1000;
 
@@ -90,17 +90,15 @@ export async function* readTablePages(
 
   let lastKey: TextRow | undefined;
   do {
-    const rows: TextRow[] = await queryJson(
-      systemDb,
-      sql`
-        select coalesce(json_agg(array[${cells}] order by ${key}), '[]')::text as json
-        from (
-          select * from ${sql.raw(qualifiedName)}
-          where ${sql.id(table === 'school' ? 'id' : 'school_id')} = ${schoolId}
-            and ${lastKey ? sql`(${key}) > (${sql.join(lastKey)})` : sql`true`}
-          order by ${key} limit ${sql.lit(ARCHIVE_PAGE_SIZE)}
-        ) page`,
-    );
+    const result = await sql<{ json: string }>`
+      select coalesce(json_agg(array[${cells}] order by ${key}), '[]')::text as json
+      from (
+        select * from ${sql.raw(qualifiedName)}
+        where ${sql.id(table === 'school' ? 'id' : 'school_id')} = ${schoolId}
+          and ${lastKey ? sql`(${key}) > (${sql.join(lastKey)})` : sql`true`}
+        order by ${key} limit ${sql.lit(ARCHIVE_PAGE_SIZE)}
+      ) page`.execute(systemDb);
+    const rows = parseJsonRow<TextRow[]>(result.rows);
     yield rows;
     lastKey = rows[ARCHIVE_PAGE_SIZE - 1]?.slice(0, keyColumns.length);
   } while (lastKey);
