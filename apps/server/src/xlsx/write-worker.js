@@ -15,12 +15,17 @@ function buildCell(value, { type }) {
   return { type: typeof value === 'number' ? Number : String, value };
 }
 
-export default function writeSheet({ name, columns, rows }) {
+function buildSheet({ name, columns, rows }) {
   const headings = columns.map(({ heading }) => ({ value: heading, fontWeight: 'bold' }));
   const cells = rows.map((row) => row.map((value, index) => buildCell(value, columns[index])));
-  return writeExcelFile([headings, ...cells], {
+  return {
     sheet: name,
+    data: [headings, ...cells],
     columns: columns.map(({ width }) => ({ width })),
     stickyRowsCount: 1,
-  }).toBuffer();
+  };
+}
+
+export default function writeWorkbook(sheets) {
+  return writeExcelFile(sheets.map(buildSheet)).toBuffer();
 }

@@ -20,7 +20,11 @@ export interface SheetContent {
   rows: SheetRow[];
 }
 
-/** Writes a workbook of one sheet called `name` on a worker thread. */
-export async function writeXlsx(name: string, content: SheetContent): Promise<Buffer> {
-  return Buffer.from(await workerPool.run({ name, ...content }, { filename: WORKER_URL.href }));
+interface Sheet extends SheetContent {
+  name: string;
+}
+
+/** Writes a workbook of `sheets` on a worker thread. */
+export async function writeXlsx(sheets: Sheet[]): Promise<Buffer> {
+  return Buffer.from(await workerPool.run(sheets, { filename: WORKER_URL.href }));
 }

@@ -99,7 +99,7 @@ export const downloadMonthlyAbsenceHandler = defineHandler(
     return {
       fileName: `vymeskane-hodiny-${month}.xlsx`,
       contentType: XLSX_CONTENT_TYPE,
-      content: await writeXlsx(month, { columns: COLUMNS, rows }),
+      content: await writeXlsx([{ name: month, columns: COLUMNS, rows }]),
     };
   },
 );

@@ -233,10 +233,11 @@ export const downloadListHandler = defineHandler(
   async ({ semesterId, kind }, context) => {
     const semester = await getSemester(context, semesterId);
     const title = getText(kind, context.actor.country);
+    const list = await LIST_BUILDERS[kind](context, semester);
     return {
       fileName: buildFileName(title, semester, 'xlsx'),
       contentType: XLSX_CONTENT_TYPE,
-      content: await writeXlsx(title, await LIST_BUILDERS[kind](context, semester)),
+      content: await writeXlsx([{ name: title, ...list }]),
     };
   },
 );
