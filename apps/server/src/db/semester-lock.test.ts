@@ -67,6 +67,17 @@ test('the other semester stays writable', async () => {
   await expect(insertGrade(school, { date: '2027-02-10' })).resolves.toMatchObject({ value: '1' });
 });
 
+test('semesters can adjoin but cannot overlap', async () => {
+  const setSecondStart = (startDate) =>
+    db
+      .updateTable('semester')
+      .set({ startDate })
+      .where('id', '=', school.secondSemester.id)
+      .execute();
+  await expect(setSecondStart('2027-01-31')).rejects.toThrow('exclusion constraint');
+  await expect(setSecondStart('2027-02-01')).resolves.toMatchObject([{ numUpdatedRows: 1n }]);
+});
+
 test('an edit that arrives during the close waits and is refused', async () => {
   await expect(raceTransactions(server, closeSemester, editGrade)).rejects.toThrow('closed');
 });

@@ -1,4 +1,5 @@
 import { refreshSession, signIn, signOut } from '@sis/contract/accounts';
+import { decodeJwt } from 'jose';
 import { afterAll, beforeEach, describe, expect, test } from 'vitest';
 import { ensureTestAccount, TEST_PASSWORD } from '../../../test/test-accounts.ts';
 import { createTestSchool } from '../../../test/test-school.ts';
@@ -29,6 +30,13 @@ const refreshGrant = ({ refreshToken }) => server.anonymous.call(refreshSession,
 describe('sign-in', () => {
   test('the right password opens the profile', async () => {
     expect((await readProfile(server, await signInTeacher())).user.id).toBe(teacher.id);
+  });
+
+  test('the access token is a JWT for the account that lasts 10 minutes', async () => {
+    const { sub, exp } = decodeJwt((await signInTeacher()).accessToken);
+
+    expect(sub).toBe(account.id);
+    expect(exp * 1000).toBe(Date.parse(TEST_NOW) + 10 * MINUTE_MS);
   });
 
   test('letter case and spaces around the address do not matter', async () => {

@@ -40,6 +40,21 @@ describe("a family's agenda", () => {
     expect(testCounts).toEqual({ [school.jan.id]: 1, [school.otherStudent.id]: 0 });
   });
 
+  test('it leaves out a child whose parent link has ended', async () => {
+    const parent = server.actAs(school.otherParent);
+    expect((await parent.call(getFamilyAgenda)).students).toHaveLength(2);
+
+    await server.db
+      .updateTable('parentLink')
+      .set({ validTo: '2027-01-11' })
+      .where('studentId', '=', school.jan.id)
+      .execute();
+
+    expect((await parent.call(getFamilyAgenda)).students).toMatchObject([
+      { studentId: school.otherStudent.id },
+    ]);
+  });
+
   test('on Friday it continues with Monday', async () => {
     server.setTime('2027-01-15T18:00:00Z');
     expect(await listLessonDates()).toEqual([

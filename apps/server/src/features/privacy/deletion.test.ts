@@ -60,6 +60,14 @@ describe('a request', () => {
     expect(await listUserNotifications(server, school.admin)).toHaveLength(1);
   });
 
+  test('gives the user the status deletion_requested until it is withdrawn', async () => {
+    const filter = { id: school.parent.id };
+    await submitRequest(school.parent);
+    expect(await listRows('user', filter)).toMatchObject([{ status: 'deletion_requested' }]);
+    await server.actAs(school.parent).call(withdrawDeletion);
+    expect(await listRows('user', filter)).toMatchObject([{ status: 'active' }]);
+  });
+
   test('leaves no request and no notification once withdrawn', async () => {
     await submitRequest(school.parent);
     await server.actAs(school.parent).call(withdrawDeletion);
