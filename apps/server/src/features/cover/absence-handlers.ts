@@ -2,10 +2,10 @@ import { type CoverLesson, createAbsence, createCoverError, endAbsence } from '@
 import { createError } from '@sis/contract/errors';
 import { type Absence, affectsLesson, findCoverIssue, includesSlot } from '@sis/rules/cover';
 import { addDays } from '@sis/rules/dates';
+import { lockSchool } from '../../db/lock-school.ts';
 import type { Database } from '../../db/tables.ts';
 import { defineHandler } from '../../http/handler.ts';
 import { publishRefetchHint } from '../../live/refetch-hints.ts';
-import { lockPeople } from '../people/guards.ts';
 import { assertCanTeach } from '../timetable/guards.ts';
 import { announceCover, type CoverChange } from './announce-cover.ts';
 import { applyDecision } from './apply-decision.ts';
@@ -39,7 +39,7 @@ async function assertValidAbsence(db: Database, absence: Absence): Promise<void>
 
 export const createAbsenceHandler = defineHandler(createAbsence, async (input, context) => {
   const { db, actor } = context;
-  await lockPeople(db);
+  await lockSchool(db);
   await assertValidAbsence(db, input);
   await publishRefetchHint(context, ['timetable'], { roles: ['admin'] });
   return db
@@ -85,7 +85,7 @@ export const endAbsenceHandler = defineHandler(
   endAbsence,
   async ({ absenceId, returnDate }, context) => {
     const { db } = context;
-    await lockPeople(db);
+    await lockSchool(db);
     const absence = await db
       .selectFrom('coverAbsence')
       .selectAll()

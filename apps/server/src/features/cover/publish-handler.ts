@@ -10,9 +10,9 @@ import { findClashes } from '@sis/rules/clashes';
 import { areAllClassesAbsent, isTeacherAbsent, listConcurrentLessons } from '@sis/rules/cover';
 import { getWeekday } from '@sis/rules/dates';
 import { sql } from 'kysely';
+import { lockSchool } from '../../db/lock-school.ts';
 import type { Database } from '../../db/tables.ts';
 import { defineHandler } from '../../http/handler.ts';
-import { lockPeople } from '../people/guards.ts';
 import { findBookings } from '../timetable/bookings.ts';
 import { announceCover } from './announce-cover.ts';
 import { type AppliedDecision, applyDecision } from './apply-decision.ts';
@@ -107,7 +107,7 @@ export const publishCoverHandler = defineHandler(publishCover, async ({ decision
   if (new Set(decisions.map(formatLessonKey)).size < decisions.length) {
     throw createError('invalid_input', { field: 'decisions' });
   }
-  await lockPeople(db);
+  await lockSchool(db);
   const oldSchedule = await loadScheduleOfLessons(db, decisions);
   const newDecisions = decisions.filter(
     (decision) => !isAlreadyApplied(getLesson(oldSchedule, decision), decision),

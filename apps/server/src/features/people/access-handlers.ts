@@ -9,6 +9,7 @@ import { STAFF_ROLES } from '@sis/contract/route';
 import { addDays } from '@sis/rules/dates';
 import { endRowsBefore, isRowValidSince } from '../../db/dated-rows.ts';
 import { isAnyOf } from '../../db/expressions.ts';
+import { lockSchool } from '../../db/lock-school.ts';
 import { type ActorContext, defineHandler } from '../../http/handler.ts';
 import { publishRefetchHint } from '../../live/refetch-hints.ts';
 import { detachUserAccount } from '../../system/people/user-accounts.ts';
@@ -16,7 +17,6 @@ import { inviteUsers } from '../accounts/invite-users.ts';
 import {
   assertEmailAvailable,
   assertOtherAdminRemains,
-  lockPeople,
   lockUser,
   type PeopleContext,
 } from './guards.ts';
@@ -110,7 +110,7 @@ export const removePersonHandler = defineHandler(removePerson, async ({ userId }
 
 export const restorePersonHandler = defineHandler(restorePerson, async ({ userId }, context) => {
   const { db } = context;
-  await lockPeople(db);
+  await lockSchool(db);
   const user = await db
     .selectFrom('user')
     .selectAll()

@@ -2,6 +2,7 @@ import { createPeopleError } from '@sis/contract/people';
 import { type Role, ROLES } from '@sis/contract/route';
 import type { Selectable } from 'kysely';
 import { isAnyOf } from '../../db/expressions.ts';
+import { lockSchool } from '../../db/lock-school.ts';
 import type { Database, Tables } from '../../db/tables.ts';
 import type { ActorContext } from '../../http/handler.ts';
 import { listEmailHolders } from '../../system/people/user-accounts.ts';
@@ -9,17 +10,12 @@ import { listEmailHolders } from '../../system/people/user-accounts.ts';
 export type User = Selectable<Tables['user']>;
 export type PeopleContext = Pick<ActorContext, 'db' | 'actor' | 'now'>;
 
-/** Serializes the changes to a school's people with each other and with imports. */
-export async function lockPeople(db: Database): Promise<void> {
-  await db.selectFrom('school').select('id').forNoKeyUpdate().execute();
-}
-
 /**
- * Takes `lockPeople`, waits for class book saves in progress and delays new ones. A save
+ * Takes `lockSchool`, waits for class book saves in progress and delays new ones. A save
  * share-locks its timetable entry before it reads the roster, so this comes before any other lock.
  */
 export async function lockRosters(db: Database): Promise<void> {
-  await lockPeople(db);
+  await lockSchool(db);
   const openCourseIds = db
     .selectFrom('course')
     .innerJoin('semester', 'semester.schoolYearId', 'course.schoolYearId')
@@ -35,7 +31,7 @@ export async function lockRosters(db: Database): Promise<void> {
 }
 
 /**
- * Takes `lockPeople` and the user's row, which waits for uncommitted records that refer to the
+ * Takes `lockSchool` and the user's row, which waits for uncommitted records that refer to the
  * user. Throws `not_found` if the user is removed or has none of `roles`.
  */
 export async function lockUser(
@@ -43,7 +39,7 @@ export async function lockUser(
   userId: string,
   roles: readonly Role[] = ROLES,
 ): Promise<User> {
-  await lockPeople(db);
+  await lockSchool(db);
   return db
     .selectFrom('user')
     .selectAll()
@@ -54,7 +50,7 @@ export async function lockUser(
     .executeTakeFirstOrThrow();
 }
 
-/** Throws if `user` is an admin and no other admin can sign in. The caller holds `lockPeople`. */
+/** Throws if `user` is an admin and no other admin can sign in. The caller holds `lockSchool`. */
 export async function assertOtherAdminRemains(db: Database, user: User): Promise<void> {
   if (user.role !== 'admin') {
     return;
@@ -70,7 +66,7 @@ export async function assertOtherAdminRemains(db: Database, user: User): Promise
     .executeTakeFirstOrThrow(() => createPeopleError('last_admin_required'));
 }
 
-/** An address belongs to one student, or to one user of each other role. The caller holds `lockPeople`. */
+/** An address belongs to one student, or to one user of each other role. The caller holds `lockSchool`. */
 export async function assertEmailAvailable(
   { db, actor }: PeopleContext,
   { id, role, email }: Pick<User, 'role' | 'email'> & { id?: string },

@@ -5,10 +5,11 @@ import {
   revokeInvitation,
   UNINVITED_STATES,
 } from '@sis/contract/people';
+import { lockSchool } from '../../db/lock-school.ts';
 import { defineHandler } from '../../http/handler.ts';
 import { publishRefetchHint } from '../../live/refetch-hints.ts';
 import { inviteUsers, revokeInvitations } from '../accounts/invite-users.ts';
-import { lockPeople, lockUser, type PeopleContext } from './guards.ts';
+import { lockUser, type PeopleContext } from './guards.ts';
 import { findPeople } from './list-people.ts';
 
 function publishInvitationChange(context: PeopleContext): Promise<void> {
@@ -28,7 +29,7 @@ export const invitePeopleHandler = defineHandler(
   invitePeople,
   async ({ invitationState, ...filter }, context) => {
     // Without the lock, two admins who invite everyone at once would mail each person twice.
-    await lockPeople(context.db);
+    await lockSchool(context.db);
     const states = invitationState ? [invitationState] : UNINVITED_STATES;
     const userIds = (await findPeople(context, filter))
       .filter((person) => !person.isFormer && states.includes(person.invitationState))

@@ -6,10 +6,11 @@ import {
 } from '@sis/contract/people';
 import { isStaffRole, type Role, STAFF_ROLES } from '@sis/contract/route';
 import type { IsoDate } from '@sis/rules/dates';
+import { lockSchool } from '../../db/lock-school.ts';
 import { defineHandler } from '../../http/handler.ts';
 import { publishRefetchHint } from '../../live/refetch-hints.ts';
 import { saveEnrollment } from './enrollments.ts';
-import { assertEmailAvailable, lockPeople, lockUser } from './guards.ts';
+import { assertEmailAvailable, lockUser } from './guards.ts';
 import { saveParentLink } from './parent-links.ts';
 
 /** Validates `details` and clears the fields that `role` does not have. */
@@ -31,7 +32,7 @@ function toUserColumns(details: PersonDetails, role: Role, today: IsoDate): Pers
 export const createPersonHandler = defineHandler(createPerson, async (input, context) => {
   const { db, actor } = context;
   const { role, classId, childId, startDate = actor.today } = input;
-  await lockPeople(db);
+  await lockSchool(db);
   await assertEmailAvailable(context, input);
   const { id: userId } = await db
     .insertInto('user')

@@ -4,6 +4,7 @@ import {
   listDeletionRequests,
   rejectDeletion,
 } from '@sis/contract/privacy';
+import { lockSchool } from '../../db/lock-school.ts';
 import type { Database } from '../../db/tables.ts';
 import { type ActorContext, defineHandler } from '../../http/handler.ts';
 import { publishRefetchHint } from '../../live/refetch-hints.ts';
@@ -20,7 +21,7 @@ import {
   withdrawNotifications,
 } from '../notifications/create-notifications.ts';
 import { removeUser } from '../people/access-handlers.ts';
-import { assertOtherAdminRemains, lockPeople, type User } from '../people/guards.ts';
+import { assertOtherAdminRemains, type User } from '../people/guards.ts';
 import { getNotificationKey, listRequests } from './deletion-requests.ts';
 
 interface Decision {
@@ -30,7 +31,7 @@ interface Decision {
 
 /** Unlike `lockUser`, this accepts a user who was removed after making the request. */
 async function lockRequester(db: Database, requestId: string): Promise<User> {
-  await lockPeople(db);
+  await lockSchool(db);
   const { requestedBy } = await db
     .selectFrom('deletionRequest')
     .select('requestedBy')

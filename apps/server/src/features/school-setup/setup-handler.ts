@@ -1,4 +1,5 @@
 import { type Input, type Output, ROLES, type Route } from '@sis/contract/route';
+import { lockSchool } from '../../db/lock-school.ts';
 import type { ActorContext, RouteHandler } from '../../http/handler.ts';
 import { publishRefetchHint } from '../../live/refetch-hints.ts';
 
@@ -10,11 +11,11 @@ export function defineSetupHandler<R extends Route & { access: readonly ['admin'
   route: R,
   write: (input: Input<R>, context: ActorContext) => Promise<NoInfer<Output<R>>>,
 ): RouteHandler {
-  async function handle(input: Input<R>, context: ActorContext): Promise<object> {
-    await context.db.selectFrom('school').select('id').forNoKeyUpdate().execute();
+  async function handleWrite(input: Input<R>, context: ActorContext): Promise<object> {
+    await lockSchool(context.db);
     const output = await write(input, context);
     await publishRefetchHint(context, route.topics, { roles: ROLES });
     return output;
   }
-  return { route, handle: handle as RouteHandler['handle'] };
+  return { route, handle: handleWrite as RouteHandler['handle'] };
 }

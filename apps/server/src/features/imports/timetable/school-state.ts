@@ -4,6 +4,7 @@ import type { IsoDate } from '@sis/rules/dates';
 import type { Selectable } from 'kysely';
 import type { Actor } from '../../../access/actor.ts';
 import { isAnyOf } from '../../../db/expressions.ts';
+import { lockSchool } from '../../../db/lock-school.ts';
 import type { Database, TableName, Tables } from '../../../db/tables.ts';
 import { createError } from './notices.ts';
 
@@ -119,7 +120,7 @@ async function listGroupIdsWithMembers(db: Database, today: IsoDate): Promise<Se
  * lesson is recorded on an entry between the check for recorded lessons and the entry's end.
  */
 export async function lockTimetable(db: Database): Promise<void> {
-  await db.selectFrom('school').select('id').forNoKeyUpdate().execute();
+  await lockSchool(db);
   await db.selectFrom('timetableEntry').select('id').orderBy('id').forUpdate().execute();
 }
 
