@@ -77,7 +77,7 @@ export function startProfileSync(
   tabs: Tabs,
   { profileId, store, outbox, sender }: ProfileSync,
 ): () => void {
-  function synchronize(): void {
+  function sendAndRefetch(): void {
     void sender.sendCommands();
     store.dispatch(invalidateTopics());
   }
@@ -87,7 +87,7 @@ export function startProfileSync(
   function handleReconnect(): void {
     nextReconnectAt = performance.now() + MIN_RECONNECT_INTERVAL_MS;
     store.dispatch(readsSlice.actions.countReconnect());
-    synchronize();
+    sendAndRefetch();
   }
 
   const unsubscribeFromConnection = session.isOffline.subscribe(() => {
@@ -106,7 +106,7 @@ export function startProfileSync(
   });
   const appStateSubscription = AppState.addEventListener('change', (appState) => {
     if (appState === 'active') {
-      synchronize();
+      sendAndRefetch();
     }
   });
   sender.start();

@@ -6,9 +6,8 @@ import {
 import { getWeekStart } from '@sis/rules/dates';
 import type { ReactNode } from 'react';
 import { useScreenParams } from '../../shell/navigation.ts';
-import { Screen } from '../../shell/screen.tsx';
+import { PendingScreen } from '../../shell/pending-screen.tsx';
 import { useTabTexts } from '../../shell/tabs.ts';
-import { QueryView } from '../../sync/query-view.tsx';
 import { useQuery } from '../../sync/use-query.ts';
 import { usePendingInputs } from '../../sync/use-queued-command.ts';
 import { LessonForm } from './lesson-form.tsx';
@@ -24,11 +23,7 @@ export function LessonScreen(): ReactNode {
   const week = useQuery(getClassBookWeek, isWeekNeeded ? { date: getWeekStart(date) } : null);
 
   if (!query.data) {
-    return (
-      <Screen title={tabTexts('ClassBook')}>
-        <QueryView query={query}>{() => null}</QueryView>
-      </Screen>
-    );
+    return <PendingScreen title={tabTexts('ClassBook')} query={query} />;
   }
   const record = applyPendingSaves(query.data, pendingSaves, week.data?.lessons ?? []);
   return <LessonForm record={record} />;

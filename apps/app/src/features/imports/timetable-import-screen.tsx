@@ -8,6 +8,7 @@ import {
 } from '@sis/contract/imports';
 import { isIsoDate } from '@sis/rules/dates';
 import { type ReactNode, useState } from 'react';
+import { joinParts } from '../../i18n/join-parts.ts';
 import { getValidationMessage } from '../../i18n/validation-texts.ts';
 import { type ScreenParams, useScreenParams } from '../../shell/navigation.ts';
 import { useMutation } from '../../sync/use-mutation.ts';
@@ -81,9 +82,10 @@ function TimetableImport({ fileId, fileName }: ScreenParams['TimetableImport']):
     <FileCard
       kind="timetable"
       name={[fileName, otherWeekName].filter(Boolean).join(' + ')}
-      description={[source && FORMAT_NAMES[source.format], source?.loneWeek && t(source.loneWeek)]
-        .filter(Boolean)
-        .join(' · ')}
+      description={joinParts(
+        source && FORMAT_NAMES[source.format],
+        source?.loneWeek && t(source.loneWeek),
+      )}
     >
       {otherWeekName !== undefined && (
         <Button

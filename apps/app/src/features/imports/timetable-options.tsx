@@ -1,6 +1,7 @@
 import type { TimetableImportInput, TimetableSource } from '@sis/contract/imports';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { joinParts } from '../../i18n/join-parts.ts';
 import { Card, ListCard, Section } from '../../ui/card.tsx';
 import { ChoiceRow } from '../../ui/choice-row.tsx';
 import { Row } from '../../ui/layout.tsx';
@@ -68,7 +69,7 @@ function TeacherField({
     ({ id, displayName, shortCode, email }) => ({
       value: id,
       label: displayName,
-      hint: [shortCode, email].filter(Boolean).join(' · '),
+      hint: joinParts(shortCode, email),
     }),
   );
   const match = matches.find(({ reference }) => reference === teacher.label);

@@ -2,6 +2,7 @@ import type { ImportedLesson, TimetableSummary } from '@sis/contract/imports';
 import { addDays, getWeekStart } from '@sis/rules/dates';
 import type { ReactNode } from 'react';
 import { useFormatters } from '../../i18n/format.ts';
+import { joinParts } from '../../i18n/join-parts.ts';
 import { useNavigator } from '../../shell/navigation.ts';
 import { useProfile } from '../../shell/profile-context.ts';
 import { Banner } from '../../ui/banner.tsx';
@@ -55,9 +56,7 @@ export function TimetableSummaryView({ summary, isSaved }: TimetableSummaryViewP
 
   function formatLesson(lesson: ImportedLesson): string {
     const slot = `${weekdayNames[lesson.weekday - 1]} ${formatPeriod(lesson.periodLabel)}`;
-    return [lesson.audienceName, slot, lesson.subjectName, ...lesson.teacherNames]
-      .filter(Boolean)
-      .join(' · ');
+    return joinParts(lesson.audienceName, slot, lesson.subjectName, ...lesson.teacherNames);
   }
 
   const changeLists: SummaryList[] = [

@@ -2,6 +2,7 @@ import type { Contact, ContactList, Person } from '@sis/contract/messages';
 import { isStaffRole } from '@sis/contract/route';
 import { matchesSearch } from '@sis/rules/names';
 import { useRoleTexts } from '../../i18n/common-texts.ts';
+import { joinParts } from '../../i18n/join-parts.ts';
 import { useMessageTexts } from './texts.ts';
 
 type DescribePerson = (person: Person & Partial<Contact>) => string;
@@ -21,12 +22,11 @@ export function useDescribePerson(classes: ContactList['classes'] = []): Describ
           .filter(({ classTeacherId }) => classTeacherId === id)
           .map(({ name }) => t('classTeacherOf', { name }))
       : classes.filter((schoolClass) => classIds.includes(schoolClass.id)).map(({ name }) => name);
-    const parts = [
+    return joinParts(
       tRole(role),
       childNames.join(', '),
       classLabels.join(', '),
       hasAccount ? '' : t('noAccount'),
-    ];
-    return parts.filter(Boolean).join(' · ');
+    );
   };
 }

@@ -4,6 +4,7 @@ import { formatRosterName } from '@sis/rules/names';
 import Unlink from 'lucide-react-native/icons/unlink';
 import { type ReactNode, useState } from 'react';
 import { useFormatters } from '../../i18n/format.ts';
+import { joinParts } from '../../i18n/join-parts.ts';
 import { useNavigator } from '../../shell/navigation.ts';
 import { QueryView } from '../../sync/query-view.tsx';
 import { useMutation } from '../../sync/use-mutation.ts';
@@ -48,7 +49,7 @@ function RelativePicker({ person, onSelect, onClose }: RelativePickerProps): Rea
               <ListRow
                 key={candidate.id}
                 title={formatRosterName(candidate)}
-                subtitle={[...candidate.classNames, candidate.email].filter(Boolean).join(' · ')}
+                subtitle={joinParts(...candidate.classNames, candidate.email)}
                 onPress={() => onSelect(candidate)}
               />
             ))}

@@ -9,8 +9,7 @@ import {
 } from '@sis/contract/planned-tests';
 import type { ReactNode } from 'react';
 import { useScreenParams } from '../../shell/navigation.ts';
-import { Screen } from '../../shell/screen.tsx';
-import { QueryView } from '../../sync/query-view.tsx';
+import { PendingScreen } from '../../shell/pending-screen.tsx';
 import { useMutation } from '../../sync/use-mutation.ts';
 import { type Query, useQuery } from '../../sync/use-query.ts';
 import { TestForm } from './test-form.tsx';
@@ -20,11 +19,7 @@ const NEW_TEST_DETAILS = { title: '', description: '', type: 'test', weight: 5 }
 
 function LoadingScreen({ query }: { query: Query<unknown> }): ReactNode {
   const t = usePlannedTestTexts();
-  return (
-    <Screen title={t('test')}>
-      <QueryView query={query}>{() => null}</QueryView>
-    </Screen>
-  );
+  return <PendingScreen title={t('test')} query={query} />;
 }
 
 /** Keeps the test's own lesson selectable after it has started. */

@@ -3,10 +3,9 @@ import type { ReactNode } from 'react';
 import { useCommonTexts } from '../../../i18n/common-texts.ts';
 import { joinParts } from '../../../i18n/join-parts.ts';
 import { useNavigator, useScreenParams } from '../../../shell/navigation.ts';
-import { Screen } from '../../../shell/screen.tsx';
-import { QueryView } from '../../../sync/query-view.tsx';
+import { PendingScreen } from '../../../shell/pending-screen.tsx';
 import { useMutation } from '../../../sync/use-mutation.ts';
-import { type Query, useQuery } from '../../../sync/use-query.ts';
+import { useQuery } from '../../../sync/use-query.ts';
 import { useIsWideLayout } from '../../../ui/theme.ts';
 import { showToast } from '../../../ui/toast.tsx';
 import { useDueFormatters } from '../use-due-formatters.ts';
@@ -14,14 +13,6 @@ import { AssignmentForm } from './assignment-form.tsx';
 import { type AssignmentFormValues, toAssignmentDetails } from './form-values.ts';
 import { useStaffTexts } from './texts.ts';
 import { useCourseOptions } from './use-course-options.ts';
-
-function PendingScreen({ title, query }: { title: string; query: Query<unknown> }): ReactNode {
-  return (
-    <Screen title={title}>
-      <QueryView query={query}>{() => null}</QueryView>
-    </Screen>
-  );
-}
 
 export function NewAssignmentScreen(): ReactNode {
   const t = useStaffTexts();
