@@ -98,3 +98,12 @@ export const ADMIN_WRITES: WriteGrants = {
   update: { admin: wholeSchool },
   delete: { admin: wholeSchool },
 };
+
+/** `column` is null or a file that the actor uploaded. */
+export function isOwnFileOrNull<Column extends string>(column: Column): Predicate<Column> {
+  return (row, actor) => sql`
+    ${row(column)} is null or exists (
+      select from sis.file own_file
+      where own_file.school_id = ${actor.schoolId} and own_file.id = ${row(column)}
+        and own_file.owner_id = ${actor.userId})`;
+}

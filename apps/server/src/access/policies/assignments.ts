@@ -5,6 +5,7 @@ import {
   anyOf,
   hasAccessToRelatedRow,
   isActor,
+  isOwnFileOrNull,
   isOwnStudent,
   NO_WRITES,
   teachesCourse,
@@ -34,14 +35,6 @@ const assignmentReaders: Grants<'id' | 'courseId' | 'dueDate'> = {
   student: isAssignedToOwnStudent,
   parent: isAssignedToOwnStudent,
 };
-
-function isOwnFileOrNull<Column extends string>(column: Column): Predicate<Column> {
-  return (row, actor) => sql`
-    ${row(column)} is null or exists (
-      select from sis.file own_file
-      where own_file.school_id = ${actor.schoolId} and own_file.id = ${row(column)}
-        and own_file.owner_id = ${actor.userId})`;
-}
 
 /** Lets a colleague's attachment stay. The subquery sees the row as it was before the update. */
 const hasUnchangedAttachment: Predicate<'id' | 'attachmentFileId'> = (row, actor) => sql`

@@ -6,6 +6,7 @@ import {
   grantToEveryRole,
   hasAccessToRelatedRow,
   isActor,
+  isOwnFileOrNull,
   isOwnStudent,
   wholeSchool,
 } from '../predicates.ts';
@@ -29,9 +30,7 @@ export const isActorAdult: Predicate<never> = (_row, actor) => sql`
     where adult.school_id = ${actor.schoolId} and adult.id = ${actor.userId}
       and adult.birth_date <= ${actor.today}::date - make_interval(years => ${ADULT_AGE_YEARS}))`;
 
-const hasOwnFileOrNone: Predicate<'fileId'> = (row, actor) => sql`
-  ${row('fileId')} is null or ${row('fileId')} in (
-    select id from sis.file where school_id = ${actor.schoolId} and owner_id = ${actor.userId})`;
+const hasOwnFileOrNone = isOwnFileOrNull('fileId');
 
 const isUndecided: Predicate<'state'> = (row) => sql`${row('state')} in ('pending', 'withdrawn')`;
 
