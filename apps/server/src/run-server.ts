@@ -24,7 +24,7 @@ const DATABASE_TIMEOUTS: ConnectionConfig = {
   idle_in_transaction_session_timeout: 120_000,
 };
 
-async function listen(server: FastifyInstance, { HOST, PORT }: Settings): Promise<void> {
+async function startListening(server: FastifyInstance, { HOST, PORT }: Settings): Promise<void> {
   await server.ready();
   try {
     await server.listen({ host: HOST, port: PORT });
@@ -45,7 +45,7 @@ export async function runServer(settings: Settings): Promise<never> {
   });
   const server = await createServer(services, { logger, trustedProxies: settings.TRUSTED_PROXIES });
   await serveWebApp(server, WEB_BUILD_DIRECTORY);
-  await listen(server, settings);
+  await startListening(server, settings);
   const stopSignal = waitForStopSignal();
   const worker = await startWorker(services, pool, (message, error) =>
     logger.error({ err: error }, message),

@@ -1,5 +1,5 @@
-import type { WebSocket } from '@fastify/websocket';
 import { UNAUTHENTICATED_CLOSE_CODE } from '@sis/contract/live';
+import type WebSocket from 'ws';
 import type { AccessClaims } from '../http/access-token.ts';
 import type { Services } from '../services.ts';
 import { listLiveProfiles } from '../system/live/socket-access.ts';

@@ -3,7 +3,7 @@ import { TEST_TODAY } from '../test-server.ts';
 
 // Rows in the matrix are about Eva and today's mathematics lesson. Each relationship is named for
 // how its user relates to them.
-export const TEACHERS = ['classTeacher', 'courseTeacher', 'substitute', 'unrelatedTeacher'];
+const TEACHERS = ['classTeacher', 'courseTeacher', 'substitute', 'unrelatedTeacher'];
 export const STAFF = ['admin', ...TEACHERS];
 export const FAMILY = ['student', 'parent'];
 export const WHOLE_SCHOOL = [...STAFF, ...FAMILY, 'classmate', 'classmateParent', 'formerParent'];
