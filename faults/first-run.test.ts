@@ -9,9 +9,9 @@ import { acceptInvitation, signIn } from '@sis/contract/accounts';
 import { getProfile } from '@sis/contract/profile';
 import { HEADERS } from '@sis/contract/route';
 import { READINESS_PATH } from '@sis/server/http/health';
-import { startSmtpListener } from '@sis/server/test/smtp-listener';
 import { extractCode } from '@sis/server/test/test-invitations';
 import { expect, onTestFinished, test } from 'vitest';
+import { startMailbox } from '../dev/mailbox/mailbox.ts';
 import { findFreePort, LOOPBACK_HOST } from '../dev/ports.ts';
 import { ROOT_DIRECTORY } from '../dev/server-process.ts';
 import { startScratchCluster } from './scratch-cluster.ts';
@@ -49,15 +49,15 @@ test('a release with production settings gets from create-school to a signed-in 
   const directory = await copyRelease();
   const cluster = await startScratchCluster();
   onTestFinished(() => cluster.remove());
-  const smtp = await startSmtpListener();
-  onTestFinished(() => smtp.close());
+  const mailbox = await startMailbox();
+  onTestFinished(() => mailbox.close());
   const port = await findFreePort();
   const origin = `http://${LOOPBACK_HOST}:${port}`;
   await writeSettingsFile(directory, {
     DATABASE_URL: await cluster.createDatabase('school'),
     PUBLIC_URL: 'https://skola.example.org',
     SECRET_KEY: randomBytes(32).toString('base64'),
-    SMTP_URL: smtp.url,
+    SMTP_URL: mailbox.smtpUrl,
     MAIL_FROM: '"Škola <skola@example.org>"',
     DATA_DIRECTORY: join(directory, 'data'),
     PORT: port,
@@ -91,7 +91,7 @@ test('a release with production settings gets from create-school to a signed-in 
     await exit;
   });
   await expect.poll(async () => (await fetch(origin + READINESS_PATH)).status).toBe(200);
-  const code = extractCode(smtp.mails[0]);
+  const code = extractCode(mailbox.mails[0]);
   const { output: invitation } = await sendRequest(origin, acceptInvitation, {
     ...credentials,
     code,

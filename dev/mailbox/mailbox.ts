@@ -2,11 +2,12 @@ import { once } from 'node:events';
 import type { AddressInfo } from 'node:net';
 import type { Readable } from 'node:stream';
 import type { Mail } from '@sis/server/mail/mailer';
-import { simpleParser } from 'mailparser';
+import { type Headers, simpleParser } from 'mailparser';
 import { SMTPServer, type SMTPServerSession } from 'smtp-server';
 import { LOOPBACK_HOST } from '../ports.ts';
 
 export interface ReceivedMail extends Mail {
+  headers: Headers;
   receivedAt: Date;
   /** The first link in the text. */
   link: string | undefined;
@@ -21,21 +22,22 @@ export interface Mailbox {
 
 /** Starts an SMTP server on a free loopback port that keeps mail in memory and forwards none. */
 export async function startMailbox(
-  onMail: (mail: ReceivedMail) => Promise<void>,
+  onMail?: (mail: ReceivedMail) => Promise<void>,
 ): Promise<Mailbox> {
   const mails: ReceivedMail[] = [];
 
   async function receiveMail(stream: Readable, { envelope }: SMTPServerSession): Promise<void> {
-    const { subject = '', text = '', html } = await simpleParser(stream);
+    const { subject = '', text = '', html, headers } = await simpleParser(stream);
     const mail = {
       to: envelope.rcptTo.map(({ address }) => address).join(', '),
       subject,
       text,
       html: html || '',
+      headers,
       receivedAt: new Date(),
       link: /https?:\/\/\S+/.exec(text)?.[0],
     };
-    await onMail(mail);
+    await onMail?.(mail);
     mails.push(mail);
   }
 

@@ -4,6 +4,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { runOnce } from 'graphile-worker';
 import { createTemporaryDatabase } from '../../../dev/databases.ts';
+import { startMailbox } from '../../../dev/mailbox/mailbox.ts';
 import { createPushSender } from '../../../dev/push-stand-in.ts';
 import { createAnonymousDatabase, scopeDatabase } from '../src/access/scoped-database.ts';
 import { getSystemDatabase } from '../src/access/system-database.ts';
@@ -12,7 +13,6 @@ import { createSmtpMailer } from '../src/mail/smtp-mailer.ts';
 import { createServer } from '../src/server.ts';
 import { findUserActor } from '../src/system/actors.ts';
 import { createApiClient } from './api-client.ts';
-import { startSmtpListener } from './smtp-listener.ts';
 
 /** Tuesday 09:10 in Prague, during the second period. */
 export const TEST_NOW = '2027-01-12T08:10:00Z';
@@ -21,7 +21,7 @@ export const TEST_TODAY = '2027-01-12';
 /** Builds the real server on a database, data directory and SMTP listener of its own. */
 export async function createTestServer(serviceOverrides = {}) {
   const database = await createTemporaryDatabase();
-  const smtp = await startSmtpListener();
+  const mailbox = await startMailbox();
   const dataDirectory = await mkdtemp(join(tmpdir(), 'sis-test-'));
   let now = new Date(TEST_NOW);
   const db = createAnonymousDatabase(database.pool);
@@ -35,7 +35,7 @@ export async function createTestServer(serviceOverrides = {}) {
     },
     db,
     clock: () => now,
-    mailer: createSmtpMailer(smtp.url, 'skola@example.org'),
+    mailer: createSmtpMailer(mailbox.smtpUrl, 'skola@example.org'),
     pushSender,
     ...serviceOverrides,
   };
@@ -47,7 +47,7 @@ export async function createTestServer(serviceOverrides = {}) {
     database,
     /** Unscoped, for arranging and inspecting rows. */
     db: getSystemDatabase(services.db),
-    mails: smtp.mails,
+    mails: mailbox.mails,
     /** Lists the `{ token, title, data }` that the push stand-in has sent for `user`. */
     listPushes: (user) => pushSender.listPushes(user.id),
     anonymous: createApiClient(fastify, services),
@@ -62,7 +62,7 @@ export async function createTestServer(serviceOverrides = {}) {
     runJobs: () => runOnce(createWorkerOptions(services, database.pool, console.error)),
     async close() {
       await fastify.close();
-      await Promise.all([smtp.close(), database.drop(), rm(dataDirectory, { recursive: true })]);
+      await Promise.all([mailbox.close(), database.drop(), rm(dataDirectory, { recursive: true })]);
     },
   };
 }

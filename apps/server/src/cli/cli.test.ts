@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
 import { afterAll, expect, test, vi } from 'vitest';
-import { startSmtpListener } from '../../test/smtp-listener.ts';
+import { startMailbox } from '../../../../dev/mailbox/mailbox.ts';
 import { enrollAuthenticator } from '../../test/test-authenticator.ts';
 import { createTestSchool } from '../../test/test-school.ts';
 import { createTestServer } from '../../test/test-server.ts';
@@ -16,8 +16,8 @@ const CLI_PATH = fileURLToPath(new URL('../cli.ts', import.meta.url));
 
 vi.setConfig({ testTimeout: 120_000 });
 const server = await createTestServer();
-const smtp = await startSmtpListener();
-afterAll(() => Promise.all([server.close(), smtp.close()]));
+const mailbox = await startMailbox();
+afterAll(() => Promise.all([server.close(), mailbox.close()]));
 
 function getDatabaseUrl() {
   const { database, host, port, user, password } = server.database.config;
@@ -30,7 +30,7 @@ const settings = {
   DATABASE_URL: getDatabaseUrl(),
   PUBLIC_URL: 'http://localhost',
   SECRET_KEY: server.services.config.secretKey,
-  SMTP_URL: smtp.url,
+  SMTP_URL: mailbox.smtpUrl,
   MAIL_FROM: 'skola@example.org',
   DATA_DIRECTORY: server.services.config.dataDirectory,
 };
@@ -76,7 +76,7 @@ test('a refusal prints its cause and exits with code 1', async () => {
 
 test("create-school mails the first admin's invitation before it exits", async () => {
   await runCreateSchool('First@example.org');
-  expect(smtp.mails.at(-1)).toMatchObject({
+  expect(mailbox.mails.at(-1)).toMatchObject({
     to: 'first@example.org',
     text: expect.stringContaining('/invite#'),
   });
@@ -91,7 +91,7 @@ test('mail that cannot be delivered is reported as queued', async () => {
   // The listener offers no STARTTLS.
   const { stdout } = await runCreateSchool('queued@example.org', {
     ...settings,
-    SMTP_URL: `${smtp.url}?requireTLS=true`,
+    SMTP_URL: `${mailbox.smtpUrl}?requireTLS=true`,
   });
   expect(stdout).toContain('0 sent, 1 queued');
 });

@@ -4,6 +4,7 @@ import { buildRequest } from '@sis/contract/request';
 import { afterAll, expect, test } from 'vitest';
 import { getDatabaseUrl } from '../../../../../dev/databases.ts';
 import { openLiveSocket } from '../../../../../dev/live-socket.ts';
+import { startMailbox } from '../../../../../dev/mailbox/mailbox.ts';
 import { findFreePort, LOOPBACK_HOST } from '../../../../../dev/ports.ts';
 import {
   API_ENTRY_PATH,
@@ -11,7 +12,6 @@ import {
   startServerProcess,
 } from '../../../../../dev/server-process.ts';
 import { waitUntil } from '../../../../../dev/wait-until.ts';
-import { startSmtpListener } from '../../../test/smtp-listener.ts';
 import { createMessenger } from '../../../test/test-messages.ts';
 import { createTestSchool } from '../../../test/test-school.ts';
 import { createTestServer } from '../../../test/test-server.ts';
@@ -32,11 +32,11 @@ const PHASE_TIMEOUT_MS = 30_000;
 
 // The child processes use the real clock, so the tokens must too.
 const server = await createTestServer({ clock: () => new Date() });
-const smtp = await startSmtpListener();
+const mailbox = await startMailbox();
 const processes = [];
 afterAll(async () => {
   await Promise.all(processes.map((child) => child.stop()));
-  await Promise.all([server.close(), smtp.close()]);
+  await Promise.all([server.close(), mailbox.close()]);
 });
 
 async function startApiProcess() {
@@ -52,7 +52,7 @@ async function startApiProcess() {
       DATABASE_URL: getDatabaseUrl(server.database.name, process.env.DATABASE_URL),
       PUBLIC_URL: origin,
       SECRET_KEY: secretKey,
-      SMTP_URL: smtp.url,
+      SMTP_URL: mailbox.smtpUrl,
       MAIL_FROM: 'skola@example.org',
       DATA_DIRECTORY: dataDirectory,
       HOST: LOOPBACK_HOST,
