@@ -1,4 +1,5 @@
 import fastifyCookie from '@fastify/cookie';
+import { MINUTE_MS } from '@sis/rules/durations';
 import { fastify, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import { features } from './features.ts';
 import { handleError } from './http/error-handler.ts';
@@ -14,8 +15,8 @@ import type { Services } from './services.ts';
 
 const MAX_JSON_BODY_BYTES = 2 ** 20;
 /** The time to receive a whole request. It allows the largest upload at about 300 kbit/s. */
-const REQUEST_TIMEOUT_MS = 10 * 60_000;
-const SOCKET_INACTIVITY_TIMEOUT_MS = 2 * 60_000;
+const REQUEST_TIMEOUT_MS = 10 * MINUTE_MS;
+const SOCKET_INACTIVITY_TIMEOUT_MS = 2 * MINUTE_MS;
 
 interface ServerOptions {
   logger?: FastifyBaseLogger;

@@ -1,6 +1,7 @@
 import { groupBy } from '@sis/rules/collections';
 import { getCountryRules } from '@sis/rules/country-rules';
 import { addDays, type IsoDate } from '@sis/rules/dates';
+import { HOUR_MS } from '@sis/rules/durations';
 import { getInstant } from '@sis/rules/instants';
 import { insertRows } from '@sis/server/db/expressions';
 import type { Tables } from '@sis/server/db/tables';
@@ -10,7 +11,6 @@ import type { Insertable } from 'kysely';
 import type { SampleCourse, SampleSchool } from '../model.ts';
 import { Random } from '../random.ts';
 
-const HOUR_MS = 60 * 60_000;
 const DUE_TIME = '08:00';
 const ASSIGNMENTS_PER_COURSE = 2;
 /** Languages, mathematics and the sciences; the arts and sports set no homework. */

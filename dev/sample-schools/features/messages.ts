@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { HOUR_MS } from '@sis/rules/durations';
 import { insertRows } from '@sis/server/db/expressions';
 import type { Database, Tables } from '@sis/server/db/tables';
 import { insertParticipants } from '@sis/server/features/messages/conversations';
@@ -8,7 +9,6 @@ import type { Services } from '@sis/server/services';
 import type { SampleSchool } from '../model.ts';
 import { getItem } from '../random.ts';
 
-const HOUR_MS = 3_600_000;
 /** Random ids below this one, three quarters of them, have read a sample conversation. */
 const READER_ID_LIMIT = 'c0000000-0000-0000-0000-000000000000';
 

@@ -1,6 +1,7 @@
+import { MINUTE_MS } from '@sis/rules/durations';
 import type { Platform } from '../platform/platform.ts';
 
-const IDLE_TIMEOUT_MS = 30 * 60_000;
+const IDLE_TIMEOUT_MS = 30 * MINUTE_MS;
 const CHECK_INTERVAL_MS = 15_000;
 
 /** In the storage that tabs share, so that activity in one tab counts for all. */

@@ -1,5 +1,6 @@
 import { refreshSession, signIn, signOut } from '@sis/contract/accounts';
 import { createError } from '@sis/contract/errors';
+import { MINUTE_MS } from '@sis/rules/durations';
 import { act, waitFor } from '@testing-library/react-native';
 import { advanceTime } from '../../test/advance-time.ts';
 import { TEST_PASSWORD } from '../../test/fake-server.ts';
@@ -11,8 +12,6 @@ import { useDraft } from '../sync/use-draft.ts';
 import { useQuery } from '../sync/use-query.ts';
 import { useQueuedCommand } from '../sync/use-queued-command.ts';
 import { Session } from './session.ts';
-
-const MINUTE_MS = 60_000;
 
 function useNotes() {
   return {

@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '@sis/rules/durations';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { usePlatform } from '../platform/platform.ts';
@@ -5,7 +6,7 @@ import { startIdleMonitor } from './idle-timeout.ts';
 import { useIsOffline, useSession, useSessionState } from './session-context.ts';
 
 const MIN_PROBE_INTERVAL_MS = 4000;
-const KEEP_ALIVE_INTERVAL_MS = 2 * 60_000;
+const KEEP_ALIVE_INTERVAL_MS = 2 * MINUTE_MS;
 
 function useOtherTabs(): void {
   const { tabs } = usePlatform();

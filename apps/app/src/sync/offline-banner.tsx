@@ -1,5 +1,6 @@
 import { useRoute } from '@react-navigation/native';
 import { isStaffRole } from '@sis/contract/route';
+import { MINUTE_MS } from '@sis/rules/durations';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { type ReactNode, useEffect, useState } from 'react';
 import { defineTexts } from '../i18n/define-texts.ts';
@@ -12,7 +13,6 @@ import { defineStyles, RADIUS } from '../ui/theme.ts';
 import { useStoreSelector } from './profile-sync.ts';
 import type { StoreState } from './store.ts';
 
-const MINUTE_MS = 60_000;
 const AGE_UPDATE_INTERVAL_MS = 5000;
 
 const useTexts = defineTexts('offline', {

@@ -1,5 +1,6 @@
 import { createError } from '@sis/contract/errors';
 import { HEADERS } from '@sis/contract/route';
+import { HOUR_MS } from '@sis/rules/durations';
 import { act, waitFor } from '@testing-library/react-native';
 import { advanceTime } from '../../test/advance-time.ts';
 import { addNote, createNoteServer, listNotes } from '../../test/note-routes.ts';
@@ -9,8 +10,6 @@ import { selectListedCommands } from './outbox-slice.ts';
 import { useStoreSelector } from './profile-sync.ts';
 import { useQuery } from './use-query.ts';
 import { usePendingInputs, useQueuedCommand } from './use-queued-command.ts';
-
-const HOUR_MS = 60 * 60_000;
 
 let notes;
 let server;

@@ -1,7 +1,8 @@
 import { createHmac, webcrypto } from 'node:crypto';
+import { MINUTE_MS } from '@sis/rules/durations';
 import { errors, jwtVerify, SignJWT } from 'jose';
 
-const ACCESS_TOKEN_LIFETIME_MS = 10 * 60_000;
+const ACCESS_TOKEN_LIFETIME_MS = 10 * MINUTE_MS;
 
 export interface AccessClaims {
   accountId: string;

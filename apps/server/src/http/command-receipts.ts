@@ -1,13 +1,14 @@
 import { createError } from '@sis/contract/errors';
 import { UUID_PATTERN } from '@sis/contract/fields';
 import { getRouteKey, HEADERS, type Route } from '@sis/contract/route';
+import { DAY_MS } from '@sis/rules/durations';
 import type { FastifyRequest } from 'fastify';
 import type { Insertable } from 'kysely';
 import { prepareQuery } from '../access/prepare-query.ts';
 import type { Tables } from '../db/tables.ts';
 import type { ActorContext } from './handler.ts';
 
-const MAX_COMMAND_AGE_MS = 366 * 24 * 60 * 60_000;
+const MAX_COMMAND_AGE_MS = 366 * DAY_MS;
 
 const insertReceipt = prepareQuery((db, receipt: Insertable<Tables['commandReceipt']>) =>
   db

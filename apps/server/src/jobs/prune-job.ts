@@ -1,6 +1,6 @@
+import { DAY_MS } from '@sis/rules/durations';
 import { sql } from 'kysely';
 import { getSystemDatabase } from '../access/system-database.ts';
-import { DAY_MS } from '../system/accounts/durations.ts';
 import type { Job } from './job.ts';
 
 /** A device can replay a command for as long as the command's school year lasts. */

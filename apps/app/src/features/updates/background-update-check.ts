@@ -1,8 +1,9 @@
+import { HOUR_MS } from '@sis/rules/durations';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { useUpdateMonitor } from './update-monitor.ts';
 
-const CHECK_INTERVAL_MS = 60 * 60_000;
+const CHECK_INTERVAL_MS = HOUR_MS;
 
 /** Checks at start, on return to the foreground and hourly. */
 export function BackgroundUpdateCheck(): null {

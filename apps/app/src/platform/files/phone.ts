@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '@sis/rules/durations';
 import { randomUUID } from 'expo-crypto';
 import * as ImagePicker from 'expo-image-picker';
 import { shareAsync } from 'expo-sharing';
@@ -6,7 +7,7 @@ import { getDownloadName } from './download-name.ts';
 import { pickDocument } from './pick-document.ts';
 import type { DeviceFiles, PickedFile } from './types.ts';
 
-const TRANSFER_TIMEOUT_MS = 5 * 60_000;
+const TRANSFER_TIMEOUT_MS = 5 * MINUTE_MS;
 const PHOTO_QUALITY = 0.8;
 
 const { fs } = BlobUtil;

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { acceptInvitation, previewInvitation } from '@sis/contract/accounts';
+import { DAY_MS } from '@sis/rules/durations';
 import { afterAll, beforeEach, describe, expect, test } from 'vitest';
 import { ensureTestAccount, TEST_PASSWORD } from '../../../test/test-accounts.ts';
 import { createInviteContext, deliverInvitation } from '../../../test/test-invitations.ts';
@@ -13,7 +14,6 @@ import {
   signInOnPhone,
   updateUser,
 } from '../../../test/test-sign-in.ts';
-import { DAY_MS } from '../../system/accounts/durations.ts';
 import { revokeInvitations } from './invite-users.ts';
 import { generateCode } from './one-time-code.ts';
 

@@ -1,5 +1,6 @@
 import { INVITATION_LIFETIME_DAYS } from '@sis/contract/accounts';
 import { createError } from '@sis/contract/errors';
+import { DAY_MS } from '@sis/rules/durations';
 import { sortByName } from '@sis/rules/names';
 import type { Selectable } from 'kysely';
 import type { Actor } from '../../access/actor.ts';
@@ -7,7 +8,6 @@ import { insertRows, isAnyOf } from '../../db/expressions.ts';
 import type { Database, Tables } from '../../db/tables.ts';
 import { runInTransaction } from '../../db/transaction.ts';
 import { enqueueJobs } from '../../jobs/enqueue-jobs.ts';
-import { DAY_MS } from '../../system/accounts/durations.ts';
 import { sendInvitationJob } from './invitation-mail.ts';
 
 /** `shared_email` is a student whose address also belongs to someone else in the school. */

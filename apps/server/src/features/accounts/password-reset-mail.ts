@@ -1,9 +1,9 @@
 import { RESET_LIFETIME_MINUTES } from '@sis/contract/accounts';
 import type { Language } from '@sis/contract/fields';
 import { formatCode } from '@sis/contract/one-time-code';
+import { MINUTE_MS } from '@sis/rules/durations';
 import type { Job } from '../../jobs/job.ts';
 import { renderMail } from '../../mail/render-mail.ts';
-import { MINUTE_MS } from '../../system/accounts/durations.ts';
 import { createPasswordReset } from '../../system/accounts/password-resets.ts';
 import { generateCode, hashCode } from './one-time-code.ts';
 

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { previewPasswordReset, requestPasswordReset, resetPassword } from '@sis/contract/accounts';
+import { HOUR_MS } from '@sis/rules/durations';
 import { afterAll, beforeEach, expect, test } from 'vitest';
 import { ensureTestAccount } from '../../../test/test-accounts.ts';
 import { extractCode, listMailsTo } from '../../../test/test-invitations.ts';
@@ -13,7 +14,6 @@ import {
   signInOnPhone,
   updateUser,
 } from '../../../test/test-sign-in.ts';
-import { HOUR_MS } from '../../system/accounts/durations.ts';
 import { createSession } from '../../system/accounts/sessions.ts';
 
 const NEW_PASSWORD = randomUUID();

@@ -1,11 +1,11 @@
 import type { CookieSerializeOptions } from '@fastify/cookie';
 import type { DeviceInput, SessionGrant, SignInGrant } from '@sis/contract/accounts';
 import { API_PREFIX } from '@sis/contract/route';
+import { DAY_MS, SECOND_MS } from '@sis/rules/durations';
 import { signAccessToken } from '../../http/access-token.ts';
 import type { PublicContext } from '../../http/handler.ts';
 import type { ServerConfig } from '../../services.ts';
 import { type Account, listProfiles, setProfileLanguages } from '../../system/accounts/accounts.ts';
-import { DAY_MS, SECOND_MS } from '../../system/accounts/durations.ts';
 import { createSession, deleteSession, type Session } from '../../system/accounts/sessions.ts';
 import { extendDeviceToken } from './device-token.ts';
 import { createRefreshToken, type RefreshClaims, verifyRefreshToken } from './refresh-token.ts';

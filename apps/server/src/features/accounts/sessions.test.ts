@@ -1,4 +1,5 @@
 import { refreshSession, signIn, signOut } from '@sis/contract/accounts';
+import { MINUTE_MS } from '@sis/rules/durations';
 import { decodeJwt } from 'jose';
 import { afterAll, beforeEach, describe, expect, test } from 'vitest';
 import { ensureTestAccount, TEST_PASSWORD } from '../../../test/test-accounts.ts';
@@ -11,7 +12,6 @@ import {
   updateUser,
 } from '../../../test/test-sign-in.ts';
 import { deleteExpiredCredentials } from '../../system/accounts/accounts.ts';
-import { MINUTE_MS } from '../../system/accounts/durations.ts';
 
 const server = await createTestServer();
 const school = await createTestSchool(server);

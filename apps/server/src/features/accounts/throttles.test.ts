@@ -1,11 +1,11 @@
 import { verify } from '@node-rs/argon2';
 import { signIn } from '@sis/contract/accounts';
+import { HOUR_MS, MINUTE_MS } from '@sis/rules/durations';
 import { afterAll, beforeEach, expect, test, vi } from 'vitest';
 import { ensureTestAccount, TEST_PASSWORD } from '../../../test/test-accounts.ts';
 import { createTestSchool } from '../../../test/test-school.ts';
 import { createTestServer } from '../../../test/test-server.ts';
 import { advanceClock, countOutcomes, signInOnPhone } from '../../../test/test-sign-in.ts';
-import { HOUR_MS, MINUTE_MS } from '../../system/accounts/durations.ts';
 import { getIpThrottle } from './throttles.ts';
 
 vi.mock('@node-rs/argon2', { spy: true });

@@ -1,6 +1,6 @@
 import { normalizeIP } from '@fastify/rate-limit';
+import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@sis/rules/durations';
 import type { PublicContext } from '../../http/handler.ts';
-import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '../../system/accounts/durations.ts';
 import type { Throttle } from '../../system/accounts/throttle.ts';
 import { signText } from './signatures.ts';
 

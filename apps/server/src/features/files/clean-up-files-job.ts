@@ -1,12 +1,13 @@
 import { mkdir, readdir, rm, stat } from 'node:fs/promises';
 import { join } from 'node:path';
+import { DAY_MS } from '@sis/rules/durations';
 import { runInTransaction } from '../../db/transaction.ts';
 import type { Job } from '../../jobs/job.ts';
 import { deleteUnattachedFiles, takeExpiredStorageKeys } from '../../system/files/file-cleanup.ts';
 import { deleteStoredFile, getIncomingDirectory } from './file-store.ts';
 
 /** Long enough for a draft that holds an upload, and for a running backup to copy its files. */
-const RETENTION_MS = 7 * 24 * 60 * 60_000;
+const RETENTION_MS = 7 * DAY_MS;
 
 /** Removes what a killed process left half-written. */
 async function deleteAbandonedUploads(directory: string, modifiedBefore: Date): Promise<void> {

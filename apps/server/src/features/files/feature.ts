@@ -1,4 +1,5 @@
 import { createFileError, downloadFile, MAX_FILE_BYTES, uploadFile } from '@sis/contract/files';
+import { DAY_MS } from '@sis/rules/durations';
 import type { Feature } from '../../feature.ts';
 import { readUpload } from '../../http/file-transfer.ts';
 import { type ActorContext, defineHandler } from '../../http/handler.ts';
@@ -8,7 +9,6 @@ import { saveFile } from './save-file.ts';
 
 /** Keeps one user from filling the disk. */
 const DAILY_QUOTA_BYTES = 25 * MAX_FILE_BYTES;
-const DAY_MS = 24 * 60 * 60_000;
 
 async function assertWithinDailyQuota({ db, actor, now }: ActorContext): Promise<void> {
   const { uploadedBytes } = await db

@@ -5,6 +5,7 @@ import {
   registerPushToken,
   setNotificationPreferences,
 } from '@sis/contract/notifications';
+import { DAY_MS } from '@sis/rules/durations';
 import type { Feature } from '../../feature.ts';
 import { defineHandler } from '../../http/handler.ts';
 import type { Job } from '../../jobs/job.ts';
@@ -22,7 +23,6 @@ import { pushEventSource } from './push-event.ts';
 import { sendPushJob } from './send-push-job.ts';
 import { queueUnreadMailsJob, sendUnreadMailJob } from './unread-mail.ts';
 
-const DAY_MS = 24 * 60 * 60_000;
 const MAX_ALERT_AGE_MS = DAY_MS;
 /** Longer than a school year, because a dedupe key lasts only as long as its row. */
 const RETENTION_MS = 400 * DAY_MS;

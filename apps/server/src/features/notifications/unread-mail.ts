@@ -1,4 +1,5 @@
 import type { Language } from '@sis/contract/fields';
+import { HOUR_MS } from '@sis/rules/durations';
 import { enqueueJobs } from '../../jobs/enqueue-jobs.ts';
 import type { Job } from '../../jobs/job.ts';
 import { renderMail } from '../../mail/render-mail.ts';
@@ -13,7 +14,7 @@ import { findAlerts, isCreatedBetween, loadRecipient } from './alerts.ts';
 import { loadPreferences } from './preferences.ts';
 
 /** A younger notification may still be read in the app, so it waits for the next day's mail. */
-const MIN_UNREAD_AGE_MS = 60 * 60_000;
+const MIN_UNREAD_AGE_MS = HOUR_MS;
 
 const TEXTS: Record<Language, Record<'subject' | 'introduction' | 'action' | 'note', string>> = {
   cs: {

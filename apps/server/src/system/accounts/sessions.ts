@@ -1,11 +1,11 @@
 import { createSafetyError } from '@sis/contract/accounts-safety';
+import { DAY_MS, MINUTE_MS } from '@sis/rules/durations';
 import type { Selectable } from 'kysely';
 import { getSystemDatabase } from '../../access/system-database.ts';
 import type { Database, Tables } from '../../db/tables.ts';
 import { runInTransaction } from '../../db/transaction.ts';
 import { type Account, lockUnchangedAccount } from './accounts.ts';
 import { findAuthenticator } from './authenticators.ts';
-import { DAY_MS, MINUTE_MS } from './durations.ts';
 
 export type Session = Selectable<Tables['session']>;
 

@@ -1,8 +1,8 @@
 import { createAccountError } from '@sis/contract/accounts';
+import { MINUTE_MS } from '@sis/rules/durations';
 import { getSystemDatabase } from '../../access/system-database.ts';
 import type { Database } from '../../db/tables.ts';
 import { runInTransaction } from '../../db/transaction.ts';
-import { MINUTE_MS } from './durations.ts';
 
 export interface Throttle {
   key: string;

@@ -1,8 +1,9 @@
 import type { Message } from '@sis/contract/messages';
 import type { IsoDate } from '@sis/rules/dates';
+import { MINUTE_MS } from '@sis/rules/durations';
 import type { UnsentMessage } from '../unsent-messages.ts';
 
-const MAX_RUN_GAP_MS = 5 * 60_000;
+const MAX_RUN_GAP_MS = 5 * MINUTE_MS;
 
 export interface ThreadItem {
   message: Message;

@@ -13,6 +13,7 @@ import {
   signOutDevices,
 } from '@sis/contract/accounts-safety';
 import { getProfile } from '@sis/contract/profile';
+import { HOUR_MS } from '@sis/rules/durations';
 import { afterAll, expect, test } from 'vitest';
 import { ensureTestAccount, TEST_PASSWORD } from '../../../../test/test-accounts.ts';
 import { extractCode, listMailsTo } from '../../../../test/test-invitations.ts';
@@ -25,7 +26,6 @@ import {
   readProfile,
   signInOnPhone,
 } from '../../../../test/test-sign-in.ts';
-import { HOUR_MS } from '../../../system/accounts/durations.ts';
 
 const server = await createTestServer();
 afterAll(() => server.close());

@@ -9,6 +9,7 @@ import {
   requestEmailChange,
   signOutDevices,
 } from '@sis/contract/accounts-safety';
+import { MINUTE_MS } from '@sis/rules/durations';
 import { runInTransaction } from '../../../db/transaction.ts';
 import { defineHandler, type RouteHandler } from '../../../http/handler.ts';
 import { enqueueJob } from '../../../jobs/job.ts';
@@ -18,7 +19,6 @@ import {
 } from '../../../system/accounts/account-changes.ts';
 import { readAccountOverview } from '../../../system/accounts/account-overview.ts';
 import { listProfiles } from '../../../system/accounts/accounts.ts';
-import { MINUTE_MS } from '../../../system/accounts/durations.ts';
 import {
   getEmailChange,
   redeemEmailChange,

@@ -1,4 +1,5 @@
 import type { Language } from '@sis/contract/fields';
+import { DAY_MS } from '@sis/rules/durations';
 import type { Database } from '../../../db/tables.ts';
 import { enqueueJob, type Job } from '../../../jobs/job.ts';
 import { renderMail } from '../../../mail/render-mail.ts';
@@ -10,7 +11,6 @@ import {
   insertAccountNotice,
 } from '../../../system/accounts/account-notices.ts';
 import type { Account } from '../../../system/accounts/accounts.ts';
-import { DAY_MS } from '../../../system/accounts/durations.ts';
 
 type TextKey = AccountNotice['kind'] | 'ifExpected' | 'ifUnexpected' | 'action';
 
