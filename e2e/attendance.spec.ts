@@ -40,6 +40,16 @@ test('the class teacher opens a student who is at the threshold', async ({ signI
   await expect(page.getByRole('group', { name: 'Neomluveno: 1' })).toBeVisible();
 });
 
+test('management is warned of a student at the threshold', async ({ signInAs, server }) => {
+  const school = await createTestSchool(server, { unexcusedThresholdHours: 1 });
+  await insertAttendance(server, school);
+  const page = await signInAs(school.admin, DESKTOP);
+
+  await page.getByRole('button', { name: '1 žák na hranici absence' }).click();
+
+  await expect(page.getByRole('alert')).toContainText('Horáková Eva');
+});
+
 test('a subject teacher sees the share missed in their course', async ({
   signInAs,
   server,

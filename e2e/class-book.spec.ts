@@ -53,6 +53,13 @@ test('the parent sees a late and an absent mark @check-5', async ({ signInAs, sc
   await expect(parent.getByRole('dialog')).toContainText('Sčítání zlomků');
 });
 
+test('a lesson names its subject, class and room', async ({ signInAs, school }) => {
+  const page = await signInAs(school.mathTeacher, { path: getLessonPath(getLessonKey(school)) });
+
+  await expect(page.getByRole('heading', { name: /Matematika.*7\.A/ })).toBeVisible();
+  await expect(page.getByText('učebna 204').filter({ visible: true })).toBeVisible();
+});
+
 test('one absentee takes three taps from Home', async ({ signInAs, server, school }) => {
   const page = await signInAs(school.mathTeacher);
 

@@ -63,6 +63,20 @@ test('a parent sees points and the note, and no average from points alone', asyn
   await expect(parentPage.getByText('Pozor na znaménka')).toBeVisible();
 });
 
+test('a grade is listed with its type, weight, date and name on the scale', async ({
+  signInAs,
+  school,
+}) => {
+  await insertGrade(school, { value: '2', weight: 6, date: '2027-01-08' });
+
+  const page = await signInAs(school.parent, {
+    path: `/grades/subjects/${school.subjects.math.id}`,
+  });
+
+  await expect(page.getByText('Písemná práce · váha 6 · 8. 1.')).toBeVisible();
+  await expect(page.getByText('Chvalitebný · Alena Nováková')).toBeVisible();
+});
+
 test('a link to a gradebook highlights Grades in the sidebar', async ({ signInAs, school }) => {
   const page = await signInAs(school.mathTeacher, { path: getGradebookPath(school), ...DESKTOP });
   await expect(page.getByRole('tab', { selected: true })).toHaveText('Známky');

@@ -69,6 +69,19 @@ test('a message arrives live, and as a generic push when the app is hidden @chec
   await expect.poll(parent.countUnread).toBe(0);
 });
 
+test('the list counts the unread messages of a conversation', async ({
+  signInAs,
+  server,
+  school,
+}) => {
+  const { teacher, direct } = await createDirectConversation(server, school);
+  await teacher.sendMessage(direct, 'Přijďte prosím zítra');
+
+  const page = await signInAs(school.parent, { path: '/messages' });
+
+  await expect(getButton(page, /Petra Horká/).getByText('2', { exact: true })).toBeVisible();
+});
+
 test('an unsent message survives a restart and is sent by a retry', async ({
   signInAs,
   server,

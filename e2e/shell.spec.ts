@@ -1,4 +1,5 @@
 import { ensureTestAccount } from '@sis/server/test/test-accounts';
+import { createTestSchool } from '@sis/server/test/test-school';
 import { DESKTOP, expect, openTab, test } from './fixtures.ts';
 
 test('the chosen language survives a reload', async ({ signInAs, school }) => {
@@ -32,3 +33,38 @@ test('a teacher who is also a parent switches between profiles', async ({
 
   await expect(switcher).toContainText('Rodič');
 });
+
+const FAMILY_TABS = ['Rozvrh', 'Známky', 'Docházka', 'Úkoly', 'Zprávy', 'Nastavení'];
+const EXPECTED_TABS_BY_USER = {
+  eva: FAMILY_TABS,
+  parent: FAMILY_TABS,
+  mathTeacher: [...FAMILY_TABS, 'Třídní kniha'],
+  admin: [...FAMILY_TABS, 'Třídní kniha', 'Správa'],
+};
+
+for (const [userKey, expectedTabs] of Object.entries(EXPECTED_TABS_BY_USER)) {
+  test(`${userKey} has exactly the tabs of their role`, async ({ signInAs, school }) => {
+    const page = await signInAs(school[userKey], DESKTOP);
+    const tabs = page.getByRole('navigation', { name: 'Hlavní nabídka' }).getByRole('tab');
+
+    await expect
+      .poll(async () => new Set(await tabs.allTextContents()))
+      .toEqual(new Set(expectedTabs));
+  });
+}
+
+for (const [locale, expectedTab] of [
+  ['en-GB', 'Attendance'],
+  ['de-DE', 'Dochádzka'],
+]) {
+  test(`with the school default sk, a device in ${locale} shows "${expectedTab}"`, async ({
+    signInAs,
+    server,
+  }) => {
+    const school = await createTestSchool(server, { defaultLanguage: 'sk' });
+
+    const page = await signInAs(school.parent, { locale });
+
+    await expect(page.getByRole('tab', { name: expectedTab })).toBeVisible();
+  });
+}

@@ -125,6 +125,31 @@ test('a parent reads the note of a cancelled lesson', async ({ signInAs, school 
   await expect(page.getByText('Jdeme do divadla')).toBeVisible();
 });
 
+test('a room change shows its badge and the new room', async ({ signInAs, school }) => {
+  const adminPage = await signInAs(school.admin, { ...TIMETABLE, ...DESKTOP });
+  await startMathChange(adminPage, 'Suplování nebo jiná učebna');
+  await chooseOption(adminPage, 'Učebna', '305');
+  await clickButton(adminPage, 'Uložit');
+  await expect(getCell(adminPage, 'Út 12. 1.', 2)).toContainText('305');
+
+  const page = await signInAs(school.eva, TIMETABLE);
+
+  await expect(getCell(page, 'Út 12. 1.', 2)).toContainText(/305.*Učebna/);
+  await expect(getCell(page, 'St 13. 1.', 2)).toContainText('204');
+});
+
+test("a lesson keeps the school's day and bell time on a device in Los Angeles", async ({
+  signInAs,
+  school,
+}) => {
+  const page = await signInAs(school.eva, { ...TIMETABLE, timezoneId: 'America/Los_Angeles' });
+
+  await getCell(page, 'Po 11. 1.', 1).click();
+
+  await expect(page.getByText('Po 11. 1. · 1. hodina')).toBeVisible();
+  await expect(page.getByText('8:00–8:45')).toBeVisible();
+});
+
 test('a lesson placed in even weeks skips the odd ones', async ({ signInAs, school }) => {
   const page = await signInAs(school.admin, { ...TIMETABLE, ...DESKTOP });
   await clickButton(page, 'Přidat hodinu: Čt 14. 1. · 5. hodina');
