@@ -30,9 +30,9 @@ export const useFeedTexts = defineTexts('calendarFeed', {
     en: 'Google Calendar: on a computer, choose Other calendars › From URL and paste the address.',
   },
   createdOn: {
-    cs: 'Adresa byla vytvořena {{date}}.',
-    sk: 'Adresa bola vytvorená {{date}}.',
-    en: 'The address was created on {{date}}.',
+    cs: 'Adresa byla vytvořena {{date}}. Změnou hesla přestane platit.',
+    sk: 'Adresa bola vytvorená {{date}}. Zmenou hesla prestane platiť.',
+    en: 'The address was created on {{date}}. It stops working when your password changes.',
   },
   subscribe: { cs: 'Přidat do kalendáře', sk: 'Pridať do kalendára', en: 'Add to calendar' },
   noCalendarApp: {
