@@ -1,5 +1,7 @@
+import { createAssessment } from '@sis/contract/grades';
+import { createAssessmentInput, createNewGrade } from '@sis/server/test/test-grades';
 import { insertGrade } from '@sis/server/test/test-records';
-import { expect, test } from './fixtures.ts';
+import { DESKTOP, expect, test } from './fixtures.ts';
 import { EVA, getVisibleText, goOffline, JAN } from './offline-steps.ts';
 
 const getButton = (parent, name) => parent.getByRole('button', { name });
@@ -30,6 +32,14 @@ async function openConversion(signInAs, school) {
   await page.getByLabel('Maximum bodů').fill('20');
   await page.getByRole('switch', { name: 'Doplnit známky podle procent' }).check();
   return page;
+}
+
+/** Eva has 18 of 20 points and the 1 that the default table gives. Returns the column's id. */
+async function createConvertedColumn(server, school) {
+  const grades = [createNewGrade(school.eva, '1', { points: 18 })];
+  const input = createAssessmentInput(school, { maxPoints: 20, grades });
+  await server.actAs(school.mathTeacher).call(createAssessment, input);
+  return input.assessmentId;
 }
 
 async function listStoredValues(server, school) {
@@ -143,5 +153,34 @@ test(
     const otherPage = await openConversion(signInAs, school);
     await otherPage.getByLabel(`Body: ${EVA}`).fill('16,5');
     await expect(getValueButton(otherPage, EVA)).toHaveText('1');
+  },
+);
+
+test(
+  'a converted column still converts when it is reopened',
+  { tag: '@teaching' },
+  async ({ signInAs, school, server }) => {
+    const assessmentId = await createConvertedColumn(server, school);
+    const page = await signInAs(school.mathTeacher, {
+      path: `/grades/courses/${school.courses.math.id}/entry?assessmentId=${assessmentId}`,
+    });
+    await page.getByLabel(`Body: ${EVA}`).fill('10');
+    await expect(getValueButton(page, EVA)).toHaveText('3');
+  },
+);
+
+test(
+  'points typed into a cell of a converted column get their value',
+  { tag: '@teaching' },
+  async ({ signInAs, school, server }) => {
+    await createConvertedColumn(server, school);
+    const page = await signInAs(school.mathTeacher, {
+      ...DESKTOP,
+      path: `/grades/courses/${school.courses.math.id}`,
+    });
+    await getButton(page, `${JAN}, Zlomky`).click();
+    await page.keyboard.type('10');
+    await page.keyboard.press('Enter');
+    await expect.poll(() => listStoredValues(server, school)).toEqual(['1', '3']);
   },
 );

@@ -1,3 +1,4 @@
+import { removePerson } from '@sis/contract/people';
 import { insertAttendance, insertGrade } from '@sis/server/test/test-records';
 import { DESKTOP, expect, openTab, test } from './fixtures.ts';
 
@@ -96,4 +97,14 @@ test('management narrows the warnings to one rule @teaching', async ({ signInAs,
 
   await expect(page.getByRole('group', { name: 'Chalupa Jan' })).toBeHidden();
   await expect(page.getByRole('group', { name: 'Horáková Eva' })).toBeVisible();
+});
+
+test('the overview points out courses whose teacher has left', async ({
+  signInAs,
+  server,
+  school,
+}) => {
+  await server.actAs(school.admin).call(removePerson, { userId: school.mathTeacher.id });
+  const page = await signInAs(school.admin, { path: OVERVIEW_PATH });
+  await expect(page.getByText('V rozvrhu je učitel, který odešel')).toBeVisible();
 });

@@ -60,3 +60,22 @@ test(
     await expect(getButton(page, 'Váha 6')).toBeVisible();
   },
 );
+
+test(
+  'a test counts as graded once its first grade is saved',
+  TEACHING,
+  async ({ server, school, signInAs }) => {
+    await createPlannedTest(server, school);
+    server.setTime('2027-01-13T12:00:00Z');
+    const page = await signInAs(school.mathTeacher, { path: '/timetable/today' });
+    await getButton(page, 'Oznámkovat: Zlomky').click();
+    await getButton(page, 'Zapsat známky').click();
+    await page
+      .getByRole('radiogroup', { name: 'Horáková Eva' })
+      .getByRole('radio', { name: '2' })
+      .click();
+    await getButton(page, 'Uložit').click();
+    await expect(getButton(page, 'Zapsat známky')).toBeVisible();
+    await expect(getButton(page, 'Upravit')).toBeHidden();
+  },
+);

@@ -1,5 +1,7 @@
-import { announceTest } from '@sis/contract/planned-tests';
+import { createAssessment } from '@sis/contract/grades';
+import { announceTest, getTestColumn } from '@sis/contract/planned-tests';
 import { getWeekday } from '@sis/rules/dates';
+import { createAssessmentInput, createNewGrade } from './test-grades.ts';
 
 export const TEST_TOMORROW = '2027-01-13';
 export const TEST_DETAILS = { title: 'Zlomky', description: '', type: 'test', weight: 6 };
@@ -14,6 +16,22 @@ export function createPlannedTest(server, school, { course = 'math', date, ...de
   return server
     .actAs(school.admin)
     .call(announceTest, { ...TEST_DETAILS, ...getLessonKey(school, course, date), ...details });
+}
+
+/** Saves a grade as a device that has not yet seen a column for the mathematics test `key`. */
+export async function gradePlannedTest(
+  server,
+  school,
+  key,
+  { student = school.jan, ...details } = {},
+) {
+  const teacher = server.actAs(school.mathTeacher);
+  const { assessmentId, date } = await teacher.call(getTestColumn, key);
+  const grades = [createNewGrade(student, '2')];
+  return teacher.call(
+    createAssessment,
+    createAssessmentInput(school, { assessmentId, date, grades, ...details }),
+  );
 }
 
 export function cancelLesson(school, course, date = TEST_TOMORROW) {

@@ -79,6 +79,7 @@ export const getPlannedTest = defineRoute({
   summary: 'One planned test',
   path: '/planned-tests/:testId',
   access: ROLES,
+  topics: ['timetable', 'grades'],
   input: testKey,
   output: plannedTestSchema.shape({ canManage: boolean().required() }),
 });
@@ -141,9 +142,9 @@ export const withdrawPlannedTest = defineRoute({
   output: object({}),
 });
 
-export const startTestGrading = defineRoute({
-  summary: "Return the test's gradebook column, which the first call creates",
-  method: 'PUT',
+export const getTestColumn = defineRoute({
+  summary: "The test's gradebook column, or the id and date reserved for it",
+  method: 'GET',
   path: '/planned-tests/:testId/assessment',
   access: STAFF_ROLES,
   topics: ['grades', 'timetable'],

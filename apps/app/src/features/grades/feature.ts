@@ -30,6 +30,7 @@ declare module '../../shell/navigation.ts' {
       studentId?: string;
       title?: string;
       type?: string;
+      weight?: string;
     };
   }
 }

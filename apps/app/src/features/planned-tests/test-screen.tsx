@@ -1,8 +1,7 @@
-import { getGradebook } from '@sis/contract/grades';
 import {
   getPlannedTest,
+  getTestColumn,
   type PlannedTest,
-  startTestGrading,
   withdrawPlannedTest,
 } from '@sis/contract/planned-tests';
 import GraduationCap from 'lucide-react-native/icons/graduation-cap';
@@ -25,6 +24,7 @@ import { Row, Stack } from '../../ui/layout.tsx';
 import { Text } from '../../ui/text.tsx';
 import { showErrorToast } from '../../ui/toast.tsx';
 import { useGradeTexts } from '../grades/texts.ts';
+import { useColumnEntry } from '../grades/use-column-entry.ts';
 import { useTestSlotLabel } from './test-list.tsx';
 import { usePlannedTestTexts } from './texts.ts';
 
@@ -100,16 +100,15 @@ function TestActions({ test }: { test: PlannedTest }): ReactNode {
   const today = useToday();
   const { navigate } = useNavigator();
   const fetchQuery = useFetchQuery();
-  const grading = useMutation(startTestGrading);
-  const { id: testId, courseId, lesson, hasGradeColumn } = test;
+  const { id: testId, courseId, title, type, weight, lesson, hasGradeColumn } = test;
+  const grading = useColumnEntry(() => fetchQuery(getTestColumn, { testId }), {
+    courseId,
+    title,
+    type,
+    weight: String(weight),
+    entryId: lesson?.entryId,
+  });
   const canGrade = hasGradeColumn || (lesson !== null && test.date <= today);
-
-  async function openGradeColumn(): Promise<void> {
-    const { semesterId, ...column } = await grading.mutate({ testId });
-    // GradeEntry starts from the cached gradebook, which does not hold a new column yet.
-    await fetchQuery(getGradebook, { courseId, semesterId });
-    navigate('GradeEntry', { ...column, courseId, entryId: lesson?.entryId });
-  }
 
   return (
     <>
@@ -127,7 +126,7 @@ function TestActions({ test }: { test: PlannedTest }): ReactNode {
           icon={GraduationCap}
           label={t('enterGrades')}
           isBusy={grading.isPending}
-          onPress={() => openGradeColumn().catch(showErrorToast)}
+          onPress={() => grading.openGradeEntry().catch(showErrorToast)}
         />
       )}
     </>

@@ -42,3 +42,16 @@ left join lateral (
     and source.period_id = test.planned_period_id
   limit 1
 ) move on true;
+
+-- A test's id is reserved for its gradebook column, which the first saved grade creates.
+create function sis.link_planned_test_column() returns trigger
+language plpgsql set search_path = sis as $$
+begin
+  update planned_test set assessment_id = new.id
+  where school_id = new.school_id and id = new.id and course_id = new.course_id
+    and assessment_id is null;
+  return null;
+end $$;
+
+create trigger link_planned_test_column after insert on sis.assessment
+for each row execute function sis.link_planned_test_column();

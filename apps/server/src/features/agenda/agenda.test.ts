@@ -1,10 +1,10 @@
 import { getCatchUpList, getFamilyAgenda, getTeacherAgenda } from '@sis/contract/agenda';
-import { startTestGrading } from '@sis/contract/planned-tests';
 import { afterAll, beforeEach, describe, expect, test } from 'vitest';
 import { createTestAssignment } from '../../../test/test-assignments.ts';
 import {
   assignSubstitute,
   createPlannedTest,
+  gradePlannedTest,
   TEST_TOMORROW,
 } from '../../../test/test-planned-tests.ts';
 import { insertAttendance, insertGrade } from '../../../test/test-records.ts';
@@ -116,12 +116,12 @@ describe("a teacher's agenda", () => {
     expect(coveredTests).toMatchObject([{ date: TEST_TOMORROW }]);
   });
 
-  test('a past test is listed until its column is opened', async () => {
+  test('a past test is listed until its first grade is saved', async () => {
     const key = await createPlannedTest(server, school);
     server.setTime(THURSDAY_NOON);
     const teacher = server.actAs(school.mathTeacher);
     expect((await teacher.call(getTeacherAgenda)).tests).toHaveLength(1);
-    await teacher.call(startTestGrading, key);
+    await gradePlannedTest(server, school, key);
     expect((await teacher.call(getTeacherAgenda)).tests).toEqual([]);
   });
 });
@@ -165,12 +165,12 @@ describe('the catch-up list', () => {
     ]);
   });
 
-  test('a planned test of a missed lesson is listed once, also after its column is opened', async () => {
+  test('a planned test of a missed lesson is listed once, also after a classmate is graded', async () => {
     const key = await createPlannedTest(server, school);
     await createPlannedTest(server, school, { course: 'czech' });
     server.setTime(THURSDAY_NOON);
     await insertAttendance(server, school, { date: TEST_TOMORROW });
-    await server.actAs(school.mathTeacher).call(startTestGrading, key);
+    await gradePlannedTest(server, school, key);
     expect((await getList()).courses).toMatchObject([
       { tests: [{ title: 'Zlomky', isGraded: false }] },
     ]);

@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import {
   ASSIGNMENT_PAGE_SIZE,
   deleteAssignment,
@@ -13,6 +12,7 @@ import {
 import { createAssessment, deleteAssessment } from '@sis/contract/grades';
 import { afterAll, beforeEach, describe, expect, test } from 'vitest';
 import { AFTER_DUE_AT, createTestAssignment, TEST_DUE_AT } from '../../../test/test-assignments.ts';
+import { createAssessmentInput, createMark, createNewGrade } from '../../../test/test-grades.ts';
 import { createTestSchool } from '../../../test/test-school.ts';
 import { createTestServer, TEST_NOW, TEST_TODAY } from '../../../test/test-server.ts';
 import { findUserActor } from '../../system/actors.ts';
@@ -144,23 +144,13 @@ describe('notifications', () => {
 });
 
 describe('grading', () => {
-  const MARK = { value: '2', points: null, note: '' };
-
   const listColumns = () =>
     server.db.selectFrom('assessment').select('id').where('schoolId', '=', school.id).execute();
 
   async function saveFirstGrade(assessmentId, courseId = school.courses.math.id) {
-    const grade = { ...MARK, id: randomUUID(), studentId: school.eva.id };
-    const details = {
-      title: 'Zlomky',
-      type: 'homework',
-      weight: 1,
-      date: TEST_TODAY,
-      maxPoints: null,
-    };
-    await server
-      .actAs(school.admin)
-      .call(createAssessment, { ...details, assessmentId, courseId, grades: [grade] });
+    const grade = createNewGrade(school.eva, '2');
+    const input = createAssessmentInput(school, { assessmentId, courseId, grades: [grade] });
+    await server.actAs(school.admin).call(createAssessment, input);
     return grade;
   }
 
@@ -204,7 +194,7 @@ describe('grading', () => {
   test('grading starts a new column after the first is deleted', async () => {
     const assignment = await setAssignment();
     const { assessmentId } = await assignment.callRoute(getAssignmentColumn);
-    const grades = [{ ...(await saveFirstGrade(assessmentId)), seen: MARK }];
+    const grades = [{ ...(await saveFirstGrade(assessmentId)), seen: createMark('2') }];
     await server.actAs(school.admin).call(deleteAssessment, { assessmentId, grades });
     expect(await getLinkedColumnId(assignment)).toBeNull();
 

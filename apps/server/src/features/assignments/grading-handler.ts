@@ -3,6 +3,7 @@ import { createError } from '@sis/contract/errors';
 import type { IsoDate } from '@sis/rules/dates';
 import { sql } from 'kysely';
 import { type ActorContext, defineHandler } from '../../http/handler.ts';
+import { getAssessmentPlacement } from '../grades/assessments.ts';
 import { type AssignmentRow, canManageCourse } from './assignments.ts';
 
 /** Dates a new column at the due date or today, whichever is earlier, within an open semester. */
@@ -38,10 +39,6 @@ export const getAssignmentColumnHandler = defineHandler(
       // The trigger `link_assignment_column` links an assessment that is created with this id.
       return { assessmentId: assignmentId, ...(await getColumnPlacement(context, assignment)) };
     }
-    return db
-      .selectFrom('assessment')
-      .select(['id as assessmentId', 'date', 'semesterId'])
-      .where('id', '=', assignment.assessmentId)
-      .executeTakeFirstOrThrow();
+    return getAssessmentPlacement(db, assignment.assessmentId);
   },
 );

@@ -97,3 +97,14 @@ export async function assertValuesAllowed(
     throw createGradeError('minus_marks_disabled');
   }
 }
+
+export function getAssessmentPlacement(
+  db: Database,
+  assessmentId: string,
+): Promise<Pick<AssessmentRow, 'date' | 'semesterId'> & { assessmentId: string }> {
+  return db
+    .selectFrom('assessment')
+    .select(['id as assessmentId', 'date', 'semesterId'])
+    .where('id', '=', assessmentId)
+    .executeTakeFirstOrThrow();
+}

@@ -1,6 +1,13 @@
 import type { Conflict } from '@sis/contract/commands';
-import { addGrades, createAssessment, createGradeError } from '@sis/contract/grades';
+import { createError } from '@sis/contract/errors';
+import {
+  addGrades,
+  type AssessmentDetails,
+  createAssessment,
+  createGradeError,
+} from '@sis/contract/grades';
 import type { Input } from '@sis/contract/route';
+import { listChangedKeys } from '@sis/rules/edits';
 import { EMPTY_MARK, pickMark } from '@sis/rules/grades';
 import { insertRows } from '../../db/expressions.ts';
 import type { Database } from '../../db/tables.ts';
@@ -15,6 +22,7 @@ import {
   type AssessmentRow,
   getAssessmentKeys,
   lockAssessment,
+  type LockedAssessment,
 } from './assessments.ts';
 import { describeMark, reportGradeConflicts, resolveGradeEdit } from './conflicts.ts';
 import { updateGrades } from './update-grades.ts';
@@ -80,6 +88,35 @@ function assertAnyStudentOnRoster(grades: NewGrades, offRosterConflicts: Conflic
   }
 }
 
+async function mergeGrades(
+  context: ActorContext,
+  assessment: LockedAssessment,
+  grades: NewGrades,
+): Promise<{ conflicts: Conflict[] }> {
+  const { gradesByStudent } = assessment;
+  await validateNewGrades(context.db, grades, assessment.maxPoints);
+
+  // A student has one grade in an assessment, so a second one competes with the first.
+  const resolutions = grades.flatMap((grade) => {
+    const stored = gradesByStudent.get(grade.studentId);
+    return stored
+      ? resolveGradeEdit(context, stored, { seen: EMPTY_MARK, edited: pickMark(grade) })
+      : [];
+  });
+  await updateGrades(context, resolutions);
+  const newGrades = grades.filter(({ studentId }) => !gradesByStudent.has(studentId));
+  const { insertedGrades, conflicts } = await insertGrades(context, assessment, newGrades);
+  assertAnyStudentOnRoster(grades, conflicts);
+  await announceGrades(context, {
+    courseId: assessment.courseId,
+    studentIds: grades.map(({ studentId }) => studentId),
+    insertedGrades,
+    edits: resolutions,
+  });
+  const editConflicts = await reportGradeConflicts(context, assessment, resolutions);
+  return { conflicts: [...conflicts, ...editConflicts] };
+}
+
 export const createAssessmentHandler = defineHandler(
   createAssessment,
   async ({ assessmentId, courseId, grades, ...details }, context) => {
@@ -98,8 +135,20 @@ export const createAssessmentHandler = defineHandler(
         updatedBy: actor.userId,
         updatedAt: madeAt,
       })
+      .onConflict((conflict) => conflict.doNothing())
       .returningAll()
-      .executeTakeFirstOrThrow();
+      .executeTakeFirst();
+    // Two people can each save the first grades under the id of one assignment or planned test.
+    if (!assessment) {
+      const stored = await lockAssessment(context, assessmentId);
+      if (
+        stored.courseId !== courseId ||
+        listChangedKeys<AssessmentDetails>({ seen: stored, edited: details }).length > 0
+      ) {
+        throw createError('already_exists');
+      }
+      return mergeGrades(context, stored, grades);
+    }
     const { insertedGrades, conflicts } = await insertGrades(context, assessment, grades);
     assertAnyStudentOnRoster(grades, conflicts);
     const studentIds = insertedGrades.map(({ studentId }) => studentId);
@@ -110,29 +159,6 @@ export const createAssessmentHandler = defineHandler(
 
 export const addGradesHandler = defineHandler(
   addGrades,
-  async ({ assessmentId, grades }, context) => {
-    const assessment = await lockAssessment(context, assessmentId);
-    const { gradesByStudent } = assessment;
-    await validateNewGrades(context.db, grades, assessment.maxPoints);
-
-    // A student has one grade in an assessment, so a second one competes with the first.
-    const resolutions = grades.flatMap((grade) => {
-      const stored = gradesByStudent.get(grade.studentId);
-      return stored
-        ? resolveGradeEdit(context, stored, { seen: EMPTY_MARK, edited: pickMark(grade) })
-        : [];
-    });
-    await updateGrades(context, resolutions);
-    const newGrades = grades.filter(({ studentId }) => !gradesByStudent.has(studentId));
-    const { insertedGrades, conflicts } = await insertGrades(context, assessment, newGrades);
-    assertAnyStudentOnRoster(grades, conflicts);
-    await announceGrades(context, {
-      courseId: assessment.courseId,
-      studentIds: grades.map(({ studentId }) => studentId),
-      insertedGrades,
-      edits: resolutions,
-    });
-    const editConflicts = await reportGradeConflicts(context, assessment, resolutions);
-    return { conflicts: [...conflicts, ...editConflicts] };
-  },
+  async ({ assessmentId, grades }, context) =>
+    mergeGrades(context, await lockAssessment(context, assessmentId), grades),
 );

@@ -4,11 +4,11 @@ import {
   announceTest,
   editPlannedTest,
   getPlannedTest,
+  getTestColumn,
   getTestLoad,
   listLessonTests,
   listTestLessons,
   listWeekTests,
-  startTestGrading,
   withdrawPlannedTest,
 } from '@sis/contract/planned-tests';
 import { moveLesson, replaceEntry, undoLessonChange } from '@sis/contract/timetable';
@@ -17,6 +17,7 @@ import {
   cancelLesson,
   createPlannedTest,
   getLessonKey,
+  gradePlannedTest,
   TEST_DETAILS,
   TEST_TOMORROW,
 } from '../../../test/test-planned-tests.ts';
@@ -207,27 +208,48 @@ describe('timetable changes', () => {
 
 describe('grading', () => {
   test('a test has no column before its day', async () => {
-    await expect(teacher.call(startTestGrading, key)).rejects.toThrow('test_in_future');
+    await expect(teacher.call(getTestColumn, key)).rejects.toThrow('test_in_future');
   });
 
-  test('concurrent requests open one column with the details of the test', async () => {
+  test("only the course's teacher opens the column", async () => {
     server.setTime(AFTER_TEST);
-    const columns = await Promise.all([1, 2, 3].map(() => teacher.call(startTestGrading, key)));
+    await expect(server.actAs(school.classTeacher).call(getTestColumn, key)).rejects.toThrow(
+      'forbidden',
+    );
+    expect(await teacher.call(getTestColumn, key)).toMatchObject({ date: TEST_TOMORROW });
+  });
+
+  test('opening the grade form leaves the test ungraded', async () => {
+    server.setTime(AFTER_TEST);
+    await teacher.call(getTestColumn, key);
+    expect((await teacher.call(getPlannedTest, key)).hasGradeColumn).toBe(false);
+  });
+
+  test('concurrent first saves fill one column', async () => {
+    server.setTime(AFTER_TEST);
+    await Promise.all(
+      [school.eva, school.jan].map((student) => gradePlannedTest(server, school, key, { student })),
+    );
     const { assessments } = await teacher.call(getGradebook, {
       courseId: school.courses.math.id,
       semesterId: school.firstSemester.id,
     });
-    expect(assessments).toMatchObject([{ title: 'Zlomky', weight: 6, date: TEST_TOMORROW }]);
-    expect(new Set(columns.map(({ assessmentId }) => assessmentId))).toEqual(
-      new Set([assessments[0].id]),
-    );
+    expect(assessments).toMatchObject([{ grades: { length: 2 } }]);
+  });
+
+  test('a second first save is refused if its weight differs', async () => {
+    server.setTime(AFTER_TEST);
+    await gradePlannedTest(server, school, key, { weight: 6 });
+    await expect(
+      gradePlannedTest(server, school, key, { student: school.eva, weight: 3 }),
+    ).rejects.toThrow('already_exists');
   });
 
   test('a test with a column cannot be edited', async () => {
     server.setTime(AFTER_TEST);
     const input = { ...key, ...TEST_DETAILS, ...mathLesson };
     await teacher.call(editPlannedTest, input);
-    await teacher.call(startTestGrading, key);
+    await gradePlannedTest(server, school, key);
     await expect(teacher.call(editPlannedTest, input)).rejects.toThrow('test_already_graded');
   });
 });

@@ -1,6 +1,8 @@
 import { createError } from '@sis/contract/errors';
 import {
+  createPlannedTestError,
   getPlannedTest,
+  getTestColumn,
   isTestOfLesson,
   listLessonTests,
   listTestLessons,
@@ -10,6 +12,7 @@ import { isStaffRole } from '@sis/contract/route';
 import { addDays, getWeekStart } from '@sis/rules/dates';
 import { defineHandler } from '../../http/handler.ts';
 import { canManageCourse } from '../assignments/assignments.ts';
+import { getAssessmentKeys, getAssessmentPlacement } from '../grades/assessments.ts';
 import { resolveLesson, resolveLessons } from '../timetable/resolve-lessons.ts';
 import { getTest, isUpcomingLesson } from './guards.ts';
 import { listPlannedTests } from './list-planned-tests.ts';
@@ -58,6 +61,26 @@ const getPlannedTestHandler = defineHandler(getPlannedTest, async ({ testId }, {
   return { ...test, canManage: canManageCourse(actor, test.courseId) };
 });
 
+const getTestColumnHandler = defineHandler(getTestColumn, async ({ testId }, { db, actor }) => {
+  const { courseId, date, assessmentId } = await db
+    .selectFrom('resolvedPlannedTest')
+    .select(['courseId', 'date', 'assessmentId'])
+    .where('id', '=', testId)
+    .executeTakeFirstOrThrow();
+  if (!canManageCourse(actor, courseId)) {
+    throw createError('forbidden');
+  }
+  if (assessmentId !== null) {
+    return getAssessmentPlacement(db, assessmentId);
+  }
+  if (date > actor.today) {
+    throw createPlannedTestError('test_in_future');
+  }
+  const { semesterId } = await getAssessmentKeys(db, courseId, date);
+  // The trigger `link_planned_test_column` links an assessment that is created with this id.
+  return { assessmentId: testId, date, semesterId };
+});
+
 const listTestLessonsHandler = defineHandler(listTestLessons, async ({ courseId }, context) => {
   const { db, actor } = context;
   const [course, lessons] = await Promise.all([
@@ -84,5 +107,6 @@ export const readHandlers = [
   listWeekTestsHandler,
   listLessonTestsHandler,
   getPlannedTestHandler,
+  getTestColumnHandler,
   listTestLessonsHandler,
 ];

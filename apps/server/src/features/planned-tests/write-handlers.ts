@@ -7,14 +7,11 @@ import {
   editPlannedTest,
   isTestOfLesson,
   type PlannedTest,
-  startTestGrading,
   withdrawPlannedTest,
 } from '@sis/contract/planned-tests';
 import type { LessonKey } from '@sis/contract/timetable';
 import { type ActorContext, defineHandler } from '../../http/handler.ts';
-import { publishRefetchHint } from '../../live/refetch-hints.ts';
 import { canManageCourse } from '../assignments/assignments.ts';
-import { getAssessmentKeys } from '../grades/assessments.ts';
 import {
   createNotifications,
   withdrawNotifications,
@@ -23,8 +20,6 @@ import { refreshTimetables } from '../timetable/announce-changes.ts';
 import { resolveLessons } from '../timetable/resolve-lessons.ts';
 import { isUpcomingLesson, lockTest } from './guards.ts';
 import { listPlannedTests } from './list-planned-tests.ts';
-
-const COLUMN_FIELDS = ['id as assessmentId', 'date', 'semesterId'] as const;
 
 type TestSummary = Pick<PlannedTest, 'id' | 'courseId' | 'date' | 'subjectName' | 'title'>;
 
@@ -118,49 +113,8 @@ const withdrawPlannedTestHandler = defineHandler(
   },
 );
 
-const startTestGradingHandler = defineHandler(startTestGrading, async ({ testId }, context) => {
-  const { db, actor, now } = context;
-  const { courseId, date, title, type, weight, hasGradeColumn } = await lockTest(context, testId);
-  if (hasGradeColumn) {
-    const columnId = db.selectFrom('plannedTest').select('assessmentId').where('id', '=', testId);
-    return db
-      .selectFrom('assessment')
-      .select(COLUMN_FIELDS)
-      .where('id', '=', columnId)
-      .executeTakeFirstOrThrow();
-  }
-  if (date > actor.today) {
-    throw createPlannedTestError('test_in_future');
-  }
-
-  const column = await db
-    .insertInto('assessment')
-    .values({
-      ...(await getAssessmentKeys(db, courseId, date)),
-      schoolId: actor.schoolId,
-      courseId,
-      date,
-      title,
-      type,
-      weight,
-      teacherId: actor.userId,
-      updatedBy: actor.userId,
-      updatedAt: now,
-    })
-    .returning(COLUMN_FIELDS)
-    .executeTakeFirstOrThrow();
-  await db
-    .updateTable('plannedTest')
-    .set({ assessmentId: column.assessmentId })
-    .where('id', '=', testId)
-    .execute();
-  await publishRefetchHint(context, startTestGrading.topics, { teachersOf: [courseId] });
-  return column;
-});
-
 export const writeHandlers = [
   announceTestHandler,
   editPlannedTestHandler,
   withdrawPlannedTestHandler,
-  startTestGradingHandler,
 ];

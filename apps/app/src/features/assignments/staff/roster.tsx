@@ -2,6 +2,7 @@ import {
   type Assignment,
   downloadSubmissions,
   isMissingWork,
+  getAssignmentColumn,
   remindMissingStudents,
   type WorkStatus,
 } from '@sis/contract/assignments';
@@ -10,6 +11,7 @@ import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useMutation } from '../../../sync/use-mutation.ts';
+import { useFetchQuery } from '../../../sync/use-query.ts';
 import { Banner } from '../../../ui/banner.tsx';
 import { Button } from '../../../ui/button.tsx';
 import { ListCard, Section } from '../../../ui/card.tsx';
@@ -18,11 +20,11 @@ import { Row } from '../../../ui/layout.tsx';
 import { StatTile } from '../../../ui/stat-tile.tsx';
 import { showErrorToast, showToast } from '../../../ui/toast.tsx';
 import { DownloadButton } from '../../files/download-button.tsx';
+import { useColumnEntry } from '../../grades/use-column-entry.ts';
 import { getStatusTextKey } from '../status.ts';
 import { useAssignmentTexts } from '../texts.ts';
 import { RosterRow } from './roster-row.tsx';
 import { useStaffTexts } from './texts.ts';
-import { useGrading } from './use-grading.ts';
 
 function RemindButton({
   assignment,
@@ -61,10 +63,14 @@ function RemindButton({
 }
 
 export function Roster({ assignment }: { assignment: Assignment }): ReactNode {
-  const { id: assignmentId, students, requiresFile, canManage } = assignment;
+  const { id: assignmentId, courseId, title, students, requiresFile, canManage } = assignment;
   const t = useStaffTexts();
   const assignmentTexts = useAssignmentTexts();
-  const { openGradeEntry, isPending: isOpeningGrades } = useGrading(assignment);
+  const fetchQuery = useFetchQuery();
+  const { openGradeEntry, isPending: isOpeningGrades } = useColumnEntry(
+    () => fetchQuery(getAssignmentColumn, { assignmentId }),
+    { courseId, title, type: 'homework' },
+  );
   const countStatus = (expected: WorkStatus): number =>
     students.filter(({ status }) => status === expected).length;
   const missingCount = students.filter(({ status }) => isMissingWork(status)).length;

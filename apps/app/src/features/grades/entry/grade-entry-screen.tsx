@@ -74,7 +74,9 @@ function IdentifiedColumnEntry({
   const currentColumn = query.data?.columns.find(({ id }) => id === assessmentId);
   // The form stays mounted while its own command deletes the column or moves it to another semester.
   const [openedColumn, setOpenedColumn] = useState<Column>();
-  if (currentColumn && !openedColumn) {
+  // After a refused creation, the next save must create the column again.
+  const isUnconfirmed = isReserved && currentColumn?.isPending;
+  if (currentColumn && !openedColumn && !isUnconfirmed) {
     setOpenedColumn(currentColumn);
   }
   const column = currentColumn ?? openedColumn;

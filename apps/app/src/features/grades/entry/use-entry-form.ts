@@ -10,6 +10,7 @@ import {
 } from '@sis/contract/grades';
 import type { IsoDate } from '@sis/rules/dates';
 import { listChangedKeys } from '@sis/rules/edits';
+import { WEIGHTS } from '@sis/rules/grade-insights';
 import { ASSESSMENT_TYPES, EMPTY_MARK, hasResult, type Mark, pickMark } from '@sis/rules/grades';
 import { formatRosterName } from '@sis/rules/names';
 import { convertPoints, type ScaleStep } from '@sis/rules/points-scale';
@@ -120,7 +121,7 @@ export function useEntryForm({
       type:
         ASSESSMENT_TYPES.find((type) => type === params.type) ??
         (params.studentId ? 'oral' : 'test'),
-      weight: 1,
+      weight: WEIGHTS.find((weight) => String(weight) === params.weight) ?? 1,
       date: defaultDate,
       maxPoints: null,
     },
