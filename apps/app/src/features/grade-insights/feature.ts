@@ -1,7 +1,8 @@
 import { ROLES } from '@sis/contract/route';
-import { lazy } from 'react';
 import type { AppFeature } from '../../shell/feature.ts';
+import { AverageScreen } from './average/average-screen.tsx';
 import { PointsScalePrefetch } from './points/points-scale-prefetch.ts';
+import { WhatIfScreen } from './what-if/what-if-screen.tsx';
 
 declare module '../../shell/navigation.ts' {
   interface ScreenParams {
@@ -18,17 +19,13 @@ export const gradeInsightsFeature: AppFeature = {
       name: 'SubjectAverage',
       path: `${SUBJECT_PATH}/average`,
       access: ROLES,
-      component: lazy(async () => ({
-        default: (await import('./bundle.ts')).screens.AverageScreen,
-      })),
+      component: AverageScreen,
     },
     {
       name: 'SubjectWhatIf',
       path: `${SUBJECT_PATH}/what-if`,
       access: ROLES,
-      component: lazy(async () => ({
-        default: (await import('./bundle.ts')).screens.WhatIfScreen,
-      })),
+      component: WhatIfScreen,
     },
   ],
   ProfileEffects: PointsScalePrefetch,
