@@ -51,16 +51,15 @@ function countGivenGrades(
   db: Database,
   semesterId: string,
 ): Promise<(ValueCount & { teacherId: string })[]> {
-  const valueCounts = expressionBuilder<Tables, 'assessment'>()
+  const valueCounts = db
     .selectFrom('grade')
-    .select(({ fn }) => ['value', fn.countAll<number>().as('count')])
-    .whereRef('grade.assessmentId', '=', 'assessment.id')
-    .groupBy('value');
+    .select(({ fn }) => ['assessmentId', 'value', fn.countAll<number>().as('count')])
+    .where('semesterId', '=', semesterId)
+    .groupBy(['assessmentId', 'value']);
   return db
-    .selectFrom('assessment')
-    .crossJoinLateral(valueCounts.as('valueCount'))
+    .selectFrom(valueCounts.as('valueCount'))
+    .innerJoin('assessment', 'assessment.id', 'valueCount.assessmentId')
     .select(({ fn }) => ['teacherId', 'value', fn.sum<number>('count').as('count')])
-    .where('assessment.semesterId', '=', semesterId)
     .groupBy(['teacherId', 'value'])
     .execute();
 }
