@@ -57,7 +57,7 @@ export function ScreenHeader({ title, subtitle, headerRight }: ScreenHeaderProps
 const styles = StyleSheet.create({
   header: { minHeight: 48 },
   titles: { paddingHorizontal: 4 },
-  flexibleTitles: { flex: 1, minWidth: 140 },
+  flexibleTitles: { flex: 1, minWidth: 160 },
   // A tab's name stays whole, and a long child's name beside it is shortened.
   fixedTitles: { maxWidth: '60%', marginRight: 'auto' },
   actions: { maxWidth: '55%', flexShrink: 1 },

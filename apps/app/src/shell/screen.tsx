@@ -55,7 +55,8 @@ export function Screen({
   const contentInset = footer ? 0 : bottomInset;
   const column = [
     styles.column,
-    { maxWidth: MAX_CONTENT_WIDTHS[width], paddingHorizontal: isWideLayout ? 28 : 12 },
+    isWideLayout && styles.columnBesideSidebar,
+    { maxWidth: MAX_CONTENT_WIDTHS[width] },
   ];
 
   return (
@@ -71,7 +72,7 @@ export function Screen({
         },
       ]}
     >
-      <View style={[column, styles.header]}>
+      <View style={[column, styles.header, isTab && isWideLayout && styles.wideTabHeader]}>
         <ScreenHeader {...headerProps} />
         <OfflineBanner />
         <OutboxBanner />
@@ -79,6 +80,8 @@ export function Screen({
       </View>
       {isScrollable ? (
         <ScrollView
+          // A keyboard must be able to scroll content that holds no control.
+          tabIndex={0}
           keyboardShouldPersistTaps="handled"
           refreshControl={<RefreshControl {...pullToRefresh} />}
           contentContainerStyle={[column, { paddingBottom: contentInset + 24 }]}
@@ -107,8 +110,12 @@ export function Screen({
 
 const useStyles = defineStyles(({ colors }) => ({
   page: { flex: 1, backgroundColor: colors.page },
-  column: { width: '100%', alignSelf: 'center', gap: 12 },
+  column: { width: '100%', alignSelf: 'center', gap: 12, paddingHorizontal: 12 },
+  // Narrow and wide screens start at the same left edge.
+  columnBesideSidebar: { alignSelf: 'flex-start', paddingHorizontal: 28 },
   header: { paddingTop: 16, paddingBottom: 12, gap: 8 },
+  // The header's actions stay in one position when the tab changes.
+  wideTabHeader: { maxWidth: MAX_CONTENT_WIDTHS.wide },
   fixedContent: { flex: 1 },
   footer: { backgroundColor: colors.card, borderTopWidth: 1, borderTopColor: colors.border },
   footerRow: { flexDirection: 'row', paddingVertical: 12, gap: 8 },

@@ -4,8 +4,11 @@ import { useCommonTexts } from '../i18n/common-texts.ts';
 import { Row, Stack } from '../ui/layout.tsx';
 import { SegmentedControl } from '../ui/segmented-control.tsx';
 import { SelectPill } from '../ui/select.tsx';
+import { useIsWideLayout } from '../ui/theme.ts';
 import { useProfile } from './profile-context.ts';
 import { useCurrentSemester } from './school-time.ts';
+
+const WIDE_LAYOUT_MAX_WIDTH = 340;
 
 /** Resolves a screen's `semesterId` parameter. A missing or unknown one means the current semester. */
 export function useSemester(semesterId: string | undefined): Semester {
@@ -21,6 +24,7 @@ interface SemesterSwitcherProps {
 /** Switches between the two semesters of a year and, once the school has several, between years. */
 export function SemesterSwitcher({ semester, onChange }: SemesterSwitcherProps): ReactNode {
   const t = useCommonTexts();
+  const isWideLayout = useIsWideLayout();
   const { semesters } = useProfile();
   const semesterOptions = semesters
     .filter(({ schoolYearId }) => schoolYearId === semester.schoolYearId)
@@ -31,7 +35,7 @@ export function SemesterSwitcher({ semester, onChange }: SemesterSwitcherProps):
 
   return (
     <Row>
-      <Stack flex={1}>
+      <Stack flex={1} style={isWideLayout && { maxWidth: WIDE_LAYOUT_MAX_WIDTH }}>
         <SegmentedControl
           label={t('semester')}
           options={semesterOptions}

@@ -40,7 +40,7 @@ function TabsNavigator(): ReactNode {
 }
 
 /** A screen above the tabs belongs to the tab whose path starts its own, however it was opened. */
-function getActiveTabName(
+function findOwningTabName(
   routeName: string | undefined,
   screens: ScreenDefinition[],
 ): string | undefined {
@@ -69,7 +69,10 @@ export function SignedInNavigator(): ReactNode {
   );
 
   function updateActiveTab(): void {
-    setActiveTabName(getActiveTabName(containerRef.getCurrentRoute()?.name, screens));
+    const tabsState = containerRef.getRootState()?.routes[0]?.state;
+    const underlyingTabName = tabsState?.routes[tabsState.index ?? 0]?.name;
+    const routeName = containerRef.getCurrentRoute()?.name;
+    setActiveTabName(findOwningTabName(routeName, screens) ?? underlyingTabName);
   }
 
   return (

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Menu from 'lucide-react-native/icons/menu';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -25,13 +25,26 @@ interface TabButtonProps {
   onPress: () => void;
   /** The tabs that the button leads to, whose badges it shows. */
   tabs: TabScreen[];
+  hasEqualWidth: boolean;
 }
 
-function TabButton({ label, icon, isSelected, onPress, tabs }: TabButtonProps): ReactNode {
+function TabButton({
+  label,
+  icon,
+  isSelected,
+  onPress,
+  tabs,
+  hasEqualWidth,
+}: TabButtonProps): ReactNode {
   const styles = useStyles();
   const color = isSelected ? 'primary' : 'muted';
   return (
-    <Touchable role="tab" aria-selected={isSelected} onPress={onPress} style={styles.tab}>
+    <Touchable
+      role="tab"
+      aria-selected={isSelected}
+      onPress={onPress}
+      style={[styles.tab, hasEqualWidth && styles.equalTab]}
+    >
       <Icon icon={icon} color={color} size={22} />
       <Text
         variant="tiny"
@@ -80,6 +93,7 @@ export function TabBar({ activeTabName }: { activeTabName: string | undefined })
             label={t(tab.name)}
             icon={TAB_ICONS[tab.name]}
             tabs={[tab]}
+            hasEqualWidth={overflowTabs.length > 0}
             isSelected={tab.name === activeTabName}
             onPress={() => openTab(tab.name)}
           />
@@ -87,8 +101,9 @@ export function TabBar({ activeTabName }: { activeTabName: string | undefined })
         {overflowTabs.length > 0 && (
           <TabButton
             label={t('more')}
-            icon={Ellipsis}
+            icon={Menu}
             tabs={overflowTabs}
+            hasEqualWidth
             isSelected={overflowTabs.some(({ name }) => name === activeTabName)}
             onPress={() => setIsMoreOpen(true)}
           />
@@ -125,6 +140,7 @@ const useStyles = defineStyles(({ colors }) => ({
     justifyContent: 'center',
     gap: 4,
   },
+  equalTab: { minWidth: '19%' },
   label: { fontSize: 10.5 },
   selectedLabel: { fontWeight: '600' },
   badge: { position: 'absolute', top: 4, left: '54%', flexDirection: 'row', gap: 2 },
