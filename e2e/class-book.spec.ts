@@ -178,7 +178,7 @@ test("a class teacher corrects a mark in a colleague's lesson", async ({
   await insertAttendance(server, school);
   server.setTime('2027-01-12T08:20:00Z');
   const page = await signInAs(school.classTeacher);
-  await page.getByRole('button', { name: /Moje hodiny/ }).click();
+  await page.getByRole('button', { name: /: Moje$/ }).click();
   await page.getByRole('radio', { name: '7.A' }).click();
   await openCurrentLesson(page);
   await getToggle(page, 'Horáková Eva', 'Přítomen').click();

@@ -22,6 +22,11 @@
         overflow: hidden;
         background: light-dark(#f4f6fa, #0f141c);
       }
+      input:focus-visible,
+      textarea:focus-visible {
+        outline: 2px solid light-dark(#2450c5, #98b4ff);
+        outline-offset: -1px;
+      }
       #root {
         display: flex;
       }

@@ -33,6 +33,16 @@ export interface Formatters {
   formatAverage: (hundredths: number | null) => string;
 }
 
+function createDateFormat(
+  language: Language,
+  options: Intl.DateTimeFormatOptions,
+): Intl.DateTimeFormat {
+  // English names the month, because 01/12 is a different day to British and American readers.
+  const month = language === 'en' && options.month === 'numeric' ? 'short' : options.month;
+  // A date-only string parses as UTC midnight, so the device's time zone cannot shift the day.
+  return new Intl.DateTimeFormat(LOCALES[language], { ...options, month, timeZone: 'UTC' });
+}
+
 function createFormatters(language: Language): Formatters {
   const locale = LOCALES[language];
   const dateFormats: Partial<Record<DateStyle, Intl.DateTimeFormat>> = {};
@@ -40,11 +50,7 @@ function createFormatters(language: Language): Formatters {
   const averageFormat = new Intl.NumberFormat(locale, { minimumFractionDigits: 2 });
   return {
     formatDate(date, style = 'numeric') {
-      // A date-only string parses as UTC midnight, so the device's time zone cannot shift the day.
-      dateFormats[style] ??= new Intl.DateTimeFormat(locale, {
-        ...DATE_STYLES[style],
-        timeZone: 'UTC',
-      });
+      dateFormats[style] ??= createDateFormat(language, DATE_STYLES[style]);
       const text = dateFormats[style].format(new Date(date));
       return text.charAt(0).toUpperCase() + text.slice(1);
     },
@@ -68,4 +74,9 @@ function getFormatters(language: Language): Formatters {
 /** Drops the leading zero, as bell schedules do: `08:00` becomes `8:00`. */
 export function formatTime(time: ClockTime): string {
   return time.replace(/^0/, '');
+}
+
+/** Adapts a label such as "Today" to the middle of a line. A month's name keeps its capital. */
+export function lowercaseFirstLetter(text: string): string {
+  return text.charAt(0).toLowerCase() + text.slice(1);
 }

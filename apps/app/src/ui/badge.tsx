@@ -41,7 +41,12 @@ export function CountBadge({ count }: { count: number }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  badge: { borderRadius: RADIUS.pill, paddingHorizontal: 10, paddingVertical: 2 },
+  badge: {
+    maxWidth: '100%',
+    borderRadius: RADIUS.control,
+    paddingHorizontal: 10,
+    paddingVertical: 2,
+  },
   label: { fontSize: 12 },
   count: { minWidth: 20, paddingHorizontal: 5, borderRadius: RADIUS.pill, alignItems: 'center' },
 });

@@ -16,7 +16,9 @@ interface BannerProps {
 }
 
 export function Banner({ message, title, tone = 'primary', icon, action }: BannerProps): ReactNode {
-  const backgroundColor = useTheme().tones[tone].background;
+  const { colors, tones } = useTheme();
+  // The neutral tone's background is too close to the page colour.
+  const backgroundColor = tone === 'neutral' ? colors.track : tones[tone].background;
   const isAlert = tone === 'danger' || tone === 'warning';
   return (
     <Row role={isAlert ? 'alert' : 'status'} gap={12} style={[styles.banner, { backgroundColor }]}>

@@ -1,11 +1,14 @@
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
-import { Switch, View } from 'react-native';
+import { Pressable, Switch, View } from 'react-native';
 import { Icon } from './icon.tsx';
 import { Stack } from './layout.tsx';
 import { Text } from './text.tsx';
 import { CONTROL_HEIGHT, defineStyles, RADIUS, useTheme } from './theme.ts';
 import { Touchable } from './touchable.tsx';
+
+/** The same in both themes, as in the system's switches. */
+const SWITCH_THUMB_COLOR = '#FFFFFF';
 
 interface ChoiceRowProps {
   label: string;
@@ -60,10 +63,19 @@ export function SwitchRow({ label, hint, value, onChange, disabled }: ChoiceRowP
   const styles = useStyles();
   const { colors, tones } = useTheme();
   // react-native-web has a separate property for the thumb of a switch that is on.
-  const thumbColors = { thumbColor: colors.card, activeThumbColor: colors.card };
+  const thumbColors = { thumbColor: SWITCH_THUMB_COLOR, activeThumbColor: SWITCH_THUMB_COLOR };
   return (
     <View style={styles.row}>
-      <ChoiceLabel label={label} hint={hint} />
+      {/* The switch alone is smaller than a touch target. Assistive technology uses only the switch. */}
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        disabled={disabled}
+        onPress={() => onChange(!value)}
+        style={styles.switchLabel}
+      >
+        <ChoiceLabel label={label} hint={hint} />
+      </Pressable>
       <Switch
         {...thumbColors}
         aria-label={label}
@@ -84,6 +96,7 @@ const useStyles = defineStyles(({ colors, tones }) => ({
     minHeight: CONTROL_HEIGHT,
     paddingVertical: 4,
   },
+  switchLabel: { flex: 1, alignSelf: 'stretch', flexDirection: 'row', alignItems: 'center' },
   mark: {
     width: 22,
     height: 22,

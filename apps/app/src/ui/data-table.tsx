@@ -8,7 +8,7 @@ import { ListRow } from './list-row.tsx';
 import { Pager } from './pager.tsx';
 import { Text } from './text.tsx';
 import { defineStyles, TOUCH_TARGET, useIsWideLayout } from './theme.ts';
-import { Touchable } from './touchable.tsx';
+import { TouchableRow } from './touchable.tsx';
 
 const DEFAULT_PAGE_SIZE = 40;
 
@@ -87,9 +87,9 @@ function TableRow<Item>({ item, columns, onPress }: TableRowProps<Item>): ReactN
     return <View style={styles.row}>{cells}</View>;
   }
   return (
-    <Touchable onPress={onPress} style={styles.row}>
+    <TouchableRow onPress={onPress} style={styles.row}>
       {cells}
-    </Touchable>
+    </TouchableRow>
   );
 }
 

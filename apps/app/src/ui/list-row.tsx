@@ -5,7 +5,7 @@ import { Icon } from './icon.tsx';
 import { Stack } from './layout.tsx';
 import { Text } from './text.tsx';
 import { defineStyles } from './theme.ts';
-import { Touchable } from './touchable.tsx';
+import { TouchableRow } from './touchable.tsx';
 
 interface ListRowProps {
   title: string;
@@ -49,10 +49,10 @@ export function ListRow({
     return <View style={styles.row}>{content}</View>;
   }
   return (
-    <Touchable onPress={onPress} style={[styles.row, isSelected && styles.selected]}>
+    <TouchableRow onPress={onPress} style={[styles.row, isSelected && styles.selected]}>
       {content}
       <Icon icon={ChevronRight} color="muted" size={18} />
-    </Touchable>
+    </TouchableRow>
   );
 }
 

@@ -33,7 +33,7 @@ export function PickerButton({
   const placeholder = isPill ? label : t('choose');
   return (
     <Touchable
-      aria-label={text ? `${label}: ${text}` : label}
+      aria-label={isPill && !text ? label : `${label}: ${text || placeholder}`}
       onPress={onPress}
       style={[
         controlStyles.box,
@@ -46,6 +46,7 @@ export function PickerButton({
         variant={isPill ? 'strong' : 'body'}
         color={text ? 'default' : 'muted'}
         numberOfLines={1}
+        style={isPill && styles.pillText}
       >
         {text || placeholder}
       </Text>
@@ -56,8 +57,10 @@ export function PickerButton({
 
 const useStyles = defineStyles(({ colors }) => ({
   button: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: 8 },
+  pillText: { fontSize: 14 },
   pill: {
     flexShrink: 1,
+    gap: 4,
     minHeight: TOUCH_TARGET,
     borderRadius: RADIUS.pill,
     borderColor: colors.border,

@@ -45,7 +45,7 @@ export function SegmentedControl<Value extends string | number>({
   );
 }
 
-const useStyles = defineStyles(({ colors, scheme }) => ({
+const useStyles = defineStyles(({ colors }) => ({
   track: { flexDirection: 'row', backgroundColor: colors.track, borderRadius: RADIUS.control },
   segment: {
     flexGrow: 1,
@@ -57,6 +57,6 @@ const useStyles = defineStyles(({ colors, scheme }) => ({
     borderWidth: 3,
     borderColor: colors.track,
   },
-  selected: { backgroundColor: scheme === 'dark' ? colors.page : colors.card },
+  selected: { backgroundColor: colors.selectedSegment },
   label: { fontSize: 14 },
 }));

@@ -21,6 +21,9 @@ export interface Theme {
     controlBorder: string;
     /** Behind segments, progress bars and loading placeholders. */
     track: string;
+    selectedSegment: string;
+    /** An unselected button or a grid cell on a card. */
+    cell: string;
     /** Text on a surface filled with a tone's foreground. */
     onSolid: string;
     backdrop: string;
@@ -38,6 +41,8 @@ const lightTheme: Theme = {
     border: '#E2E6EE',
     controlBorder: '#848FA1',
     track: '#E7EBF2',
+    selectedSegment: '#FFFFFF',
+    cell: '#F4F6FA',
     onSolid: '#FFFFFF',
     backdrop: '#16202E80',
   },
@@ -61,6 +66,8 @@ const darkTheme: Theme = {
     border: '#2A3444',
     controlBorder: '#6B788D',
     track: '#242E3D',
+    selectedSegment: '#44526A',
+    cell: '#242E3D',
     onSolid: '#0F141C',
     backdrop: '#000000A6',
   },

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import {
   Platform,
   Pressable,
@@ -6,7 +6,7 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
-import { DISABLED_OPACITY, PRESSED_OPACITY } from './theme.ts';
+import { DISABLED_OPACITY, PRESSED_OPACITY, useTheme } from './theme.ts';
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
   onPress: () => unknown;
@@ -41,6 +41,20 @@ export function Touchable({
         pressed && { opacity: PRESSED_OPACITY },
         props.disabled && { opacity: DISABLED_OPACITY },
       ]}
+    />
+  );
+}
+
+/** A row of a list or a table, which is highlighted under a mouse pointer. */
+export function TouchableRow({ style, ...props }: TouchableProps): ReactNode {
+  const backgroundColor = useTheme().colors.cell;
+  const [isHovered, setIsHovered] = useState(false);
+  return (
+    <Touchable
+      {...props}
+      onHoverIn={() => setIsHovered(true)}
+      onHoverOut={() => setIsHovered(false)}
+      style={[isHovered && { backgroundColor }, style]}
     />
   );
 }

@@ -4,7 +4,7 @@ import { useScreenParams } from '../../shell/navigation.ts';
 import { Screen } from '../../shell/screen.tsx';
 import { useQuery } from '../../sync/use-query.ts';
 import { LoadingState } from '../../ui/loading-state.tsx';
-import { SectionStrip } from './section-strip.tsx';
+import { TabStrip } from '../../ui/tab-strip.tsx';
 import { HEADER_CONTROLS, SECTION_COMPONENTS, SECTION_IDS, type SectionId } from './sections.ts';
 import { useAdminTexts } from './texts.ts';
 import { useSchoolYearId } from './use-school-year-id.ts';
@@ -34,8 +34,9 @@ export function AdminScreen(): ReactNode {
         <Control key={name} />
       ))}
     >
-      <SectionStrip
-        sectionIds={sectionIds}
+      <TabStrip
+        label={t('sections')}
+        tabs={sectionIds.map((id) => ({ id, title: t(id) }))}
         selectedId={selectedId}
         onSelect={(id) => setParams({ section: id })}
       />

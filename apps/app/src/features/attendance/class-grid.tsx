@@ -42,7 +42,7 @@ function DayCell({
   const counters = COUNTERS.filter(({ field }) => totals?.[field]);
   const [counter] = counters;
   if (!totals || !counter) {
-    return <DateColumn date={date} style={{ backgroundColor: colors.page }} />;
+    return <DateColumn date={date} style={{ backgroundColor: colors.cell }} />;
   }
   const counts = counters.map(({ field, textKey }) => `${t(textKey)} ${totals[field]}`);
   return (

@@ -15,6 +15,7 @@ import { ListCard } from '../../ui/card.tsx';
 import { EmptyState } from '../../ui/empty-state.tsx';
 import { SelectPill } from '../../ui/select.tsx';
 import { QueueLink } from '../excuses/queue-link.tsx';
+import { SetupButton } from '../school-setup/setup-button.tsx';
 import { ClassOverview } from './class-overview.tsx';
 import { NoRecordsState } from './empty-states.tsx';
 import { MissedShareRow } from './missed-share-row.tsx';
@@ -60,7 +61,14 @@ export function StaffAttendanceScreen(): ReactNode {
 
   function renderOverview(): ReactNode {
     if (!scope) {
-      return <EmptyState icon={Users} title={t('noScopeTitle')} message={t('noScopeMessage')} />;
+      return (
+        <EmptyState
+          icon={Users}
+          title={t('noScopeTitle')}
+          message={t('noScopeMessage')}
+          action={<SetupButton />}
+        />
+      );
     }
     if (scope.isClass) {
       return <ClassOverview key={semester.id} classId={scope.value} semester={semester} />;

@@ -32,7 +32,7 @@ function getToggleColors(
 ): { backgroundColor: string; iconColor: TextColor } {
   const { tone } = STATUS_STYLES[status];
   if (!isSelected) {
-    return { backgroundColor: colors.page, iconColor: 'muted' };
+    return { backgroundColor: colors.cell, iconColor: 'muted' };
   }
   if (status === 'present') {
     return { backgroundColor: tones[tone].background, iconColor: tone };

@@ -2,7 +2,7 @@ import { defineTexts } from '../../i18n/define-texts.ts';
 
 export const useClassBookTexts = defineTexts('classBook', {
   owner: { cs: 'Zobrazit', sk: 'Zobraziť', en: 'Show' },
-  ownLessons: { cs: 'Moje hodiny', sk: 'Moje hodiny', en: 'My lessons' },
+  ownLessons: { cs: 'Moje', sk: 'Moje', en: 'Mine' },
   previousDay: { cs: 'Předchozí den', sk: 'Predchádzajúci deň', en: 'Previous day' },
   nextDay: { cs: 'Další den', sk: 'Ďalší deň', en: 'Next day' },
   chooseDay: { cs: 'Vybrat den', sk: 'Vybrať deň', en: 'Choose a day' },

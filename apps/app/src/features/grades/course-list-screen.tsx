@@ -20,6 +20,7 @@ import { ListRow } from '../../ui/list-row.tsx';
 import { SearchField } from '../../ui/text-field.tsx';
 import { EarlyWarningLink } from '../overview/early-warning/early-warning-link.tsx';
 import { useReportCardTexts } from '../report-cards/texts.ts';
+import { SetupButton } from '../school-setup/setup-button.tsx';
 import { useGradeTexts } from './texts.ts';
 
 const MIN_SEARCHABLE_COURSE_COUNT = 12;
@@ -114,6 +115,7 @@ function CourseList({
         icon={GraduationCap}
         title={t('noCoursesTitle')}
         message={t('noCoursesMessage')}
+        action={<SetupButton />}
       />
     );
   }

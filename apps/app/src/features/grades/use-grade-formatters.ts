@@ -2,7 +2,7 @@ import type { AssessmentDetails } from '@sis/contract/grades';
 import { addDays, type IsoDate } from '@sis/rules/dates';
 import { formatGradeValue, type Mark } from '@sis/rules/grades';
 import { useCommonTexts } from '../../i18n/common-texts.ts';
-import { useFormatters } from '../../i18n/format.ts';
+import { lowercaseFirstLetter, useFormatters } from '../../i18n/format.ts';
 import { joinParts } from '../../i18n/join-parts.ts';
 import { useToday } from '../../shell/school-time.ts';
 import { useGradeTexts } from './texts.ts';
@@ -48,6 +48,6 @@ export function useGradeFormatters(): GradeFormatters {
     },
     formatName: ({ title, type }) => title || t(type),
     formatDetails: ({ type, weight, date }) =>
-      joinParts(t(type), t('weightNumber', { weight }), formatDay(date).toLowerCase()),
+      joinParts(t(type), t('weightNumber', { weight }), lowercaseFirstLetter(formatDay(date))),
   };
 }

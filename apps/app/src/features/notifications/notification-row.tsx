@@ -61,6 +61,12 @@ function NotificationTile({ notification }: { notification: NotificationItem }):
   if (content.kind === 'excuseDecided' && content.decision === 'rejected') {
     return <IconTile icon={FileX} tone="danger" size={TOUCH_TARGET} />;
   }
+  if (content.kind === 'timetableChange' && content.change === 'cancelled') {
+    return <IconTile icon={TAB_ICONS.Timetable} tone="danger" size={TOUCH_TARGET} />;
+  }
+  if (content.kind === 'timetableChange' && content.change === 'room') {
+    return <IconTile icon={TAB_ICONS.Timetable} tone="accent" size={TOUCH_TARGET} />;
+  }
   return <IconTile {...TILES[content.kind]} size={TOUCH_TARGET} />;
 }
 

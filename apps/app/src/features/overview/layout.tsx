@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
-import { Card } from '../../ui/card.tsx';
 import { Row, Stack } from '../../ui/layout.tsx';
-import { Text } from '../../ui/text.tsx';
+import { StatTile } from '../../ui/stat-tile.tsx';
 import { useIsWideLayout } from '../../ui/theme.ts';
 
 const SIDE_COLUMN_MIN_WINDOW_WIDTH = 1240;
@@ -13,18 +12,9 @@ export function FigureTiles({ tiles }: { tiles: { label: string; value: string }
   return (
     <Row wrap gap={12} align="stretch">
       {tiles.map(({ label, value }) => (
-        <Card
-          key={label}
-          accessible
-          role="group"
-          aria-label={`${label}: ${value}`}
-          style={[styles.tile, { flexBasis: isWideLayout ? '20%' : '40%' }]}
-        >
-          <Text variant="caption" color="muted">
-            {label}
-          </Text>
-          <Text variant={isWideLayout ? 'title' : 'figure'}>{value}</Text>
-        </Card>
+        <Row key={label} style={[styles.tile, { flexBasis: isWideLayout ? '20%' : '40%' }]}>
+          <StatTile label={label} value={value} />
+        </Row>
       ))}
     </Row>
   );
@@ -58,6 +48,6 @@ export function SideColumnLayout({
 }
 
 const styles = StyleSheet.create({
-  tile: { flexGrow: 1, gap: 2, paddingVertical: 12 },
+  tile: { flexGrow: 1 },
   side: { width: 320 },
 });

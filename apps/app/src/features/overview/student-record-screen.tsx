@@ -8,7 +8,7 @@ import { Screen } from '../../shell/screen.tsx';
 import { useSemester } from '../../shell/semester-switcher.tsx';
 import { useQuery } from '../../sync/use-query.ts';
 import { Button, IconButton } from '../../ui/button.tsx';
-import { SegmentedControl } from '../../ui/segmented-control.tsx';
+import { TabStrip } from '../../ui/tab-strip.tsx';
 import { useIsWideLayout } from '../../ui/theme.ts';
 import { StudentAttendance } from '../attendance/student-attendance.tsx';
 import { PaperExcuseButton } from '../excuses/excuse-button.tsx';
@@ -46,11 +46,11 @@ export function StudentRecordScreen(): ReactNode {
         )
       }
     >
-      <SegmentedControl
+      <TabStrip
         label={t('student')}
-        options={TABS.map((value) => ({ value, label: t(value) }))}
-        value={selectedTab}
-        onChange={(newTab) => setParams({ tab: newTab })}
+        tabs={TABS.map((id) => ({ id, title: t(id) }))}
+        selectedId={selectedTab}
+        onSelect={(newTab) => setParams({ tab: newTab })}
       />
       {selectedTab === 'grades' && <StudentGradesView studentId={studentId} />}
       {selectedTab === 'attendance' && (

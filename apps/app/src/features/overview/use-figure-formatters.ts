@@ -1,7 +1,7 @@
 import { useFormatters } from '../../i18n/format.ts';
 import { useOverviewTexts } from './texts.ts';
 
-export const NO_VALUE = '–';
+export const NO_VALUE = '—';
 
 interface FigureFormatters {
   /** Formats a fraction as a percentage, and null as a dash. Only 1 is shown as 100%. */

@@ -43,7 +43,7 @@ export function PeopleTable({
     { title: t('name'), flex: 2, renderCell: formatRosterName },
     { title: t('role'), flex: 1.1, renderCell: ({ role }) => roleTexts(role) },
     { title: t('class'), flex: 0.9, renderCell: ({ classNames }) => classNames.join(', ') },
-    { title: t('email'), flex: 3, renderCell: ({ email }) => email ?? '' },
+    { title: t('email'), flex: 3.8, renderCell: ({ email }) => email ?? '—' },
     { title: t('account'), flex: 1.5, renderCell: (person) => <AccountBadge person={person} /> },
   ];
 

@@ -7,9 +7,12 @@ import { useFormatters } from '../../i18n/format.ts';
 import { useNavigator, useScreenParams } from '../../shell/navigation.ts';
 import { useToday } from '../../shell/school-time.ts';
 import { Screen } from '../../shell/screen.tsx';
+import { TAB_ICONS } from '../../shell/tabs.ts';
 import { QueryView } from '../../sync/query-view.tsx';
 import { useQuery } from '../../sync/use-query.ts';
 import { Button } from '../../ui/button.tsx';
+import { ListCard } from '../../ui/card.tsx';
+import { IconTile } from '../../ui/icon.tsx';
 import { Row, Stack } from '../../ui/layout.tsx';
 import { ListRow } from '../../ui/list-row.tsx';
 import { RemoveButton, RemovedBanner, StaffRoleButton } from './access-actions.tsx';
@@ -101,6 +104,15 @@ function PersonContent({ person }: { person: Person }): ReactNode {
         <Stack style={COLUMN_STYLE}>
           {person.role === 'student' && <EnrollmentCard person={person} />}
           {isStaff ? <TeachingCard person={person} /> : <RelativesCard person={person} />}
+          {person.role === 'student' && (
+            <ListCard>
+              <ListRow
+                title={t('studentRecord')}
+                leading={<IconTile icon={TAB_ICONS.Grades} />}
+                onPress={() => navigate('StudentRecord', { studentId: person.id })}
+              />
+            </ListCard>
+          )}
           {isStaff && !person.isRemoved && <StaffRoleButton person={person} />}
           {!isEnrolled && !person.isRemoved && <RemoveButton person={person} />}
         </Stack>

@@ -119,6 +119,11 @@ export const usePeopleTexts = defineTexts('people', {
     sk: 'Ďalších nájdete hľadaním.',
     en: 'Search to find others.',
   },
+  studentRecord: {
+    cs: 'Prospěch a docházka',
+    sk: 'Prospech a dochádzka',
+    en: 'Grades and attendance',
+  },
   teaching: { cs: 'Výuka', sk: 'Výučba', en: 'Teaching' },
   homeroom: { cs: 'Třídnictví', sk: 'Triednictvo', en: 'Class teacher of' },
   noTeaching: {

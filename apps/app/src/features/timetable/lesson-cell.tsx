@@ -129,13 +129,13 @@ export function LessonCell({
   );
 }
 
-const useStyles = defineStyles(({ colors, scheme, tones }) => ({
+const useStyles = defineStyles(({ colors, tones }) => ({
   cell: {
     flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADIUS.small,
-    backgroundColor: scheme === 'dark' ? colors.track : colors.page,
+    backgroundColor: colors.cell,
   },
   wideCell: { alignItems: 'stretch', paddingHorizontal: 8 },
   tentative: { borderWidth: 1, borderStyle: 'dashed', borderColor: colors.controlBorder },

@@ -12,6 +12,7 @@ import { SegmentedControl } from '../../ui/segmented-control.tsx';
 import { SelectPill } from '../../ui/select.tsx';
 import { useIsWideLayout } from '../../ui/theme.ts';
 import { TeacherAgendaCard } from '../agenda/teacher/teacher-card.tsx';
+import { SetupButton } from '../school-setup/setup-button.tsx';
 import type { Slot } from './day-row.tsx';
 import { AddLessonSheet } from './editor/add-lesson-sheet.tsx';
 import { useTimetableTexts } from './texts.ts';
@@ -73,6 +74,7 @@ export function StaffTimetable(): ReactNode {
               icon={CalendarDays}
               title={t('nothingToChoose')}
               message={t('nothingToChooseMessage')}
+              action={<SetupButton />}
             />
           )}
         </QueryView>

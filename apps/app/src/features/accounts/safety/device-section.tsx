@@ -2,6 +2,7 @@ import { type AccountOverview, signOutDevices } from '@sis/contract/accounts-saf
 import LogOut from 'lucide-react-native/icons/log-out';
 import MonitorSmartphone from 'lucide-react-native/icons/monitor-smartphone';
 import type { ReactNode } from 'react';
+import { lowercaseFirstLetter } from '../../../i18n/format.ts';
 import { useTimeLabels } from '../../../shell/use-time-labels.ts';
 import { useMutation } from '../../../sync/use-mutation.ts';
 import { Button, IconButton } from '../../../ui/button.tsx';
@@ -54,10 +55,10 @@ export function DeviceSection({ account }: { account: AccountOverview }): ReactN
             <Text variant="caption" color={isCurrent ? 'success' : 'muted'}>
               {isCurrent
                 ? t('thisDevice')
-                : t('lastUsed', { time: formatInstant(lastUsedAt).toLowerCase() })}
+                : t('lastUsed', { time: lowercaseFirstLetter(formatInstant(lastUsedAt)) })}
             </Text>
             <Text variant="caption" color="muted">
-              {t('signedIn', { time: formatInstant(signedInAt).toLowerCase() })}
+              {t('signedIn', { time: lowercaseFirstLetter(formatInstant(signedInAt)) })}
             </Text>
           </ListRow>
         ))}

@@ -42,7 +42,7 @@ const useStyles = defineStyles(({ colors, tones }) => ({
     borderRadius: RADIUS.control,
     alignItems: 'center',
     justifyContent: 'center',
-    backgroundColor: colors.page,
+    backgroundColor: colors.cell,
   },
   selected: { backgroundColor: tones.primary.foreground },
 }));

@@ -1,7 +1,8 @@
 import { type ComponentRef, type ReactNode, useRef, useState } from 'react';
-import { RefreshControl, ScrollView, useWindowDimensions, View } from 'react-native';
+import { Animated, RefreshControl, ScrollView, useWindowDimensions, View } from 'react-native';
 import { usePullToRefresh } from '../../../shell/screen.tsx';
 import { Card } from '../../../ui/card.tsx';
+import { ScrollPosition } from '../../../ui/scroll-position.tsx';
 import { defineStyles, useIsWideLayout } from '../../../ui/theme.ts';
 
 const SIZES = {
@@ -55,6 +56,7 @@ export function FrozenTable<RowItem extends { id: string }, ColumnItem extends {
   const headerScroll = useRef<ComponentRef<typeof ScrollView>>(null);
   const bodyScroll = useRef<ComponentRef<typeof ScrollView>>(null);
   const [viewportWidth, setViewportWidth] = useState(0);
+  const [scrollOffset] = useState(() => new Animated.Value(0));
 
   const leadingStyle = [styles.leading, { width: sizes.leadingWidth }];
   const trailingStyle = [styles.trailing, { width: sizes.trailingWidth * fontScale }];
@@ -90,6 +92,13 @@ export function FrozenTable<RowItem extends { id: string }, ColumnItem extends {
           {renderColumns(renderHeader)}
         </ScrollView>
         <View style={[trailingStyle, styles.corner]}>{trailingHeader}</View>
+        <View style={[styles.scrollPosition, { left: sizes.leadingWidth }]}>
+          <ScrollPosition
+            offset={scrollOffset}
+            viewportWidth={viewportWidth}
+            contentWidth={columns.length * columnWidth}
+          />
+        </View>
       </View>
       <ScrollView
         keyboardShouldPersistTaps="handled"
@@ -109,9 +118,10 @@ export function FrozenTable<RowItem extends { id: string }, ColumnItem extends {
           contentContainerStyle={styles.fill}
           keyboardShouldPersistTaps="handled"
           scrollEventThrottle={16}
-          onScroll={({ nativeEvent }) =>
-            headerScroll.current?.scrollTo({ x: nativeEvent.contentOffset.x, animated: false })
-          }
+          onScroll={({ nativeEvent }) => {
+            headerScroll.current?.scrollTo({ x: nativeEvent.contentOffset.x, animated: false });
+            scrollOffset.setValue(nativeEvent.contentOffset.x);
+          }}
           onContentSizeChange={() => {
             if (initialScroll === 'end') {
               bodyScroll.current?.scrollToEnd({ animated: false });
@@ -136,5 +146,6 @@ const useStyles = defineStyles(({ colors }) => ({
   cell: { borderRightWidth: 1, borderColor: colors.border },
   leading: { borderRightWidth: 1, borderColor: colors.border },
   trailing: { borderLeftWidth: 1, borderColor: colors.border },
+  scrollPosition: { position: 'absolute', bottom: 0 },
   corner: { justifyContent: 'flex-end', paddingBottom: 8 },
 }));

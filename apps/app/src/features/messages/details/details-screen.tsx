@@ -5,13 +5,30 @@ import { Screen } from '../../../shell/screen.tsx';
 import { QueryView } from '../../../sync/query-view.tsx';
 import { useMutation } from '../../../sync/use-mutation.ts';
 import { useQuery } from '../../../sync/use-query.ts';
-import { Card } from '../../../ui/card.tsx';
+import { Card, ListCard } from '../../../ui/card.tsx';
 import { SwitchRow } from '../../../ui/choice-row.tsx';
+import { ListRow } from '../../../ui/list-row.tsx';
 import { showErrorToast } from '../../../ui/toast.tsx';
+import { ConversationAvatar } from '../conversation-avatar.tsx';
 import { useMessageTexts } from '../texts.ts';
+import { useConversationSubtitle } from '../use-conversation-subtitle.ts';
 import { GroupActions } from './group-actions.tsx';
 import { ParticipantList } from './participant-list.tsx';
 import { RecipientList } from './recipient-list.tsx';
+
+function SummaryCard({ conversation }: { conversation: Conversation }): ReactNode {
+  const { kind, title } = conversation;
+  const subtitle = useConversationSubtitle(conversation);
+  return (
+    <ListCard>
+      <ListRow
+        title={title}
+        subtitle={subtitle}
+        leading={<ConversationAvatar kind={kind} title={title} />}
+      />
+    </ListCard>
+  );
+}
 
 function MuteCard({ conversation: { id, isMuted } }: { conversation: Conversation }): ReactNode {
   const t = useMessageTexts();
@@ -45,6 +62,7 @@ export function DetailsScreen(): ReactNode {
             <RecipientList conversation={conversation} />
           ) : (
             <>
+              <SummaryCard conversation={conversation} />
               <MuteCard conversation={conversation} />
               {conversation.kind === 'group' && <GroupActions conversation={conversation} />}
               {conversation.kind !== 'announcement' && (

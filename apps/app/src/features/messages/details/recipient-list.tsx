@@ -62,6 +62,8 @@ export function RecipientList({ conversation }: { conversation: Conversation }):
         {({ recipients }) => (
           <Panel>
             <FlashList
+              // The rows hold no control that a keyboard could scroll to.
+              tabIndex={0}
               data={recipients
                 .filter(FILTERS[filter])
                 .filter((person) => matchesContact(person, search))}

@@ -1,10 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
-import { type Conversation, getConversation } from '@sis/contract/messages';
+import { getConversation } from '@sis/contract/messages';
 import Info from 'lucide-react-native/icons/info';
 import { type ReactNode, useEffect } from 'react';
 import { View } from 'react-native';
 import { useNavigator, useScreenParams } from '../../../shell/navigation.ts';
-import { useProfile } from '../../../shell/profile-context.ts';
 import { Screen } from '../../../shell/screen.tsx';
 import { QueryView } from '../../../sync/query-view.tsx';
 import { useQuery } from '../../../sync/use-query.ts';
@@ -13,23 +12,9 @@ import { Row, Stack } from '../../../ui/layout.tsx';
 import { Text } from '../../../ui/text.tsx';
 import { defineStyles, useIsWideLayout } from '../../../ui/theme.ts';
 import { ConversationAvatar } from '../conversation-avatar.tsx';
-import { useDescribePerson } from '../people.ts';
 import { useMessageTexts } from '../texts.ts';
+import { useConversationSubtitle } from '../use-conversation-subtitle.ts';
 import { ThreadView } from './thread-view.tsx';
-
-function useSubtitle(conversation: Conversation | undefined): string | undefined {
-  const t = useMessageTexts();
-  const { user } = useProfile();
-  const describePerson = useDescribePerson();
-  if (conversation?.announcement) {
-    return `${t('announcement')} · ${conversation.announcement.classNames.join(', ') || t('wholeSchool')}`;
-  }
-  if (conversation?.kind === 'group') {
-    return t('participantCount', { count: conversation.participants.length });
-  }
-  const otherPerson = conversation?.participants.find(({ id }) => id !== user.id);
-  return otherPerson && describePerson(otherPerson);
-}
 
 function DetailsButton({ conversationId }: { conversationId: string }): ReactNode {
   const t = useMessageTexts();
@@ -47,7 +32,7 @@ function DetailsButton({ conversationId }: { conversationId: string }): ReactNod
 export function ConversationPane({ conversationId }: { conversationId: string }): ReactNode {
   const styles = useStyles();
   const query = useQuery(getConversation, { conversationId });
-  const subtitle = useSubtitle(query.data);
+  const subtitle = useConversationSubtitle(query.data);
   return (
     <QueryView query={query}>
       {(conversation) => (
@@ -80,7 +65,7 @@ export function ConversationScreen(): ReactNode {
   const isFocused = useIsFocused();
   const [{ conversationId }] = useScreenParams<'Conversation'>();
   const query = useQuery(getConversation, { conversationId });
-  const subtitle = useSubtitle(query.data);
+  const subtitle = useConversationSubtitle(query.data);
 
   useEffect(() => {
     if (isWideLayout && isFocused) {

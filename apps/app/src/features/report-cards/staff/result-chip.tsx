@@ -95,7 +95,7 @@ const useStyles = defineStyles(({ colors, tones }) => ({
     borderRadius: RADIUS.control,
     alignItems: 'center',
     justifyContent: 'center',
-    backgroundColor: colors.page,
+    backgroundColor: colors.cell,
   },
   selected: { backgroundColor: tones.primary.foreground },
   proposed: { borderWidth: 1.5, borderStyle: 'dashed', borderColor: colors.controlBorder },

@@ -1,26 +1,30 @@
 import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { ScrollView, type ScrollViewInstance, View } from 'react-native';
-import { Text } from '../../ui/text.tsx';
-import { defineStyles, TOUCH_TARGET } from '../../ui/theme.ts';
-import { Touchable } from '../../ui/touchable.tsx';
-import type { SectionId } from './sections.ts';
-import { useAdminTexts } from './texts.ts';
+import { Text } from './text.tsx';
+import { defineStyles, TOUCH_TARGET } from './theme.ts';
+import { Touchable } from './touchable.tsx';
 
 /** Keeps part of the previous tab visible, which shows that the strip scrolls. */
 const SCROLL_MARGIN = 96;
 
-interface SectionStripProps {
-  sectionIds: readonly SectionId[];
-  selectedId: SectionId | undefined;
-  onSelect: (sectionId: SectionId) => void;
+interface TabStripProps<Id> {
+  label: string;
+  tabs: readonly { id: Id; title: string }[];
+  selectedId: Id | undefined;
+  onSelect: (id: Id) => void;
 }
 
-export function SectionStrip({ sectionIds, selectedId, onSelect }: SectionStripProps): ReactNode {
+/** Switches between the sections of one screen. A `SegmentedControl` filters within a section. */
+export function TabStrip<Id extends string>({
+  label,
+  tabs,
+  selectedId,
+  onSelect,
+}: TabStripProps<Id>): ReactNode {
   const styles = useStyles();
-  const t = useAdminTexts();
   const scrollView = useRef<ScrollViewInstance>(null);
-  const [offsets, setOffsets] = useState<Partial<Record<SectionId, number>>>({});
-  const selectedOffset = (selectedId && offsets[selectedId]) ?? 0;
+  const [offsets, setOffsets] = useState<Partial<Record<Id, number>>>({});
+  const selectedOffset = (selectedId ? offsets[selectedId] : undefined) ?? 0;
 
   useEffect(() => {
     scrollView.current?.scrollTo({ x: Math.max(selectedOffset - SCROLL_MARGIN, 0) });
@@ -29,8 +33,8 @@ export function SectionStrip({ sectionIds, selectedId, onSelect }: SectionStripP
   return (
     <View style={styles.strip}>
       <ScrollView ref={scrollView} horizontal showsHorizontalScrollIndicator={false}>
-        <View role="tablist" aria-label={t('sections')} style={styles.tabs}>
-          {sectionIds.map((id) => (
+        <View role="tablist" aria-label={label} style={styles.tabs}>
+          {tabs.map(({ id, title }) => (
             <Touchable
               key={id}
               role="tab"
@@ -45,7 +49,7 @@ export function SectionStrip({ sectionIds, selectedId, onSelect }: SectionStripP
                 variant={id === selectedId ? 'strong' : 'body'}
                 color={id === selectedId ? 'primary' : 'muted'}
               >
-                {t(id)}
+                {title}
               </Text>
             </Touchable>
           ))}
