@@ -1,4 +1,4 @@
-import { getLessonId } from '@sis/contract/class-book';
+import { getLessonId } from '@sis/contract/lessons';
 import { cancelLesson, getLessonKey, insertExcusedRange } from '@sis/server/test/test-class-book';
 import { insertAttendance } from '@sis/server/test/test-records';
 import { expect, openTab, test } from './fixtures.ts';

@@ -1,6 +1,7 @@
 import { defineErrors } from './errors.ts';
 import {
   boolean,
+  countField,
   createEnumField,
   createListField,
   createTextField,
@@ -44,7 +45,6 @@ export type WorkFilter = (typeof WORK_FILTERS)[number];
 
 export const DUE_FILTERS = ['upcoming', 'past'] as const;
 
-const countField = number().required();
 const assignmentKey = object({ assignmentId: idField });
 /** `studentId` defaults to the caller. A parent names a child who has no account. */
 const workKey = assignmentKey.shape({ studentId: idField.optional() });

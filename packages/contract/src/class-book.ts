@@ -12,7 +12,7 @@ import {
   object,
   stringField,
 } from './fields.ts';
-import { resolvedLessonSchema } from './lessons.ts';
+import { lessonKeySchema, resolvedLessonSchema } from './lessons.ts';
 import { defineRoute, type Input, type Output, STAFF_ROLES } from './route.ts';
 
 const CLASS_BOOK_ERRORS = {
@@ -40,13 +40,6 @@ export type Mark = InferType<typeof markSchema>;
 
 export function isSameMark(left: Mark | null, right: Mark | null): boolean {
   return left?.status === right?.status && left?.lateMinutes === right?.lateMinutes;
-}
-
-const lessonKeySchema = object({ entryId: idField, date: dateField });
-export type LessonKey = InferType<typeof lessonKeySchema>;
-
-export function getLessonId({ entryId, date }: LessonKey): string {
-  return `${entryId}/${date}`;
 }
 
 /** Whose class book is listed. With neither field it is the actor's own. */

@@ -11,7 +11,7 @@ import {
   object,
   stringField,
 } from './fields.ts';
-import { resolvedLessonSchema } from './lessons.ts';
+import { periodNumberField, resolvedLessonSchema } from './lessons.ts';
 import { defineRoute, type Output } from './route.ts';
 
 const COVER_ERRORS = {
@@ -25,8 +25,6 @@ export type CoverErrorCode = keyof typeof COVER_ERRORS;
 export const createCoverError = defineErrors(COVER_ERRORS);
 
 const MAX_DECISION_COUNT = 500;
-
-const periodNumberField = number().defined().nullable().integer().min(0).max(99);
 
 /** Exactly one of `teacherId` and `classId` is set. */
 const absenceInputSchema = object({

@@ -14,13 +14,12 @@ import {
   stringField,
 } from './fields.ts';
 import { storedFileSchema } from './files.ts';
-import { periodSchema } from './lessons.ts';
+import { periodNumberField, periodSchema } from './lessons.ts';
 import { defineRoute, FAMILY_ROLES, ROLES, STAFF_ROLES } from './route.ts';
 
 const MAX_EXCUSE_DAYS = 31;
 export const MAX_REASON_LENGTH = 500;
 const MAX_STUDENT_COUNT = 50;
-const MAX_PERIOD_NUMBER = 99;
 
 const EXCUSE_ERRORS = {
   excuse_overlap: 409,
@@ -33,7 +32,6 @@ export const createExcuseError = defineErrors(EXCUSE_ERRORS);
 export const EXCUSE_QUEUE_VIEWS = ['pending', 'decided'] as const;
 
 const reasonField = createTextField(MAX_REASON_LENGTH).required();
-const periodNumberField = number().integer().min(0).max(MAX_PERIOD_NUMBER).defined().nullable();
 
 /** Counts both ends. An invalid date counts as one day, so that only its own error is reported. */
 function countRangeDays(fromDate: string, toDate: string): number {

@@ -73,6 +73,8 @@ export const emailField = string().required().trim().lowercase().max(254).email(
 /** Unbounded text, for responses. Input uses `createTextField`. */
 export const stringField = string().defined();
 
+export const countField = number().required();
+
 /** Trimmed text that may be empty; add `.required()` to refuse empty text. */
 export function createTextField(maxLength: number): StringSchema<string> {
   return string().defined().trim().max(maxLength);

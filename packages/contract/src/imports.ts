@@ -1,4 +1,5 @@
 import {
+  countField,
   createEnumField,
   createListField,
   createTextField,
@@ -62,7 +63,6 @@ const IMPORT_ROUTE = {
   topics: ['people', 'school', 'timetable'],
 } as const;
 
-const countField = number().required();
 const nameListField = createListField(stringField);
 /** A name exactly as a preview gave it, so it is not trimmed. */
 const sourceNameField = string().defined().max(1000);

@@ -10,6 +10,23 @@ import {
   timeField,
 } from './fields.ts';
 
+const MAX_PERIOD_NUMBER = 99;
+
+export const lessonKeySchema = object({ entryId: idField, date: dateField });
+export type LessonKey = InferType<typeof lessonKeySchema>;
+
+export function getLessonId({ entryId, date }: LessonKey): string {
+  return `${entryId}/${date}`;
+}
+
+/** The first or last period of an absence. Null stands for the start or end of the day. */
+export const periodNumberField = number()
+  .integer()
+  .min(0)
+  .max(MAX_PERIOD_NUMBER)
+  .defined()
+  .nullable();
+
 export const periodSchema = object({
   id: idField,
   number: number().required(),

@@ -1,6 +1,7 @@
 import { EARLY_WARNING_KINDS } from '@sis/rules/early-warning';
 import {
   boolean,
+  countField,
   createEnumField,
   createListField,
   dateField,
@@ -26,7 +27,6 @@ const ADMIN_READ = { method: 'GET', access: ['admin'], topics: TOPICS } as const
 /** A teacher gets only the students of the classes that they lead. */
 const STAFF_READ = { method: 'GET', access: STAFF_ROLES, topics: TOPICS } as const;
 
-const countField = number().required();
 const nullableNumberField = number().defined().nullable();
 const personFields = { id: idField, givenName: stringField, familyName: stringField };
 /** How many grades 1 to 5 were given. A minus mark counts as its whole grade. */

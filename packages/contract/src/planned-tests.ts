@@ -1,19 +1,19 @@
 import { defineErrors } from './errors.ts';
 import {
   boolean,
+  countField,
   createListField,
   createTextField,
   dateField,
   idField,
   type InferType,
-  number,
   object,
   stringField,
 } from './fields.ts';
 import { assessmentDetailsSchema, MAX_TITLE_LENGTH } from './grades.ts';
-import { periodSchema } from './lessons.ts';
+import { type LessonKey, lessonKeySchema, periodSchema } from './lessons.ts';
 import { defineRoute, type Output, ROLES, STAFF_ROLES } from './route.ts';
-import { getTimetableWeek, type LessonKey } from './timetable.ts';
+import { getTimetableWeek } from './timetable.ts';
 
 const MAX_DESCRIPTION_LENGTH = 1000;
 
@@ -27,8 +27,6 @@ export type PlannedTestErrorCode = keyof typeof PLANNED_TEST_ERRORS;
 export const createPlannedTestError = defineErrors(PLANNED_TEST_ERRORS);
 
 const testKey = object({ testId: idField });
-const lessonKey = object({ entryId: idField, date: dateField });
-const countField = number().required();
 
 const detailsSchema = assessmentDetailsSchema.pick(['type', 'weight']).shape({
   title: createTextField(MAX_TITLE_LENGTH).required(),
@@ -70,7 +68,7 @@ export const listLessonTests = defineRoute({
   summary: "A lesson's planned test, and its course's tests of that date that have no lesson",
   path: '/timetable/lessons/:entryId/:date/tests',
   access: ROLES,
-  input: lessonKey,
+  input: lessonKeySchema,
   output: object({ tests: createListField(plannedTestSchema), canAnnounce: boolean().required() }),
 });
 
@@ -93,7 +91,7 @@ export const listTestLessons = defineRoute({
   output: object({
     subjectName: stringField,
     audienceName: stringField,
-    lessons: createListField(lessonKey.shape({ periodLabel: stringField })),
+    lessons: createListField(lessonKeySchema.shape({ periodLabel: stringField })),
   }),
 });
 export type TestLessons = Output<typeof listTestLessons>;
@@ -119,7 +117,7 @@ export const announceTest = defineRoute({
   method: 'POST',
   path: '/planned-tests',
   isCommand: true,
-  input: detailsSchema.concat(lessonKey),
+  input: detailsSchema.concat(lessonKeySchema),
   output: testKey,
 });
 

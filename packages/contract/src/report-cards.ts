@@ -1,5 +1,6 @@
 import {
   boolean,
+  countField,
   createListField,
   createTextField,
   dateField,
@@ -18,7 +19,6 @@ import {
 } from './report-cards-schemas.ts';
 import { defineRoute, type Output, ROLES, STAFF_ROLES } from './route.ts';
 
-const countField = number().required();
 const hoursField = number().required().integer().min(0).max(2000);
 const courseSemesterSchema = object({ semesterId: idField, courseId: idField });
 const studentSemesterSchema = object({ semesterId: idField, studentId: idField });

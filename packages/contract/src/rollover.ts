@@ -1,6 +1,7 @@
 import { defineErrors } from './errors.ts';
 import {
   boolean,
+  countField,
   createListField,
   createTextField,
   dateField,
@@ -10,7 +11,6 @@ import {
   stringField,
 } from './fields.ts';
 import { defineRoute, type Output } from './route.ts';
-import { countField } from './school-setup.ts';
 import { classSchema } from './school-structure.ts';
 
 const ROLLOVER_ERRORS = {

@@ -3,6 +3,7 @@ import { SCHOOL_TYPES } from '@sis/rules/school-calendar';
 import { defineErrors } from './errors.ts';
 import {
   boolean,
+  countField,
   createEnumField,
   createListField,
   createTextField,
@@ -39,8 +40,6 @@ const SETUP_ERRORS = {
 } as const;
 export type SetupErrorCode = keyof typeof SETUP_ERRORS;
 export const createSetupError = defineErrors(SETUP_ERRORS);
-
-export const countField = number().required();
 
 const schoolSchema = object({
   name: createTextField(200).required(),

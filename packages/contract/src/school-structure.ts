@@ -1,5 +1,6 @@
 import {
   boolean,
+  countField,
   createEnumField,
   createListField,
   createTextField,
@@ -11,7 +12,6 @@ import {
   stringField,
 } from './fields.ts';
 import { defineRoute, type Output } from './route.ts';
-import { countField } from './school-setup.ts';
 
 /** Names and rosters appear in the timetable and the register, so a write refreshes those too. */
 const STRUCTURE_WRITE = {

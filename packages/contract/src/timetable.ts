@@ -12,7 +12,7 @@ import {
   object,
   stringField,
 } from './fields.ts';
-import { periodSchema, resolvedLessonSchema } from './lessons.ts';
+import { lessonKeySchema, periodSchema, resolvedLessonSchema } from './lessons.ts';
 import { defineRoute, type Input, type Output, ROLES } from './route.ts';
 
 const TIMETABLE_ERRORS = {
@@ -30,9 +30,6 @@ export type TimetableView = (typeof TIMETABLE_VIEWS)[number];
 
 const noteField = createTextField(200);
 const idListField = createListField(idField).max(10);
-
-const lessonKeySchema = object({ entryId: idField, date: dateField });
-export type LessonKey = InferType<typeof lessonKeySchema>;
 
 const weeklyRuleSchema = object({
   weekday: number().required().integer().min(1).max(5),

@@ -1,6 +1,6 @@
 import { createReadStream } from 'node:fs';
 import { buffer } from 'node:stream/consumers';
-import { MAX_FILE_BYTES } from '../features/imports/limits.ts';
+import { MAX_FILE_BYTES } from '@sis/contract/files';
 import { OperatorError } from '../operator-error.ts';
 
 /** Reads at most one byte more than `MAX_FILE_BYTES`, which is enough for a reader to refuse it. */

@@ -1,5 +1,5 @@
 import { type CatchUpList, getCatchUpList, type MissedCourse } from '@sis/contract/agenda';
-import { getLessonId } from '@sis/contract/class-book';
+import { getLessonId } from '@sis/contract/lessons';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import PencilLine from 'lucide-react-native/icons/pencil-line';

@@ -1,4 +1,5 @@
-import type { ClassBookOwner, LessonKey } from '@sis/contract/class-book';
+import type { ClassBookOwner } from '@sis/contract/class-book';
+import type { LessonKey } from '@sis/contract/lessons';
 import { STAFF_ROLES } from '@sis/contract/route';
 import { lazy } from 'react';
 import type { AppFeature } from '../../shell/feature.ts';

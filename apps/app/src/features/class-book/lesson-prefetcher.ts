@@ -1,9 +1,5 @@
-import {
-  type ClassBookWeek,
-  getClassBookLesson,
-  getClassBookWeek,
-  getLessonId,
-} from '@sis/contract/class-book';
+import { type ClassBookWeek, getClassBookLesson, getClassBookWeek } from '@sis/contract/class-book';
+import { getLessonId } from '@sis/contract/lessons';
 import { isStaffRole } from '@sis/contract/route';
 import { getWeekStart } from '@sis/rules/dates';
 import { useEffect, useRef } from 'react';

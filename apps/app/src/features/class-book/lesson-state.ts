@@ -1,14 +1,12 @@
 import {
   type ClassBookLesson,
   type ClassBookStudent,
-  getLessonId,
   isSameMark,
-  type LessonKey,
   type LessonSave,
   type Mark,
   type RecordedStatus,
 } from '@sis/contract/class-book';
-import type { ResolvedLesson } from '@sis/contract/lessons';
+import { getLessonId, type LessonKey, type ResolvedLesson } from '@sis/contract/lessons';
 
 /** What the teacher has changed and not yet saved. */
 export type LessonDraft = Pick<LessonSave, 'topic' | 'number' | 'marks'>;

@@ -1,4 +1,5 @@
-import { getLessonId, type LessonKey, saveClassBookLesson } from '@sis/contract/class-book';
+import { saveClassBookLesson } from '@sis/contract/class-book';
+import { getLessonId, type LessonKey } from '@sis/contract/lessons';
 import { getRouteKey } from '@sis/contract/route';
 import { useStoreSelector } from '../../sync/profile-sync.ts';
 

@@ -1,5 +1,5 @@
 import type { CoverDay, CoverDecision, CoverLesson } from '@sis/contract/cover';
-import type { LessonKey } from '@sis/contract/timetable';
+import type { LessonKey } from '@sis/contract/lessons';
 import { affectsLesson, findCoverIssue, needsDecision, rankSubstitutes } from '@sis/rules/cover';
 import type { IsoDate } from '@sis/rules/dates';
 

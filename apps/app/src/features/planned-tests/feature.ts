@@ -1,5 +1,5 @@
+import type { LessonKey } from '@sis/contract/lessons';
 import { ROLES, STAFF_ROLES } from '@sis/contract/route';
-import type { LessonKey } from '@sis/contract/timetable';
 import { lazy } from 'react';
 import type { AppFeature } from '../../shell/feature.ts';
 import { TestScreen } from './test-screen.tsx';

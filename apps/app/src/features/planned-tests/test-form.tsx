@@ -1,4 +1,4 @@
-import { getLessonId } from '@sis/contract/class-book';
+import { getLessonId } from '@sis/contract/lessons';
 import { announceTest, type TestLessons } from '@sis/contract/planned-tests';
 import type { Input } from '@sis/contract/route';
 import { ASSESSMENT_TYPES, MAX_WEIGHT } from '@sis/rules/grades';

@@ -1,4 +1,4 @@
-import type { ResolvedLesson } from '@sis/contract/lessons';
+import { getLessonId, type ResolvedLesson } from '@sis/contract/lessons';
 import type { TimetableView } from '@sis/contract/timetable';
 import type { ReactNode } from 'react';
 import { joinParts } from '../../i18n/join-parts.ts';
@@ -59,7 +59,7 @@ export function ChangeList({
     <Section title={t('changes')}>
       <ListCard>
         {changedLessons.map((lesson) => (
-          <ChangeRow key={`${lesson.entryId}/${lesson.date}`} lesson={lesson} view={view} />
+          <ChangeRow key={getLessonId(lesson)} lesson={lesson} view={view} />
         ))}
       </ListCard>
     </Section>

@@ -1,5 +1,5 @@
+import type { LessonKey } from '@sis/contract/lessons';
 import { ROLES } from '@sis/contract/route';
-import type { LessonKey } from '@sis/contract/timetable';
 import type { AppFeature } from '../../shell/feature.ts';
 import { LessonDetailScreen } from './lesson-detail-screen.tsx';
 import { TimetableScreen } from './timetable-screen.tsx';

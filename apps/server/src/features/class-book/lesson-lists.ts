@@ -1,11 +1,10 @@
 import {
   type ClassBookOwner,
   getClassBookWeek,
-  getLessonId,
   listUnrecordedLessons,
 } from '@sis/contract/class-book';
 import { createError } from '@sis/contract/errors';
-import type { ResolvedLesson } from '@sis/contract/lessons';
+import { getLessonId, type ResolvedLesson } from '@sis/contract/lessons';
 import { getCountryRules } from '@sis/rules/country-rules';
 import { addDays, getWeekStart, type IsoDate } from '@sis/rules/dates';
 import { getLocalTime } from '@sis/rules/local-time';

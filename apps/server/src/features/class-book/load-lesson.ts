@@ -1,6 +1,5 @@
-import type { LessonKey } from '@sis/contract/class-book';
 import { createError } from '@sis/contract/errors';
-import type { ResolvedLesson } from '@sis/contract/lessons';
+import type { LessonKey, ResolvedLesson } from '@sis/contract/lessons';
 import type { Actor } from '../../access/actor.ts';
 import { isAnyOf } from '../../db/expressions.ts';
 import type { ActorContext } from '../../http/handler.ts';

@@ -1,4 +1,4 @@
-import type { LessonKey } from '@sis/contract/class-book';
+import type { LessonKey } from '@sis/contract/lessons';
 import type { Database } from '../../db/tables.ts';
 import { resolveLessons } from '../timetable/resolve-lessons.ts';
 

@@ -1,4 +1,5 @@
-import { getClassBookLesson, type LessonKey } from '@sis/contract/class-book';
+import { getClassBookLesson } from '@sis/contract/class-book';
+import type { LessonKey } from '@sis/contract/lessons';
 import { sortByName } from '@sis/rules/names';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import { prepareQuery } from '../../access/prepare-query.ts';

@@ -1,7 +1,7 @@
-import type { LessonKey, LessonSave, Mark } from '@sis/contract/class-book';
+import type { LessonSave, Mark } from '@sis/contract/class-book';
 import type { Conflict } from '@sis/contract/commands';
 import { createError } from '@sis/contract/errors';
-import type { ResolvedLesson } from '@sis/contract/lessons';
+import type { LessonKey, ResolvedLesson } from '@sis/contract/lessons';
 import { resolveEdit } from '@sis/rules/edits';
 import { sql } from 'kysely';
 import { insertRows } from '../../db/expressions.ts';

@@ -1,5 +1,6 @@
 import { type CoverLesson, createAbsence, createCoverError, endAbsence } from '@sis/contract/cover';
 import { createError } from '@sis/contract/errors';
+import { getLessonId } from '@sis/contract/lessons';
 import { type Absence, affectsLesson, findCoverIssue, includesSlot } from '@sis/rules/cover';
 import { addDays } from '@sis/rules/dates';
 import { lockSchool } from '../../db/lock-school.ts';
@@ -9,7 +10,7 @@ import { publishRefetchHint } from '../../live/refetch-hints.ts';
 import { assertCanTeach } from '../timetable/guards.ts';
 import { announceCover, type CoverChange } from './announce-cover.ts';
 import { applyDecision } from './apply-decision.ts';
-import { formatLessonKey, listAbsences, loadSchedule } from './schedule.ts';
+import { listAbsences, loadSchedule } from './schedule.ts';
 
 function includesStartOf(absence: Absence, other: Absence): boolean {
   return includesSlot(absence, { date: other.fromDate, period: { number: other.fromPeriod ?? 0 } });
@@ -63,7 +64,7 @@ async function listRestorableLessons(
     .where((eb) => eb.between('date', fromDate, toDate))
     .orderBy('date')
     .execute();
-  const coveredKeys = new Set(coverChanges.map(formatLessonKey));
+  const coveredKeys = new Set(coverChanges.map(getLessonId));
   const schedule = await loadSchedule(db, fromDate, coverChanges.at(-1)?.date);
   return schedule.lessons.filter((lesson) => {
     const regularLesson = {
@@ -73,7 +74,7 @@ async function listRestorableLessons(
       hasSubstitute: false,
     };
     return (
-      coveredKeys.has(formatLessonKey(lesson)) &&
+      coveredKeys.has(getLessonId(lesson)) &&
       !lesson.isRecorded &&
       affectsLesson(removedAbsence, regularLesson) &&
       findCoverIssue(schedule, regularLesson) === null

@@ -1,7 +1,6 @@
 import type { CoverAbsence, CoverDecision, CoverLesson } from '@sis/contract/cover';
 import { createError } from '@sis/contract/errors';
-import type { ResolvedLesson } from '@sis/contract/lessons';
-import type { LessonKey } from '@sis/contract/timetable';
+import type { LessonKey, ResolvedLesson } from '@sis/contract/lessons';
 import { affectsLesson } from '@sis/rules/cover';
 import { isAnyOf } from '../../db/expressions.ts';
 import type { Database } from '../../db/tables.ts';

@@ -5,7 +5,7 @@ import {
   publishCover,
 } from '@sis/contract/cover';
 import { createError } from '@sis/contract/errors';
-import type { LessonKey } from '@sis/contract/timetable';
+import { getLessonId, type LessonKey } from '@sis/contract/lessons';
 import { findClashes } from '@sis/rules/clashes';
 import { areAllClassesAbsent, isTeacherAbsent, listConcurrentLessons } from '@sis/rules/cover';
 import { getWeekday } from '@sis/rules/dates';
@@ -16,7 +16,7 @@ import { defineHandler } from '../../http/handler.ts';
 import { findBookings } from '../timetable/bookings.ts';
 import { announceCover } from './announce-cover.ts';
 import { type AppliedDecision, applyDecision } from './apply-decision.ts';
-import { formatLessonKey, loadSchedule, type Schedule } from './schedule.ts';
+import { loadSchedule, type Schedule } from './schedule.ts';
 
 /** Loads only the dates of `keys`, which can lie months apart. */
 async function loadScheduleOfLessons(db: Database, keys: LessonKey[]): Promise<Schedule> {
@@ -104,7 +104,7 @@ async function markAsCover(db: Database, keys: LessonKey[]): Promise<void> {
 
 export const publishCoverHandler = defineHandler(publishCover, async ({ decisions }, context) => {
   const { db } = context;
-  if (new Set(decisions.map(formatLessonKey)).size < decisions.length) {
+  if (new Set(decisions.map(getLessonId)).size < decisions.length) {
     throw createError('invalid_input', { field: 'decisions' });
   }
   await lockSchool(db);

@@ -1,5 +1,5 @@
 import type { CoverAbsence, CoverLesson } from '@sis/contract/cover';
-import type { LessonKey } from '@sis/contract/timetable';
+import { getLessonId } from '@sis/contract/lessons';
 import { groupBy } from '@sis/rules/collections';
 import { needsDecision } from '@sis/rules/cover';
 import type { IsoDate } from '@sis/rules/dates';
@@ -11,10 +11,6 @@ import { resolveLessons } from '../timetable/resolve-lessons.ts';
 export interface Schedule {
   absences: CoverAbsence[];
   lessons: CoverLesson[];
-}
-
-export function formatLessonKey({ entryId, date }: LessonKey): string {
-  return `${entryId}/${date}`;
 }
 
 export function listAbsences(
@@ -68,12 +64,12 @@ export async function loadSchedule(
     .execute();
 
   const audiencesByCourseId = groupBy(audiences, ({ courseId }) => courseId);
-  const recordedKeys = new Set(records.map(formatLessonKey));
-  const movesByKey = new Map(moves.map((move) => [formatLessonKey(move), move]));
+  const recordedKeys = new Set(records.map(getLessonId));
+  const movesByKey = new Map(moves.map((move) => [getLessonId(move), move]));
   return {
     absences,
     lessons: lessons.map((lesson) => {
-      const key = formatLessonKey(lesson);
+      const key = getLessonId(lesson);
       const move = movesByKey.get(key);
       return {
         ...lesson,

@@ -1,5 +1,5 @@
-import { getLessonId } from '@sis/contract/class-book';
 import { downloadClassBook } from '@sis/contract/exports';
+import { getLessonId } from '@sis/contract/lessons';
 import type { Input } from '@sis/contract/route';
 import { groupBy } from '@sis/rules/collections';
 import { sortByName } from '@sis/rules/names';

@@ -1,5 +1,6 @@
+import { MAX_YEAR_LEVEL } from '@sis/contract/school-structure';
+
 const ROMAN_NUMERALS = ['I', 'II', 'III', 'IV', 'V', 'VI', 'VII', 'VIII', 'IX'];
-const MAX_YEAR_LEVEL = 13;
 
 /** Czech and Slovak names of the years of a multi-year gymnázium, by year level. */
 const LATIN_YEAR_PATTERNS = [

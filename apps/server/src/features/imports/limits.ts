@@ -1,12 +1,10 @@
+import { MAX_FILE_BYTES, MAX_FILE_MEGABYTES } from '@sis/contract/files';
 import { Parser } from 'saxen';
 import { defineImportNotices } from './import-error.ts';
 
-const MAX_FILE_MEGABYTES = 20;
 const MAX_ROW_COUNT = 50_000;
 const MAX_ROW_LENGTH = 100_000;
 const MAX_XML_DEPTH = 50;
-
-export const MAX_FILE_BYTES = MAX_FILE_MEGABYTES * 1024 * 1024;
 
 type Limit = { limit: number };
 

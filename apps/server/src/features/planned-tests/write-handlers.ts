@@ -1,5 +1,5 @@
 import { createError } from '@sis/contract/errors';
-import type { ResolvedLesson } from '@sis/contract/lessons';
+import type { LessonKey, ResolvedLesson } from '@sis/contract/lessons';
 import type { PlannedTestChange } from '@sis/contract/notifications';
 import {
   announceTest,
@@ -9,7 +9,6 @@ import {
   type PlannedTest,
   withdrawPlannedTest,
 } from '@sis/contract/planned-tests';
-import type { LessonKey } from '@sis/contract/timetable';
 import { type ActorContext, defineHandler } from '../../http/handler.ts';
 import { canManageCourse } from '../assignments/assignments.ts';
 import {

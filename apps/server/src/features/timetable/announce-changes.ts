@@ -1,7 +1,6 @@
-import type { ResolvedLesson } from '@sis/contract/lessons';
+import type { LessonKey, ResolvedLesson } from '@sis/contract/lessons';
 import type { TimetableChangeType } from '@sis/contract/notifications';
 import { STAFF_ROLES } from '@sis/contract/route';
-import type { LessonKey } from '@sis/contract/timetable';
 import type { IsoDate } from '@sis/rules/dates';
 import { isAnyOf } from '../../db/expressions.ts';
 import type { ActorContext } from '../../http/handler.ts';

@@ -1,6 +1,7 @@
 import { createError } from '@sis/contract/errors';
+import type { LessonKey } from '@sis/contract/lessons';
 import { STAFF_ROLES } from '@sis/contract/route';
-import { createTimetableError, type LessonKey } from '@sis/contract/timetable';
+import { createTimetableError } from '@sis/contract/timetable';
 import type { IsoDate } from '@sis/rules/dates';
 import { sql } from 'kysely';
 import { isAnyOf } from '../../db/expressions.ts';

@@ -1,5 +1,5 @@
-import type { ResolvedLesson } from '@sis/contract/lessons';
-import { getLessonDetail, type LessonDetail, type LessonKey } from '@sis/contract/timetable';
+import type { LessonKey, ResolvedLesson } from '@sis/contract/lessons';
+import { getLessonDetail, type LessonDetail } from '@sis/contract/timetable';
 import type { Actor } from '../../access/actor.ts';
 import type { Database } from '../../db/tables.ts';
 import { defineHandler } from '../../http/handler.ts';

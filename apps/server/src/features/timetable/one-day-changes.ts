@@ -1,10 +1,9 @@
-import type { ResolvedLesson } from '@sis/contract/lessons';
+import type { LessonKey, ResolvedLesson } from '@sis/contract/lessons';
 import type { Input } from '@sis/contract/route';
 import {
   type addLesson,
   type changeLesson,
   createTimetableError,
-  type LessonKey,
   type moveLesson,
 } from '@sis/contract/timetable';
 import { getWeekday } from '@sis/rules/dates';

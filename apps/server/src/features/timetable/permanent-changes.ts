@@ -1,8 +1,8 @@
+import type { LessonKey } from '@sis/contract/lessons';
 import type { Input, Output } from '@sis/contract/route';
 import {
   type createEntry,
   createTimetableError,
-  type LessonKey,
   type Placement,
   type replaceEntry,
 } from '@sis/contract/timetable';

@@ -1,6 +1,5 @@
 import { createError } from '@sis/contract/errors';
-import type { ResolvedLesson } from '@sis/contract/lessons';
-import type { LessonKey } from '@sis/contract/timetable';
+import type { LessonKey, ResolvedLesson } from '@sis/contract/lessons';
 import { groupBy } from '@sis/rules/collections';
 import { prepareQuery } from '../../access/prepare-query.ts';
 import { parseJsonRow } from '../../db/json-row.ts';

@@ -1,4 +1,4 @@
-import type { LessonKey } from '@sis/contract/class-book';
+import type { LessonKey } from '@sis/contract/lessons';
 import type { IsoDate } from '@sis/rules/dates';
 import { sql } from 'kysely';
 import { prepareQuery } from '../../access/prepare-query.ts';

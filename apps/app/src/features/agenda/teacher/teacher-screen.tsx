@@ -1,6 +1,6 @@
 import { getTeacherAgenda } from '@sis/contract/agenda';
 import { listAssignments } from '@sis/contract/assignments';
-import { getLessonId } from '@sis/contract/class-book';
+import { getLessonId } from '@sis/contract/lessons';
 import type { Output } from '@sis/contract/route';
 import type { ReactNode } from 'react';
 import { joinParts } from '../../../i18n/join-parts.ts';

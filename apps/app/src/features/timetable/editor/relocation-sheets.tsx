@@ -1,5 +1,5 @@
 import type { Directory } from '@sis/contract/directory';
-import type { ResolvedLesson } from '@sis/contract/lessons';
+import { getLessonId, type ResolvedLesson } from '@sis/contract/lessons';
 import { type LessonDetail, moveLesson, replaceEntry } from '@sis/contract/timetable';
 import type { ReactNode } from 'react';
 import { useFormatters } from '../../../i18n/format.ts';
@@ -39,7 +39,7 @@ export function MoveLessonSheet({
   const { mutate } = useMutation(moveLesson);
   const { lesson, cycle } = detail;
   const placement = usePlacementForm({
-    draftKey: `move/${lesson.entryId}/${lesson.date}`,
+    draftKey: `move/${getLessonId(lesson)}`,
     directory,
     isPermanent: false,
     original: detail,
@@ -68,7 +68,7 @@ export function ReplaceEntrySheet({
   const { lesson, cycle } = detail;
   const regular = { teachers: lesson.regularTeachers, rooms: lesson.regularRooms };
   const placement = usePlacementForm({
-    draftKey: `replace/${lesson.entryId}/${lesson.date}`,
+    draftKey: `replace/${getLessonId(lesson)}`,
     directory,
     isPermanent: true,
     original: detail,
