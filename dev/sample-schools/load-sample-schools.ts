@@ -1,7 +1,6 @@
 import { getSystemDatabase } from '@sis/server/access/system-database';
-import { getCountryRules } from '@sis/rules/country-rules';
 import type { IsoDate } from '@sis/rules/dates';
-import { getLocalTime } from '@sis/rules/local-time';
+import { getSchoolTime } from '@sis/rules/local-time';
 import type { Database } from '@sis/server/db/tables';
 import { runInTransaction } from '@sis/server/db/transaction';
 import type { Services } from '@sis/server/services';
@@ -25,7 +24,7 @@ function getSchoolYearStart(today: IsoDate): IsoDate {
 }
 
 async function loadSchool(db: Database, profile: SchoolProfile, now: Date): Promise<SampleSchool> {
-  const today = getLocalTime(now, getCountryRules(profile.country).timeZone).date;
+  const today = getSchoolTime(now, profile.country).date;
   const { schoolId, adminId, schoolYearId } = await createSchool(
     db,
     profile,

@@ -1,5 +1,4 @@
-import { getCountryRules } from '@sis/rules/country-rules';
-import { getLocalTime } from '@sis/rules/local-time';
+import { getSchoolTime } from '@sis/rules/local-time';
 import type {
   SampleRoom,
   SampleSchool,
@@ -76,7 +75,7 @@ function generateYear(context: YearContext): SampleYear {
 export function generateSchool(input: GeneratorInput): SampleSchool {
   const { schoolId, adminId, profile, calendars, seed, now } = input;
   const random = new Random(seed);
-  const today = getLocalTime(now, getCountryRules(profile.country).timeZone).date;
+  const today = getSchoolTime(now, profile.country).date;
   const startYear = Number(getItem(calendars, 0).startDate.slice(0, 'YYYY'.length));
   const people = generatePeople(profile, startYear, calendars.length, random);
   const subjects = generateSubjects(profile, random);

@@ -1,8 +1,6 @@
-import { getWeekday, listDates } from '@sis/rules/dates';
+import { isWeekend, listDates } from '@sis/rules/dates';
 import type { Database } from '@sis/server/db/tables';
 import type { YearCalendar } from '../model.ts';
-
-const FRIDAY = 5;
 
 export async function loadCalendar(db: Database, schoolYearId: string): Promise<YearCalendar> {
   const year = await db
@@ -34,7 +32,7 @@ export async function loadCalendar(db: Database, schoolYearId: string): Promise<
   );
   const schoolDays = semesters.flatMap(({ id, startDate, endDate }) =>
     listDates(startDate, endDate)
-      .filter((date) => getWeekday(date) <= FRIDAY && !freeDates.has(date))
+      .filter((date) => !isWeekend(date) && !freeDates.has(date))
       .map((date) => ({ date, semesterId: id })),
   );
   return { ...year, semesters, periods, schoolDays };

@@ -12,6 +12,9 @@ export type IsoDate = string;
 /** A wall-clock time as `HH:MM`. Values compare correctly as strings. */
 export type ClockTime = string;
 
+/** As `getWeekday` numbers it. */
+export const FRIDAY = 5;
+
 export function isIsoDate(value: string): boolean {
   return /^(19|20|21)\d\d-\d\d-\d\d$/.test(value) && isValid(parseISO(value));
 }
@@ -52,4 +55,19 @@ export function getIsoWeekNumber(date: IsoDate): number {
 export function listDates(fromDate: IsoDate, toDate: IsoDate): IsoDate[] {
   const length = Math.max(0, countDaysBetween(fromDate, toDate) + 1);
   return Array.from({ length }, (_, index) => addDays(fromDate, index));
+}
+
+export function isWeekend(date: IsoDate): boolean {
+  return getWeekday(date) > FRIDAY;
+}
+
+/** Returns the day from `startDate` to `endDate` that is nearest to `date`. */
+export function clampDate(
+  date: IsoDate,
+  { startDate, endDate }: { startDate: IsoDate; endDate: IsoDate },
+): IsoDate {
+  if (date < startDate) {
+    return startDate;
+  }
+  return date > endDate ? endDate : date;
 }

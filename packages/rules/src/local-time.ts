@@ -1,3 +1,5 @@
+import { getCountryRules } from './country-rules.ts';
+import type { Country } from './country.ts';
 import type { ClockTime, IsoDate } from './dates.ts';
 
 export interface LocalTime {
@@ -31,4 +33,9 @@ function getFormat(timeZone: string): Intl.DateTimeFormat {
 export function getLocalTime(instant: Date, timeZone: string): LocalTime {
   const [day, month, year, hour, minute] = getFormat(timeZone).format(instant).split(/\D+/);
   return { date: `${year}-${month}-${day}`, time: `${hour}:${minute}` };
+}
+
+/** Returns the wall-clock date and time of `instant` at a school in `country`. */
+export function getSchoolTime(instant: Date, country: Country): LocalTime {
+  return getLocalTime(instant, getCountryRules(country).timeZone);
 }

@@ -26,6 +26,11 @@ export function isValidOn({ validFrom, validTo }: Validity, date: IsoDate): bool
   return validFrom <= date && (validTo === null || date <= validTo);
 }
 
+/** Tells whether a dated row is valid on `date` or on any later day. */
+export function isValidOnOrAfter({ validFrom, validTo }: Validity, date: IsoDate): boolean {
+  return validTo === null || (validTo >= date && validTo >= validFrom);
+}
+
 /** Returns 0 for week A, 1 for week B and so on. Cycles count weeks and ignore ISO week numbers. */
 export function getCycleIndex(date: IsoDate, cycleStartDate: IsoDate, cycleLength: number): number {
   const weekCount = countDaysBetween(getWeekStart(cycleStartDate), getWeekStart(date)) / 7;

@@ -1,6 +1,5 @@
 import { COUNTRIES, type Country } from '@sis/rules/country';
-import { getCountryRules } from '@sis/rules/country-rules';
-import { getLocalTime } from '@sis/rules/local-time';
+import { getSchoolTime } from '@sis/rules/local-time';
 import { matchesSearch, normalizeSearchText, sortByText } from '@sis/rules/names';
 import { SCHOOL_TYPES, type SchoolType } from '@sis/rules/school-calendar';
 import { getSchoolCalendar } from '@sis/rules/school-year-plan';
@@ -84,7 +83,7 @@ function createSchoolWithInvitation(
   services: Services,
   school: NewSchool,
 ): Promise<{ reportLines: string[]; invitations: InviteResult }> {
-  const today = getLocalTime(services.clock(), getCountryRules(school.country).timeZone).date;
+  const today = getSchoolTime(services.clock(), school.country).date;
   return runInTransaction(services.db, async (db) => {
     await assertSchoolIsNew(db, school);
     const { schoolId, adminId } = await createSchool(db, school, today);

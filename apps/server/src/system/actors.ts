@@ -1,6 +1,5 @@
 import { COUNTRIES } from '@sis/rules/country';
-import { getCountryRules } from '@sis/rules/country-rules';
-import { getLocalTime } from '@sis/rules/local-time';
+import { getSchoolTime } from '@sis/rules/local-time';
 import { type RawBuilder, sql } from 'kysely';
 import { prepareQuery } from '../access/prepare-query.ts';
 import type { Actor } from '../access/actor.ts';
@@ -77,10 +76,7 @@ const selectActor = prepareQuery(
 
 async function findActor(db: Database, lookup: ActorLookup): Promise<Actor | undefined> {
   const todayByCountry = Object.fromEntries(
-    COUNTRIES.map((country) => [
-      country,
-      getLocalTime(lookup.now, getCountryRules(country).timeZone).date,
-    ]),
+    COUNTRIES.map((country) => [country, getSchoolTime(lookup.now, country).date]),
   );
   const [actor] = await selectActor(getSystemDatabase(db), { ...lookup, todayByCountry });
   return actor;

@@ -1,11 +1,10 @@
-import { addDays, getWeekday, type IsoDate } from '../dates.ts';
+import { addDays, FRIDAY, getWeekday, type IsoDate } from '../dates.ts';
 import { getEasterSunday } from '../easter.ts';
 import type { PlannedFreeDay, PublicHoliday, SchoolCalendar } from '../school-calendar.ts';
 import { SPRING_BREAK_DISTRICTS } from './districts.ts';
 import { CZECH_SUBJECTS } from './subjects.ts';
 
 const TUESDAY = 2;
-const FRIDAY = 5;
 
 /** Dates that follow no rule, keyed by the year in which the school year starts. */
 const ANNOUNCED_DATES: Record<number, { autumnStart: IsoDate; firstSpringStart: IsoDate }> = {

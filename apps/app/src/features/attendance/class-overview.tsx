@@ -1,6 +1,6 @@
 import { getClassAttendance } from '@sis/contract/attendance';
 import type { Semester } from '@sis/contract/profile';
-import { addDays, getWeekday, getWeekStart, type IsoDate, listDates } from '@sis/rules/dates';
+import { addDays, clampDate, getWeekStart, isWeekend, listDates } from '@sis/rules/dates';
 import { formatRosterName } from '@sis/rules/names';
 import Users from 'lucide-react-native/icons/users';
 import { type ReactNode, useState } from 'react';
@@ -25,13 +25,6 @@ function getVisibleWeekCount(windowWidth: number): number {
   return windowWidth >= 600 ? 2 : 1;
 }
 
-function clampToSemester(date: IsoDate, { startDate, endDate }: Semester): IsoDate {
-  if (date < startDate) {
-    return startDate;
-  }
-  return date > endDate ? endDate : date;
-}
-
 interface ClassOverviewProps {
   classId: string;
   semester: Semester;
@@ -43,11 +36,11 @@ export function ClassOverview({ classId, semester }: ClassOverviewProps): ReactN
   const { navigate } = useNavigator();
   const today = useToday();
   const weekCount = getVisibleWeekCount(useWindowDimensions().width);
-  const [lastMonday, setLastMonday] = useState(getWeekStart(clampToSemester(today, semester)));
+  const [lastMonday, setLastMonday] = useState(getWeekStart(clampDate(today, semester)));
   const fromDate = addDays(lastMonday, -7 * (weekCount - 1));
   const toDate = addDays(lastMonday, 4);
   const dates = listDates(fromDate, toDate).filter(
-    (date) => getWeekday(date) <= 5 && date >= semester.startDate && date <= semester.endDate,
+    (date) => !isWeekend(date) && date >= semester.startDate && date <= semester.endDate,
   );
   const query = useQuery(getClassAttendance, { classId, semesterId: semester.id });
   const studentsAtThreshold =

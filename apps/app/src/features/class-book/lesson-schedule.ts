@@ -1,9 +1,7 @@
 import type { ClassBookWeek } from '@sis/contract/class-book';
 import type { ResolvedLesson } from '@sis/contract/lessons';
-import { addDays, getWeekday, type IsoDate } from '@sis/rules/dates';
+import { addDays, type IsoDate, isWeekend } from '@sis/rules/dates';
 import type { LocalTime } from '@sis/rules/local-time';
-
-const FRIDAY = 5;
 
 export function hasLessonStarted({ date, period }: ResolvedLesson, now: LocalTime): boolean {
   return date < now.date || (date === now.date && period.startTime <= now.time);
@@ -26,9 +24,7 @@ export function findCurrentLesson(
 
 export function getAdjacentWeekday(date: IsoDate, direction: 1 | -1): IsoDate {
   const adjacentDate = addDays(date, direction);
-  return getWeekday(adjacentDate) > FRIDAY
-    ? getAdjacentWeekday(adjacentDate, direction)
-    : adjacentDate;
+  return isWeekend(adjacentDate) ? getAdjacentWeekday(adjacentDate, direction) : adjacentDate;
 }
 
 /** Returns today if it has lessons, else the next day that has some, else the last one. */

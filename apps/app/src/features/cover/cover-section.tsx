@@ -5,7 +5,7 @@ import {
   printCoverSheet,
   publishCover,
 } from '@sis/contract/cover';
-import { getWeekday, isIsoDate, type IsoDate } from '@sis/rules/dates';
+import { isIsoDate, type IsoDate, isWeekend } from '@sis/rules/dates';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import Plus from 'lucide-react-native/icons/plus';
 import Printer from 'lucide-react-native/icons/printer';
@@ -40,7 +40,6 @@ import { useCoverTexts } from './texts.ts';
 import { UncoveredDays } from './uncovered-days.tsx';
 import { useCoverDraft } from './use-cover-draft.ts';
 
-const FRIDAY = 5;
 const COLUMN_RATIO = 2.4;
 
 function StateTiles({ rows }: { rows: PlanRow[] }): ReactNode {
@@ -119,7 +118,7 @@ export function CoverSection(): ReactNode {
   const today = useToday();
   const [{ coverDate }, setParams] = useScreenParams<'Admin'>();
   const [isAddingAbsence, setIsAddingAbsence] = useState(false);
-  const defaultDate = getWeekday(today) > FRIDAY ? getAdjacentWeekday(today, 1) : today;
+  const defaultDate = isWeekend(today) ? getAdjacentWeekday(today, 1) : today;
   const date = coverDate && isIsoDate(coverDate) ? coverDate : defaultDate;
   const query = useQuery(getCoverDay, { date });
   const selectDate = (newDate: IsoDate): void => setParams({ coverDate: newDate });

@@ -2,8 +2,7 @@ import { INVITATION_LIFETIME_DAYS } from '@sis/contract/accounts';
 import type { Language } from '@sis/contract/fields';
 import { formatCode } from '@sis/contract/one-time-code';
 import type { Role } from '@sis/contract/route';
-import { getCountryRules } from '@sis/rules/country-rules';
-import { getLocalTime } from '@sis/rules/local-time';
+import { getSchoolTime } from '@sis/rules/local-time';
 import { sortByName } from '@sis/rules/names';
 import type { Job } from '../../jobs/job.ts';
 import type { Mail } from '../../mail/mailer.ts';
@@ -69,7 +68,7 @@ async function composeInvitationMail(
   const texts = TEXTS[language];
   const paragraphs = [texts.introduction, `${texts[role]}: ${displayName}`];
 
-  const today = getLocalTime(clock(), getCountryRules(country).timeZone).date;
+  const today = getSchoolTime(clock(), country).date;
   const children = role === 'parent' ? await listChildren(db, invitation, today) : [];
   if (children.length > 0) {
     const names = sortByName(children, country).map((child) => child.displayName);

@@ -5,9 +5,8 @@ import {
 } from '@sis/contract/class-book';
 import { createError } from '@sis/contract/errors';
 import { getLessonId, type ResolvedLesson } from '@sis/contract/lessons';
-import { getCountryRules } from '@sis/rules/country-rules';
 import { addDays, getWeekStart, type IsoDate } from '@sis/rules/dates';
-import { getLocalTime } from '@sis/rules/local-time';
+import { getSchoolTime } from '@sis/rules/local-time';
 import type { Actor } from '../../access/actor.ts';
 import { isAnyOf } from '../../db/expressions.ts';
 import type { Database } from '../../db/tables.ts';
@@ -109,7 +108,7 @@ export async function findUnrecordedLessons(
 ): Promise<ResolvedLesson[]> {
   const toDate = filter.toDate < actor.today ? filter.toDate : actor.today;
   const lessons = await resolveLessons(db, { ...filter, toDate, isUnrecorded: true });
-  const { time } = getLocalTime(now, getCountryRules(actor.country).timeZone);
+  const { time } = getSchoolTime(now, actor.country);
   return lessons.filter(
     (lesson) => !lesson.isCancelled && (lesson.date < actor.today || lesson.period.endTime <= time),
   );

@@ -2,10 +2,9 @@ import type { AbsenceWarning as NotifiedWarning } from '@sis/contract/notificati
 import type { AbsenceWarning, WarningKind } from '@sis/rules/absence';
 import { listAbsenceWarnings } from '@sis/rules/absence-rules';
 import type { Country } from '@sis/rules/country';
-import { getCountryRules } from '@sis/rules/country-rules';
 import type { IsoDate } from '@sis/rules/dates';
 import { isAdult } from '@sis/rules/excuses';
-import { getLocalTime } from '@sis/rules/local-time';
+import { getSchoolTime } from '@sis/rules/local-time';
 import { isRowValidOn } from '../../db/expressions.ts';
 import { runInTransaction } from '../../db/transaction.ts';
 import type { ActorContext } from '../../http/handler.ts';
@@ -63,7 +62,7 @@ export const checkAbsencesJob: Job<AbsenceCheck> = {
   name: 'check_absences',
   async run({ schoolId, country, semesterId, studentIds }, { db, clock }) {
     const now = clock();
-    const today = getLocalTime(now, getCountryRules(country).timeZone).date;
+    const today = getSchoolTime(now, country).date;
     const actor = { schoolId, today, userId: null };
     const records = await loadAbsenceRecords({ db, actor }, semesterId, studentIds);
     const requests = records.flatMap((record) =>

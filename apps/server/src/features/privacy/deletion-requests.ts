@@ -1,7 +1,6 @@
 import type { DeletionRequest } from '@sis/contract/privacy';
-import { getCountryRules } from '@sis/rules/country-rules';
 import { addDays, type IsoDate } from '@sis/rules/dates';
-import { getLocalTime } from '@sis/rules/local-time';
+import { getSchoolTime } from '@sis/rules/local-time';
 import type { Actor } from '../../access/actor.ts';
 import type { ActorContext } from '../../http/handler.ts';
 import { isRowValidSince } from '../../db/dated-rows.ts';
@@ -11,7 +10,7 @@ export function getNotificationKey(requestId: string): string {
 }
 
 export function getSchoolDate({ country }: Actor, instant: Date): IsoDate {
-  return getLocalTime(instant, getCountryRules(country).timeZone).date;
+  return getSchoolTime(instant, country).date;
 }
 
 /** Lists the school's requests, or only `requestId`. The actor must be an admin. */

@@ -1,6 +1,6 @@
 import { createSetupError } from '@sis/contract/school-setup';
 import type { GroupCandidate } from '@sis/contract/school-structure';
-import type { IsoDate } from '@sis/rules/dates';
+import { clampDate, type IsoDate } from '@sis/rules/dates';
 import type { Selectable } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import { endRowsBefore, isRowValidSince } from '../../db/dated-rows.ts';
@@ -8,7 +8,7 @@ import { insertRows, isAnyOf, isRowValidOn } from '../../db/expressions.ts';
 import type { Database, Tables } from '../../db/tables.ts';
 import type { ActorContext } from '../../http/handler.ts';
 import { findStudentLosingRecords } from './roster-guard.ts';
-import { clampToYear, getSchoolYear } from './school-years.ts';
+import { getSchoolYear } from './school-years.ts';
 
 export type Group = Selectable<Tables['studentGroup']>;
 
@@ -22,7 +22,7 @@ export async function listCandidates(
   date: IsoDate,
 ): Promise<GroupCandidate[]> {
   const year = await getSchoolYear(db, group.schoolYearId);
-  const enrollmentDate = clampToYear(year, date > actor.today ? date : actor.today);
+  const enrollmentDate = clampDate(date > actor.today ? date : actor.today, year);
   return db
     .selectFrom('enrollment')
     .innerJoin('class', 'class.id', 'enrollment.classId')

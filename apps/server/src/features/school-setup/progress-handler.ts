@@ -1,16 +1,17 @@
 import { getSetupProgress } from '@sis/contract/school-setup';
+import { clampDate } from '@sis/rules/dates';
 import { sql } from 'kysely';
 import { isRowValidSince } from '../../db/dated-rows.ts';
 import { defineHandler } from '../../http/handler.ts';
 import { listRemovedTeachers } from './removed-teachers.ts';
 import { countGroupMembers, countRows } from './row-counts.ts';
-import { clampToYear, getSchoolYear } from './school-years.ts';
+import { getSchoolYear } from './school-years.ts';
 
 export const getSetupProgressHandler = defineHandler(
   getSetupProgress,
   async ({ schoolYearId }, { db, actor }) => {
     const year = await getSchoolYear(db, schoolYearId);
-    const date = clampToYear(year, actor.today);
+    const date = clampDate(actor.today, year);
 
     const classes = db.selectFrom('class').select('id').where('schoolYearId', '=', year.id);
     const courses = db.selectFrom('course').select('id').where('schoolYearId', '=', year.id);

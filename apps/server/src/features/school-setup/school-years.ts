@@ -1,5 +1,5 @@
 import { createSetupError } from '@sis/contract/school-setup';
-import type { IsoDate } from '@sis/rules/dates';
+import { clampDate, type IsoDate } from '@sis/rules/dates';
 import type { Selectable } from 'kysely';
 import type { Database, Tables } from '../../db/tables.ts';
 
@@ -18,17 +18,10 @@ export function getStartYear({ startDate }: SchoolYear): number {
   return Number(startDate.slice(0, 4));
 }
 
-export function clampToYear({ startDate, endDate }: SchoolYear, date: IsoDate): IsoDate {
-  if (date < startDate) {
-    return startDate;
-  }
-  return date > endDate ? endDate : date;
-}
-
 /** Refuses a date outside `year`, as an error of the input field that is its key in `datesByField`. */
 export function assertWithinYear(year: SchoolYear, datesByField: Record<string, IsoDate>): void {
   for (const [field, date] of Object.entries(datesByField)) {
-    if (clampToYear(year, date) !== date) {
+    if (clampDate(date, year) !== date) {
       throw createSetupError('date_outside_school_year', { field, params: { name: year.name } });
     }
   }

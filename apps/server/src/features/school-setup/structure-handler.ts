@@ -6,7 +6,7 @@ import {
   type StructureCourse,
   type StructureGroup,
 } from '@sis/contract/school-structure';
-import type { IsoDate } from '@sis/rules/dates';
+import { clampDate, type IsoDate } from '@sis/rules/dates';
 import { sortByName, sortByText } from '@sis/rules/names';
 import { getSchoolCalendar } from '@sis/rules/school-year-plan';
 import { sql } from 'kysely';
@@ -18,7 +18,7 @@ import { defineHandler } from '../../http/handler.ts';
 import { hasCourseRecords } from './course-handlers.ts';
 import { listRemovedTeachers } from './removed-teachers.ts';
 import { countGroupMembers, countRows } from './row-counts.ts';
-import { clampToYear, getSchoolYear, type SchoolYear } from './school-years.ts';
+import { getSchoolYear, type SchoolYear } from './school-years.ts';
 import { getNameKey } from './unique-names.ts';
 
 function listClasses(db: Database, year: SchoolYear, date: IsoDate): Promise<StructureClass[]> {
@@ -143,7 +143,7 @@ export const getSchoolStructureHandler = defineHandler(
   getSchoolStructure,
   async ({ schoolYearId }, { db, actor: { country, today } }) => {
     const year = await getSchoolYear(db, schoolYearId);
-    const date = clampToYear(year, today);
+    const date = clampDate(today, year);
     const [school, classes, groups, courses, subjects, rooms, teachers] = await Promise.all([
       db.selectFrom('school').select('type').executeTakeFirstOrThrow(),
       listClasses(db, year, date),

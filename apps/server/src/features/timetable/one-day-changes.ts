@@ -6,14 +6,12 @@ import {
   createTimetableError,
   type moveLesson,
 } from '@sis/contract/timetable';
-import { getWeekday } from '@sis/rules/dates';
+import { FRIDAY, getWeekday } from '@sis/rules/dates';
 import type { Insertable } from 'kysely';
 import type { Database, Tables } from '../../db/tables.ts';
 import { type ChangeContext, insertEntry, isSameAsRegular, lockEntry } from './entries.ts';
 import { assertCanTeach, assertNotRecorded, assertSemestersOpen } from './guards.ts';
 import { resolveLesson, resolveLessons } from './resolve-lessons.ts';
-
-const FRIDAY = 5;
 
 type Change = Omit<Insertable<Tables['timetableChange']>, 'schoolId' | 'entryId' | 'date'>;
 

@@ -1,11 +1,12 @@
 import { formatRosterName } from '@sis/rules/names';
+import { isValidOnOrAfter } from '@sis/rules/occurrence';
 import { getClassKey } from '../../class-names.ts';
 import type { ListedPerson } from '../model.ts';
 import { createError } from '../notices.ts';
 import { getNameKey } from '../person-names.ts';
 import { areDifferentFamilies } from '../read/merge-rows.ts';
 import { type Candidate, Matcher } from './matcher.ts';
-import { isValidOnOrAfter, type SchoolSnapshot, type User } from './snapshot.ts';
+import type { SchoolSnapshot, User } from './snapshot.ts';
 
 /** Matches by name and birth date. Address and class separate namesakes or replace a missing date. */
 export function matchStudents(

@@ -1,11 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { addDays, type IsoDate } from '@sis/rules/dates';
 import { formatRosterName } from '@sis/rules/names';
+import { isValidOnOrAfter } from '@sis/rules/occurrence';
 import { createError } from '../notices.ts';
 import type { ClassResolver } from './class-resolver.ts';
 import type { PlannedStudent } from './plan-students.ts';
 import { type ImportPlan, reportChange } from './plan.ts';
-import { getChangeDate, getFirstEnrollmentDate, isValidOnOrAfter, type Row } from './snapshot.ts';
+import { getChangeDate, getFirstEnrollmentDate, type Row } from './snapshot.ts';
 
 export interface EnrolledStudent extends PlannedStudent {
   schoolClass: Row<'class'>;

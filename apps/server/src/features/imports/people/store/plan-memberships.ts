@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { addDays, type IsoDate } from '@sis/rules/dates';
+import { isValidOnOrAfter } from '@sis/rules/occurrence';
 import type { ClassResolver } from './class-resolver.ts';
 import type { EnrolledStudent } from './plan-enrollments.ts';
 import { type ImportPlan, reportChange } from './plan.ts';
-import { getChangeDate, isValidOnOrAfter, type Row, type User } from './snapshot.ts';
+import { getChangeDate, type Row, type User } from './snapshot.ts';
 
 /**
  * Adds students to their listed groups. A list may cover only some groups, so a membership ends

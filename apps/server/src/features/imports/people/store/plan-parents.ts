@@ -1,12 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { groupBy } from '@sis/rules/collections';
 import { formatRosterName, normalizeSearchText } from '@sis/rules/names';
+import { isValidOnOrAfter } from '@sis/rules/occurrence';
 import type { ListedParent } from '../model.ts';
 import { createError, createWarning } from '../notices.ts';
 import { getSurnameStem, getUnorderedNameKey } from '../person-names.ts';
 import type { PlannedStudent } from './plan-students.ts';
 import { addUser, type ImportPlan, reportChange, reportRemovedUser, updateUser } from './plan.ts';
-import { isValidOnOrAfter, type Row, type User } from './snapshot.ts';
+import type { Row, User } from './snapshot.ts';
 
 interface ParentIndex {
   plan: ImportPlan;

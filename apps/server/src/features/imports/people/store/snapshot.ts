@@ -152,11 +152,3 @@ export function getFirstEnrollmentDate(
 function groupByStudentId<Item extends { studentId: string }>(items: Item[]): Map<string, Item[]> {
   return groupBy(items, ({ studentId }) => studentId);
 }
-
-/** Tells whether a dated row is valid on `date` or on any later day. */
-export function isValidOnOrAfter(
-  { validFrom, validTo }: { validFrom: IsoDate; validTo: IsoDate | null },
-  date: IsoDate,
-): boolean {
-  return validTo === null || (validTo >= date && validTo >= validFrom);
-}

@@ -1,10 +1,9 @@
 import type { LeftOutReason } from '@sis/contract/imports';
+import { FRIDAY } from '@sis/rules/dates';
 import { getClassKey } from '../../class-names.ts';
 import { listUnique } from '../collections.ts';
 import { createError } from '../notices.ts';
 import type { SourceLesson, SourceSubject } from '../source-timetable.ts';
-
-const FRIDAY = 5;
 
 export interface SelectedLesson extends SourceLesson {
   subject: SourceSubject;

@@ -1,9 +1,7 @@
-import { addDays, getWeekday, getWeekStart, type IsoDate } from '@sis/rules/dates';
+import { addDays, getWeekStart, type IsoDate, isWeekend } from '@sis/rules/dates';
 import type { Validity } from '@sis/rules/occurrence';
 import { createError } from '../notices.ts';
 import type { SchoolState, StoredEntry } from '../school-state.ts';
-
-const SATURDAY = 6;
 
 export function getLatestDate(first: IsoDate, ...others: IsoDate[]): IsoDate {
   return others.reduce((latest, date) => (date > latest ? date : latest), first);
@@ -16,7 +14,7 @@ export function getEndDateBefore(startDate: IsoDate, row: Validity): IsoDate {
 
 /** Returns the Monday of the school week of `date`; on a weekend, that of the coming week. */
 export function getSchoolWeekStart(date: IsoDate): IsoDate {
-  return getWeekStart(getWeekday(date) >= SATURDAY ? addDays(date, 2) : date);
+  return getWeekStart(isWeekend(date) ? addDays(date, 2) : date);
 }
 
 function findLastRecordedDate(entries: StoredEntry[]): IsoDate | undefined {
