@@ -6,11 +6,11 @@ import Lock from 'lucide-react-native/icons/lock';
 import { type ReactNode, useState } from 'react';
 import { useScreenParams } from '../../../shell/navigation.ts';
 import { getErrorMessage } from '../../../i18n/error-texts.ts';
+import { PendingScreen } from '../../../shell/pending-screen.tsx';
 import { useProfile } from '../../../shell/profile-context.ts';
 import { useToday } from '../../../shell/school-time.ts';
 import { Screen } from '../../../shell/screen.tsx';
 import { useSemester } from '../../../shell/semester-switcher.tsx';
-import { QueryView } from '../../../sync/query-view.tsx';
 import { type Query, useQuery } from '../../../sync/use-query.ts';
 import { EmptyState } from '../../../ui/empty-state.tsx';
 import { findColumnSteps } from '../../grade-insights/points/column-steps.ts';
@@ -23,11 +23,7 @@ import { useEntryTexts } from './texts.ts';
 import { getDraftKey } from './use-entry-form.ts';
 
 function LoadingScreen({ query }: { query: Query<unknown> }): ReactNode {
-  return (
-    <Screen title={useGradeTexts()('grades')}>
-      <QueryView query={query}>{() => null}</QueryView>
-    </Screen>
-  );
+  return <PendingScreen title={useGradeTexts()('grades')} query={query} />;
 }
 
 function RefusalScreen({ message }: { message: string }): ReactNode {
