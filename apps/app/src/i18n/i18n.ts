@@ -19,6 +19,11 @@ void i18n.init({
   interpolation: { escapeValue: false },
 });
 
+// `{{label, period(noun: hodina)}}` gives "2. hodina" for a numbered period, and a named one as it is.
+i18n.services.formatter?.add('period', (label: string, _language, { noun }) =>
+  /^\d+$/.test(label) ? `${label}. ${noun}` : label,
+);
+
 export function useLanguage(): Language {
   return useTranslation().i18n.language as Language;
 }

@@ -14,7 +14,11 @@ export const useAttendanceTexts = defineTexts('attendance', {
     sk: 'Neskoro {{minutes}} min',
     en: '{{minutes}} min late',
   },
-  period: { cs: '{{label}}. hodina', sk: '{{label}}. hodina', en: 'Period {{label}}' },
+  period: {
+    cs: '{{label, period(noun: hodina)}}',
+    sk: '{{label, period(noun: hodina)}}',
+    en: 'Period {{label}}',
+  },
   unexcusedHours: {
     cs: {
       one: '{{count}} neomluvená hodina',

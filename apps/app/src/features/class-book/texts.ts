@@ -43,13 +43,13 @@ export const useClassBookTexts = defineTexts('classBook', {
   topicPlaceholder: { cs: 'Probírané učivo', sk: 'Preberané učivo', en: 'What the lesson covers' },
   lessonNumber: { cs: 'Hodina č.', sk: 'Hodina č.', en: 'Lesson no.' },
   absentEarlier: {
-    cs: 'Absence i v {{label}}. hodině',
-    sk: 'Absencia aj na {{label}}. hodine',
+    cs: 'Absence i v {{label, period(noun: hodině)}}',
+    sk: 'Absencia aj na {{label, period(noun: hodine)}}',
     en: 'Also absent in period {{label}}',
   },
   arrivedSince: {
-    cs: 'Absence v {{label}}. hodině',
-    sk: 'Absencia na {{label}}. hodine',
+    cs: 'Absence v {{label, period(noun: hodině)}}',
+    sk: 'Absencia na {{label, period(noun: hodine)}}',
     en: 'Was absent in period {{label}}',
   },
   excusedUntil: {

@@ -17,13 +17,13 @@ export const useCoverTexts = defineTexts('cover', {
   dayEnd: { cs: 'Do konce dne', sk: 'Do konca dňa', en: 'End of day' },
   wholeDay: { cs: 'Celý den', sk: 'Celý deň', en: 'All day' },
   sincePeriod: {
-    cs: 'od {{label}}. hodiny',
-    sk: 'od {{label}}. hodiny',
+    cs: 'od {{label, period(noun: hodiny)}}',
+    sk: 'od {{label, period(noun: hodiny)}}',
     en: 'from period {{label}}',
   },
   untilPeriod: {
-    cs: 'do {{label}}. hodiny',
-    sk: 'do {{label}}. hodiny',
+    cs: 'do {{label, period(noun: hodiny)}}',
+    sk: 'do {{label, period(noun: hodiny)}}',
     en: 'to period {{label}}',
   },
   note: { cs: 'Poznámka', sk: 'Poznámka', en: 'Note' },

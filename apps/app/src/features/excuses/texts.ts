@@ -16,11 +16,15 @@ export const useExcuseTexts = defineTexts('excuses', {
   withdrawn: { cs: 'Vzato zpět', sk: 'Vzaté späť', en: 'Withdrawn' },
 
   fromPeriod: {
-    cs: 'od {{label}}. hodiny',
-    sk: 'od {{label}}. hodiny',
+    cs: 'od {{label, period(noun: hodiny)}}',
+    sk: 'od {{label, period(noun: hodiny)}}',
     en: 'from period {{label}}',
   },
-  toPeriod: { cs: 'do {{label}}. hodiny', sk: 'do {{label}}. hodiny', en: 'to period {{label}}' },
+  toPeriod: {
+    cs: 'do {{label, period(noun: hodiny)}}',
+    sk: 'do {{label, period(noun: hodiny)}}',
+    en: 'to period {{label}}',
+  },
   rejectReason: { cs: 'Důvod zamítnutí', sk: 'Dôvod zamietnutia', en: 'Reason for rejection' },
   submitted: { cs: 'Odesláno', sk: 'Odoslané', en: 'Sent' },
   recordedFromPaper: {

@@ -84,7 +84,11 @@ export const useTimetableImportTexts = defineTexts('timetableImport', {
     sk: 'Odobrané zo zvonenia',
     en: 'Removed from the bell schedule',
   },
-  period: { cs: '{{label}}. hodina', sk: '{{label}}. hodina', en: 'period {{label}}' },
+  period: {
+    cs: '{{label, period(noun: hodina)}}',
+    sk: '{{label, period(noun: hodina)}}',
+    en: 'period {{label}}',
+  },
   emptyGroups: { cs: 'Skupiny bez žáků', sk: 'Skupiny bez žiakov', en: 'Groups with no students' },
   emptyGroupCount: {
     cs: {

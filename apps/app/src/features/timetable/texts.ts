@@ -29,7 +29,11 @@ export const useTimetableTexts = defineTexts('timetable', {
   oddPattern: { cs: 'Liché týdny', sk: 'Nepárne týždne', en: 'Odd weeks' },
   evenPattern: { cs: 'Sudé týdny', sk: 'Párne týždne', en: 'Even weeks' },
   cyclePattern: { cs: 'Týden {{letters}}', sk: 'Týždeň {{letters}}', en: 'Week {{letters}}' },
-  period: { cs: '{{label}}. hodina', sk: '{{label}}. hodina', en: 'period {{label}}' },
+  period: {
+    cs: '{{label, period(noun: hodina)}}',
+    sk: '{{label, period(noun: hodina)}}',
+    en: 'period {{label}}',
+  },
   cancelled: { cs: 'Odpadá', sk: 'Odpadá', en: 'Cancelled' },
   substitute: { cs: 'Suplování', sk: 'Suplovanie', en: 'Substitute' },
   roomChange: { cs: 'Jiná učebna', sk: 'Iná učebňa', en: 'Room change' },

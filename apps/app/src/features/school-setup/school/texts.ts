@@ -71,21 +71,29 @@ export const useSchoolTexts = defineTexts('setupSchool', {
     en: 'What the school still needs for this year',
   },
   bells: { cs: 'Zvonění', sk: 'Zvonenie', en: 'Bell schedule' },
-  period: { cs: '{{label}}. hodina', sk: '{{label}}. hodina', en: 'Period {{label}}' },
+  period: {
+    cs: '{{label, period(noun: hodina)}}',
+    sk: '{{label, period(noun: hodina)}}',
+    en: 'Period {{label}}',
+  },
   periodStart: {
-    cs: '{{label}}. hodina od',
-    sk: '{{label}}. hodina od',
+    cs: '{{label, period(noun: hodina)}} od',
+    sk: '{{label, period(noun: hodina)}} od',
     en: 'Period {{label}} from',
   },
-  periodEnd: { cs: '{{label}}. hodina do', sk: '{{label}}. hodina do', en: 'Period {{label}} to' },
+  periodEnd: {
+    cs: '{{label, period(noun: hodina)}} do',
+    sk: '{{label, period(noun: hodina)}} do',
+    en: 'Period {{label}} to',
+  },
   removePeriod: {
-    cs: 'Odebrat {{label}}. hodinu',
-    sk: 'Odobrať {{label}}. hodinu',
+    cs: 'Odebrat {{label, period(noun: hodinu)}}',
+    sk: 'Odobrať {{label, period(noun: hodinu)}}',
     en: 'Remove period {{label}}',
   },
   addPeriod: {
-    cs: 'Přidat {{label}}. hodinu',
-    sk: 'Pridať {{label}}. hodinu',
+    cs: 'Přidat {{label, period(noun: hodinu)}}',
+    sk: 'Pridať {{label, period(noun: hodinu)}}',
     en: 'Add period {{label}}',
   },
   usualBells: {
