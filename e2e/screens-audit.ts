@@ -1,0 +1,103 @@
+import { AxeBuilder } from '@axe-core/playwright';
+import { expect } from './fixtures.ts';
+
+const LOAD_TIMEOUT_MS = 60_000;
+const FAILING_IMPACTS = ['serious', 'critical'];
+
+/** A placeholder, a camelCase or snake_case key, or a JavaScript value that was turned into text. */
+const RAW_TEXT_PATTERN =
+  /\{\{.*?\}\}|(?<![\p{L}.])[a-z]{2,}(?:[A-Z][a-z]+|_[a-z]+)+\b|\b(?:undefined|null|NaN)\b|\[object /gu;
+
+async function listAxeViolations(page) {
+  // The default mode opens a second page for each run, which only frames need.
+  const { violations } = await new AxeBuilder({ page })
+    .options({ resultTypes: ['violations'] })
+    .setLegacyMode()
+    .analyze();
+  return violations
+    .filter(({ impact }) => FAILING_IMPACTS.includes(impact))
+    .map(({ id, nodes: [node] }) => `axe ${id}: ${node.failureSummary} ${node.html}`);
+}
+
+async function listRawTexts(page) {
+  const text: string = await page.evaluate(() => {
+    const labels = [...document.querySelectorAll('[aria-label]')].map((node) => node.ariaLabel);
+    return [document.title, document.body.innerText, ...labels].join('\n');
+  });
+  return [...new Set(text.match(RAW_TEXT_PATTERN))].map((match) => `raw text: ${match}`);
+}
+
+/** A vertical `ScrollView` clips wide content instead of widening the page, so both are measured. */
+function listOverflows(page) {
+  return page.evaluate(() => {
+    const scrollViews = [...document.querySelectorAll('div')].filter((node) => {
+      const { overflowX, overflowY } = getComputedStyle(node);
+      return overflowX === 'hidden' && overflowY === 'auto';
+    });
+    return [document.documentElement, document.body, ...scrollViews]
+      .filter(({ scrollWidth, clientWidth }) => scrollWidth > clientWidth)
+      .map(({ scrollWidth, clientWidth }) => `overflow: ${scrollWidth} px in ${clientWidth} px`);
+  });
+}
+
+/** Watches the console and the requests of `page`, and opens and checks its screens. */
+export function createScreenAuditor(page, origin) {
+  const pendingRequests = new Set();
+  const eventProblems = [];
+
+  function checkHost(url) {
+    const { host } = new URL(url);
+    // `data:` and `blob:` addresses have no host.
+    if (host && host !== new URL(origin).host) {
+      eventProblems.push(`request to another origin: ${url}`);
+    }
+  }
+
+  page.on('request', (request) => {
+    pendingRequests.add(request);
+    checkHost(request.url());
+  });
+  page.on('requestfinished', (request) => pendingRequests.delete(request));
+  page.on('requestfailed', (request) => pendingRequests.delete(request));
+  // A reload drops the previous document's requests without an event.
+  page.on('domcontentloaded', () => pendingRequests.clear());
+  page.on('websocket', (socket) => checkHost(socket.url()));
+  page.on('console', (message) => {
+    if (message.type() === 'error') {
+      eventProblems.push(`console: ${message.text()} ${message.location().url}`);
+    }
+  });
+
+  async function isLoaded() {
+    const hasLoadingIndicator = await page.evaluate(async () => {
+      await new Promise((resolve) => requestAnimationFrame(() => requestIdleCallback(resolve)));
+      const indicators = document.querySelectorAll('[role=progressbar]:not([aria-valuenow])');
+      return [...indicators].some((node) => node.checkVisibility());
+    });
+    return !hasLoadingIndicator && pendingRequests.size === 0;
+  }
+
+  return {
+    /** Navigates as the browser's Forward button does, without a reload, and waits for the data. */
+    async openScreen(url) {
+      await page.evaluate((target) => {
+        history.pushState(null, '', target);
+        dispatchEvent(new PopStateEvent('popstate'));
+      }, url);
+      await expect
+        .poll(isLoaded, { message: `${url} loads`, intervals: [50], timeout: LOAD_TIMEOUT_MS })
+        .toBe(true);
+      await expect(page.getByRole('heading').first()).toBeVisible();
+    },
+
+    /** Lists what is wrong on the open screen, and the events since the previous call. */
+    async listProblems() {
+      return [
+        ...(await listAxeViolations(page)),
+        ...(await listRawTexts(page)),
+        ...(await listOverflows(page)),
+        ...eventProblems.splice(0),
+      ];
+    },
+  };
+}
