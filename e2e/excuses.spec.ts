@@ -188,7 +188,8 @@ test("an excuse cannot be sent while its doctor's note is uploading", async ({
   ).setFiles({ name: 'zpráva.txt', mimeType: 'text/plain', buffer: Buffer.from('Angína') });
 
   await expect.poll(() => heldUploads).toHaveLength(1);
-  await expect(getButton(page, 'Odeslat omluvenku')).toBeDisabled();
+  await expect(getButton(page, 'Čeká se na nahrání souboru')).toBeDisabled();
+  await expect(getButton(page, 'Odeslat omluvenku')).toBeHidden();
   await heldUploads[0].continue();
   await expect(getButton(page, 'Odeslat omluvenku')).toBeEnabled();
 });

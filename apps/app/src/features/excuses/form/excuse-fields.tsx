@@ -129,11 +129,7 @@ export function ReasonCard({
         {...form.bindField('reason')}
       />
       {children}
-      <FileField
-        label={t('doctorNote')}
-        onBusyChange={form.setIsUploading}
-        {...form.bindField('file')}
-      />
+      <FileField label={t('doctorNote')} {...form.bindField('file')} />
     </Card>
   );
 }
@@ -142,12 +138,7 @@ export function SubmitFooter({ form, label }: { form: ExcuseForm; label: string 
   return (
     <Stack flex={1} gap={8}>
       <FormError message={form.error} />
-      <Button
-        label={label}
-        disabled={form.isUploading}
-        isBusy={form.isSubmitting}
-        onPress={form.submit}
-      />
+      <Button label={label} isBusy={form.isSubmitting} onPress={form.submit} />
     </Stack>
   );
 }

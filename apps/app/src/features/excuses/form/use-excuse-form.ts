@@ -2,7 +2,6 @@ import { recordPaperExcuse } from '@sis/contract/excuses';
 import type { InferType } from '@sis/contract/fields';
 import { storedFileSchema } from '@sis/contract/files';
 import type { Input } from '@sis/contract/route';
-import { useState } from 'react';
 import { useToday } from '../../../shell/school-time.ts';
 import { useDraft } from '../../../sync/use-draft.ts';
 import { type Form, useForm } from '../../../ui/form.tsx';
@@ -13,10 +12,7 @@ const formSchema = recordPaperExcuse.input
 
 type ExcuseValues = InferType<typeof formSchema>;
 
-export interface ExcuseForm extends Form<ExcuseValues> {
-  isUploading: boolean;
-  setIsUploading: (isUploading: boolean) => void;
-}
+export type ExcuseForm = Form<ExcuseValues>;
 
 interface ExcuseDraft {
   values: ExcuseValues;
@@ -61,8 +57,7 @@ export function useExcuseForm({
     file: null,
     hasDoctorNote: false,
   };
-  const [isUploading, setIsUploading] = useState(false);
-  const form = useForm({
+  return useForm({
     schema: formSchema,
     initialValues,
     draft: {
@@ -72,5 +67,4 @@ export function useExcuseForm({
     },
     onSubmit: ({ file, ...values }) => onSubmit({ ...values, fileId: file?.id ?? null }),
   });
-  return { ...form, isUploading, setIsUploading };
 }
