@@ -65,5 +65,9 @@ export function describeNotification(
       return { title: t('reportCard') };
     case 'deletionRejected':
       return { title: t('deletionRejected'), detail: t('reason', { reason: content.reason }) };
+    default:
+      // A newer server can send a kind that this version of the app does not know.
+      content satisfies never;
+      return { title: t('unknownKind') };
   }
 }

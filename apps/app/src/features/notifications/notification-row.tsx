@@ -7,6 +7,7 @@ import FileCheck from 'lucide-react-native/icons/file-check';
 import FilePen from 'lucide-react-native/icons/file-pen';
 import FileX from 'lucide-react-native/icons/file-x';
 import Flag from 'lucide-react-native/icons/flag';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Shield from 'lucide-react-native/icons/shield';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
@@ -67,7 +68,8 @@ function NotificationTile({ notification }: { notification: NotificationItem }):
   if (content.kind === 'timetableChange' && content.change === 'room') {
     return <IconTile icon={TAB_ICONS.Timetable} tone="accent" size={TOUCH_TARGET} />;
   }
-  return <IconTile {...TILES[content.kind]} size={TOUCH_TARGET} />;
+  const tile = TILES[content.kind] ?? { icon: RefreshCw };
+  return <IconTile {...tile} size={TOUCH_TARGET} />;
 }
 
 interface NotificationRowProps {

@@ -53,6 +53,9 @@ export function getTarget({ content, student, grade }: NotificationItem, role: R
       return { name: 'DeletionRequests' };
     case 'deletionRejected':
       return { name: 'Privacy' };
+    default:
+      content satisfies never;
+      return { name: 'AppUpdates' };
   }
 }
 

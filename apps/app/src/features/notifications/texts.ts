@@ -2,6 +2,11 @@ import { defineTexts } from '../../i18n/define-texts.ts';
 
 export const useNotificationTexts = defineTexts('notifications', {
   notifications: { cs: 'Oznámení', sk: 'Oznámenia', en: 'Notifications' },
+  unknownKind: {
+    cs: 'Toto oznámení uvidíte po aktualizaci aplikace',
+    sk: 'Toto oznámenie uvidíte po aktualizácii aplikácie',
+    en: 'Update the app to see this notification',
+  },
   bellWithUnread: {
     cs: 'Oznámení, nepřečtená: {{count}}',
     sk: 'Oznámenia, neprečítané: {{count}}',
