@@ -33,7 +33,7 @@ test('a student and their parent are added on a phone', async ({ signInAs, schoo
   const page = await signInAs(school.admin, { path: '/admin?section=people' });
   await clickButton(page, 'Přidat osobu');
   await fillName(page, 'Ota', 'Říha');
-  await clickDialogButton(page, 'Třída');
+  await clickDialogButton(page, 'Třída: Vyberte');
   await page.getByRole('radio', { name: '7.B' }).click();
   await clickDialogButton(page, 'Uložit');
   await expect(page.getByRole('group', { name: 'Třída' })).toContainText('7.B');
@@ -64,7 +64,7 @@ test('a transfer over a recorded lesson names the earliest date', async ({
   await insertAttendance(server, school);
   const page = await signInAs(school.admin, { path: getPersonPath(school.eva) });
   await clickButton(page, 'Přeřadit');
-  await clickDialogButton(page, 'Třída');
+  await clickDialogButton(page, 'Třída: Vyberte');
   await page.getByRole('radio', { name: '7.B' }).click();
   await page.getByLabel('První den ve třídě').fill('2027-01-12');
   await clickDialogButton(page, 'Uložit');
