@@ -7,7 +7,6 @@ import { calendarFeedFeature } from './features/calendar-feed/feature.ts';
 import { classBookFeature } from './features/class-book/feature.ts';
 import { coverFeature } from './features/cover/feature.ts';
 import { excusesFeature } from './features/excuses/feature.ts';
-import { exportsFeature } from './features/exports/feature.ts';
 import { gradeInsightsFeature } from './features/grade-insights/feature.ts';
 import { gradesFeature } from './features/grades/feature.ts';
 import { importsFeature } from './features/imports/feature.ts';
@@ -37,7 +36,6 @@ export const features: AppFeature[] = [
   classBookFeature,
   coverFeature,
   excusesFeature,
-  exportsFeature,
   gradeInsightsFeature,
   gradesFeature,
   importsFeature,

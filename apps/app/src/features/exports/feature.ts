@@ -1,3 +1,0 @@
-import type { AppFeature } from '../../shell/feature.ts';
-
-export const exportsFeature: AppFeature = { screens: [] };
