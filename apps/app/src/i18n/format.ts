@@ -1,8 +1,6 @@
-import type { Language } from '@sis/contract/fields';
+import { type Language, LOCALES } from '@sis/contract/fields';
 import { type ClockTime, type IsoDate } from '@sis/rules/dates';
 import { useLanguage } from './i18n.ts';
-
-const LOCALES: Record<Language, string> = { cs: 'cs-CZ', sk: 'sk-SK', en: 'en-GB' };
 
 /** Examples are Czech. */
 const DATE_STYLES = {

@@ -1,4 +1,4 @@
-import type { Language } from '@sis/contract/fields';
+import { type Language, LOCALES } from '@sis/contract/fields';
 import escapeHtml from 'escape-html';
 import { ENUM_COLUMNS, ENUM_LABELS, type LabelKey, LABELS } from './texts.ts';
 
@@ -15,8 +15,6 @@ interface PageOptions {
   /** The other entries of the archive. */
   filePaths: string[];
 }
-
-const LOCALES: Record<Language, string> = { cs: 'cs-CZ', sk: 'sk-SK', en: 'en-GB' };
 
 const STYLE = `body { font: 15px/1.4 system-ui, sans-serif; color: #16202e; max-width: 64rem; margin: 2rem auto; padding: 0 1rem }
 section { overflow-x: auto }
