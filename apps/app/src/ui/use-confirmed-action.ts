@@ -1,21 +1,33 @@
-import { useCommonTexts } from '../i18n/common-texts.ts';
 import { useConfirm } from './confirm.tsx';
 import { showErrorToast, showToast } from './toast.tsx';
 
 interface ConfirmedAction {
+  /** The confirm button's text. */
   label: string;
+  /** Defaults to `label` with a question mark. */
+  title?: string;
+  /** Says what will happen. */
   message: string;
   isDestructive?: boolean;
-  run: () => Promise<unknown>;
+  /** Shown in a toast once `run` has succeeded. */
+  successMessage?: string;
+  run: () => unknown;
 }
 
-/** Returns a function that asks first, runs the action and reports its result in a toast. */
+/** Returns a function that asks first, runs the action and shows its failure in a toast. */
 export function useConfirmedAction(): (action: ConfirmedAction) => Promise<void> {
-  const common = useCommonTexts();
   const confirm = useConfirm();
-  return async ({ label, message, isDestructive, run }) => {
-    if (await confirm({ title: `${label}?`, message, confirmLabel: label, isDestructive })) {
-      await run().then(() => showToast(common('saved')), showErrorToast);
+  return async ({ label, title = `${label}?`, message, isDestructive, successMessage, run }) => {
+    if (!(await confirm({ title, message, confirmLabel: label, isDestructive }))) {
+      return;
+    }
+    try {
+      await run();
+      if (successMessage) {
+        showToast(successMessage);
+      }
+    } catch (error) {
+      showErrorToast(error);
     }
   };
 }

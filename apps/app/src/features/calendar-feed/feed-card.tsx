@@ -12,11 +12,11 @@ import { Badge } from '../../ui/badge.tsx';
 import { Banner } from '../../ui/banner.tsx';
 import { Button } from '../../ui/button.tsx';
 import { Card } from '../../ui/card.tsx';
-import { useConfirm } from '../../ui/confirm.tsx';
 import { Row } from '../../ui/layout.tsx';
 import { Text } from '../../ui/text.tsx';
 import { defineStyles, RADIUS } from '../../ui/theme.ts';
 import { showErrorToast, showToast } from '../../ui/toast.tsx';
+import { useConfirmedAction } from '../../ui/use-confirmed-action.ts';
 import { useFeedTexts } from './texts.ts';
 
 function NewAddress({ url }: { url: string }): ReactNode {
@@ -64,7 +64,7 @@ interface FeedCardProps {
 
 export function FeedCard({ personId, name, createdAt }: FeedCardProps): ReactNode {
   const t = useFeedTexts();
-  const confirm = useConfirm();
+  const runConfirmedAction = useConfirmedAction();
   const timeZone = useSchoolTimeZone();
   const { formatDate } = useFormatters();
   const creation = useMutation(createCalendarFeed);
@@ -72,26 +72,26 @@ export function FeedCard({ personId, name, createdAt }: FeedCardProps): ReactNod
   const [newUrl, setNewUrl] = useState<string | null>(null);
   const isOn = createdAt !== undefined || newUrl !== null;
 
-  function confirmRevocation(label: string): Promise<boolean> {
-    return confirm({
-      title: label,
+  async function createAddress(): Promise<void> {
+    setNewUrl((await creation.mutate({ personId })).url);
+  }
+
+  function replaceAddress(): Promise<void> {
+    return runConfirmedAction({
+      label: t('replace'),
       message: t('revokeMessage'),
-      confirmLabel: label,
       isDestructive: true,
+      run: createAddress,
     });
   }
 
-  async function createAddress(): Promise<void> {
-    if (!isOn || (await confirmRevocation(t('replace')))) {
-      setNewUrl((await creation.mutate({ personId })).url);
-    }
-  }
-
-  async function revokeAddress(): Promise<void> {
-    if (await confirmRevocation(t('revoke'))) {
-      await revocation.mutate({ personId });
-      setNewUrl(null);
-    }
+  function revokeAddress(): Promise<void> {
+    return runConfirmedAction({
+      label: t('revoke'),
+      message: t('revokeMessage'),
+      isDestructive: true,
+      run: () => revocation.mutate({ personId }).then(() => setNewUrl(null)),
+    });
   }
 
   return (
@@ -112,7 +112,7 @@ export function FeedCard({ personId, name, createdAt }: FeedCardProps): ReactNod
           variant={isOn ? 'soft' : 'solid'}
           label={t(isOn ? 'replace' : 'create')}
           isBusy={creation.isPending}
-          onPress={() => createAddress().catch(showErrorToast)}
+          onPress={isOn ? replaceAddress : () => createAddress().catch(showErrorToast)}
         />
         {isOn && (
           <Button
@@ -121,7 +121,7 @@ export function FeedCard({ personId, name, createdAt }: FeedCardProps): ReactNod
             tone="danger"
             label={t('revoke')}
             isBusy={revocation.isPending}
-            onPress={() => revokeAddress().catch(showErrorToast)}
+            onPress={revokeAddress}
           />
         )}
       </Row>

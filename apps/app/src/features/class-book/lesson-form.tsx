@@ -9,8 +9,8 @@ import { Screen } from '../../shell/screen.tsx';
 import { Banner } from '../../ui/banner.tsx';
 import { Button } from '../../ui/button.tsx';
 import { ListCard } from '../../ui/card.tsx';
-import { useConfirm } from '../../ui/confirm.tsx';
 import { EmptyState } from '../../ui/empty-state.tsx';
+import { useConfirmedAction } from '../../ui/use-confirmed-action.ts';
 import { LessonActions } from './lesson-actions.tsx';
 import { formatLessonTitle, useLessonRooms, useLessonTime } from './lesson-labels.ts';
 import { getDisplayedMark, hasChanges, setDraftMark } from './lesson-state.ts';
@@ -44,7 +44,7 @@ function useLockReason({
 
 export function LessonForm({ record }: { record: ClassBookLesson }): ReactNode {
   const t = useClassBookTexts();
-  const confirm = useConfirm();
+  const runConfirmedAction = useConfirmedAction();
   const formatLessonTime = useLessonTime();
   const formatRooms = useLessonRooms();
   const editor = useLessonEditor(record);
@@ -52,18 +52,13 @@ export function LessonForm({ record }: { record: ClassBookLesson }): ReactNode {
   const { lesson, students } = record;
   const { draft } = editor;
 
-  async function confirmDiscard(): Promise<void> {
-    const label = t('discardDraft');
-    if (
-      await confirm({
-        title: label,
-        message: t('discardMessage'),
-        confirmLabel: label,
-        isDestructive: true,
-      })
-    ) {
-      editor.discardDraft();
-    }
+  function confirmDiscard(): Promise<void> {
+    return runConfirmedAction({
+      label: t('discardDraft'),
+      message: t('discardMessage'),
+      isDestructive: true,
+      run: editor.discardDraft,
+    });
   }
 
   return (

@@ -20,7 +20,7 @@ import { useCoverDraft } from './use-cover-draft.ts';
 function AbsenceRow({ absence, date }: { absence: CoverAbsence; date: IsoDate }): ReactNode {
   const t = useCoverTexts();
   const { formatDate } = useFormatters();
-  const runConfirmed = useConfirmedAction();
+  const runConfirmedAction = useConfirmedAction();
   const { mutate } = useMutation(endAbsence);
   const { value: draft = [], save } = useCoverDraft();
   const periods = useDirectoryOn(date).data?.periods;
@@ -62,7 +62,7 @@ function AbsenceRow({ absence, date }: { absence: CoverAbsence; date: IsoDate })
           icon={Undo2}
           label={`${label}: ${name}`}
           onPress={() =>
-            runConfirmed({
+            runConfirmedAction({
               label,
               message: t('endAbsenceMessage', { name, date: formatDate(date) }),
               isDestructive: true,

@@ -9,10 +9,10 @@ import { joinParts } from '../../i18n/join-parts.ts';
 import { Banner } from '../../ui/banner.tsx';
 import { Button } from '../../ui/button.tsx';
 import { Card } from '../../ui/card.tsx';
-import { useConfirm } from '../../ui/confirm.tsx';
 import { Row, Stack } from '../../ui/layout.tsx';
 import { Text } from '../../ui/text.tsx';
 import { showToast } from '../../ui/toast.tsx';
+import { useConfirmedAction } from '../../ui/use-confirmed-action.ts';
 import type { DraftItem } from './plan.ts';
 import { useCoverTexts } from './texts.ts';
 
@@ -31,7 +31,7 @@ export function PublishCard({
 }: PublishCardProps): ReactNode {
   const t = useCoverTexts();
   const { formatDate } = useFormatters();
-  const confirm = useConfirm();
+  const runConfirmedAction = useConfirmedAction();
   const [failure, setFailure] = useState<{ draft: DraftItem[]; message: string } | null>(null);
   const dates = [...new Set(draft.map(({ lesson }) => lesson.date))].sort();
 
@@ -49,18 +49,13 @@ export function PublishCard({
     }
   }
 
-  async function confirmDiscard(): Promise<void> {
-    const label = t('discard');
-    if (
-      await confirm({
-        title: `${label}?`,
-        message: t('discardMessage'),
-        confirmLabel: label,
-        isDestructive: true,
-      })
-    ) {
-      onClear();
-    }
+  function confirmDiscard(): Promise<void> {
+    return runConfirmedAction({
+      label: t('discard'),
+      message: t('discardMessage'),
+      isDestructive: true,
+      run: onClear,
+    });
   }
 
   return (

@@ -9,11 +9,11 @@ import Check from 'lucide-react-native/icons/check';
 import { type ReactNode, useState } from 'react';
 import { useMutation } from '../../sync/use-mutation.ts';
 import { Button } from '../../ui/button.tsx';
-import { useConfirm } from '../../ui/confirm.tsx';
 import { FormError, useForm } from '../../ui/form.tsx';
 import { Sheet } from '../../ui/sheet.tsx';
 import { TextField } from '../../ui/text-field.tsx';
 import { showErrorToast, showToast } from '../../ui/toast.tsx';
+import { useConfirmedAction } from '../../ui/use-confirmed-action.ts';
 import { useRangeFormatter } from './labels.tsx';
 import { useExcuseTexts } from './texts.ts';
 
@@ -98,19 +98,17 @@ export function ApproveButton({ excuse }: ExcuseActionProps): ReactNode {
 
 export function WithdrawButton({ excuse }: ExcuseActionProps): ReactNode {
   const t = useExcuseTexts();
-  const confirm = useConfirm();
+  const runConfirmedAction = useConfirmedAction();
   const { mutate, isPending } = useMutation(withdrawExcuse);
 
-  async function confirmWithdrawal(): Promise<void> {
-    const isConfirmed = await confirm({
+  function confirmWithdrawal(): Promise<void> {
+    return runConfirmedAction({
+      label: t('withdraw'),
       title: t('withdrawTitle'),
       message: t('withdrawMessage'),
-      confirmLabel: t('withdraw'),
       isDestructive: true,
+      run: () => mutate({ excuseId: excuse.id }),
     });
-    if (isConfirmed) {
-      await mutate({ excuseId: excuse.id });
-    }
   }
 
   return (
@@ -120,7 +118,7 @@ export function WithdrawButton({ excuse }: ExcuseActionProps): ReactNode {
       tone="danger"
       label={t('withdraw')}
       isBusy={isPending}
-      onPress={() => confirmWithdrawal().catch(showErrorToast)}
+      onPress={confirmWithdrawal}
     />
   );
 }

@@ -12,10 +12,9 @@ import { usePreference } from '../../sync/use-preference.ts';
 import { useQuery } from '../../sync/use-query.ts';
 import { Banner } from '../../ui/banner.tsx';
 import { IconButton } from '../../ui/button.tsx';
-import { useConfirm } from '../../ui/confirm.tsx';
 import { IconTile } from '../../ui/icon.tsx';
 import { ListRow } from '../../ui/list-row.tsx';
-import { showErrorToast } from '../../ui/toast.tsx';
+import { useConfirmedAction } from '../../ui/use-confirmed-action.ts';
 import { useIsAdultStudent } from './permissions.ts';
 
 const useTexts = defineTexts('parentView', {
@@ -84,24 +83,22 @@ export function ParentViewNotice(): ReactNode {
 
 export function ParentViewSettingsRow(): ReactNode {
   const t = useTexts();
-  const confirm = useConfirm();
+  const runConfirmedAction = useConfirmedAction();
   const isAllowed = useIsParentViewAllowed();
   const { mutate } = useMutation(setParentView);
   if (isAllowed === undefined) {
     return null;
   }
 
-  async function confirmChange(): Promise<void> {
+  function confirmChange(): Promise<void> {
     const action = isAllowed ? 'withdraw' : 'restore';
-    const isConfirmed = await confirm({
+    return runConfirmedAction({
+      label: t(action),
       title: t('title'),
       message: t(`${action}Message`),
-      confirmLabel: t(action),
       isDestructive: isAllowed,
+      run: () => mutate({ isAllowed: !isAllowed }),
     });
-    if (isConfirmed) {
-      await mutate({ isAllowed: !isAllowed });
-    }
   }
 
   return (
@@ -109,7 +106,7 @@ export function ParentViewSettingsRow(): ReactNode {
       leading={<IconTile icon={isAllowed ? Eye : EyeOff} />}
       title={t('title')}
       subtitle={t(isAllowed ? 'allowed' : 'withdrawn')}
-      onPress={() => confirmChange().catch(showErrorToast)}
+      onPress={confirmChange}
     />
   );
 }

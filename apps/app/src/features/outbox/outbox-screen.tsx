@@ -11,11 +11,11 @@ import { useProfileSync, useStoreSelector } from '../../sync/profile-sync.ts';
 import { Banner } from '../../ui/banner.tsx';
 import { Button, IconButton } from '../../ui/button.tsx';
 import { ListCard, Section } from '../../ui/card.tsx';
-import { useConfirm } from '../../ui/confirm.tsx';
 import { EmptyState } from '../../ui/empty-state.tsx';
 import { IconTile } from '../../ui/icon.tsx';
 import { Stack } from '../../ui/layout.tsx';
 import { showErrorToast } from '../../ui/toast.tsx';
+import { useConfirmedAction } from '../../ui/use-confirmed-action.ts';
 import { CommandRow } from './command-row.tsx';
 import { useOutboxTexts } from './texts.ts';
 import { useConflictMessage } from './use-conflict-message.ts';
@@ -49,22 +49,22 @@ function AttentionCard({ command }: { command: Command }): ReactNode {
 function PendingSection({ commands }: { commands: Command[] }): ReactNode {
   const t = useOutboxTexts();
   const commonTexts = useCommonTexts();
-  const confirm = useConfirm();
+  const runConfirmedAction = useConfirmedAction();
   const { outbox, sender, store } = useProfileSync();
   const isServerFailing = useStoreSelector((state) => Boolean(state.outbox.sendFailure?.status));
   const [isSending, setIsSending] = useState(false);
 
-  async function discardCommand({ id, summary }: Command): Promise<void> {
-    const isConfirmed = await confirm({
+  function discardCommand({ id, summary }: Command): Promise<void> {
+    return runConfirmedAction({
+      label: t('discard'),
       title: t('discardTitle'),
       message: t('discardMessage', { title: summary.title }),
-      confirmLabel: t('discard'),
       isDestructive: true,
+      async run() {
+        await outbox.removeCommand(id);
+        await sender.sendCommands();
+      },
     });
-    if (isConfirmed) {
-      await outbox.removeCommand(id).catch(showErrorToast);
-      await sender.sendCommands();
-    }
   }
 
   async function sendNow(): Promise<void> {

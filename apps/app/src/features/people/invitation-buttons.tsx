@@ -9,9 +9,9 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useMutation } from '../../sync/use-mutation.ts';
 import { Button, IconButton } from '../../ui/button.tsx';
-import { useConfirm } from '../../ui/confirm.tsx';
 import { Row } from '../../ui/layout.tsx';
 import { showErrorToast, showToast } from '../../ui/toast.tsx';
+import { useConfirmedAction } from '../../ui/use-confirmed-action.ts';
 import { useInvitationTexts } from './invitation-texts.ts';
 
 interface InvitationButtonsProps {
@@ -26,7 +26,7 @@ export function InvitationButtons({
   isCompact = false,
 }: InvitationButtonsProps): ReactNode {
   const t = useInvitationTexts();
-  const confirm = useConfirm();
+  const runConfirmedAction = useConfirmedAction();
   const invitation = useMutation(invitePerson);
   const revocation = useMutation(revokeInvitation);
   const { id: userId, email, invitationState } = person;
@@ -37,18 +37,14 @@ export function InvitationButtons({
   const sendInvitation = (): Promise<void> =>
     invitation.mutate({ userId }).then(() => showToast(t('invited', { count: 1 })), showErrorToast);
 
-  const confirmRevocation = async (): Promise<void> => {
-    if (
-      await confirm({
-        title: `${t('revoke')}?`,
-        message: t('revokeMessage', { email }),
-        confirmLabel: t('revoke'),
-        isDestructive: true,
-      })
-    ) {
-      await revocation.mutate({ userId }).then(() => showToast(t('revoked')), showErrorToast);
-    }
-  };
+  const confirmRevocation = (): Promise<void> =>
+    runConfirmedAction({
+      label: t('revoke'),
+      message: t('revokeMessage', { email }),
+      isDestructive: true,
+      successMessage: t('revoked'),
+      run: () => revocation.mutate({ userId }),
+    });
 
   const sendLabel = t(invitationState === 'none' ? 'invite' : 'resend');
   const isRevocable = REVOCABLE_STATES.includes(invitationState);

@@ -17,12 +17,12 @@ import { useMutation } from '../../sync/use-mutation.ts';
 import { Banner } from '../../ui/banner.tsx';
 import { Button } from '../../ui/button.tsx';
 import { Card } from '../../ui/card.tsx';
-import { useConfirm } from '../../ui/confirm.tsx';
 import { Row } from '../../ui/layout.tsx';
 import { ProgressBar } from '../../ui/progress-bar.tsx';
 import { StatTile } from '../../ui/stat-tile.tsx';
 import { Text } from '../../ui/text.tsx';
-import { showErrorToast, showToast } from '../../ui/toast.tsx';
+import { showToast } from '../../ui/toast.tsx';
+import { useConfirmedAction } from '../../ui/use-confirmed-action.ts';
 import { InvitationButtons } from './invitation-buttons.tsx';
 import { useInvitationTexts } from './invitation-texts.ts';
 import { FilterPill, PeopleFilters, usePeopleFilter } from './people-filters.tsx';
@@ -99,7 +99,7 @@ interface InviteAllButtonProps {
 
 function InviteAllButton({ filter, page, disabled }: InviteAllButtonProps): ReactNode {
   const t = useInvitationTexts();
-  const confirm = useConfirm();
+  const runConfirmedAction = useConfirmedAction();
   const { mutate, isPending } = useMutation(invitePeople);
   const states = filter.invitationState ? [filter.invitationState] : UNINVITED_STATES;
   const count = countPeople(
@@ -107,19 +107,16 @@ function InviteAllButton({ filter, page, disabled }: InviteAllButtonProps): Reac
     states.filter((state) => state !== 'accepted' && state !== 'noEmail'),
   );
 
-  async function confirmInvitations(): Promise<void> {
-    if (
-      await confirm({
-        title: t('inviteAllTitle', { count }),
-        message: t('inviteAllMessage', { days: INVITATION_LIFETIME_DAYS }),
-        confirmLabel: t('send'),
-      })
-    ) {
-      await mutate(filter).then(
-        ({ invitedCount }) => showToast(t('invited', { count: invitedCount })),
-        showErrorToast,
-      );
-    }
+  function confirmInvitations(): Promise<void> {
+    return runConfirmedAction({
+      label: t('send'),
+      title: t('inviteAllTitle', { count }),
+      message: t('inviteAllMessage', { days: INVITATION_LIFETIME_DAYS }),
+      async run() {
+        const { invitedCount } = await mutate(filter);
+        showToast(t('invited', { count: invitedCount }));
+      },
+    });
   }
 
   return (

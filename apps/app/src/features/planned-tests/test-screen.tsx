@@ -18,11 +18,11 @@ import { useFetchQuery, useQuery } from '../../sync/use-query.ts';
 import { Banner } from '../../ui/banner.tsx';
 import { Button } from '../../ui/button.tsx';
 import { Card, Section } from '../../ui/card.tsx';
-import { useConfirm } from '../../ui/confirm.tsx';
 import { IconTile } from '../../ui/icon.tsx';
 import { Row, Stack } from '../../ui/layout.tsx';
 import { Text } from '../../ui/text.tsx';
 import { showErrorToast } from '../../ui/toast.tsx';
+import { useConfirmedAction } from '../../ui/use-confirmed-action.ts';
 import { useGradeTexts } from '../grades/texts.ts';
 import { useColumnEntry } from '../grades/use-column-entry.ts';
 import { useTestSlotLabel } from './test-list.tsx';
@@ -66,21 +66,17 @@ function TestFacts({ test }: { test: PlannedTest }): ReactNode {
 
 function WithdrawButton({ testId }: { testId: string }): ReactNode {
   const t = usePlannedTestTexts();
-  const confirm = useConfirm();
+  const runConfirmedAction = useConfirmedAction();
   const { goBack } = useNavigator();
   const { mutate, isPending } = useMutation(withdrawPlannedTest);
 
-  async function withdrawTest(): Promise<void> {
-    const isConfirmed = await confirm({
-      title: t('withdraw'),
+  function withdrawTest(): Promise<void> {
+    return runConfirmedAction({
+      label: t('withdraw'),
       message: t('withdrawMessage'),
-      confirmLabel: t('withdraw'),
       isDestructive: true,
+      run: () => mutate({ testId }).then(goBack),
     });
-    if (isConfirmed) {
-      await mutate({ testId });
-      goBack();
-    }
   }
 
   return (
@@ -89,7 +85,7 @@ function WithdrawButton({ testId }: { testId: string }): ReactNode {
       tone="danger"
       label={t('withdraw')}
       isBusy={isPending}
-      onPress={() => withdrawTest().catch(showErrorToast)}
+      onPress={withdrawTest}
     />
   );
 }

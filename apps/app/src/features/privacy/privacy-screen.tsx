@@ -20,11 +20,11 @@ import { useQuery } from '../../sync/use-query.ts';
 import { Banner } from '../../ui/banner.tsx';
 import { Button } from '../../ui/button.tsx';
 import { Card, ListCard, Section } from '../../ui/card.tsx';
-import { useConfirm } from '../../ui/confirm.tsx';
 import { IconTile } from '../../ui/icon.tsx';
 import { ListRow } from '../../ui/list-row.tsx';
 import { Text } from '../../ui/text.tsx';
 import { showErrorToast } from '../../ui/toast.tsx';
+import { useConfirmedAction } from '../../ui/use-confirmed-action.ts';
 import { DownloadButton } from '../files/download-button.tsx';
 import { DeletionEffects } from './deletion-effects.tsx';
 import { usePrivacyRowTexts } from './settings-row.tsx';
@@ -40,21 +40,18 @@ const DATA_TEXT_KEYS = {
 function DeletionControls({ request }: Pick<Privacy, 'request'>): ReactNode {
   const t = usePrivacyTexts();
   const { formatDate } = useFormatters();
-  const confirm = useConfirm();
+  const runConfirmedAction = useConfirmedAction();
   const submission = useMutation(requestDeletion);
   const withdrawal = useMutation(withdrawDeletion);
 
-  async function confirmRequest(): Promise<void> {
-    if (
-      await confirm({
-        title: `${t('request')}?`,
-        message: t('requestMessage'),
-        confirmLabel: t('sendRequest'),
-        isDestructive: true,
-      })
-    ) {
-      await submission.mutate({}).catch(showErrorToast);
-    }
+  function confirmRequest(): Promise<void> {
+    return runConfirmedAction({
+      label: t('sendRequest'),
+      title: `${t('request')}?`,
+      message: t('requestMessage'),
+      isDestructive: true,
+      run: () => submission.mutate({}),
+    });
   }
 
   if (request?.state === 'pending') {

@@ -2,6 +2,7 @@ import { getPersonAccess, setSuspension, signOutPerson } from '@sis/contract/acc
 import type { Person } from '@sis/contract/people';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactNode } from 'react';
+import { useCommonTexts } from '../../../i18n/common-texts.ts';
 import { useProfile } from '../../../shell/profile-context.ts';
 import { useTimeLabels } from '../../../shell/use-time-labels.ts';
 import { useMutation } from '../../../sync/use-mutation.ts';
@@ -19,6 +20,7 @@ export function PersonAccessActions({ person }: { person: Person }): ReactNode {
   const t = useSafetyTexts();
   const authenticatorTexts = useAuthenticatorTexts();
   const { formatInstant } = useTimeLabels();
+  const common = useCommonTexts();
   const runConfirmedAction = useConfirmedAction();
   const userId = person.id;
   const isSelf = useProfile().user.id === userId;
@@ -40,6 +42,7 @@ export function PersonAccessActions({ person }: { person: Person }): ReactNode {
     return runConfirmedAction({
       label: t('signOutPerson'),
       message: t('signOutPersonMessage', { name }),
+      successMessage: common('saved'),
       run: () => signOutMutation.mutate({ userId }),
     });
   }

@@ -7,8 +7,7 @@ import { useNavigator, useScreenParams } from '../../../shell/navigation.ts';
 import { Screen } from '../../../shell/screen.tsx';
 import { useMutation } from '../../../sync/use-mutation.ts';
 import { IconButton } from '../../../ui/button.tsx';
-import { useConfirm } from '../../../ui/confirm.tsx';
-import { showErrorToast, showToast } from '../../../ui/toast.tsx';
+import { useConfirmedAction } from '../../../ui/use-confirmed-action.ts';
 import { AssignmentDetail } from '../assignment-detail.tsx';
 import { useAssignmentTexts } from '../texts.ts';
 import { Roster } from './roster.tsx';
@@ -24,22 +23,19 @@ function ManageButtons({
   const { id: assignmentId, title } = assignment;
   const t = useStaffTexts();
   const common = useCommonTexts();
-  const confirm = useConfirm();
+  const runConfirmedAction = useConfirmedAction();
   const { navigate } = useNavigator();
   const deletion = useMutation(deleteAssignment);
 
-  async function confirmAndDelete(): Promise<void> {
-    const isConfirmed = await confirm({
+  function confirmAndDelete(): Promise<void> {
+    return runConfirmedAction({
+      label: common('delete'),
       title: t('deleteAssignment'),
       message: t('deleteMessage', { title }),
-      confirmLabel: common('delete'),
       isDestructive: true,
+      successMessage: t('deleted'),
+      run: () => deletion.mutate({ assignmentId }).then(onDeleted),
     });
-    if (isConfirmed) {
-      await deletion.mutate({ assignmentId });
-      showToast(t('deleted'));
-      onDeleted();
-    }
   }
 
   return (
@@ -54,7 +50,7 @@ function ManageButtons({
         tone="danger"
         label={t('deleteAssignment')}
         disabled={deletion.isPending}
-        onPress={() => confirmAndDelete().catch(showErrorToast)}
+        onPress={confirmAndDelete}
       />
     </>
   );

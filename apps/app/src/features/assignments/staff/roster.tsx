@@ -15,10 +15,10 @@ import { useFetchQuery } from '../../../sync/use-query.ts';
 import { Banner } from '../../../ui/banner.tsx';
 import { Button } from '../../../ui/button.tsx';
 import { ListCard, Section } from '../../../ui/card.tsx';
-import { useConfirm } from '../../../ui/confirm.tsx';
 import { Row } from '../../../ui/layout.tsx';
 import { StatTile } from '../../../ui/stat-tile.tsx';
-import { showErrorToast, showToast } from '../../../ui/toast.tsx';
+import { showErrorToast } from '../../../ui/toast.tsx';
+import { useConfirmedAction } from '../../../ui/use-confirmed-action.ts';
 import { DownloadButton } from '../../files/download-button.tsx';
 import { useColumnEntry } from '../../grades/use-column-entry.ts';
 import { getStatusTextKey } from '../status.ts';
@@ -34,19 +34,17 @@ function RemindButton({
   missingCount: number;
 }): ReactNode {
   const t = useStaffTexts();
-  const confirm = useConfirm();
+  const runConfirmedAction = useConfirmedAction();
   const reminder = useMutation(remindMissingStudents);
 
-  async function confirmAndRemind(): Promise<void> {
-    const isConfirmed = await confirm({
+  function confirmAndRemind(): Promise<void> {
+    return runConfirmedAction({
+      label: t('sendReminder'),
       title: assignment.title,
       message: t('remindMessage', { count: missingCount }),
-      confirmLabel: t('sendReminder'),
+      successMessage: t('reminderSent'),
+      run: () => reminder.mutate({ assignmentId: assignment.id }),
     });
-    if (isConfirmed) {
-      await reminder.mutate({ assignmentId: assignment.id });
-      showToast(t('reminderSent'));
-    }
   }
 
   return (
@@ -57,7 +55,7 @@ function RemindButton({
       disabled={assignment.isRemindedToday}
       isBusy={reminder.isPending}
       style={styles.action}
-      onPress={() => confirmAndRemind().catch(showErrorToast)}
+      onPress={confirmAndRemind}
     />
   );
 }

@@ -7,8 +7,8 @@ import { useCommonTexts } from '../../../i18n/common-texts.ts';
 import { useNavigator } from '../../../shell/navigation.ts';
 import type { SubmitOutcome } from '../../../sync/submit-command.ts';
 import { IconButton } from '../../../ui/button.tsx';
-import { useConfirm } from '../../../ui/confirm.tsx';
 import { showErrorToast, showToast } from '../../../ui/toast.tsx';
+import { useConfirmedAction } from '../../../ui/use-confirmed-action.ts';
 import type { Column } from '../columns.ts';
 import { useGradeTexts } from '../texts.ts';
 import { useGradeCommands } from '../use-grade-commands.ts';
@@ -27,7 +27,7 @@ export function DeleteButton({ course, column, student, onDeleted }: DeleteButto
   const t = useEntryTexts();
   const gradeTexts = useGradeTexts();
   const common = useCommonTexts();
-  const confirm = useConfirm();
+  const runConfirmedAction = useConfirmedAction();
   const { goBack } = useNavigator();
   const { formatName } = useGradeFormatters();
   const commands = useGradeCommands(course);
@@ -50,19 +50,17 @@ export function DeleteButton({ course, column, student, onDeleted }: DeleteButto
     }
   }
 
-  async function deleteColumn(): Promise<void> {
-    const isConfirmed = await confirm({
+  function deleteColumn(): Promise<void> {
+    return runConfirmedAction({
+      label: common('delete'),
       title: t('deleteColumnTitle'),
       message: t('deleteColumnMessage', {
         name: formatName(column),
         grades: gradeTexts('gradeCount', { count: column.gradesByStudent.size }),
       }),
-      confirmLabel: common('delete'),
       isDestructive: true,
+      run: () => awaitDeletion(commands.deleteColumn(column)),
     });
-    if (isConfirmed) {
-      await awaitDeletion(commands.deleteColumn(column));
-    }
   }
 
   if (!student) {

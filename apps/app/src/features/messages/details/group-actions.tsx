@@ -8,10 +8,9 @@ import { useNavigator } from '../../../shell/navigation.ts';
 import { useProfile } from '../../../shell/profile-context.ts';
 import { useMutation } from '../../../sync/use-mutation.ts';
 import { ListCard } from '../../../ui/card.tsx';
-import { useConfirm } from '../../../ui/confirm.tsx';
 import { IconTile } from '../../../ui/icon.tsx';
 import { ListRow } from '../../../ui/list-row.tsx';
-import { showErrorToast } from '../../../ui/toast.tsx';
+import { useConfirmedAction } from '../../../ui/use-confirmed-action.ts';
 import { GroupTitleSheet } from '../group-title-sheet.tsx';
 import { useMessageTexts } from '../texts.ts';
 import { useMessageDraft } from '../unsent-messages.ts';
@@ -19,7 +18,7 @@ import { useMessageDraft } from '../unsent-messages.ts';
 export function GroupActions({ conversation }: { conversation: Conversation }): ReactNode {
   const t = useMessageTexts();
   const tCommon = useCommonTexts();
-  const confirm = useConfirm();
+  const runConfirmedAction = useConfirmedAction();
   const { user } = useProfile();
   const { navigate } = useNavigator();
   const { mutate: rename } = useMutation(renameGroup);
@@ -28,19 +27,17 @@ export function GroupActions({ conversation }: { conversation: Conversation }): 
   const conversationId = conversation.id;
   const draft = useMessageDraft(conversationId);
 
-  async function leaveGroup(): Promise<void> {
-    if (
-      await confirm({
-        title: t('leave'),
-        message: t('leaveWarning'),
-        confirmLabel: t('leave'),
-        isDestructive: true,
-      })
-    ) {
-      await remove({ conversationId, userId: user.id });
-      draft.discard();
-      navigate('Messages', { conversationId: undefined });
-    }
+  function leaveGroup(): Promise<void> {
+    return runConfirmedAction({
+      label: t('leave'),
+      message: t('leaveWarning'),
+      isDestructive: true,
+      async run() {
+        await remove({ conversationId, userId: user.id });
+        draft.discard();
+        navigate('Messages', { conversationId: undefined });
+      },
+    });
   }
 
   return (
@@ -59,7 +56,7 @@ export function GroupActions({ conversation }: { conversation: Conversation }): 
         <ListRow
           title={t('leave')}
           leading={<IconTile icon={LogOut} tone="danger" />}
-          onPress={() => leaveGroup().catch(showErrorToast)}
+          onPress={leaveGroup}
         />
       </ListCard>
       {isRenaming && (

@@ -6,32 +6,28 @@ import { useMutation } from '../../../sync/use-mutation.ts';
 import { Avatar } from '../../../ui/avatar.tsx';
 import { IconButton } from '../../../ui/button.tsx';
 import { ListCard, Section } from '../../../ui/card.tsx';
-import { useConfirm } from '../../../ui/confirm.tsx';
 import { ListRow } from '../../../ui/list-row.tsx';
-import { showErrorToast } from '../../../ui/toast.tsx';
+import { useConfirmedAction } from '../../../ui/use-confirmed-action.ts';
 import { useDescribePerson } from '../people.ts';
 import { useMessageTexts } from '../texts.ts';
 
 export function ParticipantList({ conversation }: { conversation: Conversation }): ReactNode {
   const t = useMessageTexts();
-  const confirm = useConfirm();
+  const runConfirmedAction = useConfirmedAction();
   const { user } = useProfile();
   const describePerson = useDescribePerson();
   const { mutate: remove } = useMutation(removeParticipant);
   const { kind, createdBy, participants } = conversation;
   const canRemove = kind === 'group' && createdBy === user.id;
 
-  async function confirmRemoval({ id, name }: Person): Promise<void> {
-    if (
-      await confirm({
-        title: t('removePerson', { name }),
-        message: t('removeWarning'),
-        confirmLabel: t('remove'),
-        isDestructive: true,
-      })
-    ) {
-      await remove({ conversationId: conversation.id, userId: id });
-    }
+  function confirmRemoval({ id, name }: Person): Promise<void> {
+    return runConfirmedAction({
+      label: t('remove'),
+      title: t('removePerson', { name }),
+      message: t('removeWarning'),
+      isDestructive: true,
+      run: () => remove({ conversationId: conversation.id, userId: id }),
+    });
   }
 
   return (
@@ -49,7 +45,7 @@ export function ParticipantList({ conversation }: { conversation: Conversation }
                 <IconButton
                   icon={UserMinus}
                   label={t('removePerson', { name: person.name })}
-                  onPress={() => confirmRemoval(person).catch(showErrorToast)}
+                  onPress={() => confirmRemoval(person)}
                 />
               )
             }

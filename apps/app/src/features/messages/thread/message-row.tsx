@@ -9,12 +9,12 @@ import { useProfile } from '../../../shell/profile-context.ts';
 import { useTimeLabels } from '../../../shell/use-time-labels.ts';
 import { Badge } from '../../../ui/badge.tsx';
 import { Button, IconButton } from '../../../ui/button.tsx';
-import { useConfirm } from '../../../ui/confirm.tsx';
 import { Icon } from '../../../ui/icon.tsx';
 import { Row } from '../../../ui/layout.tsx';
 import { Text } from '../../../ui/text.tsx';
 import { defineStyles, TOUCH_TARGET } from '../../../ui/theme.ts';
 import { Touchable } from '../../../ui/touchable.tsx';
+import { useConfirmedAction } from '../../../ui/use-confirmed-action.ts';
 import { useMessageTexts } from '../texts.ts';
 import type { MessageSender, UnsentMessage } from '../unsent-messages.ts';
 import { MessageText } from './message-text.tsx';
@@ -37,19 +37,16 @@ function RetryControls({
 }): ReactNode {
   const t = useMessageTexts();
   const tCommon = useCommonTexts();
-  const confirm = useConfirm();
+  const runConfirmedAction = useConfirmedAction();
 
-  async function confirmDiscard(): Promise<void> {
-    if (
-      await confirm({
-        title: t('discardQuestion'),
-        message: t('discardWarning'),
-        confirmLabel: t('discard'),
-        isDestructive: true,
-      })
-    ) {
-      sender.discardMessage(unsent);
-    }
+  function confirmDiscard(): Promise<void> {
+    return runConfirmedAction({
+      label: t('discard'),
+      title: t('discardQuestion'),
+      message: t('discardWarning'),
+      isDestructive: true,
+      run: () => sender.discardMessage(unsent),
+    });
   }
 
   return (

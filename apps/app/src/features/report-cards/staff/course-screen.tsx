@@ -16,9 +16,9 @@ import { useQuery } from '../../../sync/use-query.ts';
 import { Banner } from '../../../ui/banner.tsx';
 import { Button } from '../../../ui/button.tsx';
 import { ListCard } from '../../../ui/card.tsx';
-import { useConfirm } from '../../../ui/confirm.tsx';
 import { OptionSheet } from '../../../ui/option-sheet.tsx';
 import { showErrorToast, showToast } from '../../../ui/toast.tsx';
+import { useConfirmedAction } from '../../../ui/use-confirmed-action.ts';
 import { useReportCardTexts } from '../texts.ts';
 import { useSemesterName, useTerms } from '../use-terms.ts';
 import { EditableResultRow, IssuedResultRow } from './course-row.tsx';
@@ -116,7 +116,7 @@ function EditableRoster({ course, courseKey }: CourseProps): ReactNode {
 function BulkActions({ course, courseKey }: CourseProps): ReactNode {
   const t = useStaffTexts();
   const common = useCommonTexts();
-  const confirm = useConfirm();
+  const runConfirmedAction = useConfirmedAction();
   const { describeResult } = useTerms();
   const { mutate, isPending } = useMutation(confirmFinalGrades);
   const [isChoosingResult, setIsChoosingResult] = useState(false);
@@ -129,15 +129,19 @@ function BulkActions({ course, courseKey }: CourseProps): ReactNode {
     return mutate({ ...courseKey, result }).then(() => showToast(common('saved')), showErrorToast);
   }
 
-  async function setCommonResult(result: SubjectResult): Promise<void> {
-    const message = t('setRemainingMessage', {
-      count: unconfirmedStudents.length,
-      result: describeResult(result),
+  function setCommonResult(result: SubjectResult): Promise<void> {
+    return runConfirmedAction({
+      label: common('save'),
+      title: t('setRemainingTitle'),
+      message: t('setRemainingMessage', {
+        count: unconfirmedStudents.length,
+        result: describeResult(result),
+      }),
+      async run() {
+        setIsChoosingResult(false);
+        await confirmRemaining(result);
+      },
     });
-    if (await confirm({ title: t('setRemainingTitle'), message, confirmLabel: common('save') })) {
-      setIsChoosingResult(false);
-      await confirmRemaining(result);
-    }
   }
 
   return (

@@ -2,10 +2,9 @@ import { type LessonDetail, undoLessonChange } from '@sis/contract/timetable';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
 import { useMutation } from '../../../sync/use-mutation.ts';
-import { useConfirm } from '../../../ui/confirm.tsx';
 import { IconTile } from '../../../ui/icon.tsx';
 import { ListRow } from '../../../ui/list-row.tsx';
-import { showErrorToast } from '../../../ui/toast.tsx';
+import { useConfirmedAction } from '../../../ui/use-confirmed-action.ts';
 import { useEditorTexts } from './texts.ts';
 
 export function UndoRow({
@@ -16,29 +15,25 @@ export function UndoRow({
   onSaved: () => void;
 }): ReactNode {
   const t = useEditorTexts();
-  const confirm = useConfirm();
+  const runConfirmedAction = useConfirmedAction();
   const { mutate } = useMutation(undoLessonChange);
   const isRemoval = lesson.isAdded && !movedFrom;
   const action = isRemoval ? 'removeLesson' : 'undoChange';
 
-  async function undoChange(): Promise<void> {
-    const isConfirmed = await confirm({
-      title: t(action),
+  function undoChange(): Promise<void> {
+    return runConfirmedAction({
+      label: t(action),
       message: t(`${action}Message`),
-      confirmLabel: t(action),
       isDestructive: isRemoval,
+      run: () => mutate({ entryId: lesson.entryId, date: lesson.date }).then(onSaved),
     });
-    if (isConfirmed) {
-      await mutate({ entryId: lesson.entryId, date: lesson.date });
-      onSaved();
-    }
   }
 
   return (
     <ListRow
       leading={<IconTile icon={Undo2} tone="neutral" />}
       title={t(action)}
-      onPress={() => undoChange().catch(showErrorToast)}
+      onPress={undoChange}
     />
   );
 }
