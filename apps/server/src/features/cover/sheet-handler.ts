@@ -3,11 +3,10 @@ import { needsDecision } from '@sis/rules/cover';
 import { type IsoDate, toLocalMidnight } from '@sis/rules/dates';
 import type { Content, TableCell } from 'pdfmake/interfaces';
 import { defineHandler } from '../../http/handler.ts';
+import { MUTED_COLOR } from '../../pdf/colors.ts';
 import { PDF_CONTENT_TYPE, renderPdf } from '../../pdf/render-pdf.ts';
 import { DOCUMENT_TEXTS, type DocumentTexts } from './document-texts.ts';
 import { loadSchedule, type Schedule } from './schedule.ts';
-
-const MUTED_COLOR = '#566276';
 
 interface Sheet extends Schedule {
   date: IsoDate;

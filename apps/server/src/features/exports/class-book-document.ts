@@ -6,11 +6,11 @@ import { getCountryRules } from '@sis/rules/country-rules';
 import type { IsoDate } from '@sis/rules/dates';
 import { formatRosterName, type PersonName, sortByText } from '@sis/rules/names';
 import type { Content, Size, TableCell } from 'pdfmake/interfaces';
+import { MUTED_COLOR } from '../../pdf/colors.ts';
 import type { PdfDefinition } from '../../pdf/render-pdf.ts';
 import type { ReportedSemester } from '../overview/semester.ts';
 import { getText, type TextKey } from './texts.ts';
 
-const MUTED_COLOR = '#566276';
 const ABSENCE_STATUSES = ['absent', 'excused', 'late'] as const;
 
 /** `audienceName` is empty for a lesson of exactly the whole class. */

@@ -2,6 +2,7 @@ import type { ReportCardContent, ReportCardSubject } from '@sis/contract/report-
 import type { IsoDate } from '@sis/rules/dates';
 import { isFinalGrade } from '@sis/rules/results';
 import type { Column, Content, TableCell, TDocumentDefinitions } from 'pdfmake/interfaces';
+import { MUTED_COLOR } from '../../pdf/colors.ts';
 import { EXTRACT_TEXTS, type ExtractTexts } from './extract-texts.ts';
 
 interface Extract extends ReportCardContent {
@@ -10,7 +11,6 @@ interface Extract extends ReportCardContent {
 }
 
 const EMPTY_VALUE = '–';
-const MUTED_COLOR = '#4A5568';
 const FILL_COLOR = '#EEF1F6';
 const LABEL_COLUMN_WIDTH = 180;
 const VALUE_COLUMN_WIDTH = 271;

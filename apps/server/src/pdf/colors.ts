@@ -1,0 +1,1 @@
+export const MUTED_COLOR = '#566276';
