@@ -44,14 +44,14 @@ export type InvitationState = (typeof INVITATION_STATES)[number];
 export const UNINVITED_STATES: readonly InvitationState[] = ['none', 'mailFailed', 'expired'];
 export const REVOCABLE_STATES: readonly InvitationState[] = ['queued', 'sent', 'mailFailed'];
 
-const ADMIN_ROUTE = { access: ['admin'], topics: ['people'] } as const;
+export const ADMIN_ROUTE = { access: ['admin'], topics: ['people'] } as const;
 /** For writes that change class teachers, course teachers or rosters. */
 const STRUCTURE_ROUTE = { access: ['admin'], topics: ['people', 'school', 'timetable'] } as const;
 
-const personKeySchema = object({ userId: idField });
+export const personKeySchema = object({ userId: idField });
 
 /** A person must pass every filter that is given. */
-const peopleFilterSchema = object({
+export const peopleFilterSchema = object({
   role: createEnumField(ROLES).optional(),
   /** The students of the class, their parents and its class teacher. */
   classId: idField.optional(),
@@ -269,34 +269,4 @@ export const endParentLink = defineRoute({
   path: '/parent-links/:studentId/:parentId',
   input: parentLinkKeySchema,
   output: object({}),
-});
-
-export const invitePerson = defineRoute({
-  ...ADMIN_ROUTE,
-  summary: 'Mail an invitation, which replaces an earlier one',
-  method: 'POST',
-  path: '/people/:userId/invitation',
-  isCommand: true,
-  input: personKeySchema,
-  output: object({}),
-});
-
-export const revokeInvitation = defineRoute({
-  ...ADMIN_ROUTE,
-  summary: "Revoke a person's pending invitation",
-  method: 'DELETE',
-  path: '/people/:userId/invitation',
-  input: personKeySchema,
-  output: object({}),
-});
-
-export const invitePeople = defineRoute({
-  ...ADMIN_ROUTE,
-  summary:
-    'Invite the current people who pass a filter; without a state, those with no working code',
-  method: 'POST',
-  path: '/invitation-batches',
-  isCommand: true,
-  input: peopleFilterSchema,
-  output: object({ invitedCount: number().required() }),
 });

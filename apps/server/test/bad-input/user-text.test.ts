@@ -1,7 +1,7 @@
 import { inflateSync } from 'node:zlib';
 import { downloadSubmissions } from '@sis/contract/assignments';
 import { downloadList, downloadSchoolArchive } from '@sis/contract/exports';
-import { invitePerson } from '@sis/contract/people';
+import { invitePerson } from '@sis/contract/people-invitations';
 import { printReportCards } from '@sis/contract/report-cards';
 import { strFromU8, unzipSync } from 'fflate';
 import readXlsxFile from 'read-excel-file/universal';

@@ -1,9 +1,5 @@
-import {
-  invitePerson,
-  type ListedPerson,
-  REVOCABLE_STATES,
-  revokeInvitation,
-} from '@sis/contract/people';
+import { type ListedPerson, REVOCABLE_STATES } from '@sis/contract/people';
+import { invitePerson, revokeInvitation } from '@sis/contract/people-invitations';
 import { formatRosterName } from '@sis/rules/names';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';

@@ -2,12 +2,12 @@ import { INVITATION_LIFETIME_DAYS } from '@sis/contract/accounts';
 import {
   INVITATION_STATES,
   type InvitationState,
-  invitePeople,
   type ListedPerson,
   type PeopleFilter,
   type PeoplePage,
   UNINVITED_STATES,
 } from '@sis/contract/people';
+import { invitePeople } from '@sis/contract/people-invitations';
 import Send from 'lucide-react-native/icons/send';
 import type { ReactNode } from 'react';
 import { useCommonTexts } from '../../i18n/common-texts.ts';

@@ -1,11 +1,5 @@
-import {
-  endEnrollment,
-  getPerson,
-  invitePeople,
-  invitePerson,
-  revokeInvitation,
-  setStaffRole,
-} from '@sis/contract/people';
+import { endEnrollment, getPerson, setStaffRole } from '@sis/contract/people';
+import { invitePeople, invitePerson, revokeInvitation } from '@sis/contract/people-invitations';
 import { afterAll, beforeEach, expect, test } from 'vitest';
 import { createTestSchool } from '../../../test/test-school.ts';
 import { listMailsTo } from '../../../test/test-invitations.ts';

@@ -1,10 +1,5 @@
-import {
-  createPeopleError,
-  invitePeople,
-  invitePerson,
-  revokeInvitation,
-  UNINVITED_STATES,
-} from '@sis/contract/people';
+import { createPeopleError, UNINVITED_STATES } from '@sis/contract/people';
+import { invitePeople, invitePerson, revokeInvitation } from '@sis/contract/people-invitations';
 import { lockSchool } from '../../db/lock-school.ts';
 import { defineHandler } from '../../http/handler.ts';
 import { publishRefetchHint } from '../../live/refetch-hints.ts';

@@ -5,7 +5,7 @@ import {
   deleteSubject,
   updateRoom,
   updateSubject,
-} from '@sis/contract/school-structure';
+} from '@sis/contract/school-courses';
 import { insertRows } from '../../db/expressions.ts';
 import type { Database } from '../../db/tables.ts';
 import { defineSetupHandler } from './setup-handler.ts';

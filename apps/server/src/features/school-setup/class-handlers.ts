@@ -1,5 +1,5 @@
 import { createSetupError } from '@sis/contract/school-setup';
-import { createClass, deleteClass, updateClass } from '@sis/contract/school-structure';
+import { createClass, deleteClass, updateClass } from '@sis/contract/school-classes';
 import type { Database } from '../../db/tables.ts';
 import { getClassKey, parseYearLevel } from '../imports/class-names.ts';
 import { assertCanTeach } from '../timetable/guards.ts';

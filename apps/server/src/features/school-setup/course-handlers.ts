@@ -1,11 +1,6 @@
 import { createError } from '@sis/contract/errors';
 import { createSetupError } from '@sis/contract/school-setup';
-import {
-  createCourses,
-  deleteCourse,
-  endCourse,
-  updateCourse,
-} from '@sis/contract/school-structure';
+import { createCourses, deleteCourse, endCourse, updateCourse } from '@sis/contract/school-courses';
 import { type Expression, expressionBuilder, type SqlBool } from 'kysely';
 import { insertRows, isAnyOf } from '../../db/expressions.ts';
 import type { Database, Tables } from '../../db/tables.ts';

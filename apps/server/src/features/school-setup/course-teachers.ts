@@ -1,6 +1,6 @@
 import type { Input } from '@sis/contract/route';
 import { createSetupError } from '@sis/contract/school-setup';
-import type { updateCourse } from '@sis/contract/school-structure';
+import type { updateCourse } from '@sis/contract/school-courses';
 import { findClashes } from '@sis/rules/clashes';
 import type { IsoDate } from '@sis/rules/dates';
 import { endRowsBefore, isRowValidSince } from '../../db/dated-rows.ts';

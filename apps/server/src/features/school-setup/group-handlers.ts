@@ -6,7 +6,7 @@ import {
   deleteStudentGroup,
   listGroupCandidates,
   renameStudentGroup,
-} from '@sis/contract/school-structure';
+} from '@sis/contract/school-classes';
 import { sortByName } from '@sis/rules/names';
 import type { Database } from '../../db/tables.ts';
 import { defineHandler } from '../../http/handler.ts';

@@ -1,5 +1,5 @@
 import { createSetupError } from '@sis/contract/school-setup';
-import type { GroupCandidate } from '@sis/contract/school-structure';
+import type { GroupCandidate } from '@sis/contract/school-classes';
 import { clampDate, type IsoDate } from '@sis/rules/dates';
 import type { Selectable } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';

@@ -2,22 +2,24 @@ import { removePerson } from '@sis/contract/people';
 import {
   changeGroupMembers,
   createClass,
-  createCourses,
-  createRoom,
   createStudentGroup,
-  createSubjects,
   deleteClass,
-  deleteCourse,
-  deleteRoom,
   deleteStudentGroup,
-  deleteSubject,
-  endCourse,
-  getSchoolStructure,
   listGroupCandidates,
   updateClass,
+} from '@sis/contract/school-classes';
+import {
+  createCourses,
+  createRoom,
+  createSubjects,
+  deleteCourse,
+  deleteRoom,
+  deleteSubject,
+  endCourse,
   updateCourse,
   updateRoom,
-} from '@sis/contract/school-structure';
+} from '@sis/contract/school-courses';
+import { getSchoolStructure } from '@sis/contract/school-structure';
 import { afterAll, beforeEach, expect, test } from 'vitest';
 import { insertAttendance, insertGrade } from '../../../test/test-records.ts';
 import { createTestSchool } from '../../../test/test-school.ts';

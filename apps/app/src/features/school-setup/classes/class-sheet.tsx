@@ -1,10 +1,8 @@
+import { createClass, deleteClass, updateClass } from '@sis/contract/school-classes';
 import {
   classSchema,
-  createClass,
-  deleteClass,
   type SchoolStructure,
   type StructureClass,
-  updateClass,
 } from '@sis/contract/school-structure';
 import type { ReactNode } from 'react';
 import { useNavigator } from '../../../shell/navigation.ts';

@@ -1,7 +1,6 @@
+import { changeGroupMembers, listGroupCandidates } from '@sis/contract/school-classes';
 import {
-  changeGroupMembers,
   getSchoolStructure,
-  listGroupCandidates,
   type SchoolStructure,
   type StructureGroup,
 } from '@sis/contract/school-structure';

@@ -3,9 +3,8 @@ import {
   deleteStudentGroup,
   groupSchema,
   renameStudentGroup,
-  type SchoolStructure,
-  type StructureGroup,
-} from '@sis/contract/school-structure';
+} from '@sis/contract/school-classes';
+import type { SchoolStructure, StructureGroup } from '@sis/contract/school-structure';
 import type { ReactNode } from 'react';
 import { useNavigator } from '../../../shell/navigation.ts';
 import { useMutation } from '../../../sync/use-mutation.ts';

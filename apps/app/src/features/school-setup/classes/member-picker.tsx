@@ -1,8 +1,5 @@
-import type {
-  GroupCandidate,
-  SchoolStructure,
-  StructureGroup,
-} from '@sis/contract/school-structure';
+import type { GroupCandidate } from '@sis/contract/school-classes';
+import type { SchoolStructure, StructureGroup } from '@sis/contract/school-structure';
 import { formatRosterName, matchesSearch } from '@sis/rules/names';
 import Backpack from 'lucide-react-native/icons/backpack';
 import { type ReactNode, useState } from 'react';

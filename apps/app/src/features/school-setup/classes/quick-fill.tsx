@@ -1,4 +1,4 @@
-import type { GroupCandidate } from '@sis/contract/school-structure';
+import type { GroupCandidate } from '@sis/contract/school-classes';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../../ui/button.tsx';

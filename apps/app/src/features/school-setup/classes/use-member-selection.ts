@@ -1,4 +1,4 @@
-import type { GroupCandidate } from '@sis/contract/school-structure';
+import type { GroupCandidate } from '@sis/contract/school-classes';
 import { useDraft } from '../../../sync/use-draft.ts';
 
 export interface MemberSelection {

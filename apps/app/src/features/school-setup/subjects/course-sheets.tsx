@@ -1,11 +1,5 @@
-import {
-  createCourses,
-  deleteCourse,
-  endCourse,
-  type SchoolStructure,
-  type StructureCourse,
-  updateCourse,
-} from '@sis/contract/school-structure';
+import { createCourses, deleteCourse, endCourse, updateCourse } from '@sis/contract/school-courses';
+import type { SchoolStructure, StructureCourse } from '@sis/contract/school-structure';
 import { type ReactNode, useState } from 'react';
 import { useMutation } from '../../../sync/use-mutation.ts';
 import { Button } from '../../../ui/button.tsx';

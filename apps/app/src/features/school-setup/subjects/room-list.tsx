@@ -1,9 +1,5 @@
-import {
-  createRoom,
-  deleteRoom,
-  type SchoolStructure,
-  updateRoom,
-} from '@sis/contract/school-structure';
+import { createRoom, deleteRoom, updateRoom } from '@sis/contract/school-courses';
+import type { SchoolStructure } from '@sis/contract/school-structure';
 import { matchesSearch } from '@sis/rules/names';
 import DoorOpen from 'lucide-react-native/icons/door-open';
 import { type ReactNode, useState } from 'react';

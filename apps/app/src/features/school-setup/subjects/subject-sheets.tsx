@@ -1,9 +1,5 @@
-import {
-  createSubjects,
-  deleteSubject,
-  type SchoolStructure,
-  updateSubject,
-} from '@sis/contract/school-structure';
+import { createSubjects, deleteSubject, updateSubject } from '@sis/contract/school-courses';
+import type { SchoolStructure } from '@sis/contract/school-structure';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useCommonTexts } from '../../../i18n/common-texts.ts';
