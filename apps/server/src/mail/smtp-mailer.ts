@@ -1,10 +1,13 @@
-import { createTransport } from 'nodemailer';
+import type { Transporter } from 'nodemailer';
 import type { Mailer } from './mailer.ts';
 
 export function createSmtpMailer(smtpUrl: string, from: string): Mailer {
-  const transport = createTransport(smtpUrl);
+  let transport: Transporter | undefined;
   return {
     async sendMail({ to, ...content }): Promise<void> {
+      // Imported on demand, so that only a process that sends mail holds the library.
+      const { createTransport } = await import('nodemailer');
+      transport ??= createTransport(smtpUrl);
       await transport.sendMail({
         ...content,
         from,

@@ -1,7 +1,8 @@
 import { uploadFile } from '@sis/contract/files';
 import fc from 'fast-check';
 import { afterAll, expect, test } from 'vitest';
-import { parsePeopleFile, parseTimetableFiles } from '../../src/features/imports/parse-files.ts';
+import { parsePeopleFile } from '../../src/features/imports/parse-people-file.ts';
+import { parseTimetableFiles } from '../../src/features/imports/parse-timetable-files.ts';
 import { createTestSchool } from '../test-school.ts';
 import { createTestServer } from '../test-server.ts';
 import { createAscXml, createBakalariXml } from '../timetable-files.ts';

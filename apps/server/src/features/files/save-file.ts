@@ -1,7 +1,6 @@
 import { stat } from 'node:fs/promises';
 import { createFileError, type StoredFile } from '@sis/contract/files';
 import { sanitizeFileName } from '@sis/rules/file-names';
-import { fileTypeFromFile } from 'file-type';
 import type { ActorContext } from '../../http/handler.ts';
 import { isOutageError } from '../../outage.ts';
 import { deleteStoredFile, getStoredPath, writeStoredFile } from './file-store.ts';
@@ -17,6 +16,8 @@ const RECOGNIZED_MIME_TYPES = [
 ];
 
 async function detectMimeType(path: string): Promise<string> {
+  // Imported on demand, so that only a process that stores a file holds the library.
+  const { fileTypeFromFile } = await import('file-type');
   const detected = await fileTypeFromFile(path);
   return (
     RECOGNIZED_MIME_TYPES.find((mime) => mime === detected?.mime) ?? 'application/octet-stream'

@@ -4,7 +4,7 @@ import type { ActorContext } from '../../http/handler.ts';
 import { workerPool } from '../../worker-pool.ts';
 import { getStoredPath } from '../files/file-store.ts';
 import type { ImportOutcome } from './import-error.ts';
-import type { ParsedPeopleFile, PeopleParseTask } from './parse-files.ts';
+import type { ParsedPeopleFile, PeopleParseTask } from './parse-people-file.ts';
 import type { SourceTimetable } from './timetable/source-timetable.ts';
 
 const WORKER_URL = new URL('./parse-worker.js', import.meta.url);

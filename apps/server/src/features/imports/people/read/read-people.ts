@@ -5,7 +5,6 @@ import type { Notices, PeopleModel } from '../model.ts';
 import { createError, createWarning } from '../notices.ts';
 import { readCsv } from './read-csv.ts';
 import { listDataRows, readSheet } from './read-sheet.ts';
-import { readXlsx } from './read-xlsx.ts';
 import { resolveSharedEmails } from './shared-emails.ts';
 import type { Sheet } from './sheet.ts';
 
@@ -53,6 +52,12 @@ export function readPeopleSheets(
   return { people, sharedEmails, ...notices, layouts: lists.map(({ layout }) => layout) };
 }
 
+async function readWorkbook(bytes: Uint8Array): Promise<Sheet[]> {
+  // Imported on demand, so that a CSV file does not wait for the XLSX libraries to load.
+  const { readXlsx } = await import('./read-xlsx.ts');
+  return readXlsx(bytes);
+}
+
 /** Reads the non-empty sheets of a CSV or XLSX file. */
 export async function readSheets(bytes: Uint8Array): Promise<Sheet[]> {
   assertFileSize(bytes.length);
@@ -60,6 +65,6 @@ export async function readSheets(bytes: Uint8Array): Promise<Sheet[]> {
   if (signature === COMPOUND_FILE_SIGNATURE) {
     throw createError('legacyWorkbook', {});
   }
-  const sheets = signature === ZIP_SIGNATURE ? await readXlsx(bytes) : [readCsv(bytes)];
+  const sheets = signature === ZIP_SIGNATURE ? await readWorkbook(bytes) : [readCsv(bytes)];
   return sheets.filter(({ rows }) => rows.length > 0);
 }

@@ -4,9 +4,6 @@ import type { PeopleModel } from './people/model.ts';
 import { describeSheet } from './people/read/describe-sheet.ts';
 import type { LayoutCorrection } from './people/read/layout.ts';
 import { readPeopleSheets, readSheets } from './people/read/read-people.ts';
-import { combineWeeks } from './timetable/merge-lessons.ts';
-import { readTimetable } from './timetable/read-timetable.ts';
-import type { SourceTimetable } from './timetable/source-timetable.ts';
 
 export interface PeopleParseTask {
   bytes: Uint8Array;
@@ -39,8 +36,4 @@ export async function parsePeopleFile(task: PeopleParseTask): Promise<ParsedPeop
     return readPeopleSheets(sheets, corrections);
   });
   return { ...outcome, sheets: descriptions };
-}
-
-export function parseTimetableFiles(files: Uint8Array[]): Promise<ImportOutcome<SourceTimetable>> {
-  return catchRefusal(() => files.map(readTimetable).reduce(combineWeeks));
 }
