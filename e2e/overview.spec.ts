@@ -1,5 +1,6 @@
 import { removePerson } from '@sis/contract/people';
 import { insertAttendance, insertGrade } from '@sis/server/test/test-records';
+import { clickSheetButton } from './admin-steps.ts';
 import { DESKTOP, expect, openTab, test } from './fixtures.ts';
 
 const OVERVIEW_PATH = '/admin?section=overview';
@@ -51,7 +52,7 @@ for (const [searchText, expectedName] of [
     const page = await signInAs(school.admin, { path: OVERVIEW_PATH });
     await page.getByRole('button', { name: 'Hledat žáka, učitele, třídu' }).click();
     await page.getByLabel('Jméno nebo třída').fill(searchText);
-    await page.getByRole('dialog').getByRole('button', { name: expectedName }).click();
+    await clickSheetButton(page, expectedName);
 
     await expect(page.getByRole('heading', { name: expectedName }).first()).toBeVisible();
   });

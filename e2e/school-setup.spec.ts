@@ -3,6 +3,7 @@ import { removePerson } from '@sis/contract/people';
 import { createSchool } from '@sis/server/system/schools/create-school';
 import { extractLink, inviteAs, listMailsTo } from '@sis/server/test/test-invitations';
 import { insertAttendance } from '@sis/server/test/test-records';
+import { createUniqueEmail } from '@sis/server/test/test-school';
 import { TEST_TODAY } from '@sis/server/test/test-server';
 import {
   chooseOption,
@@ -17,7 +18,7 @@ import { DESKTOP, expect, openTab, test } from './fixtures.ts';
 const SCHOOL_SECTION = { path: '/admin?section=school' };
 
 async function createEmptySchool(server) {
-  const admin = { givenName: 'Milan', familyName: 'Veselý', email: `${randomUUID()}@example.org` };
+  const admin = { givenName: 'Milan', familyName: 'Veselý', email: createUniqueEmail('admin') };
   const { adminId } = await createSchool(
     server.services.db,
     { name: 'ZŠ Horní Lhota', country: 'CZ', type: 'primary', region: null, admin },
@@ -51,7 +52,7 @@ test('a small school is built without files, and its teacher records a lesson @s
   server,
 }) => {
   test.slow();
-  const teacherEmail = `${randomUUID()}@example.org`;
+  const teacherEmail = createUniqueEmail('teacher');
   const page = await openDevice(DESKTOP);
   await acceptInvitation(page, server, (await createEmptySchool(server)).email);
   await expect(page.getByText('Hotovo 0 z 8 kroků')).toBeVisible();

@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { getCountryRules } from '@sis/rules/country-rules';
 
 const YEAR_START = '2026-09-01';
@@ -10,6 +9,14 @@ const BELL_SCHEDULE = [
   ['11:50', '12:35'],
   ['12:45', '13:30'],
 ];
+
+let emailCount = 0;
+
+/** Uses a counter: searches read e-mail addresses, and random characters could match a search text. */
+export function createUniqueEmail(prefix) {
+  emailCount += 1;
+  return `${prefix}.${emailCount}@example.org`;
+}
 
 /**
  * Creates a small school for the year 2026/27.
@@ -93,7 +100,7 @@ async function createPeople(insertRow) {
       role,
       givenName,
       familyName,
-      email: `${role}.${randomUUID().slice(0, 8)}@example.org`,
+      email: createUniqueEmail(role),
       ...details,
     });
 
