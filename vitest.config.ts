@@ -1,4 +1,5 @@
 import { defaultExclude, defineConfig } from 'vitest/config';
+import { TEST_WORKER_COUNT } from './dev/test-workers.ts';
 
 /** `vi.mock` needs a module graph of its own. */
 const MODULE_MOCKING_TESTS = ['apps/server/**/{exports,throttles}.test.ts'];
@@ -7,6 +8,8 @@ export default defineConfig({
   test: {
     testTimeout: 60_000,
     hookTimeout: 60_000,
+    expect: { poll: { timeout: 30_000 } },
+    maxWorkers: TEST_WORKER_COUNT,
     projects: [
       {
         extends: true,
