@@ -18,6 +18,7 @@ async function createDevServer() {
     { ...server.services, mailer },
     server.database.pool,
     console.error,
+    { cronItems: [] },
   );
   onTestFinished(() => worker.stop());
   const log = vi.spyOn(console, 'log').mockImplementation(() => {});

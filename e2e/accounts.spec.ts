@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { ensureTestAccount, TEST_PASSWORD } from '@sis/server/test/test-accounts';
 import { extractCode, extractLink, inviteAs, listMailsTo } from '@sis/server/test/test-invitations';
+import { reloadAfterWrites } from './device-storage.ts';
 import { DESKTOP, expect, openTab, test } from './fixtures.ts';
 
 const NEW_PASSWORD = randomUUID();
@@ -221,7 +222,7 @@ test('a language chosen before sign-in stays after it', async ({ openDevice, ser
   await page.getByRole('radio', { name: 'Slovenčina' }).click();
   await submitSignIn(page, email, TEST_PASSWORD);
   await expectHome(page);
-  await page.reload();
+  await reloadAfterWrites(page);
 
   await expect(page.getByRole('heading', { name: 'Nastavenia' })).toBeVisible();
 });

@@ -4,6 +4,7 @@ import { ASSIGNMENT_PAGE_SIZE } from '@sis/contract/assignments';
 import { MAX_FILE_BYTES } from '@sis/contract/files';
 import { ensureTestAccount } from '@sis/server/test/test-accounts';
 import { AFTER_DUE_AT, createTestAssignment } from '@sis/server/test/test-assignments';
+import { reloadAfterWrites } from './device-storage.ts';
 import { DESKTOP, expect, openTab, test } from './fixtures.ts';
 
 const UPLOAD_URL = /\/api\/files\?/;
@@ -67,7 +68,7 @@ test.describe('a teacher', () => {
     await chooseFile(page, 'list.pdf');
     await expect(getButton(page, 'Odebrat list.pdf')).toBeVisible();
 
-    await page.reload();
+    await reloadAfterWrites(page);
     await getButton(page, 'Zadat úkol').click();
     await expect(page.getByRole('heading', { name: 'Pracovní list' })).toBeVisible();
     await expect(page.getByText('Termín: Pátek 15. 1., 8:55')).toBeVisible();

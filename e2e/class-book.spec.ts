@@ -1,6 +1,7 @@
 import { getLessonId } from '@sis/contract/lessons';
 import { cancelLesson, getLessonKey, insertExcusedRange } from '@sis/server/test/test-class-book';
 import { insertAttendance } from '@sis/server/test/test-records';
+import { waitUntilCached } from './device-storage.ts';
 import { expect, openTab, test } from './fixtures.ts';
 
 function getLessonPath({ entryId, date }) {
@@ -200,10 +201,8 @@ test('Grade opens grade entry for the lesson', async ({ signInAs, school }) => {
 
 test('a lesson that was never opened can be saved offline', async ({ signInAs, school }) => {
   const page = await signInAs(school.mathTeacher);
-  // Monday's roster is the last one that is fetched ahead.
   const mondayId = getLessonId(getLessonKey(school, 'math', '2027-01-11'));
-  await page.reload({ waitUntil: 'commit' });
-  await page.waitForEvent('requestfinished', (request) => request.url().endsWith(mondayId));
+  await waitUntilCached(page, mondayId);
   const mondayLesson = page.getByRole('button', { name: 'Pondělí 11. 1.' });
   await expect(mondayLesson).toBeVisible();
   await page.context().setOffline(true);

@@ -1,4 +1,5 @@
 import { clickButton, clickSheetButton, openSection, submitSheet } from './admin-steps.ts';
+import { reloadAfterWrites } from './device-storage.ts';
 import { DESKTOP, expect, openTab, test } from './fixtures.ts';
 
 const TODAY = '2027-01-12';
@@ -123,6 +124,6 @@ test('a draft survives a reload @cover', async ({ signInAs, school }) => {
   const page = await signInAs(school.admin, COVER);
   await clickButton(page, 'Navrhnout vše');
   await expect(page.getByText('1 nezveřejněná změna')).toBeVisible();
-  await page.reload();
+  await reloadAfterWrites(page);
   await expect(page.getByText('1 nezveřejněná změna')).toBeVisible();
 });

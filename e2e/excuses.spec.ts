@@ -112,7 +112,7 @@ test('a parent withdraws a pending excuse', async ({ signInAs, server, school })
   const page = await signInAs(school.parent, { path: `/excuses/${excuseId}` });
 
   await getButton(page, 'Vzít zpět').click();
-  await getButton(page, 'Vzít zpět').last().click();
+  await getButton(page.getByRole('dialog'), 'Vzít zpět').click();
 
   await expect(page.getByText('Vzato zpět')).toBeVisible();
 });

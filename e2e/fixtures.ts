@@ -21,6 +21,13 @@ export async function openTab(page, name) {
   await page.getByRole('dialog').getByRole('button', { name }).click();
 }
 
+/** Resolves at the server's first frame. The app is then signed in and misses no live event. */
+function waitForLiveConnection(page) {
+  return new Promise((resolve) => {
+    page.on('websocket', (socket) => socket.once('framereceived', resolve));
+  });
+}
+
 export const test = base.extend({
   webBuildDirectory: [WEB_BUILD_DIRECTORY, { scope: 'worker', option: true }],
 
@@ -33,7 +40,10 @@ export const test = base.extend({
         host: '127.0.0.1',
         port: 0,
       });
-      const worker = await startWorker(server.services, server.database.pool, console.error);
+      // Schedules follow the real clock, so a periodic job would run during an arbitrary test.
+      const worker = await startWorker(server.services, server.database.pool, console.error, {
+        cronItems: [],
+      });
       await provide(server);
       await worker.stop();
       await server.close();
@@ -74,12 +84,14 @@ export const test = base.extend({
     await provide(async (user, { path = '/', isOwnDevice = true, ...contextOptions } = {}) => {
       const account = await ensureTestAccount(server.services, user);
       const page = await openDevice(contextOptions);
+      const liveConnection = waitForLiveConnection(page);
       await page.goto(path);
       await page.getByLabel('E-mail').fill(account.email);
       await page.getByRole('checkbox').setChecked(isOwnDevice);
       await page.locator('input[type=password]').fill(TEST_PASSWORD);
       await page.keyboard.press('Enter');
       await expect(page.locator('input[type=password]')).toBeHidden();
+      await liveConnection;
       return page;
     });
   },

@@ -1,5 +1,6 @@
 import { insertAttendance, insertGrade } from '@sis/server/test/test-records';
 import { TEST_TODAY } from '@sis/server/test/test-server';
+import { waitUntilCached } from './device-storage.ts';
 import { DESKTOP, expect, openTab, test } from './fixtures.ts';
 
 const EVA = 'Horáková Eva';
@@ -219,11 +220,7 @@ test('a course never opened is graded and corrected offline', async ({
   school,
 }) => {
   const page = await signInAs(school.mathTeacher, { path: '/grades' });
-  const prefetch = page.waitForEvent('requestfinished', (request) =>
-    request.url().includes('/gradebook'),
-  );
-  await page.reload();
-  await prefetch;
+  await waitUntilCached(page, `${school.courses.math.id}.*${school.firstSemester.id}`);
   const courseButton = page.getByRole('button', { name: 'Matematika · 7.A', exact: true });
   await expect(courseButton).toBeVisible();
   await page.context().setOffline(true);

@@ -1,5 +1,6 @@
 import { createMessenger } from '@sis/server/test/test-messages';
 import { TEST_NOW } from '@sis/server/test/test-server';
+import { reloadAfterWrites } from './device-storage.ts';
 import { DESKTOP, expect, openTab, test } from './fixtures.ts';
 import {
   listSystemNotifications,
@@ -94,7 +95,7 @@ test('an unsent message survives a restart and is sent by a retry', async ({
   await expect(page.getByText('Neodesláno', { exact: true })).toBeVisible();
 
   await page.unroute(SEND_URL);
-  await page.reload();
+  await reloadAfterWrites(page);
   await getButton(page, 'Zkusit znovu').click();
 
   await expect.poll(() => teacher.listBodies(direct)).toEqual(['Dobrý den', 'Eva je nemocná']);
@@ -127,7 +128,7 @@ test('a draft with a line break is kept over a reload', async ({ signInAs, serve
   await page.keyboard.type('Eva');
   await expect(getButton(page, /Koncept: Dobrý den, Eva/)).toBeVisible();
 
-  await page.reload();
+  await reloadAfterWrites(page);
 
   await expect(getComposer(page)).toHaveValue('Dobrý den,\nEva');
 });

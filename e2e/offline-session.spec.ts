@@ -1,9 +1,9 @@
+import { listIndexedDbKeys } from './device-storage.ts';
 import { expect, openTab, test } from './fixtures.ts';
 import {
   EVA,
   getLessonPath,
   getStudentOption,
-  listIndexedDbKeys,
   queueAbsence,
   readStatus,
   submitSignIn,

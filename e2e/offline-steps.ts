@@ -55,12 +55,3 @@ export async function readStatus(server, student) {
     .executeTakeFirst();
   return mark?.status;
 }
-
-export function listIndexedDbKeys(page) {
-  return page.evaluate(async () => {
-    const getResult = (request) =>
-      new Promise((resolve) => request.addEventListener('success', () => resolve(request.result)));
-    const database = await getResult(indexedDB.open('keyval-store'));
-    return getResult(database.transaction('keyval').objectStore('keyval').getAllKeys());
-  });
-}

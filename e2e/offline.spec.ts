@@ -1,6 +1,8 @@
 import { saveClassBookLesson } from '@sis/contract/class-book';
+import { HEADERS } from '@sis/contract/route';
 import { insertAttendance, insertGrade } from '@sis/server/test/test-records';
 import { TEST_TODAY } from '@sis/server/test/test-server';
+import { listIndexedDbKeys, waitUntilCached } from './device-storage.ts';
 import { expect, openTab, test } from './fixtures.ts';
 import {
   EVA,
@@ -9,7 +11,6 @@ import {
   getVisibleText,
   goOffline,
   JAN,
-  listIndexedDbKeys,
   queueAbsence,
   readStatus,
   saveOption,
@@ -17,10 +18,15 @@ import {
 
 const OFFLINE = { tag: '@offline' };
 
-function waitUntilCached(page, urlPattern) {
-  return expect
-    .poll(() => listIndexedDbKeys(page))
-    .toContainEqual(expect.stringMatching(urlPattern));
+/** Records the status of each answered command. A tab also sends other writes, such as its push token. */
+function recordCommandStatuses(context) {
+  const statuses = [];
+  context.on('response', (response) => {
+    if (HEADERS.commandId in response.request().headers()) {
+      statuses.push(response.status());
+    }
+  });
+  return statuses;
 }
 
 test(
@@ -135,15 +141,17 @@ test(
     await expect(getStudentOption(secondTab, EVA, 'Chybí')).toBeChecked();
     await saveOption(secondTab, JAN, 'Pozdě');
     await expect(getVisibleText(firstTab, '2 neodeslané změny')).toBeVisible();
-    const answeredMethods = [];
-    context.on('response', (response) => answeredMethods.push(response.request().method()));
+    const commandStatuses = recordCommandStatuses(context);
     await context.setOffline(false);
 
     for (const tab of [firstTab, secondTab]) {
       await expect(getVisibleText(tab, 'Zapsáno · chybí 1')).toBeVisible();
       await expect(getStudentOption(tab, JAN, 'Pozdě')).toBeChecked();
     }
-    expect(answeredMethods.filter((method) => method === 'PUT')).toHaveLength(2);
+    await expect
+      .poll(() => listIndexedDbKeys(firstTab))
+      .not.toContainEqual(expect.stringMatching(/^outbox\//));
+    expect(commandStatuses).toEqual([200, 200]);
     expect(await readStatus(server, school.eva)).toBe('absent');
   },
 );

@@ -1,5 +1,6 @@
 import { insertGrade } from '@sis/server/test/test-records';
 import { chooseOption, clickButton, openSection, submitSheet } from './admin-steps.ts';
+import { reloadAfterWrites } from './device-storage.ts';
 import { DESKTOP, expect, test } from './fixtures.ts';
 
 const JUNE = '2027-06-21T08:00:00Z';
@@ -59,6 +60,6 @@ test('decisions in the preview survive a reload @rollover', async ({
   await page.getByRole('switch', { name: 'Poslední ročník' }).click();
   await submitSheet(page, 'Hotovo');
   await expect(page.getByRole('group', { name: 'Odchází: 3' })).toBeVisible();
-  await page.reload();
+  await reloadAfterWrites(page);
   await expect(page.getByRole('group', { name: 'Odchází: 3' })).toBeVisible();
 });

@@ -110,7 +110,7 @@ test('a worker whose first query fails runs jobs once the database has recovered
   sendMail.mockReset();
   const logError = vi.fn();
   await renameQueueTable('_private_tasks', 'hidden');
-  const worker = await startWorker(server.services, pool, logError);
+  const worker = await startWorker(server.services, pool, logError, { cronItems: [] });
   onTestFinished(() => worker.stop());
   await vi.waitFor(() => expect(logError).toHaveBeenCalled(), 30_000);
 
@@ -122,7 +122,7 @@ test('a worker whose first query fails runs jobs once the database has recovered
 test('a worker that cannot record a result goes on to run later jobs', async () => {
   sendMail.mockReset().mockImplementationOnce(() => renameQueueTable('_private_jobs', 'hidden'));
   const logError = vi.fn();
-  const worker = await startWorker(server.services, pool, logError);
+  const worker = await startWorker(server.services, pool, logError, { cronItems: [] });
   onTestFinished(() => worker.stop());
   await vi.waitFor(
     () => expect(logError).toHaveBeenCalledWith(expect.stringContaining('Failed to complete')),

@@ -1,5 +1,6 @@
 import { setTimeout } from 'node:timers/promises';
 import {
+  type CronItem,
   Logger,
   parseCronItems,
   run,
@@ -20,6 +21,9 @@ const RECOVERY_INTERVAL_MS = 5000;
 const RESTART_DELAY_MS = 2000;
 
 const jobs = [...features.flatMap((feature) => feature.jobs ?? []), pruneJob];
+const scheduledCronItems = jobs.flatMap(({ name, schedule }) =>
+  schedule ? [{ task: name, match: schedule }] : [],
+);
 
 /** `message` holds no personal data, but `error` can. */
 type LogError = (message: string, error?: unknown) => void;
@@ -74,10 +78,12 @@ function stopOnCachedFailure(runner: Runner): void {
   });
 }
 
-async function startRunner(services: Services, pool: Pool, logError: LogError): Promise<Runner> {
-  const cronItems = jobs.flatMap(({ name, schedule }) =>
-    schedule ? [{ task: name, match: schedule }] : [],
-  );
+async function startRunner(
+  services: Services,
+  pool: Pool,
+  logError: LogError,
+  cronItems: CronItem[],
+): Promise<Runner> {
   const runner = await run({
     ...createWorkerOptions(services, pool, logError),
     parsedCronItems: parseCronItems(cronItems),
@@ -98,8 +104,9 @@ export async function startWorker(
   services: Services,
   pool: Pool,
   logError: LogError,
+  { cronItems = scheduledCronItems } = {},
 ): Promise<{ stop: () => Promise<void> }> {
-  let runner = await startRunner(services, pool, logError);
+  let runner = await startRunner(services, pool, logError, cronItems);
   let isStopping = false;
 
   async function restartUntilStopped(): Promise<void> {
@@ -107,7 +114,7 @@ export async function startWorker(
     while (!isStopping) {
       try {
         await setTimeout(RESTART_DELAY_MS);
-        runner = await startRunner(services, pool, logError);
+        runner = await startRunner(services, pool, logError, cronItems);
         await (isStopping ? runner.stop() : runner.promise);
       } catch (error) {
         logError('job runner failed to restart', error);
