@@ -120,7 +120,7 @@ test('a parent withdraws a pending excuse', async ({ signInAs, server, school })
 test('a class teacher records a paper excuse', async ({ signInAs, server, school }) => {
   await insertAttendance(server, school);
   const page = await signInAs(school.classTeacher, {
-    path: `/attendance/${school.classA.id}/${school.eva.id}`,
+    path: `/students/${school.eva.id}?tab=attendance`,
   });
 
   await getButton(page, 'Zapsat papírovou omluvenku').click();

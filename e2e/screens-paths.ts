@@ -48,8 +48,6 @@ const STAFF_PATHS = [
   'class-book/:entryId/:date',
   'grades/courses/:courseId',
   'grades/courses/:courseId/entry',
-  'grades/courses/:courseId/students/:studentId',
-  'attendance/:classId/:studentId',
   'excuses',
   'excuses/paper',
   'assignments/new',

@@ -74,7 +74,7 @@ export function ClassOverview({ classId, semester }: ClassOverviewProps): ReactN
             students={students}
             dates={dates}
             onOpenStudent={(studentId) =>
-              navigate('StudentAttendance', { classId, studentId, semesterId: semester.id })
+              navigate('StudentRecord', { studentId, semesterId: semester.id, tab: 'attendance' })
             }
           />
           <MonthlyReportLink classId={classId} schoolYearId={semester.schoolYearId} />

@@ -1,14 +1,12 @@
-import { ROLES, STAFF_ROLES } from '@sis/contract/route';
+import { ROLES } from '@sis/contract/route';
 import type { AppFeature } from '../../shell/feature.ts';
 import { PendingExcusesBadge } from '../excuses/queue-link.tsx';
 import { AttendanceScreen } from './attendance-screen.tsx';
-import { StudentAttendanceScreen } from './student-attendance-screen.tsx';
 
 declare module '../../shell/navigation.ts' {
   interface ScreenParams {
     /** `scopeId` is the class or course that staff have chosen. */
     Attendance: { semesterId?: string; view?: string; scopeId?: string } | undefined;
-    StudentAttendance: { classId: string; studentId: string; semesterId?: string; view?: string };
   }
 }
 
@@ -20,12 +18,6 @@ export const attendanceFeature: AppFeature = {
       access: ROLES,
       component: AttendanceScreen,
       TabBadge: PendingExcusesBadge,
-    },
-    {
-      name: 'StudentAttendance',
-      path: 'attendance/:classId/:studentId',
-      access: STAFF_ROLES,
-      component: StudentAttendanceScreen,
     },
   ],
 };

@@ -3,18 +3,13 @@ import { type ComponentType, lazy } from 'react';
 import type { AppFeature } from '../../shell/feature.ts';
 import './error-texts.ts';
 import { GradingPrefetch } from './grading-prefetch.ts';
-import {
-  FamilyGradesScreen,
-  StudentGradesScreen,
-  SubjectGradesScreen,
-} from './student/screens.tsx';
+import { FamilyGradesScreen, SubjectGradesScreen } from './student/screens.tsx';
 
 declare module '../../shell/navigation.ts' {
   interface ScreenParams {
     Grades: { semesterId?: string; subjectId?: string } | undefined;
     /** Without `studentId` it shows a family's selected student. */
     SubjectGrades: { subjectId: string; studentId?: string; semesterId?: string };
-    StudentGrades: { courseId: string; studentId: string; semesterId?: string };
     Gradebook: { courseId: string; semesterId?: string };
     GradeEntry: {
       courseId: string;
@@ -58,12 +53,6 @@ export const gradesFeature: AppFeature = {
       path: 'grades/subjects/:subjectId',
       access: ROLES,
       component: SubjectGradesScreen,
-    },
-    {
-      name: 'StudentGrades',
-      path: 'grades/courses/:courseId/students/:studentId',
-      access: STAFF_ROLES,
-      component: StudentGradesScreen,
     },
     {
       name: 'Gradebook',

@@ -31,8 +31,8 @@ export function getTarget({ content, student, grade }: NotificationItem, role: R
       };
     case 'absence':
     case 'absenceWarning':
-      return isStaffRole(role) && student?.classId
-        ? { name: 'StudentAttendance', params: { classId: student.classId, studentId: student.id } }
+      return isStaffRole(role) && student
+        ? { name: 'StudentRecord', params: { studentId: student.id, tab: 'attendance' } }
         : { name: 'Attendance' };
     case 'plannedTest':
     case 'timetableChange':

@@ -61,7 +61,7 @@ export function StudentSheet({
 
   function openAllSubjects(): void {
     onClose();
-    navigate('StudentGrades', { ...params, semesterId: semester.id });
+    navigate('StudentRecord', { studentId: student.id, semesterId: semester.id });
   }
 
   function openNewGrade(): void {

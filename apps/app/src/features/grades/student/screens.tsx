@@ -1,5 +1,4 @@
-import { getGradedCourse, getStudentGrades } from '@sis/contract/grades';
-import { formatRosterName } from '@sis/rules/names';
+import { getStudentGrades } from '@sis/contract/grades';
 import type { ReactNode } from 'react';
 import { ChildSwitcher, SelectedStudentView } from '../../../shell/child-switcher.tsx';
 import { useScreenParams } from '../../../shell/navigation.ts';
@@ -24,26 +23,6 @@ export function FamilyGradesScreen(): ReactNode {
       headerRight={<ChildSwitcher />}
     >
       <SelectedStudentView>{({ id }) => <StudentGradesView studentId={id} />}</SelectedStudentView>
-    </Screen>
-  );
-}
-
-/** Opens from a gradebook, whose course supplies the student's name. */
-export function StudentGradesScreen(): ReactNode {
-  const t = useGradeTexts();
-  const isWideLayout = useIsWideLayout();
-  const [{ courseId, studentId }] = useScreenParams<'StudentGrades'>();
-  const student = useQuery(getGradedCourse, { courseId }).data?.students.find(
-    ({ id }) => id === studentId,
-  );
-  return (
-    <Screen
-      title={t('grades')}
-      subtitle={student && formatRosterName(student)}
-      width="wide"
-      isScrollable={!isWideLayout}
-    >
-      <StudentGradesView studentId={studentId} />
     </Screen>
   );
 }
