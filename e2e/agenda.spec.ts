@@ -95,6 +95,9 @@ test(
     await expect(page.getByRole('checkbox', { name: 'Sofie · 7.B' })).toBeChecked();
     await page.getByRole('textbox', { name: 'Důvod' }).fill('Chřipka');
     await getButton(page, 'Odeslat omluvenku').click();
+    await expect(getButton(page, 'Chřipka')).toContainText('Čeká na schválení');
+
+    await page.goto('/timetable/today');
     await expect(page.getByRole('heading', { name: 'Sofie · 7.B' })).toBeVisible();
     await expect(banners).toHaveCount(0);
   },

@@ -96,7 +96,7 @@ export const PATHS_BY_ROLE = {
   admin: ADMIN_PATHS,
   teacher: STAFF_PATHS,
   student: FAMILY_PATHS,
-  parent: [...FAMILY_PATHS, 'timetable/today/excuse'],
+  parent: FAMILY_PATHS,
 };
 
 /** Returns the absolute path with each `:name` replaced by `params[name]`. */

@@ -125,12 +125,6 @@ export const useAgendaTexts = defineTexts('agenda', {
   laterCovers: { cs: 'Další suplování', sk: 'Ďalšie suplovanie', en: 'Later covers' },
   laterTests: { cs: 'Další písemky', sk: 'Ďalšie písomky', en: 'Later tests' },
   newGrades: { cs: 'Nové známky', sk: 'Nové známky', en: 'New grades' },
-  excuseAbsence: {
-    cs: 'Omluvit absenci',
-    sk: 'Ospravedlniť neprítomnosť',
-    en: 'Excuse an absence',
-  },
-  whoToExcuse: { cs: 'Koho omlouváte', sk: 'Koho ospravedlňujete', en: 'Who is excused' },
   currentLesson: { cs: 'Teď: {{lesson}}', sk: 'Teraz: {{lesson}}', en: 'Now: {{lesson}}' },
   nextLesson: {
     cs: '{{day}} {{atTime}}: {{lesson}}',

@@ -6,13 +6,18 @@ import { useCanSubmitExcuse } from './permissions.ts';
 import { useExcuseTexts } from './texts.ts';
 
 /** Renders nothing for a student who is a minor. */
-export function NewExcuseButton(): ReactNode {
+export function NewExcuseButton({ flex }: { flex?: number }): ReactNode {
   const t = useExcuseTexts();
   const { navigate } = useNavigator();
   const canSubmit = useCanSubmitExcuse();
   return (
     canSubmit && (
-      <Button icon={FilePen} label={t('excuseAbsence')} onPress={() => navigate('NewExcuse')} />
+      <Button
+        flex={flex}
+        icon={FilePen}
+        label={t('excuseAbsence')}
+        onPress={() => navigate('NewExcuse')}
+      />
     )
   );
 }

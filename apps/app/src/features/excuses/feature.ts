@@ -11,8 +11,8 @@ declare module '../../shell/navigation.ts' {
     /** The queue of a class teacher or of management. */
     Excuses: { classId?: string; view?: string } | undefined;
     Excuse: { excuseId: string };
-    /** The dates default to today. */
-    NewExcuse: { fromDate?: string; toDate?: string } | undefined;
+    /** `studentIds` is a comma-separated list. The default is the selected child and today. */
+    NewExcuse: { studentIds?: string; fromDate?: string; toDate?: string } | undefined;
     PaperExcuse: { classId?: string; studentId?: string } | undefined;
   }
 }

@@ -1,18 +1,16 @@
 import { getFamilyAgenda, type StudentAgenda } from '@sis/contract/agenda';
-import FilePen from 'lucide-react-native/icons/file-pen';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { joinParts } from '../../../i18n/join-parts.ts';
-import { useNavigator } from '../../../shell/navigation.ts';
 import { useProfile } from '../../../shell/profile-context.ts';
 import { Screen } from '../../../shell/screen.tsx';
 import { QueryView } from '../../../sync/query-view.tsx';
 import { useQuery } from '../../../sync/use-query.ts';
 import { Avatar } from '../../../ui/avatar.tsx';
-import { Button } from '../../../ui/button.tsx';
 import { Row, Stack } from '../../../ui/layout.tsx';
 import { Text } from '../../../ui/text.tsx';
 import { useIsWideLayout } from '../../../ui/theme.ts';
+import { NewExcuseButton } from '../../excuses/excuse-button.tsx';
 import { useCanSubmitExcuse } from '../../excuses/permissions.ts';
 import { useAgendaTexts } from '../texts.ts';
 import { AbsenceBanner } from './absence-banner.tsx';
@@ -48,7 +46,6 @@ function ChildColumns({ agendas }: { agendas: StudentAgenda[] }): ReactNode {
 
 export function FamilyAgendaScreen(): ReactNode {
   const t = useAgendaTexts();
-  const { navigate } = useNavigator();
   const studentCount = useProfile().students.length;
   const canExcuse = useCanSubmitExcuse() && studentCount > 0;
   const query = useQuery(getFamilyAgenda, {});
@@ -56,16 +53,7 @@ export function FamilyAgendaScreen(): ReactNode {
     <Screen
       title={t('title')}
       width={studentCount > 1 ? 'wide' : 'narrow'}
-      footer={
-        canExcuse && (
-          <Button
-            flex={1}
-            icon={FilePen}
-            label={t('excuseAbsence')}
-            onPress={() => navigate(studentCount > 1 ? 'ExcuseChildren' : 'NewExcuse')}
-          />
-        )
-      }
+      footer={canExcuse && <NewExcuseButton flex={1} />}
     >
       <QueryView query={query}>{({ students }) => <ChildColumns agendas={students} />}</QueryView>
     </Screen>

@@ -15,35 +15,49 @@ import { EmptyState } from '../../../ui/empty-state.tsx';
 import { showToast } from '../../../ui/toast.tsx';
 import { useCanSubmitExcuse } from '../permissions.ts';
 import { useExcuseTexts } from '../texts.ts';
+import { ChildrenCard } from './children-card.tsx';
 import { DaysCard, ReasonCard, SubmitFooter } from './excuse-fields.tsx';
 import { useExcuseFormTexts } from './texts.ts';
 import { useExcuseForm } from './use-excuse-form.ts';
 
-function NewExcuseForm({ studentId }: { studentId: string }): ReactNode {
+function NewExcuseForm({ studentIds }: { studentIds: string[] }): ReactNode {
   const t = useExcuseFormTexts();
   const excuseTexts = useExcuseTexts();
   const { navigate } = useNavigator();
   const [{ fromDate, toDate }] = useScreenParams<'NewExcuse'>();
-  const { excuseDeadlineDays } = getAbsenceRules(useProfile().school.country);
-  const notices = useQuery(getAbsenceNotices, { studentId, semesterId: useCurrentSemester().id });
+  const { school, students, selectStudent } = useProfile();
+  const { id: semesterId } = useCurrentSemester();
+  const { excuseDeadlineDays } = getAbsenceRules(school.country);
   const { mutate } = useMutation(submitExcuse);
   const form = useExcuseForm({
-    draftKey: `excuse:${studentId}`,
-    studentIds: [studentId],
+    draftKey: `excuse:${studentIds.join(',')}`,
+    studentIds,
     fromDate,
     toDate,
     async onSubmit(input) {
       await mutate(input);
       showToast(t('sent'));
-      navigate('Attendance', { view: 'excuses' });
+      openExcuseList();
     },
   });
+  const [studentId] = form.values.studentIds;
+  const notices = useQuery(getAbsenceNotices, studentId ? { studentId, semesterId } : null);
+  const hasSeveralChildren = students.length > 1;
+
+  function openExcuseList(): void {
+    if (studentId) {
+      selectStudent(studentId);
+    }
+    navigate('Attendance', { view: 'excuses' });
+  }
+
   return (
     <Screen
       title={excuseTexts('excuse')}
-      headerRight={<ChildSwitcher />}
+      headerRight={!hasSeveralChildren && <ChildSwitcher />}
       footer={<SubmitFooter form={form} label={t('send')} />}
     >
+      {hasSeveralChildren && <ChildrenCard form={form} />}
       <DaysCard form={form} suggestedRange={notices.data?.absenceToExcuse} />
       <ReasonCard form={form} />
       {excuseDeadlineDays !== null && (
@@ -56,10 +70,13 @@ function NewExcuseForm({ studentId }: { studentId: string }): ReactNode {
 export function NewExcuseScreen(): ReactNode {
   const t = useExcuseFormTexts();
   const excuseTexts = useExcuseTexts();
-  const { selectedStudent } = useProfile();
+  const { students, selectedStudent } = useProfile();
+  const [params] = useScreenParams<'NewExcuse'>();
   const canSubmit = useCanSubmitExcuse();
+  const requestedIds = students.map(({ id }) => id).filter((id) => params.studentIds?.includes(id));
   if (canSubmit && selectedStudent) {
-    return <NewExcuseForm key={selectedStudent.id} studentId={selectedStudent.id} />;
+    const studentIds = requestedIds.length > 0 ? requestedIds : [selectedStudent.id];
+    return <NewExcuseForm key={studentIds.join(',')} studentIds={studentIds} />;
   }
   return (
     <Screen title={excuseTexts('excuse')}>

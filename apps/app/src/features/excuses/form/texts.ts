@@ -1,6 +1,7 @@
 import { defineTexts } from '../../../i18n/define-texts.ts';
 
 export const useExcuseFormTexts = defineTexts('excuseForm', {
+  whoToExcuse: { cs: 'Koho omlouváte', sk: 'Koho ospravedlňujete', en: 'Who is excused' },
   days: { cs: 'Kdy', sk: 'Kedy', en: 'When' },
   fromDate: { cs: 'Od', sk: 'Od', en: 'From' },
   toDate: { cs: 'Do', sk: 'Do', en: 'To' },

@@ -32,28 +32,33 @@ function UnexcusedHoursBanner({ warnings, pendingHours }: AbsenceNotices): React
   );
 }
 
-/** By default opens the form with the days of the absence filled in. */
+/** Opens the form with the days of the absence, for `studentIds` or else the selected child. */
 export function MissingExcuseBanner({
   fromDate,
   toDate,
   dueDate,
-  onPress,
-}: NonNullable<AbsenceNotices['absenceToExcuse']> & { onPress?: () => void }): ReactNode {
+  studentIds,
+}: NonNullable<AbsenceNotices['absenceToExcuse']> & { studentIds?: string[] }): ReactNode {
   const t = useWarningTexts();
   const { formatDate } = useFormatters();
   const { navigate } = useNavigator();
   const range = useRangeFormatter()({ fromDate, toDate });
   const today = useToday();
+  const title = t('missingExcuse', { range });
   const message =
     dueDate === null
       ? t('noDeadline')
       : t(dueDate < today ? 'overdue' : 'due', { date: formatDate(dueDate, 'dayMonth') });
   return (
-    <Touchable onPress={onPress ?? (() => navigate('NewExcuse', { fromDate, toDate }))}>
+    <Touchable
+      // A button takes no accessible name from an alert inside it.
+      aria-label={`${title} ${message}`}
+      onPress={() => navigate('NewExcuse', { studentIds: studentIds?.join(','), fromDate, toDate })}
+    >
       <Banner
         tone="warning"
         icon={CalendarClock}
-        title={t('missingExcuse', { range })}
+        title={title}
         message={message}
         action={<Icon icon={ChevronRight} color="warning" size={18} />}
       />
