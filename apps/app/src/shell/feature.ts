@@ -21,6 +21,12 @@ export interface AppFeature {
   screens: ScreenDefinition[];
   /** An icon button at the end of every tab screen's header. */
   HeaderAction?: ComponentType;
+  /** Below the header of every signed-in screen. */
+  ScreenBanner?: ComponentType;
+  /** Below the header of every tab screen. */
+  TabBanner?: ComponentType;
+  /** Below every screen before sign-in. */
+  SignedOutFooter?: ComponentType;
   /** A `ListRow` in Settings. */
   SettingsRow?: ComponentType;
   /** Stays mounted while a profile is open, for prefetching and subscriptions. It can navigate. */

@@ -6,7 +6,7 @@ import { useCommonTexts } from '../i18n/common-texts.ts';
 import { IconButton } from '../ui/button.tsx';
 import { Row, Stack } from '../ui/layout.tsx';
 import { Text } from '../ui/text.tsx';
-import { useFeatures } from './feature.ts';
+import { FeatureSlot } from './feature-slot.tsx';
 import { isTabName } from './tabs.ts';
 
 export interface ScreenHeaderProps {
@@ -26,7 +26,6 @@ export function ScreenHeader({ title, subtitle, headerRight }: ScreenHeaderProps
   const t = useCommonTexts();
   const navigation = useNavigation();
   const isTab = isTabName(useRoute().name);
-  const features = useFeatures();
   useDocumentTitle(title);
 
   return (
@@ -48,8 +47,7 @@ export function ScreenHeader({ title, subtitle, headerRight }: ScreenHeaderProps
         )}
       </Stack>
       <Row style={styles.actions}>{headerRight}</Row>
-      {isTab &&
-        features.map(({ HeaderAction }, index) => HeaderAction && <HeaderAction key={index} />)}
+      {isTab && <FeatureSlot name="HeaderAction" />}
     </Row>
   );
 }

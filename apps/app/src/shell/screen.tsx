@@ -2,12 +2,11 @@ import { useRoute } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 import { KeyboardAvoidingView, RefreshControl, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { OutboxBanner } from '../features/outbox/outbox-banner.tsx';
-import { UpdateBanner } from '../features/updates/update-banner.tsx';
 import { OfflineBanner } from '../sync/offline-banner.tsx';
 import { useRefetchTopics } from '../sync/use-query.ts';
 import { Button } from '../ui/button.tsx';
 import { defineStyles, useIsWideLayout } from '../ui/theme.ts';
+import { FeatureSlot } from './feature-slot.tsx';
 import { FooterLockContext } from './footer-lock.ts';
 import { ScreenHeader, type ScreenHeaderProps } from './screen-header.tsx';
 import { isTabName } from './tabs.ts';
@@ -75,8 +74,8 @@ export function Screen({
       <View style={[column, styles.header, isTab && isWideLayout && styles.wideTabHeader]}>
         <ScreenHeader {...headerProps} />
         <OfflineBanner />
-        <OutboxBanner />
-        {isTab && <UpdateBanner />}
+        <FeatureSlot name="ScreenBanner" />
+        {isTab && <FeatureSlot name="TabBanner" />}
       </View>
       {isScrollable ? (
         <ScrollView

@@ -5,6 +5,7 @@ import { type ReactNode, useState } from 'react';
 import { usePlatform } from '../platform/platform.ts';
 import { Row, Stack } from '../ui/layout.tsx';
 import { useIsWideLayout } from '../ui/theme.ts';
+import { FeatureSlot } from './feature-slot.tsx';
 import { listScreens, type ScreenDefinition, useFeatures } from './feature.ts';
 import { createLinking, getScreenPaths, type RootParamList } from './linking.ts';
 import { useNavigationTheme } from './navigation-theme.ts';
@@ -97,9 +98,7 @@ export function SignedInNavigator(): ReactNode {
           </RootStack.Navigator>
         </Stack>
       </Row>
-      {features.map(
-        ({ ProfileEffects }, index) => ProfileEffects && <ProfileEffects key={index} />,
-      )}
+      <FeatureSlot name="ProfileEffects" />
     </NavigationContainer>
   );
 }

@@ -1,10 +1,8 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { type ReactNode, useState } from 'react';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { BackgroundUpdateCheck } from '../features/updates/background-update-check.ts';
-import { UpdateBanner } from '../features/updates/update-banner.tsx';
 import { usePlatform } from '../platform/platform.ts';
+import { FeatureSlot } from './feature-slot.tsx';
 import { listScreens, useFeatures } from './feature.ts';
 import { createLinking, getScreenPaths } from './linking.ts';
 import { useNavigationTheme } from './navigation-theme.ts';
@@ -15,7 +13,6 @@ const Stack = createNativeStackNavigator();
 
 export function SignedOutNavigator(): ReactNode {
   const { links } = usePlatform();
-  const insets = useSafeAreaInsets();
   const screens = listScreens(useFeatures(), null);
   const [linking] = useState(() =>
     createLinking(links, {
@@ -30,8 +27,7 @@ export function SignedOutNavigator(): ReactNode {
           <Stack.Screen key={name} name={name} component={component} />
         ))}
       </Stack.Navigator>
-      <BackgroundUpdateCheck />
-      <UpdateBanner style={{ margin: 12, marginBottom: insets.bottom + 12 }} />
+      <FeatureSlot name="SignedOutFooter" />
     </NavigationContainer>
   );
 }

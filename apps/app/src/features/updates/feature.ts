@@ -2,6 +2,8 @@ import { ROLES } from '@sis/contract/route';
 import type { AppFeature } from '../../shell/feature.ts';
 import { AppUpdatesScreen } from './app-updates-screen.tsx';
 import { BackgroundUpdateCheck } from './background-update-check.ts';
+import { SignedOutUpdates } from './signed-out-updates.tsx';
+import { UpdateBanner } from './update-banner.tsx';
 import { UpdatesSettingsRow } from './updates-settings-row.tsx';
 
 declare module '../../shell/navigation.ts' {
@@ -14,6 +16,8 @@ export const updatesFeature: AppFeature = {
   screens: [
     { name: 'AppUpdates', path: 'settings/updates', access: ROLES, component: AppUpdatesScreen },
   ],
+  TabBanner: UpdateBanner,
+  SignedOutFooter: SignedOutUpdates,
   SettingsRow: UpdatesSettingsRow,
   ProfileEffects: BackgroundUpdateCheck,
 };
