@@ -68,3 +68,17 @@ for (const [locale, expectedTab] of [
     await expect(page.getByRole('tab', { name: expectedTab })).toBeVisible();
   });
 }
+
+test("the browser's Back and Forward move between Admin sections", async ({ signInAs, school }) => {
+  const page = await signInAs(school.admin, { path: '/admin?section=people', ...DESKTOP });
+  const sections = page.getByRole('tablist', { name: 'Oddíly správy' });
+  const selectedSection = sections.getByRole('tab', { selected: true });
+  await sections.getByRole('tab', { name: 'Třídy' }).click();
+  await expect(page).toHaveURL(/section=classes/);
+
+  await page.goBack();
+  await expect(selectedSection).toHaveText('Lidé');
+
+  await page.goForward();
+  await expect(selectedSection).toHaveText('Třídy');
+});

@@ -14,6 +14,7 @@ import { useProfile } from './profile-context.ts';
 import { renderScreenBoundary } from './screen-boundary.tsx';
 import { Sidebar } from './sidebar.tsx';
 import { TabBar } from './tab-bar.tsx';
+import { addSectionHistory } from './tab-router.ts';
 import { isTabName } from './tabs.ts';
 import { useTabScreens } from './use-tab-screens.ts';
 
@@ -29,6 +30,7 @@ function TabsNavigator(): ReactNode {
   return (
     <Tabs.Navigator
       backBehavior="fullHistory"
+      UNSTABLE_router={addSectionHistory}
       tabBar={renderTabBar}
       screenOptions={{ headerShown: false }}
       screenLayout={renderScreenBoundary}
