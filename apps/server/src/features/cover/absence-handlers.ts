@@ -58,14 +58,19 @@ async function listRestorableLessons(
   const { fromDate, toDate } = removedAbsence;
   const coverChanges = await db
     .selectFrom('timetableChange')
-    .select(['entryId', 'date'])
+    .innerJoin('timetableEntry as entry', 'entry.id', 'timetableChange.entryId')
+    .select(['entryId', 'date', 'entry.courseId'])
     .where('isCover', '=', true)
     .where('kind', '<>', 'room')
     .where((eb) => eb.between('date', fromDate, toDate))
     .orderBy('date')
     .execute();
   const coveredKeys = new Set(coverChanges.map(getLessonId));
-  const schedule = await loadSchedule(db, fromDate, coverChanges.at(-1)?.date);
+  const schedule = await loadSchedule(db, {
+    fromDate,
+    toDate: coverChanges.at(-1)?.date ?? fromDate,
+    courseIds: coverChanges.map(({ courseId }) => courseId),
+  });
   return schedule.lessons.filter((lesson) => {
     const regularLesson = {
       ...lesson,

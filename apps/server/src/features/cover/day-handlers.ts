@@ -49,7 +49,7 @@ async function listTeachers(context: ActorContext, date: IsoDate): Promise<Cover
 
 export const getCoverDayHandler = defineHandler(getCoverDay, async ({ date }, context) => {
   const [{ absences, lessons }, teachers] = await Promise.all([
-    loadSchedule(context.db, date),
+    loadSchedule(context.db, { fromDate: date, toDate: date }),
     listTeachers(context, date),
   ]);
   return {

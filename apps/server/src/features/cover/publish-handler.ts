@@ -10,6 +10,7 @@ import { findClashes } from '@sis/rules/clashes';
 import { areAllClassesAbsent, isTeacherAbsent, listConcurrentLessons } from '@sis/rules/cover';
 import { getWeekday } from '@sis/rules/dates';
 import { sql } from 'kysely';
+import { isAnyOf } from '../../db/expressions.ts';
 import { lockSchool } from '../../db/lock-school.ts';
 import type { Database } from '../../db/tables.ts';
 import { defineHandler } from '../../http/handler.ts';
@@ -18,16 +19,30 @@ import { announceCover } from './announce-cover.ts';
 import { type AppliedDecision, applyDecision } from './apply-decision.ts';
 import { loadSchedule, type Schedule } from './schedule.ts';
 
-/** Loads only the dates of `keys`, which can lie months apart. */
-async function loadScheduleOfLessons(db: Database, keys: LessonKey[]): Promise<Schedule> {
+/** Loads only the dates of `keys`, which can lie months apart. `courseIds` defaults to all courses. */
+async function loadScheduleOfLessons(
+  db: Database,
+  keys: LessonKey[],
+  courseIds?: string[],
+): Promise<Schedule> {
   const days: Schedule[] = [];
   for (const date of new Set(keys.map((key) => key.date))) {
-    days.push(await loadSchedule(db, date));
+    days.push(await loadSchedule(db, { fromDate: date, toDate: date, courseIds }));
   }
   return {
     absences: days.flatMap(({ absences }) => absences),
     lessons: days.flatMap(({ lessons }) => lessons),
   };
+}
+
+async function listCourseIds(db: Database, keys: LessonKey[]): Promise<string[]> {
+  const entryIds = keys.map(({ entryId }) => entryId);
+  const entries = await db
+    .selectFrom('timetableEntry')
+    .select('courseId')
+    .where(isAnyOf('id', entryIds))
+    .execute();
+  return entries.map(({ courseId }) => courseId);
 }
 
 function getLesson({ lessons }: Schedule, { entryId, date }: LessonKey): CoverLesson {
@@ -108,7 +123,11 @@ export const publishCoverHandler = defineHandler(publishCover, async ({ decision
     throw createError('invalid_input', { field: 'decisions' });
   }
   await lockSchool(db);
-  const oldSchedule = await loadScheduleOfLessons(db, decisions);
+  const oldSchedule = await loadScheduleOfLessons(
+    db,
+    decisions,
+    await listCourseIds(db, decisions),
+  );
   const newDecisions = decisions.filter(
     (decision) => !isAlreadyApplied(getLesson(oldSchedule, decision), decision),
   );

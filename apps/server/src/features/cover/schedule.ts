@@ -7,6 +7,8 @@ import { sql } from 'kysely';
 import { isAnyOf } from '../../db/expressions.ts';
 import type { Database } from '../../db/tables.ts';
 import { resolveLessons } from '../timetable/resolve-lessons.ts';
+import type { LessonFilter } from '../timetable/select-occurrences.ts';
+import { listAffectedCourseIds } from './affected-courses.ts';
 
 export interface Schedule {
   absences: CoverAbsence[];
@@ -31,14 +33,11 @@ export function listAbsences(
     .execute();
 }
 
-/** Loads the whole school's absences and lessons between two inclusive dates. */
-export async function loadSchedule(
-  db: Database,
-  fromDate: IsoDate,
-  toDate: IsoDate = fromDate,
-): Promise<Schedule> {
+/** Loads the lessons that match `filter`, and the whole school's absences between its dates. */
+export async function loadSchedule(db: Database, filter: LessonFilter): Promise<Schedule> {
+  const { fromDate, toDate } = filter;
   const absences = await listAbsences(db, fromDate, toDate);
-  const lessons = await resolveLessons(db, { fromDate, toDate });
+  const lessons = await resolveLessons(db, filter);
   const audiences = await db
     .selectFrom('courseAudience')
     .select(['courseId', 'classId', 'groupId'])
@@ -87,6 +86,7 @@ export async function listUncoveredLessons(
   fromDate: IsoDate,
   toDate: IsoDate,
 ): Promise<CoverLesson[]> {
-  const schedule = await loadSchedule(db, fromDate, toDate);
+  const courseIds = await listAffectedCourseIds(db, fromDate, toDate);
+  const schedule = await loadSchedule(db, { fromDate, toDate, courseIds });
   return schedule.lessons.filter((lesson) => needsDecision(schedule, lesson));
 }

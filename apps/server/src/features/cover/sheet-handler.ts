@@ -110,7 +110,7 @@ export const printCoverSheetHandler = defineHandler(
   printCoverSheet,
   async ({ date }, { db, actor }) => {
     const texts = DOCUMENT_TEXTS[actor.country];
-    const sheet = { ...(await loadSchedule(db, date)), date, texts };
+    const sheet = { ...(await loadSchedule(db, { fromDate: date, toDate: date })), date, texts };
     const school = await db.selectFrom('school').select('name').executeTakeFirstOrThrow();
     const title = `${texts.title} – ${toLocalMidnight(date).toLocaleDateString(texts.locale, { dateStyle: 'full' })}`;
     const content = await renderPdf({
