@@ -20,8 +20,6 @@ export interface SubjectProgress {
   grades: readonly WeightedGrade[];
   recordedHours: number;
   missedHours: number;
-  /** Whether the student should have `minGradeCount` grades by now. */
-  areGradesExpected: boolean;
 }
 
 /**
@@ -60,20 +58,16 @@ function checkMissedShare({ missedHours, recordedHours }: SubjectProgress): Earl
   return isHigh ? { kind: 'missedShare', value: missedHours, reference: recordedHours } : null;
 }
 
-function checkGradeCount(gradeCount: number): EarlyWarning | null {
-  const reference = EARLY_WARNING_LIMITS.minGradeCount;
-  return gradeCount < reference ? { kind: 'fewGrades', value: gradeCount, reference } : null;
-}
-
-/** Applies every rule. Grades that do not count in an average are ignored. */
+/**
+ * Applies every rule but `fewGrades`, which depends on the date and on the rest of the class. Grades
+ * that do not count in an average are ignored. The server stores the results, so a change of a rule
+ * needs a migration that invalidates the stored totals.
+ */
 export function findEarlyWarnings(progress: SubjectProgress): EarlyWarning[] {
   const grades = progress.grades.filter(({ value }) => getGradeHundredths(value) !== null);
-  return [
-    checkAverage(grades),
-    checkDrop(grades),
-    checkMissedShare(progress),
-    progress.areGradesExpected ? checkGradeCount(grades.length) : null,
-  ].filter((warning) => warning !== null);
+  return [checkAverage(grades), checkDrop(grades), checkMissedShare(progress)].filter(
+    (warning) => warning !== null,
+  );
 }
 
 /** Too few grades are reported once two thirds of `semester` have passed. */

@@ -12,7 +12,33 @@ create table sis.course_total (
   -- The sum of grade in hundredths times weight.
   weighted_sum integer not null,
   total_weight integer not null,
+  grade_count integer not null,
+  -- Leaves out "missed" and points alone, as an average does.
+  counted_grade_count integer not null,
   primary key (school_id, semester_id, course_id, student_id)
+);
+
+-- How often each teacher gave each value in a course. Refreshed with course_total.
+create table sis.grade_value_total (
+  school_id uuid not null,
+  semester_id uuid not null,
+  course_id uuid not null,
+  teacher_id uuid not null,
+  value sis.grade_value,
+  grade_count integer not null
+);
+create index on sis.grade_value_total (school_id, semester_id, course_id);
+
+-- The results of findEarlyWarnings. Refreshed with course_total.
+create table sis.early_warning (
+  school_id uuid not null,
+  semester_id uuid not null,
+  student_id uuid not null,
+  subject_id uuid not null,
+  kind text not null,
+  value integer not null,
+  reference integer not null,
+  primary key (school_id, semester_id, student_id, subject_id, kind)
 );
 
 -- Names a course or a student whose totals are out of date. Writers only append, so they never wait

@@ -7,32 +7,20 @@ import {
 import { groupBy } from '@sis/rules/collections';
 import {
   EARLY_WARNING_KINDS,
-  type EarlyWarning,
   type EarlyWarningKind,
-  findEarlyWarnings,
   isGradeCountDue,
 } from '@sis/rules/early-warning';
-import type { GradeValue, WeightedGrade } from '@sis/rules/grades';
 import { sortByName, sortByText } from '@sis/rules/names';
-import { sql } from 'kysely';
 import { type Actor, canSeeWholeRecord } from '../../access/actor.ts';
 import { isAnyOf } from '../../db/expressions.ts';
-import type { Database } from '../../db/tables.ts';
 import { type ActorContext, defineHandler } from '../../http/handler.ts';
-import { listSubjectHours } from '../../system/overview/student-figures.ts';
 import {
-  listSubjectRecords,
-  type RecordFilter,
-  type SubjectRecord,
-} from '../../system/report-cards/semester-records.ts';
+  listSubjectWarnings,
+  type SubjectWarning,
+} from '../../system/overview/list-subject-warnings.ts';
+import type { RecordFilter } from '../../system/report-cards/semester-records.ts';
 import { listSemesterClasses } from './class-figures.ts';
 import { getSemester } from './semester.ts';
-
-type SubjectWarning = SubjectRecord & EarlyWarning;
-
-function getRecordKey({ studentId, subjectId }: { studentId: string; subjectId: string }): string {
-  return `${studentId}:${subjectId}`;
-}
 
 /** Returns the classes to check, or undefined for the whole school. */
 function authorizeClasses(actor: Actor, classId: string | undefined): string[] | undefined {
@@ -45,69 +33,23 @@ function authorizeClasses(actor: Actor, classId: string | undefined): string[] |
   return [classId];
 }
 
-/** Maps `getRecordKey` to the grades that have a value, oldest first. */
-async function loadGrades(
-  db: Database,
-  semesterId: string,
-  studentIds: string[],
-): Promise<Map<string, WeightedGrade[]>> {
-  const rows = await db
-    .selectFrom('grade')
-    .innerJoin('assessment', 'assessment.id', 'grade.assessmentId')
-    .select([
-      'grade.studentId',
-      'grade.subjectId',
-      sql<[GradeValue, number][]>`
-        json_agg(json_build_array(value, weight) order by date, sequence_number)`.as('grades'),
-    ])
-    .where('grade.semesterId', '=', semesterId)
-    .where('assessment.semesterId', '=', semesterId)
-    .where('grade.value', 'is not', null)
-    .where(isAnyOf('grade.studentId', studentIds))
-    .groupBy(['grade.studentId', 'grade.subjectId'])
-    .execute();
-  return new Map(
-    rows.map((row) => [
-      getRecordKey(row),
-      row.grades.map(([value, weight]) => ({ value, weight })),
-    ]),
-  );
-}
-
+/** Orders the warnings from the most urgent kind. */
 async function findSubjectWarnings(
   context: ActorContext,
   filter: RecordFilter,
 ): Promise<SubjectWarning[]> {
-  const { db, actor } = context;
+  const { actor } = context;
   const semester = await getSemester(context, filter.semesterId);
-  const records = (await listSubjectRecords(context, filter)).filter(
-    ({ studentId, final }) => canSeeWholeRecord(actor, studentId) && final !== 'exempt',
+  const warnings = await listSubjectWarnings(
+    context,
+    filter,
+    isGradeCountDue(semester, actor.today),
   );
-  const studentIds = [...new Set(records.map(({ studentId }) => studentId))];
-  const [gradesByKey, shares] = await Promise.all([
-    loadGrades(db, semester.id, studentIds),
-    listSubjectHours(context, semester.id, studentIds),
-  ]);
-  const sharesByKey = new Map(shares.map((share) => [getRecordKey(share), share]));
-  // A subject in which nobody in the class has a grade may be ungraded or assessed in words.
-  const getClassSubjectKey = ({ classId, subjectId }: SubjectRecord): string =>
-    `${classId}:${subjectId}`;
-  const gradedClassSubjects = new Set(
-    records.filter((record) => gradesByKey.has(getRecordKey(record))).map(getClassSubjectKey),
+  return EARLY_WARNING_KINDS.flatMap((kind) =>
+    warnings.filter(
+      (warning) => warning.kind === kind && canSeeWholeRecord(actor, warning.studentId),
+    ),
   );
-  const isDue = isGradeCountDue(semester, actor.today);
-
-  return records.flatMap((record) => {
-    const key = getRecordKey(record);
-    const warnings = findEarlyWarnings({
-      grades: gradesByKey.get(key) ?? [],
-      recordedHours: sharesByKey.get(key)?.recordedHours ?? 0,
-      missedHours: sharesByKey.get(key)?.missedHours ?? 0,
-      areGradesExpected:
-        isDue && record.final === null && gradedClassSubjects.has(getClassSubjectKey(record)),
-    });
-    return warnings.map((warning) => ({ ...record, ...warning }));
-  });
 }
 
 function hasWarning({ warnings }: WarnedStudent, kind: EarlyWarningKind): boolean {

@@ -234,6 +234,38 @@ describe('early warning', () => {
     expect(await readWarnings({ kind: 'drop' })).toEqual(['Eva Matematika drop']);
   });
 
+  test('a warning ends when its grade is corrected', async () => {
+    const { id } = await insertGrade(school, { value: '5' });
+    expect(await readWarnings({ kind: 'failing' })).toEqual([
+      'Eva Matematika failing',
+      'Eva Matematika fewGrades',
+    ]);
+    await server.db.updateTable('grade').set({ value: '3' }).where('id', '=', id).execute();
+    expect(await readWarnings({ kind: 'failing' })).toEqual([]);
+  });
+
+  test("a warning ends when the student's only grade is deleted", async () => {
+    const { id } = await insertGrade(school, { value: '5' });
+    await readWarnings();
+    await server.db.deleteFrom('grade').where('id', '=', id).execute();
+    expect(await readWarnings()).toEqual([]);
+  });
+
+  test('the grades of two courses in one subject are averaged together', async () => {
+    await insertGrade(school, { value: '5' });
+    await readWarnings();
+    await insertGrade(school, { value: '1', course: 'otherMath' });
+    expect(await readWarnings({ kind: 'failing' })).toEqual([]);
+  });
+
+  test('"missed" does not count towards the minimum of grades', async () => {
+    await insertGrade(school);
+    await insertGrade(school, { value: 'missed' });
+    expect(await readWarnings()).toContain('Eva Matematika fewGrades');
+    await insertGrade(school);
+    expect(await readWarnings()).not.toContain('Eva Matematika fewGrades');
+  });
+
   test('grades are not expected in an ungraded subject or from an exempt student', async () => {
     await insertGrade(school);
     await school.insertRow('finalGrade', {

@@ -8,9 +8,10 @@ import { type Expression, expressionBuilder, sql, type SqlBool } from 'kysely';
 import { isRowValidOn } from '../../db/expressions.ts';
 import type { Database, Tables } from '../../db/tables.ts';
 import { type ActorContext, defineHandler } from '../../http/handler.ts';
+import { countGivenGrades } from '../../system/overview/grade-value-totals.ts';
 import { findUnrecordedLessons } from '../class-book/lesson-lists.ts';
 import { isCountedCover } from '../cover/counted-cover.ts';
-import { countByWholeGrade, sumCounts, type ValueCount } from './grade-counts.ts';
+import { countByWholeGrade, sumCounts } from './grade-counts.ts';
 import { getSemester, type ReportedSemester } from './semester.ts';
 
 type TeachingSlot = Pick<Recurrence, 'weekPattern' | 'cycleMask'> & { teacherId: string };
@@ -47,23 +48,6 @@ function getWeeklyShare({ weekPattern, cycleMask }: TeachingSlot): number {
   return weekPattern === 'every' ? 1 : 0.5;
 }
 
-function countGivenGrades(
-  db: Database,
-  semesterId: string,
-): Promise<(ValueCount & { teacherId: string })[]> {
-  const valueCounts = db
-    .selectFrom('grade')
-    .select(({ fn }) => ['assessmentId', 'value', fn.countAll<number>().as('count')])
-    .where('semesterId', '=', semesterId)
-    .groupBy(['assessmentId', 'value']);
-  return db
-    .selectFrom(valueCounts.as('valueCount'))
-    .innerJoin('assessment', 'assessment.id', 'valueCount.assessmentId')
-    .select(({ fn }) => ['teacherId', 'value', fn.sum<number>('count').as('count')])
-    .groupBy(['teacherId', 'value'])
-    .execute();
-}
-
 async function countCovers(
   db: Database,
   semester: ReportedSemester,
@@ -94,16 +78,15 @@ export async function loadTeachingOverview(
   semester: ReportedSemester,
 ): Promise<TeachingOverview> {
   const { db, actor } = context;
-  const [unrecordedLessons, valueCounts] = await Promise.all([
-    findUnrecordedLessons(context, { fromDate: semester.startDate, toDate: semester.endDate }),
-    countGivenGrades(db, semester.id),
-  ]);
-  const [staff, slots, coverCounts, recordedLessonCount] = await Promise.all([
-    db.selectFrom('userDirectory').selectAll().where('role', 'in', STAFF_ROLES).execute(),
-    listTeachingSlots(db, semester),
-    countCovers(db, semester),
-    countRecordedLessons(db, semester),
-  ]);
+  const [unrecordedLessons, valueCounts, staff, slots, coverCounts, recordedLessonCount] =
+    await Promise.all([
+      findUnrecordedLessons(context, { fromDate: semester.startDate, toDate: semester.endDate }),
+      countGivenGrades(context, semester.id),
+      db.selectFrom('userDirectory').selectAll().where('role', 'in', STAFF_ROLES).execute(),
+      listTeachingSlots(db, semester),
+      countCovers(db, semester),
+      countRecordedLessons(db, semester),
+    ]);
   const slotsByTeacherId = groupBy(slots, ({ teacherId }) => teacherId);
   const valueCountsByTeacherId = groupBy(valueCounts, ({ teacherId }) => teacherId);
   const unrecordedByTeacherId = groupBy(

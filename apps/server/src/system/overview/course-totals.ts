@@ -4,11 +4,8 @@ import { getSystemDatabase } from '../../access/system-database.ts';
 import { isAnyOf } from '../../db/expressions.ts';
 import type { Database } from '../../db/tables.ts';
 import { runInTransaction } from '../../db/transaction.ts';
-
-interface SemesterKey {
-  schoolId: string;
-  semesterId: string;
-}
+import { replaceEarlyWarnings } from './replace-early-warnings.ts';
+import type { SemesterKey, SubjectKey } from './total-keys.ts';
 
 const gradeHundredths = sql`case grade.value ${sql.join(
   GRADE_VALUES.map(
@@ -36,24 +33,34 @@ async function consumeInvalidations(
   return rows.map(({ courseId }) => courseId);
 }
 
-async function insertTotals(
+/** Returns the keys of the deleted and of the inserted rows. */
+async function replaceCourseTotals(
   transaction: Database,
   { schoolId, semesterId }: SemesterKey,
   courseIds: string[],
-): Promise<void> {
-  await sql`
+): Promise<SubjectKey[]> {
+  const deletedKeys = await transaction
+    .deleteFrom('courseTotal')
+    .where((eb) => eb.and({ schoolId, semesterId }))
+    .where(isAnyOf('courseId', courseIds))
+    .returning(['studentId', 'subjectId'])
+    .execute();
+  const { rows: insertedKeys } = await sql<SubjectKey>`
     insert into sis.course_total (
       school_id, semester_id, course_id, subject_id,
-      student_id, recorded_hours, missed_hours, excused_hours, weighted_sum, total_weight
+      student_id, recorded_hours, missed_hours, excused_hours, weighted_sum, total_weight,
+      grade_count, counted_grade_count
     )
     select course.school_id, ${semesterId}, course.id, course.subject_id, total.*
     from sis.course
     cross join lateral (
       select
         student_id, count(status), count(*) filter (where status = 'absent'),
-        count(*) filter (where is_excused), sum(hundredths * weight), sum(weight)
+        count(*) filter (where is_excused), coalesce(sum(hundredths * weight), 0),
+        coalesce(sum(weight) filter (where hundredths is not null), 0),
+        count(weight), count(hundredths)
       from (
-        select student_id, status, is_excused, 0 as hundredths, 0 as weight
+        select student_id, status, is_excused, null as hundredths, null as weight
         from sis.resolved_attendance
         where school_id = ${schoolId} and semester_id = ${semesterId} and entry_id = any(array(
           select id from sis.timetable_entry where school_id = course.school_id and course_id = course.id))
@@ -62,17 +69,44 @@ async function insertTotals(
         from sis.assessment
         join sis.grade on grade.school_id = assessment.school_id and grade.assessment_id = assessment.id
         where assessment.school_id = course.school_id and assessment.course_id = course.id
-          and assessment.semester_id = ${semesterId} and grade.value <> 'missed'
+          and assessment.semester_id = ${semesterId}
       ) record
       group by student_id
     ) total
     where course.school_id = ${schoolId} and course.id = any(${courseIds})
+    returning student_id, subject_id
+  `.execute(transaction);
+  return [...deletedKeys, ...insertedKeys];
+}
+
+async function replaceGradeValueTotals(
+  transaction: Database,
+  { schoolId, semesterId }: SemesterKey,
+  courseIds: string[],
+): Promise<void> {
+  await transaction
+    .deleteFrom('gradeValueTotal')
+    .where((eb) => eb.and({ schoolId, semesterId }))
+    .where(isAnyOf('courseId', courseIds))
+    .execute();
+  await sql`
+    insert into sis.grade_value_total (school_id, semester_id, course_id, teacher_id, value, grade_count)
+    select school_id, semester_id, course_id, teacher_id, value, sum(grade_count)
+    from sis.assessment
+    cross join lateral (
+      select value, count(*) as grade_count from sis.grade
+      where school_id = assessment.school_id and assessment_id = assessment.id
+      group by value
+    ) value_count
+    where school_id = ${schoolId} and semester_id = ${semesterId} and course_id = any(${courseIds})
+    group by school_id, semester_id, course_id, teacher_id, value
   `.execute(transaction);
 }
 
 /**
- * Recomputes the `courseTotal` rows that are out of date. Afterwards they include every write that
- * committed before the call. A write that commits later keeps its invalidation for the next call.
+ * Recomputes the stored totals and warnings that are out of date. Afterwards they include every
+ * write that committed before the call. A write that commits later keeps its invalidation for the
+ * next call.
  */
 export async function refreshCourseTotals(db: Database, key: SemesterKey): Promise<void> {
   const systemDb = getSystemDatabase(db);
@@ -89,12 +123,9 @@ export async function refreshCourseTotals(db: Database, key: SemesterKey): Promi
     const lockName = `course_total:${invalidation.semesterId}`;
     await sql`select pg_advisory_xact_lock(hashtextextended(${lockName}, 0))`.execute(transaction);
     const courseIds = await consumeInvalidations(transaction, key);
-    await transaction
-      .deleteFrom('courseTotal')
-      .where((eb) => eb.and(key))
-      .where(isAnyOf('courseId', courseIds))
-      .execute();
-    await insertTotals(transaction, key, courseIds);
+    const subjectKeys = await replaceCourseTotals(transaction, key, courseIds);
+    await replaceGradeValueTotals(transaction, key, courseIds);
+    await replaceEarlyWarnings(transaction, key, subjectKeys);
   });
 }
 

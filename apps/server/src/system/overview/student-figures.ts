@@ -1,4 +1,3 @@
-import type { MissedShare } from '@sis/contract/attendance';
 import type { PersonName } from '@sis/rules/names';
 import { sql } from 'kysely';
 import { getSystemDatabase } from '../../access/system-database.ts';
@@ -76,23 +75,5 @@ export async function listStudentFigures(
     from figures
     join sis.user student on student.id = figures.student_id
     where class_id is not null`.execute(getSystemDatabase(db));
-  return rows;
-}
-
-type SubjectHours = MissedShare & { studentId: string; subjectId: string };
-
-/** The caller must be allowed to see the whole record of each of `studentIds`. */
-export async function listSubjectHours(
-  { db, actor: { schoolId } }: RecordContext,
-  semesterId: string,
-  studentIds: string[],
-): Promise<SubjectHours[]> {
-  await refreshCourseTotals(db, { schoolId, semesterId });
-  const { rows } = await sql<SubjectHours>`
-    select student_id, subject_id,
-      sum(recorded_hours) as recorded_hours, sum(missed_hours) as missed_hours
-    from sis.course_total
-    where school_id = ${schoolId} and semester_id = ${semesterId} and student_id = any(${studentIds})
-    group by student_id, subject_id`.execute(getSystemDatabase(db));
   return rows;
 }

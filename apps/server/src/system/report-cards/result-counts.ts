@@ -1,9 +1,8 @@
-import { getGradeHundredths, GRADE_VALUES } from '@sis/rules/grades';
 import { sql } from 'kysely';
 import { getSystemDatabase } from '../../access/system-database.ts';
+import { refreshCourseTotals } from '../overview/course-totals.ts';
+import { selectGradedRecords } from '../overview/graded-records.ts';
 import { type RecordContext, type RecordFilter, selectSubjectRecords } from './semester-records.ts';
-
-const AVERAGED_VALUES = GRADE_VALUES.filter((value) => getGradeHundredths(value) !== null);
 
 interface ClassResultCounts {
   classId: string;
@@ -38,25 +37,22 @@ export async function countUnconfirmedResults(
   context: RecordContext,
   semesterId: string,
 ): Promise<UnconfirmedResultCounts[]> {
+  await refreshCourseTotals(context.db, { schoolId: context.actor.schoolId, semesterId });
   const { rows } = await sql<UnconfirmedResultCounts>`
     select course_id,
-      count(*) filter (where has_average) as proposed_count,
-      count(*) filter (where not has_average and is_assessed) as not_assessed_count,
-      count(*) filter (where not is_assessed) as omitted_count
+      sum(proposed_count) as proposed_count,
+      sum(case when is_assessed then ungraded_count else 0 end) as not_assessed_count,
+      sum(case when is_assessed then 0 else ungraded_count end) as omitted_count
     from (
-      select course_ids[1] as course_id, final, coalesce(graded.has_average, false) as has_average,
-        bool_or(final is not null or graded.has_average is not null)
+      select course_ids[1] as course_id,
+        count(*) filter (where final is null and counted_grade_count > 0) as proposed_count,
+        count(*) filter (where final is null and counted_grade_count = 0) as ungraded_count,
+        bool_or(bool_or(final is not null or grade_count > 0))
           over (partition by class_id, subject_id) as is_assessed
-      from (${selectSubjectRecords(context, { semesterId })}) record
-      left join (
-        select student_id, subject_id,
-          bool_or((value = any(${AVERAGED_VALUES}::sis.grade_value[])) is true) as has_average
-        from sis.grade
-        where school_id = ${context.actor.schoolId} and semester_id = ${semesterId}
-        group by student_id, subject_id
-      ) graded using (student_id, subject_id)
-    ) result
-    where final is null
+      from (${selectGradedRecords(context, { semesterId })}) record
+      group by class_id, subject_id, course_id
+    ) class_course
+    where proposed_count + ungraded_count > 0
     group by course_id`.execute(getSystemDatabase(context.db));
   return rows;
 }

@@ -123,16 +123,28 @@ export function selectSubjectRecords(
       where course_audience.school_id = ${schoolId}
         and class_id = any(array(select distinct class_id from roster))
     ),
-    source as (
-      select student_id, class_id, subject_id, course_id,
-        null::sis.subject_result as final, '' as verbal_text
-      from roster join audience using (class_id)
-      where group_id is null or exists (
+    class_subject as materialized (
+      select class_id, subject_id, array_agg(distinct course_id) as course_ids,
+        bool_or(group_id is not null) as has_groups
+      from audience
+      group by class_id, subject_id
+    ),
+    -- Only the subjects that are taught in groups need an aggregate for each student.
+    attended as (
+      select student_id, class_id, subject_id, course_ids
+      from roster join class_subject using (class_id)
+      where not has_groups
+      union all
+      select student_id, class_id, subject_id, array_agg(distinct course_id)
+      from class_subject join audience using (class_id, subject_id) join roster using (class_id)
+      where has_groups and (group_id is null or exists (
         select from sis.group_member member
         where member.school_id = ${schoolId} and member.student_id = roster.student_id
           and member.group_id = audience.group_id
-          and last_date between valid_from and coalesce(valid_to, 'infinity'))
-      union all
+          and last_date between valid_from and coalesce(valid_to, 'infinity')))
+      group by student_id, class_id, subject_id
+    ),
+    confirmed as (
       select student_id, class_id, subject_id, course_id, final, verbal_text
       from roster cross join lateral (
         select subject_id, course_id, final, verbal_text from sis.final_grade
@@ -142,12 +154,9 @@ export function selectSubjectRecords(
       ) result
     )
     select * from (
-      select student_id, class_id, subject_id,
-        coalesce(array_agg(distinct course_id) filter (where final is null), array_agg(course_id))
-          as course_ids,
-        max(final) as final, max(verbal_text) as verbal_text
-      from source
-      group by student_id, class_id, subject_id
+      select student_id, class_id, subject_id, coalesce(course_ids, array[course_id]) as course_ids,
+        final, coalesce(verbal_text, '') as verbal_text
+      from attended full join confirmed using (student_id, class_id, subject_id)
     ) subject
     where ${courseIds ? sql`course_ids && ${courseIds}::uuid[]` : sql`true`}`;
 }
