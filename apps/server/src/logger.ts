@@ -39,7 +39,6 @@ export function createLogger(
       formatters: { level: (label) => ({ level: label }) },
       serializers: {
         err: serializeError,
-        stack: getStackFrames,
         req: ({ method, routeOptions }: FastifyRequest) => ({ method, route: routeOptions?.url }),
         res: ({ statusCode }: FastifyReply) => ({ statusCode }),
       },

@@ -22,7 +22,7 @@ export function createApiClient(fastify, services, user?) {
       return {};
     }
     session ??= createTestSession(services, user);
-    const token = await signAccessToken(await session, services.config.secretKey, services.clock());
+    const token = signAccessToken(await session, services.config.secretKey, services.clock());
     return { authorization: `Bearer ${token}`, [HEADERS.profileId]: user.id };
   }
 

@@ -1,3 +1,4 @@
+import { createError } from '@sis/contract/errors';
 import type { CompiledQuery } from 'kysely';
 import { executeStatement } from '../db/execute-statement.ts';
 import { getHandleConfig } from '../db/handle.ts';
@@ -44,9 +45,12 @@ function toPlaceholders<Values extends object>(source: ValueSource, values: Valu
 }
 
 function describeShape(values: object): string {
-  return Object.entries(values)
-    .map(([key, value]) => (isBoundValue(value) ? key : `${key}=${value}`))
-    .join();
+  let shape = '';
+  for (const key in values) {
+    const value: unknown = Reflect.get(values, key);
+    shape += isBoundValue(value) ? ` ${key}` : ` ${key}=${String(value)}`;
+  }
+  return shape;
 }
 
 function createTemplateDatabase(db: Database, actor: Actor): Database {
@@ -68,9 +72,8 @@ export function prepareQuery<Params extends object, Row>(
   return async function executeQuery(db, params) {
     const { client, scope } = getHandleConfig(db);
     const actor = typeof scope === 'string' ? undefined : scope;
-    const scopeKey =
-      typeof scope === 'string' ? scope : `${scope.role} ${scope.country} ${describeShape(scope)}`;
-    const templateKey = `${scopeKey} ${describeShape(params)}`;
+    const scopeKey = typeof scope === 'string' ? scope : `${scope.role} ${scope.country}`;
+    const templateKey = scopeKey + describeShape(params);
 
     let template = templates.get(templateKey);
     if (!template) {
@@ -88,4 +91,12 @@ export function prepareQuery<Params extends object, Row>(
     const { rows } = await executeStatement<Row>(client, { sql: template.sql, parameters });
     return rows;
   };
+}
+
+/** Answers 404 for the empty result of a prepared query, as `executeTakeFirstOrThrow` does. */
+export function takeFirstOrThrow<Row>([row]: Row[]): Row {
+  if (row === undefined) {
+    throw createError('not_found');
+  }
+  return row;
 }

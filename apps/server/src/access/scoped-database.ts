@@ -27,7 +27,12 @@ export function scopeDatabase(db: Database, actor: Actor): Database {
   return createHandle({
     client: getHandleConfig(db).client,
     scope: actor,
-    compiler: new ScopedQueryCompiler(actor),
+    // A compiler is costly to construct, and a request that runs only prepared queries needs none.
+    compiler: {
+      compileQuery(node, queryId) {
+        return new ScopedQueryCompiler(actor).compileQuery(node, queryId);
+      },
+    },
     plugins: [],
     actorId: actor.userId,
   });

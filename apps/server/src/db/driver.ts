@@ -6,30 +6,37 @@ function rejectTransaction(): never {
   throw new Error('db.transaction() is not supported: use runInTransaction(db, callback)');
 }
 
-/** Creates a driver that runs only the queries in `compiledQueries`, which its dialect produced. */
-export function createDriver(
-  client: pg.Pool | pg.PoolClient,
-  compiledQueries: WeakSet<CompiledQuery>,
-): Driver {
-  const connection: DatabaseConnection = {
-    async executeQuery<Row>(query: CompiledQuery): Promise<QueryResult<Row>> {
-      if (!compiledQueries.has(query)) {
-        throw new Error('The query was not compiled by this database handle');
-      }
-      return executeStatement(client, query);
-    },
-    streamQuery(): never {
-      throw new Error('Streaming queries are not supported: read in pages');
-    },
-  };
+/** Runs only the queries in `compiledQueries`. `client` manages the connections. */
+export class HandleDriver implements Driver, DatabaseConnection {
+  readonly beginTransaction = rejectTransaction;
+  readonly commitTransaction = rejectTransaction;
+  readonly rollbackTransaction = rejectTransaction;
+  readonly #client: pg.Pool | pg.PoolClient;
+  readonly #compiledQueries: WeakSet<CompiledQuery>;
 
-  return {
-    init: async () => {},
-    acquireConnection: async () => connection,
-    releaseConnection: async () => {},
-    beginTransaction: rejectTransaction,
-    commitTransaction: rejectTransaction,
-    rollbackTransaction: rejectTransaction,
-    destroy: async () => {},
-  };
+  constructor(client: pg.Pool | pg.PoolClient, compiledQueries: WeakSet<CompiledQuery>) {
+    this.#client = client;
+    this.#compiledQueries = compiledQueries;
+  }
+
+  async executeQuery<Row>(query: CompiledQuery): Promise<QueryResult<Row>> {
+    if (!this.#compiledQueries.has(query)) {
+      throw new Error('The query was not compiled by this database handle');
+    }
+    return executeStatement(this.#client, query);
+  }
+
+  streamQuery(): never {
+    throw new Error('Streaming queries are not supported: read in pages');
+  }
+
+  async acquireConnection(): Promise<DatabaseConnection> {
+    return this;
+  }
+
+  async releaseConnection(): Promise<void> {}
+
+  async init(): Promise<void> {}
+
+  async destroy(): Promise<void> {}
 }

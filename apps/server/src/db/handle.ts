@@ -1,15 +1,12 @@
 import {
   CamelCasePlugin,
-  type CompiledQuery,
   Kysely,
   type KyselyPlugin,
-  PostgresAdapter,
-  PostgresIntrospector,
   type QueryCompiler,
 } from 'kysely';
 import type pg from 'pg';
 import type { Actor } from '../access/actor.ts';
-import { createDriver } from './driver.ts';
+import { HandleDialect } from './dialect.ts';
 import type { Database, Tables } from './tables.ts';
 
 /** What a database handle is made of. */
@@ -32,33 +29,25 @@ const snakeCasePlugin: KyselyPlugin = {
   transformResult: async ({ result }) => result,
 };
 
-const configsByHandle = new WeakMap<Database, HandleConfig>();
+class Handle extends Kysely<Tables> {
+  readonly config: HandleConfig;
+
+  constructor(config: HandleConfig) {
+    super({
+      plugins: [snakeCasePlugin, ...config.plugins],
+      dialect: new HandleDialect(config.client, config.compiler),
+    });
+    this.config = config;
+  }
+}
 
 export function createHandle(config: HandleConfig): Database {
-  const compiledQueries = new WeakSet<CompiledQuery>();
-  const db = new Kysely<Tables>({
-    plugins: [snakeCasePlugin, ...config.plugins],
-    dialect: {
-      createAdapter: () => new PostgresAdapter(),
-      createDriver: () => createDriver(config.client, compiledQueries),
-      createIntrospector: (handle) => new PostgresIntrospector(handle),
-      createQueryCompiler: () => ({
-        compileQuery(node, queryId): CompiledQuery {
-          const query = config.compiler.compileQuery(node, queryId);
-          compiledQueries.add(query);
-          return query;
-        },
-      }),
-    },
-  });
-  configsByHandle.set(db, config);
-  return db;
+  return new Handle(config);
 }
 
 export function getHandleConfig(db: Database): HandleConfig {
-  const config = configsByHandle.get(db);
-  if (!config) {
+  if (!(db instanceof Handle)) {
     throw new Error('db was not created by createHandle');
   }
-  return config;
+  return db.config;
 }

@@ -8,6 +8,16 @@ const SOCKET_DIRECTORIES = ['/var/run/postgresql', '/tmp'];
 const DATE_ARRAY_OID = 1182;
 const TEXT_ARRAY_OID = 1009;
 
+const SESSION_SETTINGS = [
+  // Keeps the tables unreachable even for a role named like their schema.
+  'search_path=public',
+  'timezone=UTC',
+  'datestyle=ISO',
+  'jit=off',
+  // The default assumes a spinning disk, and reads whole tables where an index is faster.
+  'random_page_cost=1.1',
+];
+
 export type ConnectionConfig = pg.PoolConfig;
 export type Pool = pg.Pool;
 
@@ -42,8 +52,9 @@ export async function openPool(config: ConnectionConfig): Promise<Pool> {
     keepAlive: true,
     keepAliveInitialDelayMillis: 30_000,
     types: createTypeParsers(),
-    // The explicit search_path keeps the tables unreachable even for a role named like their schema.
-    options: '-c search_path=public -c jit=off -c timezone=UTC -c datestyle=ISO',
+    // Independent statements of one transaction are sent without waiting for each other.
+    pipeline: true,
+    options: SESSION_SETTINGS.map((setting) => `-c ${setting}`).join(' '),
     ...config,
   });
   // A broken connection rejects its running query and leaves the pool. These events repeat that

@@ -1,6 +1,6 @@
-import { createHmac, webcrypto } from 'node:crypto';
+import { createHmac } from 'node:crypto';
 import { MINUTE_MS } from '@sis/rules/durations';
-import { errors, jwtVerify, SignJWT } from 'jose';
+import { createSigner, createVerifier, TokenError } from 'fast-jwt';
 
 const ACCESS_TOKEN_LIFETIME_MS = 10 * MINUTE_MS;
 
@@ -9,50 +9,54 @@ export interface AccessClaims {
   sessionId: string;
 }
 
-const signingKeysBySecret = new Map<string, Promise<webcrypto.CryptoKey>>();
+type TokenPayload = {
+  sub: string;
+  sid: string;
+  /** In epoch seconds. */
+  exp: number;
+};
 
-/** Derives the key once: importing it costs more than verifying a token. */
-function getSigningKey(secretKey: string): Promise<webcrypto.CryptoKey> {
-  let key = signingKeysBySecret.get(secretKey);
-  if (!key) {
-    const keyBytes = createHmac('sha256', secretKey).update('access-token').digest();
-    const algorithm = { name: 'HMAC', hash: 'SHA-256' };
-    key = webcrypto.subtle.importKey('raw', keyBytes, algorithm, false, ['sign', 'verify']);
-    signingKeysBySecret.set(secretKey, key);
-  }
-  return key;
+interface TokenCodec {
+  signPayload: (payload: TokenPayload) => string;
+  verifyToken: (token: string) => TokenPayload;
 }
 
-export async function signAccessToken(
-  claims: AccessClaims,
-  secretKey: string,
-  now: Date,
-): Promise<string> {
-  return new SignJWT({ sid: claims.sessionId })
-    .setProtectedHeader({ alg: 'HS256' })
-    .setSubject(claims.accountId)
-    .setExpirationTime(new Date(now.getTime() + ACCESS_TOKEN_LIFETIME_MS))
-    .sign(await getSigningKey(secretKey));
+const codecsBySecret = new Map<string, TokenCodec>();
+
+/** Derives the key once: that costs more than verifying a token. */
+function getCodec(secretKey: string): TokenCodec {
+  let codec = codecsBySecret.get(secretKey);
+  if (!codec) {
+    const key = createHmac('sha256', secretKey).update('access-token').digest();
+    codec = {
+      signPayload: createSigner({ key, algorithm: 'HS256', noTimestamp: true }),
+      // The library would compare `exp` with the system's clock, not with the server's.
+      verifyToken: createVerifier({ key, algorithms: ['HS256'], ignoreExpiration: true }),
+    };
+    codecsBySecret.set(secretKey, codec);
+  }
+  return codec;
+}
+
+export function signAccessToken(claims: AccessClaims, secretKey: string, now: Date): string {
+  return getCodec(secretKey).signPayload({
+    sub: claims.accountId,
+    sid: claims.sessionId,
+    exp: Math.floor((now.getTime() + ACCESS_TOKEN_LIFETIME_MS) / 1000),
+  });
 }
 
 /** Returns null if `token` is malformed, forged or expired. */
-export async function verifyAccessToken(
+export function verifyAccessToken(
   token: string,
   secretKey: string,
   now: Date,
-): Promise<AccessClaims | null> {
+): AccessClaims | null {
   try {
-    const { payload } = await jwtVerify<{ sub: string; sid: string }>(
-      token,
-      await getSigningKey(secretKey),
-      {
-        algorithms: ['HS256'],
-        currentDate: now,
-      },
-    );
-    return { accountId: payload.sub, sessionId: payload.sid };
+    const { sub, sid, exp } = getCodec(secretKey).verifyToken(token);
+    return now.getTime() < exp * 1000 ? { accountId: sub, sessionId: sid } : null;
   } catch (error) {
-    if (error instanceof errors.JOSEError) {
+    if (error instanceof TokenError) {
       return null;
     }
     throw error;

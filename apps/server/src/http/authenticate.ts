@@ -7,9 +7,9 @@ import { findSessionActor, isSessionLive } from '../system/actors.ts';
 import { type AccessClaims, verifyAccessToken } from './access-token.ts';
 import type { AccountContext, ActorContext, PublicContext } from './handler.ts';
 
-async function verifyBearerToken({ request, config, now }: PublicContext): Promise<AccessClaims> {
+function verifyBearerToken({ request, config, now }: PublicContext): AccessClaims {
   const token = request.headers.authorization?.replace(/^Bearer /, '') ?? '';
-  const claims = await verifyAccessToken(token, config.secretKey, now);
+  const claims = verifyAccessToken(token, config.secretKey, now);
   if (!claims) {
     throw createError('unauthenticated');
   }
@@ -18,7 +18,7 @@ async function verifyBearerToken({ request, config, now }: PublicContext): Promi
 
 /** Requires a live session. */
 export async function authenticateAccount(context: PublicContext): Promise<AccountContext> {
-  const session = await verifyBearerToken(context);
+  const session = verifyBearerToken(context);
   if (!(await isSessionLive(context.db, session.sessionId, context.now))) {
     throw createError('unauthenticated');
   }
@@ -31,7 +31,7 @@ export async function authenticateActor(
   roles: readonly Role[],
 ): Promise<ActorContext> {
   const { db, now, request } = context;
-  const session = await verifyBearerToken(context);
+  const session = verifyBearerToken(context);
   const profileId = String(request.headers[HEADERS.profileId]);
   // The app loads the user's own profile before it can lead them to set up an authenticator.
   const allowsUnenrolled =

@@ -10,6 +10,9 @@ import type { ActorContext } from './handler.ts';
 
 const MAX_COMMAND_AGE_MS = 366 * DAY_MS;
 
+/** Most commands end so. A receipt starts with this result, and is updated only for another. */
+const USUAL_RESULT = JSON.stringify({ conflicts: [] });
+
 const insertReceipt = prepareQuery((db, receipt: Insertable<Tables['commandReceipt']>) =>
   db
     .insertInto('commandReceipt')
@@ -54,6 +57,7 @@ export async function executeCommandOnce(
     userId: actor.userId,
     commandId,
     route: routeKey,
+    result: USUAL_RESULT,
     createdAt: now,
   });
 
@@ -68,6 +72,9 @@ export async function executeCommandOnce(
   }
 
   const result = await execute({ ...context, madeAt: new Date(now.getTime() - ageMs) });
-  await storeResult(db, { commandId, result: JSON.stringify(result) });
+  const resultJson = JSON.stringify(result);
+  if (resultJson !== USUAL_RESULT) {
+    await storeResult(db, { commandId, result: resultJson });
+  }
   return result;
 }

@@ -40,7 +40,7 @@ async function authenticateSocket(
   { db, config, clock }: Services,
 ): Promise<Subscriber | null> {
   const frame = await readAuthenticationFrame(socket);
-  const claims = frame && (await verifyAccessToken(frame.accessToken, config.secretKey, clock()));
+  const claims = frame && verifyAccessToken(frame.accessToken, config.secretKey, clock());
   const actor = claims && (await findSessionActor(db, claims.sessionId, frame.profileId, clock()));
   return actor ? { ...claims, socket, schoolId: actor.schoolId, userId: actor.userId } : null;
 }
@@ -78,7 +78,7 @@ export async function registerLiveEndpoint(
   });
 
   const hub = new SocketHub(services, [refetchHintSource, ...featureSources], (error) =>
-    server.log.error({ stack: (error as Error).stack }, 'live event failed'),
+    server.log.error({ err: error }, 'live event failed'),
   );
   const listener = new ChannelListener(services.db, {
     handlersByChannel: {

@@ -1,8 +1,7 @@
 import type { LiveEvent } from '@sis/contract/live';
 import type { Topic } from '@sis/contract/route';
-import { sql } from 'kysely';
-import { getSystemDatabase } from '../access/system-database.ts';
 import type { Database } from '../db/tables.ts';
+import { notifyOnCommit } from '../db/transaction.ts';
 import type { Services } from '../services.ts';
 
 export const EVENT_CHANNEL = 'live_events';
@@ -42,7 +41,5 @@ export async function publishEvent<Payload>(
   payload: Payload,
 ): Promise<void> {
   const envelope: EventEnvelope = { sourceName: source.name, schoolId, payload };
-  await sql`select pg_notify(${EVENT_CHANNEL}, ${JSON.stringify(envelope)})`.execute(
-    getSystemDatabase(db),
-  );
+  await notifyOnCommit(db, EVENT_CHANNEL, JSON.stringify(envelope));
 }

@@ -47,8 +47,9 @@ function buildSessionCondition({
     return sql`true`;
   }
   const isAdmitted = allowsUnenrolled ? sql`true` : sql`not ${needsAuthenticator('actor')}`;
-  return sql`${isAdmitted} and actor.auth_id = (
-    select account_id from sis.session where id = ${sessionId} and expires_at > ${now})`;
+  return sql`${isAdmitted} and (
+    select account_id = actor.auth_id from sis.session
+    where id = ${sessionId} and expires_at > ${now})`;
 }
 
 const selectActor = prepareQuery(

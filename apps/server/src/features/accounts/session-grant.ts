@@ -46,7 +46,7 @@ export async function issueGrant(
     });
   }
   return {
-    accessToken: await signAccessToken(
+    accessToken: signAccessToken(
       { sessionId, accountId: session.accountId },
       config.secretKey,
       now,

@@ -1,4 +1,5 @@
 import type { AttendanceStatus, AttendanceTotals } from '@sis/contract/attendance';
+import { prepareQuery, takeFirstOrThrow } from '../../access/prepare-query.ts';
 import type { Database } from '../../db/tables.ts';
 
 export function countTotals(lessons: readonly { status: AttendanceStatus }[]): AttendanceTotals {
@@ -9,10 +10,10 @@ export function countTotals(lessons: readonly { status: AttendanceStatus }[]): A
   return { excusedHours: counts.excused, unexcusedHours: counts.absent, lateCount: counts.late };
 }
 
+const selectThreshold = prepareQuery((db) =>
+  db.selectFrom('school').select('unexcusedThresholdHours'),
+);
+
 export async function getThresholdHours(db: Database): Promise<number> {
-  const school = await db
-    .selectFrom('school')
-    .select('unexcusedThresholdHours')
-    .executeTakeFirstOrThrow();
-  return school.unexcusedThresholdHours;
+  return takeFirstOrThrow(await selectThreshold(db, {})).unexcusedThresholdHours;
 }
