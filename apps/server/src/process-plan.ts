@@ -12,6 +12,11 @@ interface ProcessPlan {
   poolSize: number;
 }
 
+/** Leaves half of the cores to PostgreSQL. Two processes stay, so that one serves if the other fails. */
+function countServerCores(coreCount: number): number {
+  return Math.max(Math.ceil(coreCount / 2), Math.min(coreCount, 2));
+}
+
 /** Divides `DATABASE_MAX_CONNECTIONS` among the server processes of this machine. */
 export function planProcesses(
   settings: Pick<Settings, 'PROCESS_COUNT' | 'DATABASE_MAX_CONNECTIONS'>,
@@ -19,7 +24,8 @@ export function planProcesses(
 ): ProcessPlan {
   const maxConnections = settings.DATABASE_MAX_CONNECTIONS;
   const maxProcessCount = Math.floor(maxConnections / MIN_CONNECTIONS_PER_PROCESS);
-  const processCount = settings.PROCESS_COUNT ?? Math.max(1, Math.min(coreCount, maxProcessCount));
+  const processCount =
+    settings.PROCESS_COUNT ?? Math.max(1, Math.min(countServerCores(coreCount), maxProcessCount));
   if (processCount > maxProcessCount) {
     throw new OperatorError(
       `DATABASE_MAX_CONNECTIONS is ${maxConnections}, but PROCESS_COUNT=${processCount} needs at least ${processCount * MIN_CONNECTIONS_PER_PROCESS}.`,

@@ -45,8 +45,13 @@ test('an empty variable takes its default', () => {
   expect(readSettings({ ...environment, PORT: '' }).PORT).toBe(3000);
 });
 
-test('the default is one process for each core', () => {
-  expect(planProcesses(readSettings(environment), 8).processCount).toBe(8);
+test.each([
+  [1, 1],
+  [2, 2],
+  [4, 2],
+  [8, 4],
+])('%i cores get %i processes by default', (coreCount, expectedCount) => {
+  expect(planProcesses(readSettings(environment), coreCount).processCount).toBe(expectedCount);
 });
 
 test.each([1, 4, 8, 13, 128])('%i cores stay within DATABASE_MAX_CONNECTIONS', (coreCount) => {

@@ -92,7 +92,7 @@ const settingsSchema = object({
       '${path} must be a comma-separated list of IP addresses, CIDR ranges or "loopback"',
       isProxyList,
     ),
-  /** The default is one process for each core; see `planProcesses`. */
+  /** See `planProcesses` for the default. */
   PROCESS_COUNT: positiveInteger,
   /** For all processes of this machine. The default leaves 20 of PostgreSQL's 100 to other clients. */
   DATABASE_MAX_CONNECTIONS: positiveInteger.default(80),

@@ -24,6 +24,19 @@ export function isAnyOf(columnReference: string, values: readonly unknown[]): Ra
   return sql`${sql.ref(columnReference)} = any(${values})`;
 }
 
+/** A null of the row type of `table`, which tells `json_populate_record` the columns' types. */
+export function getRowType(table: TableName): RawBuilder<unknown> {
+  return sql.raw(`null::${SCHEMA_NAME}.${toSnakeCase(table)}`);
+}
+
+/** Picks `columns` of each row, under their SQL names. */
+export function toSnakeCaseRecords(rows: readonly object[], columns: string[]): object[] {
+  const columnNames = columns.map((column) => [column, toSnakeCase(column)] as const);
+  return rows.map((row) =>
+    Object.fromEntries(columnNames.map(([column, name]) => [name, Reflect.get(row, column)])),
+  );
+}
+
 /**
  * Starts an INSERT of any number of rows, sent as one JSON parameter. Unlike `values`, it has no
  * parameter limit and is prepared once. Every row must have the keys of the first one.
@@ -34,17 +47,13 @@ export function insertRows<Table extends TableName>(
   rows: readonly Insertable<Tables[Table]>[],
 ): InsertQueryBuilder<Tables, Table, InsertResult> {
   const columns = Object.keys(rows[0] ?? { schoolId: null }) as (keyof Tables[Table] & string)[];
-  const columnNames = columns.map((column) => [column, toSnakeCase(column)] as const);
-  const records = rows.map((row: Record<string, unknown>) =>
-    Object.fromEntries(columnNames.map(([column, name]) => [name, row[column]])),
-  );
-  const rowType = sql.raw(`null::${SCHEMA_NAME}.${toSnakeCase(table)}`);
+  const records = JSON.stringify(toSnakeCaseRecords(rows, columns));
   const selection = sql.join(columns.map((column) => sql.ref(column)));
   return db
     .insertInto(table)
     .columns(columns)
     .expression(
-      sql`select ${selection} from json_populate_recordset(${rowType}, ${JSON.stringify(records)})`,
+      sql`select ${selection} from json_populate_recordset(${getRowType(table)}, ${records})`,
     );
 }
 

@@ -1,9 +1,4 @@
-import {
-  CamelCasePlugin,
-  Kysely,
-  type KyselyPlugin,
-  type QueryCompiler,
-} from 'kysely';
+import { CamelCasePlugin, Kysely, type KyselyPlugin, type QueryCompiler } from 'kysely';
 import type pg from 'pg';
 import type { Actor } from '../access/actor.ts';
 import { HandleDialect } from './dialect.ts';

@@ -60,4 +60,5 @@ export const excusePolicies = {
       parent: ['state'],
     },
   },
+  absenceCheck: null,
 } satisfies Partial<Policies>;

@@ -35,6 +35,7 @@ create table sis.user (
     exclude using gist (auth_id with =, (case when role = 'student' then id else auth_id end) with <>)
     where (auth_id is not null)
 );
+create index on sis.user (school_id, role);
 create index on sis.user (auth_id) where auth_id is not null;
 
 create view sis.user_directory as

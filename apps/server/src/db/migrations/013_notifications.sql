@@ -1,5 +1,7 @@
 create sequence sis.notification_sequence;
 
+-- There are no foreign keys, because a column of grades would pay for about 250 checks. The one
+-- function that inserts rows selects the recipients from their school, and triggers delete them.
 create table sis.notification (
   school_id uuid not null,
   id uuid not null default gen_random_uuid(),
@@ -18,15 +20,9 @@ create table sis.notification (
   event_count integer not null default 1,
   created_at timestamptz not null,
   read_at timestamptz,
-  primary key (school_id, id),
-  foreign key (school_id, user_id) references sis.user on delete cascade,
-  foreign key (school_id, author_id) references sis.user on delete cascade,
-  foreign key (school_id, student_id) references sis.user on delete cascade,
-  foreign key (school_id, grade_id) references sis.grade on delete cascade
+  primary key (school_id, user_id, sequence_number)
 );
-create index on sis.notification (school_id, user_id, sequence_number);
 create index notification_unread on sis.notification (school_id, user_id) where read_at is null;
-create index on sis.notification (school_id, grade_id) where grade_id is not null;
 create index on sis.notification (school_id, author_id) where kind in ('message', 'deletionRequested');
 create unique index notification_dedupe on sis.notification (school_id, dedupe_key, user_id)
   where dedupe_key is not null;
@@ -71,3 +67,13 @@ end $$;
 
 create trigger delete_notifications after update of status on sis.user
 for each row when (new.status = 'removed') execute function sis.delete_notifications_of_user();
+
+create function sis.delete_notifications_of_grade() returns trigger
+language plpgsql set search_path = sis as $$
+begin
+  delete from notification where school_id = old.school_id and dedupe_key = 'grade:' || old.id;
+  return null;
+end $$;
+
+create trigger delete_notifications after delete on sis.grade
+for each row execute function sis.delete_notifications_of_grade();

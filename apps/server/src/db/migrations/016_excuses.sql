@@ -50,6 +50,13 @@ alter table sis.excused_range
 create trigger history after insert or delete on sis.excused_range
 for each row execute function sis.record_history();
 
+-- Names a student whose unexcused hours may have risen since the job check_absences last ran.
+create table sis.absence_check (
+  school_id uuid not null,
+  semester_id uuid not null,
+  student_id uuid not null
+);
+
 -- A corrected birth date or country can show that a student had no right to withdraw the view of
 -- their parents. The student then has no setting with which to restore it.
 create function sis.delete_invalid_view_withdrawals() returns trigger

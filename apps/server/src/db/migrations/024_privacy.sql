@@ -18,7 +18,7 @@ create table sis.deletion_request (
 create unique index deletion_request_one_pending on sis.deletion_request (school_id, requested_by)
   where state = 'pending';
 
--- A foreign key named user_id marks a row as part of a profile's use of the app. The register
+-- A column named user_id marks a row as part of a profile's use of the app. The register
 -- refers to people as student_id, teacher_id and so on. The tables are read from the catalogue, so
 -- a new one is covered without a change here. Messaging has its own rules for participant.
 create function sis.delete_profile_rows(school_id uuid, user_id uuid) returns void
@@ -27,10 +27,10 @@ declare
   target regclass;
 begin
   for target in
-    select conrelid from pg_catalog.pg_constraint
-    join pg_catalog.pg_attribute on attrelid = conrelid and attnum = any(conkey)
-    where confrelid = 'sis.user'::regclass and attname = 'user_id'
-      and conrelid <> 'sis.participant'::regclass
+    select attrelid from pg_catalog.pg_attribute
+    join pg_catalog.pg_class on pg_class.oid = attrelid
+    where relnamespace = 'sis'::regnamespace and relkind = 'r' and attname = 'user_id'
+      and attrelid <> 'sis.participant'::regclass
   loop
     execute format('delete from %s where school_id = $1 and user_id = $2', target)
     using school_id, user_id;

@@ -1,8 +1,8 @@
 import type { LessonSave } from '@sis/contract/class-book';
 import type { ActorContext } from '../../http/handler.ts';
 import { publishRefetchHint } from '../../live/refetch-hints.ts';
+import { enqueueAbsenceCheck } from '../../system/excuses/absence-checks.ts';
 import { listAbsencesOn } from '../../system/notifications/absences.ts';
-import { enqueueAbsenceCheck } from '../excuses/check-absences-job.ts';
 import {
   createNotificationsInBulk,
   withdrawNotifications,

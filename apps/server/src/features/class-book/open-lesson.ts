@@ -56,8 +56,8 @@ export const getClassBookLessonHandler = defineHandler(getClassBookLesson, async
       givenName,
       familyName,
       mark: marksByStudentId.get(id) ?? null,
-      excusedUntil: hints.get(id)?.excusedUntil ?? null,
-      previousLesson: hints.get(id)?.previousLesson ?? null,
+      excusedUntil: hints.excusedUntil[id] ?? null,
+      previousLesson: hints.previousLessons[id] ?? null,
     })),
   };
 });

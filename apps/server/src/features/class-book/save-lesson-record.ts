@@ -2,10 +2,21 @@ import type { LessonSave } from '@sis/contract/class-book';
 import { type Conflict, LESSON_FIELDS } from '@sis/contract/commands';
 import { createError } from '@sis/contract/errors';
 import { resolveEdit } from '@sis/rules/edits';
+import type { Insertable } from 'kysely';
+import { prepareQuery } from '../../access/prepare-query.ts';
+import type { Tables } from '../../db/tables.ts';
 import type { ActorContext } from '../../http/handler.ts';
 import { recordSupersededEdits } from '../../system/superseded-edits.ts';
 import { getDisplayNames } from '../directory/display-names.ts';
 import type { LoadedLesson } from './load-lesson.ts';
+
+const insertLesson = prepareQuery((db, lesson: Insertable<Tables['lesson']>) =>
+  db
+    .insertInto('lesson')
+    .values(lesson)
+    .onConflict((conflict) => conflict.doNothing())
+    .returning('entryId'),
+);
 
 /** Creates the lesson's row. Returns false if it exists already. */
 export async function insertLessonRecord(
@@ -13,25 +24,20 @@ export async function insertLessonRecord(
   { lesson, proposedNumber }: LoadedLesson,
   { topic, number }: LessonSave,
 ): Promise<boolean> {
-  const inserted = await db
-    .insertInto('lesson')
-    .values({
-      schoolId: actor.schoolId,
-      entryId: lesson.entryId,
-      date: lesson.date,
-      courseId: lesson.courseId,
-      periodId: lesson.period.id,
-      semesterId: lesson.semesterId,
-      topic: topic ?? '',
-      topicEditedAt: topic === undefined ? null : madeAt,
-      number: number === undefined ? proposedNumber : number,
-      numberEditedAt: number === undefined ? null : madeAt,
-      updatedBy: actor.userId,
-      updatedAt: madeAt,
-    })
-    .onConflict((conflict) => conflict.doNothing())
-    .returning('entryId')
-    .executeTakeFirst();
+  const [inserted] = await insertLesson(db, {
+    schoolId: actor.schoolId,
+    entryId: lesson.entryId,
+    date: lesson.date,
+    courseId: lesson.courseId,
+    periodId: lesson.period.id,
+    semesterId: lesson.semesterId,
+    topic: topic ?? '',
+    topicEditedAt: topic === undefined ? null : madeAt,
+    number: number === undefined ? proposedNumber : number,
+    numberEditedAt: number === undefined ? null : madeAt,
+    updatedBy: actor.userId,
+    updatedAt: madeAt,
+  });
   return inserted !== undefined;
 }
 

@@ -4,7 +4,7 @@ import { createError } from '@sis/contract/errors';
 import type { LessonKey, ResolvedLesson } from '@sis/contract/lessons';
 import { resolveEdit } from '@sis/rules/edits';
 import { sql } from 'kysely';
-import { insertRows } from '../../db/expressions.ts';
+import { prepareInsert } from '../../access/prepare-insert.ts';
 import type { ActorContext } from '../../http/handler.ts';
 import { recordSupersededEdits, type SupersededEdit } from '../../system/superseded-edits.ts';
 import { describeOffRosterValues } from '../directory/off-roster-conflicts.ts';
@@ -22,6 +22,12 @@ interface StoredMark extends Mark {
 
 /** By student id. */
 type StoredMarks = ReadonlyMap<string, StoredMark>;
+
+const insertMarks = prepareInsert(
+  'attendance',
+  ['schoolId', 'entryId', 'date', 'courseId', 'periodId', 'semesterId', 'updatedBy', 'updatedAt'],
+  ['studentId', 'classId', 'status', 'lateMinutes', 'isDefault'],
+);
 
 function normalizeMark({ status, lateMinutes }: Mark): Mark {
   return { status, lateMinutes: status === 'late' ? lateMinutes : null };
@@ -73,26 +79,19 @@ export async function insertMissingMarks(
 
   const rows = roster.flatMap(({ id, classId }) => {
     const mark = newMarks.get(id);
-    if (!mark || storedMarks.has(id)) {
-      return [];
-    }
-    return {
-      ...mark,
-      schoolId: actor.schoolId,
-      entryId: lesson.entryId,
-      date: lesson.date,
-      courseId: lesson.courseId,
-      periodId: lesson.period.id,
-      semesterId: lesson.semesterId,
-      studentId: id,
-      classId,
-      updatedBy: actor.userId,
-      updatedAt: madeAt,
-    };
+    return mark && !storedMarks.has(id) ? { ...mark, studentId: id, classId } : [];
   });
-  if (rows.length > 0) {
-    await insertRows(db, 'attendance', rows).execute();
-  }
+  const sharedValues = {
+    schoolId: actor.schoolId,
+    entryId: lesson.entryId,
+    date: lesson.date,
+    courseId: lesson.courseId,
+    periodId: lesson.period.id,
+    semesterId: lesson.semesterId,
+    updatedBy: actor.userId,
+    updatedAt: madeAt,
+  };
+  await insertMarks(db, sharedValues, rows);
 
   const offRosterValues = save.marks
     .filter(

@@ -1,27 +1,26 @@
 import type { AbsenceWarning as NotifiedWarning } from '@sis/contract/notifications';
 import type { AbsenceWarning, WarningKind } from '@sis/rules/absence';
 import { listAbsenceWarnings } from '@sis/rules/absence-rules';
-import type { Country } from '@sis/rules/country';
 import type { IsoDate } from '@sis/rules/dates';
 import { isAdult } from '@sis/rules/excuses';
 import { getSchoolTime } from '@sis/rules/local-time';
 import { isRowValidOn } from '../../db/expressions.ts';
+import type { Database } from '../../db/tables.ts';
 import { runInTransaction } from '../../db/transaction.ts';
 import type { ActorContext } from '../../http/handler.ts';
-import { enqueueJob, type Job } from '../../jobs/job.ts';
+import type { Job } from '../../jobs/job.ts';
+import {
+  dequeueAbsenceChecks,
+  enqueueAbsenceCheck,
+  listUncheckedSemesters,
+  type UncheckedSemester,
+} from '../../system/excuses/absence-checks.ts';
 import {
   loadAbsenceRecords,
   type StudentAbsenceRecord,
 } from '../../system/excuses/absence-records.ts';
 import type { NotificationRequest } from '../../system/notifications/insert-notifications.ts';
 import { createNotificationsInBulk } from '../notifications/create-notifications.ts';
-
-interface AbsenceCheck {
-  schoolId: string;
-  country: Country;
-  semesterId: string;
-  studentIds: string[];
-}
 
 const NOTIFIED_WARNINGS: Record<WarningKind, NotifiedWarning> = {
   threshold: 'threshold',
@@ -57,37 +56,40 @@ function buildNotificationRequest(
   };
 }
 
-/** Runs after the commit, so that two concurrent saves cannot each miss the other's absence. */
-export const checkAbsencesJob: Job<AbsenceCheck> = {
+async function checkSemester(db: Database, semester: UncheckedSemester, now: Date): Promise<void> {
+  const { schoolId, semesterId, country } = semester;
+  const today = getSchoolTime(now, country).date;
+  const actor = { schoolId, today, userId: null };
+  const studentIds = await dequeueAbsenceChecks(db, semester);
+  const records = await loadAbsenceRecords({ db, actor }, semesterId, studentIds);
+  const requests = records.flatMap((record) =>
+    listAbsenceWarnings(country, record).map((warning) =>
+      buildNotificationRequest(record, warning, semesterId, today),
+    ),
+  );
+  await createNotificationsInBulk({ db, actor, now }, requests);
+}
+
+/** Reads committed saves, so that two concurrent ones cannot each miss the other's absence. */
+export const checkAbsencesJob: Job<unknown> = {
   name: 'check_absences',
-  async run({ schoolId, country, semesterId, studentIds }, { db, clock }) {
-    const now = clock();
-    const today = getSchoolTime(now, country).date;
-    const actor = { schoolId, today, userId: null };
-    const records = await loadAbsenceRecords({ db, actor }, semesterId, studentIds);
-    const requests = records.flatMap((record) =>
-      listAbsenceWarnings(country, record).map((warning) =>
-        buildNotificationRequest(record, warning, semesterId, today),
-      ),
-    );
-    if (requests.length > 0) {
-      await runInTransaction(db, (transaction) =>
-        createNotificationsInBulk({ db: transaction, actor, now }, requests),
-      );
+  schedule: '* * * * *',
+  maxAttempts: 1,
+  async run(_payload, { db, clock }) {
+    // One school's failure must not keep the warnings of the others back.
+    const errors: unknown[] = [];
+    for (const semester of await listUncheckedSemesters(db)) {
+      try {
+        await runInTransaction(db, (transaction) => checkSemester(transaction, semester, clock()));
+      } catch (error) {
+        errors.push(error);
+      }
+    }
+    if (errors.length > 0) {
+      throw errors[0];
     }
   },
 };
-
-/** Call it when the unexcused hours of `studentIds` may have risen. Each warning is sent once. */
-export async function enqueueAbsenceCheck(
-  { db, actor: { schoolId, country } }: Pick<ActorContext, 'db' | 'actor'>,
-  semesterId: string,
-  studentIds: string[],
-): Promise<void> {
-  if (studentIds.length > 0) {
-    await enqueueJob(db, checkAbsencesJob, { schoolId, country, semesterId, studentIds });
-  }
-}
 
 /** Checks every current student in the current semester, unless that is closed. */
 export async function enqueueSchoolAbsenceCheck(

@@ -13,7 +13,7 @@ import {
   createNotifications,
   markNotificationsRead,
 } from '../notifications/create-notifications.ts';
-import { enqueueAbsenceCheck } from './check-absences-job.ts';
+import { enqueueAbsenceCheck } from '../../system/excuses/absence-checks.ts';
 import {
   insertExcusedRanges,
   lockOpenSemesters,

@@ -18,6 +18,7 @@ import { buildExcuseInput, createExcuseClient } from '../../../test/test-excuses
 import { insertAttendance } from '../../../test/test-records.ts';
 import { createTestSchool } from '../../../test/test-school.ts';
 import { createTestServer } from '../../../test/test-server.ts';
+import { checkAbsencesJob } from './check-absences-job.ts';
 
 const server = await createTestServer();
 afterAll(() => server.close());
@@ -38,6 +39,8 @@ async function insertAbsentDays(fromDate, toDate) {
   }
 }
 
+const checkAbsences = () => checkAbsencesJob.run(null, server.services);
+
 async function saveAbsence(date) {
   const lesson = createLessonClient(
     server,
@@ -46,7 +49,7 @@ async function saveAbsence(date) {
     getLessonKey(school, 'czech', date),
   );
   await lesson.save({ marks: [createMark(school.eva, 'absent')] });
-  await server.runJobs();
+  await checkAbsences();
 }
 
 const listWarnedUserIds = async () =>
@@ -79,7 +82,7 @@ describe('a Czech school in the Slovak interface', () => {
     await saveAbsence('2027-01-08');
     const { school: profile } = await client.call(school.admin, getSchool);
     await client.call(school.admin, updateSchool, { ...profile, unexcusedThresholdHours: 1 });
-    await server.runJobs();
+    await checkAbsences();
     expect(new Set(await listWarnedUserIds())).toEqual(
       new Set([school.parent.id, school.classTeacher.id, school.admin.id]),
     );
@@ -90,7 +93,7 @@ describe('a Czech school in the Slovak interface', () => {
     await client.approve(excuseId);
     await insertAbsentDays('2027-01-12', '2027-01-12');
     await client.call(school.classTeacher, revokeExcuseApproval, { excuseId, reason: 'Omyl' });
-    await server.runJobs();
+    await checkAbsences();
     expect(await listWarnedUserIds()).toContain(school.parent.id);
   });
 

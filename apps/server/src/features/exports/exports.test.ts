@@ -41,7 +41,13 @@ const OMITTED_TABLES_BY_REASON = {
     'points_scale',
     'unread_mail',
   ],
-  derivedData: ['course_total', 'early_warning', 'grade_value_total', 'total_invalidation'],
+  derivedData: [
+    'absence_check',
+    'course_total',
+    'early_warning',
+    'grade_value_total',
+    'total_invalidation',
+  ],
   serverData: ['app_update', 'command_receipt', 'deleted_file', 'grade_scale'],
 };
 

@@ -3,6 +3,7 @@ import { createGradeError } from '@sis/contract/grades';
 import type { IsoDate } from '@sis/rules/dates';
 import { type GradeValue, hasResult, isMinusMark, type Mark } from '@sis/rules/grades';
 import type { Selectable } from 'kysely';
+import { prepareQuery, takeFirstOrThrow } from '../../access/prepare-query.ts';
 import type { Database, Tables } from '../../db/tables.ts';
 import type { ActorContext } from '../../http/handler.ts';
 
@@ -39,13 +40,8 @@ export async function lockAssessment(
   };
 }
 
-/** Returns the course's subject and the semester of its school year that contains `date`. */
-export async function getAssessmentKeys(
-  db: Database,
-  courseId: string,
-  date: IsoDate,
-): Promise<{ subjectId: string; semesterId: string }> {
-  const { subjectId, semesterId } = await db
+const selectKeys = prepareQuery((db, { courseId, date }: { courseId: string; date: IsoDate }) =>
+  db
     .selectFrom('course')
     .leftJoin('semester', (join) =>
       join
@@ -54,8 +50,16 @@ export async function getAssessmentKeys(
         .on('semester.endDate', '>=', date),
     )
     .select(['course.subjectId', 'semester.id as semesterId'])
-    .where('course.id', '=', courseId)
-    .executeTakeFirstOrThrow();
+    .where('course.id', '=', courseId),
+);
+
+/** Returns the course's subject and the semester of its school year that contains `date`. */
+export async function getAssessmentKeys(
+  db: Database,
+  courseId: string,
+  date: IsoDate,
+): Promise<{ subjectId: string; semesterId: string }> {
+  const { subjectId, semesterId } = takeFirstOrThrow(await selectKeys(db, { courseId, date }));
   if (semesterId === null) {
     throw createError('date_outside_semester', { field: 'date' });
   }

@@ -9,8 +9,10 @@ import {
 import type { Input } from '@sis/contract/route';
 import { listChangedKeys } from '@sis/rules/edits';
 import { EMPTY_MARK, pickMark } from '@sis/rules/grades';
-import { insertRows } from '../../db/expressions.ts';
-import type { Database } from '../../db/tables.ts';
+import type { Insertable } from 'kysely';
+import { prepareInsert } from '../../access/prepare-insert.ts';
+import { prepareQuery } from '../../access/prepare-query.ts';
+import type { Database, Tables } from '../../db/tables.ts';
 import { type ActorContext, defineHandler } from '../../http/handler.ts';
 import { describeOffRosterValues } from '../directory/off-roster-conflicts.ts';
 import { listCourseRoster } from '../directory/roster.ts';
@@ -28,6 +30,20 @@ import { describeMark, reportGradeConflicts, resolveGradeEdit } from './conflict
 import { updateGrades } from './update-grades.ts';
 
 type NewGrades = Input<typeof addGrades>['grades'];
+
+const insertAssessment = prepareQuery((db, assessment: Insertable<Tables['assessment']>) =>
+  db
+    .insertInto('assessment')
+    .values(assessment)
+    .onConflict((conflict) => conflict.doNothing())
+    .returningAll(),
+);
+
+const insertGradeRows = prepareInsert(
+  'grade',
+  ['schoolId', 'courseId', 'subjectId', 'semesterId', 'assessmentId', 'updatedBy', 'updatedAt'],
+  ['id', 'studentId', 'classId', 'value', 'points', 'note'],
+);
 
 async function validateNewGrades(
   db: Database,
@@ -52,7 +68,7 @@ async function insertGrades(
   const { schoolId, courseId, subjectId, semesterId } = assessment;
   const roster = await listCourseRoster(context, courseId, assessment.date);
   const classIdsByStudent = new Map(roster.map(({ id, classId }) => [id, classId]));
-  const sharedColumns = {
+  const sharedValues = {
     schoolId,
     courseId,
     subjectId,
@@ -70,10 +86,10 @@ async function insertGrades(
     if (classId === undefined) {
       offRosterValues.push({ studentId, ownValue: describeMark(grade, assessment.maxPoints) });
     } else {
-      rows.push({ ...grade, ...sharedColumns, classId });
+      rows.push({ ...grade, classId });
     }
   }
-  await insertRows(db, 'grade', rows).execute();
+  await insertGradeRows(db, sharedValues, rows);
   return {
     insertedGrades: rows,
     conflicts: await describeOffRosterValues(db, 'grade', offRosterValues),
@@ -123,21 +139,16 @@ export const createAssessmentHandler = defineHandler(
     const { db, actor, madeAt } = context;
     await validateNewGrades(db, grades, details.maxPoints);
     const keys = await getAssessmentKeys(db, courseId, details.date);
-    const assessment = await db
-      .insertInto('assessment')
-      .values({
-        ...details,
-        ...keys,
-        schoolId: actor.schoolId,
-        id: assessmentId,
-        courseId,
-        teacherId: actor.userId,
-        updatedBy: actor.userId,
-        updatedAt: madeAt,
-      })
-      .onConflict((conflict) => conflict.doNothing())
-      .returningAll()
-      .executeTakeFirst();
+    const [assessment] = await insertAssessment(db, {
+      ...details,
+      ...keys,
+      schoolId: actor.schoolId,
+      id: assessmentId,
+      courseId,
+      teacherId: actor.userId,
+      updatedBy: actor.userId,
+      updatedAt: madeAt,
+    });
     // Two people can each save the first grades under the id of one assignment or planned test.
     if (!assessment) {
       const stored = await lockAssessment(context, assessmentId);

@@ -30,16 +30,10 @@ export async function createNotificationsInBulk(
   context: NotificationContext,
   requests: readonly NotificationRequest[],
 ): Promise<void> {
-  const notifications = await insertNotifications(context, requests);
-  if (notifications.length === 0) {
-    return;
+  const { userIds, pushes } = await insertNotifications(context, requests);
+  if (userIds.length > 0) {
+    await publishRefetchHint(context, ['notifications'], { userIds });
   }
-  const userIds = [...new Set(notifications.map(({ userId }) => userId))];
-  await publishRefetchHint(context, ['notifications'], { userIds });
-
-  const pushes = notifications.flatMap(({ id, userId, pushSessionIds }) =>
-    pushSessionIds.map((sessionId) => ({ notificationId: id, userId, sessionId })),
-  );
   if (pushes.length > 0) {
     await enqueueJobs(context.db, sendPushJob, pushes);
   }

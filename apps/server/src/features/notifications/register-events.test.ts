@@ -19,6 +19,7 @@ import { createAssessmentInput, createMark, createNewGrade } from '../../../test
 import { listUserNotifications } from '../../../test/test-notifications.ts';
 import { createTestSchool } from '../../../test/test-school.ts';
 import { createTestServer, TEST_TODAY } from '../../../test/test-server.ts';
+import { checkAbsencesJob } from '../excuses/check-absences-job.ts';
 
 const TOMORROW = '2027-01-13';
 
@@ -132,7 +133,7 @@ describe('attendance', () => {
   test("a save that reaches the school's threshold warns the class teacher", async () => {
     school = await createTestSchool(server, { unexcusedThresholdHours: 1 });
     await saveMark(school.mathTeacher, 'math', 'absent');
-    await server.runJobs();
+    await checkAbsencesJob.run(null, server.services);
     expect(await listNotifications(school.classTeacher)).toMatchObject([
       { content: { kind: 'absenceWarning', warning: 'threshold' }, student: { id: school.eva.id } },
     ]);

@@ -50,7 +50,7 @@ const updateSchoolHandler = defineSetupHandler(updateSchool, async (profile, con
     await replacePlannedFreeDays(context, previous, profile);
   }
   if (profile.unexcusedThresholdHours < previous.unexcusedThresholdHours) {
-    await enqueueSchoolAbsenceCheck({ db, actor: { ...context.actor, country } });
+    await enqueueSchoolAbsenceCheck(context);
   }
   return {};
 });

@@ -2,11 +2,17 @@ import type { ClassBookStudent } from '@sis/contract/class-book';
 import type { ResolvedLesson } from '@sis/contract/lessons';
 import type { IsoDate } from '@sis/rules/dates';
 import { sql } from 'kysely';
+import { isOneOfIds } from '../../access/predicates.ts';
 import { prepareQuery } from '../../access/prepare-query.ts';
 import { getSystemDatabase } from '../../access/system-database.ts';
+import { parseJsonRow } from '../../db/json-row.ts';
 import type { ActorContext } from '../../http/handler.ts';
 
-type AbsenceHint = Pick<ClassBookStudent, 'id' | 'excusedUntil' | 'previousLesson'>;
+/** Both are keyed by student id, and have no key for a student with no value. */
+interface AbsenceHints {
+  excusedUntil: Record<string, IsoDate>;
+  previousLessons: Record<string, ClassBookStudent['previousLesson']>;
+}
 
 interface AbsenceHintQuery {
   schoolId: string;
@@ -16,28 +22,30 @@ interface AbsenceHintQuery {
 }
 
 const selectAbsenceHints = prepareQuery(
-  (_db, { schoolId, date, periodNumber, studentIds }: AbsenceHintQuery) => sql<AbsenceHint>`
-    select
-      student.id,
-      (
-        select max(to_date) from sis.excused_range
-        where school_id = ${schoolId} and student_id = student.id
-          and ${date}::date between from_date and to_date
-          and (${date}::date > from_date or from_period is null or ${periodNumber} >= from_period)
-          and (${date}::date < to_date or to_period is null or ${periodNumber} <= to_period)
-      ) as excused_until,
-      (
-        select json_build_object(
-          'period_number', period_number,
-          'period_label', period_label,
-          'is_absent', status = 'absent')
-        from sis.resolved_attendance
-        where school_id = ${schoolId} and student_id = student.id
-          and date = ${date} and period_number < ${periodNumber}
-        order by period_number desc
-        limit 1
-      ) as previous_lesson
-    from unnest(${studentIds}::uuid[]) student (id)`,
+  (_db, { schoolId, date, periodNumber, studentIds }: AbsenceHintQuery) => sql<{ json: string }>`
+    with excused as (
+      select student_id, max(to_date) as to_date from sis.excused_range
+      where school_id = ${schoolId} and ${isOneOfIds(sql`student_id`, studentIds)}
+        and ${date}::date between from_date and to_date
+        and (${date}::date > from_date or from_period is null or ${periodNumber} >= from_period)
+        and (${date}::date < to_date or to_period is null or ${periodNumber} <= to_period)
+      group by student_id
+    ),
+    previous as (
+      select distinct on (student_id) student_id, period_number, period_label, status
+      from sis.resolved_attendance
+      where school_id = ${schoolId} and ${isOneOfIds(sql`student_id`, studentIds)}
+        and date = ${date} and period_number < ${periodNumber}
+      order by student_id, period_number desc
+    )
+    select json_build_object(
+      'excusedUntil', (select coalesce(json_object_agg(student_id, to_date), '{}') from excused),
+      'previousLessons', (
+        select coalesce(json_object_agg(student_id, json_build_object(
+          'periodNumber', period_number, 'periodLabel', period_label, 'isAbsent', status = 'absent'
+        )), '{}')
+        from previous)
+    )::text as json`,
 );
 
 /**
@@ -49,12 +57,12 @@ export async function getAbsenceHints(
   { db, actor }: Pick<ActorContext, 'db' | 'actor'>,
   { date, period }: ResolvedLesson,
   studentIds: string[],
-): Promise<Map<string, AbsenceHint>> {
+): Promise<AbsenceHints> {
   const rows = await selectAbsenceHints(getSystemDatabase(db), {
     schoolId: actor.schoolId,
     date,
     periodNumber: period.number,
     studentIds,
   });
-  return new Map(rows.map((hint) => [hint.id, hint]));
+  return parseJsonRow(rows);
 }

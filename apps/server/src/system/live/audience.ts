@@ -1,6 +1,7 @@
 import type { Role } from '@sis/contract/route';
 import type { IsoDate } from '@sis/rules/dates';
 import { type RawBuilder, sql } from 'kysely';
+import { prepareQuery } from '../../access/prepare-query.ts';
 import { getSystemDatabase } from '../../access/system-database.ts';
 import type { Database } from '../../db/tables.ts';
 
@@ -18,26 +19,40 @@ export interface Audience {
   roles?: readonly Role[];
 }
 
-/**
- * Selects the users of each of `audiences`, by the relationships that hold on `date`. Its columns
- * are `index` (into `audiences`), `user_id` and `family_student_id`, the student whose family the
- * user was named as. A user has one row for each way in which the audience names them.
- */
-export function selectAudienceMembers(
-  schoolId: string,
-  date: IsoDate,
-  audiences: readonly Audience[],
-): RawBuilder<unknown> {
+export interface AudienceQuery {
+  schoolId: string;
+  /** The relationships that hold on this date count. */
+  date: IsoDate;
+  /** The result of `serializeAudiences`. */
+  targets: string;
+}
+
+export function serializeAudiences(audiences: readonly Audience[]): string {
   const targets = audiences.flatMap((audience, index) =>
     Object.entries<readonly string[] | undefined>({ ...audience }).flatMap(([field, values = []]) =>
-      values.map((value) => ({ index, field, [field === 'roles' ? 'role' : 'id']: value })),
+      values.map((value) =>
+        field === 'roles' ? { index, field, role: value } : { index, field, id: value },
+      ),
     ),
   );
+  return JSON.stringify(targets);
+}
+
+/**
+ * Selects the users of each audience in `targets`. Its columns are `index` (of the audience),
+ * `user_id` and `family_student_id`, the student whose family the user was named as. A user has one
+ * row for each way in which the audience names them.
+ */
+export function selectAudienceMembers({
+  schoolId,
+  date,
+  targets,
+}: AudienceQuery): RawBuilder<unknown> {
   const isValid = sql`${date}::date between valid_from and coalesce(valid_to, 'infinity')`;
   return sql`
     select target.index, member.id as user_id,
       case when target.field in ('familiesOf', 'parentsOf') then target.id end as family_student_id
-    from json_to_recordset(${JSON.stringify(targets)})
+    from json_to_recordset(${targets})
       target (index int, field text, id uuid, role sis.role)
     cross join unnest(array(
       select target.id where target.field in ('userIds', 'familiesOf')
@@ -64,6 +79,11 @@ export function selectAudienceMembers(
     where (select status <> 'removed' from sis.user where school_id = ${schoolId} and id = member.id)`;
 }
 
+const selectUserIds = prepareQuery(
+  (_db, query: AudienceQuery) => sql<{ userId: string }>`
+    select distinct user_id from (${selectAudienceMembers(query)}) member`,
+);
+
 /** Lists the ids of the users in `audience`, by the relationships that hold on `date`. */
 export async function resolveAudience(
   db: Database,
@@ -71,8 +91,7 @@ export async function resolveAudience(
   date: IsoDate,
   audience: Audience,
 ): Promise<string[]> {
-  const members = selectAudienceMembers(schoolId, date, [audience]);
-  const { rows } = await sql<{ userId: string }>`
-    select distinct user_id from (${members}) member`.execute(getSystemDatabase(db));
+  const targets = serializeAudiences([audience]);
+  const rows = await selectUserIds(getSystemDatabase(db), { schoolId, date, targets });
   return rows.map(({ userId }) => userId);
 }
