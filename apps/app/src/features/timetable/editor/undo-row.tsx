@@ -25,7 +25,10 @@ export function UndoRow({
       label: t(action),
       message: t(`${action}Message`),
       isDestructive: isRemoval,
-      run: () => mutate({ entryId: lesson.entryId, date: lesson.date }).then(onSaved),
+      async run() {
+        await mutate({ entryId: lesson.entryId, date: lesson.date });
+        onSaved();
+      },
     });
   }
 
