@@ -22,10 +22,19 @@ function getStatementName({ sql, parameters }: Statement): string | undefined {
   return statementNames.get(sql);
 }
 
+/** Only the names of columns contain an underscore, so this stays small. */
+const camelCaseNames = new Map<string, string>();
+
 function toCamelCase(name: string): string {
-  return name.includes('_')
-    ? name.replace(/(?<=.)_+(.)/g, (_, letter: string) => letter.toUpperCase())
-    : name;
+  if (!name.includes('_')) {
+    return name;
+  }
+  let camelCaseName = camelCaseNames.get(name);
+  if (!camelCaseName) {
+    camelCaseName = name.replace(/(?<=.)_+(.)/g, (_, letter: string) => letter.toUpperCase());
+    camelCaseNames.set(name, camelCaseName);
+  }
+  return camelCaseName;
 }
 
 function toCamelCaseKeys(value: unknown): unknown {
@@ -35,9 +44,11 @@ function toCamelCaseKeys(value: unknown): unknown {
   if (Array.isArray(value)) {
     return value.map(toCamelCaseKeys);
   }
-  return Object.fromEntries(
-    Object.entries(value).map(([key, child]) => [toCamelCase(key), toCamelCaseKeys(child)]),
-  );
+  const result: Record<string, unknown> = {};
+  for (const key in value) {
+    result[toCamelCase(key)] = toCamelCaseKeys(Reflect.get(value, key));
+  }
+  return result;
 }
 
 /** Runs a compiled statement. Column names, and keys inside JSON columns, become camel case. */

@@ -61,3 +61,8 @@ export function insertRows<Table extends TableName>(
 export function selectArray<Row>(subquery: Expression<Row>): RawBuilder<Row[keyof Row][]> {
   return sql`array${subquery}`;
 }
+
+/** Formats a column as `toISOString` does, which saves parsing a Date for each row of a response. */
+export function formatInstant(columnReference: string): RawBuilder<string> {
+  return sql`to_char(${sql.ref(columnReference)}, 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
+}

@@ -33,4 +33,5 @@ export const schoolPolicies = {
   entryTeacher: referenceData,
   entryRoom: referenceData,
   timetableChange: referenceData,
+  timetableRevision: { ...referenceData, ...NO_WRITES },
 } satisfies Partial<Policies>;

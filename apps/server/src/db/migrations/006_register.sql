@@ -53,7 +53,10 @@ create table sis.attendance (
 );
 -- With semester_id, a semester's rows are found without reading those of the student's other years.
 create index on sis.attendance (school_id, student_id, date, semester_id);
-create index attendance_absence_by_student on sis.attendance (school_id, student_id, semester_id)
+-- The included columns are what resolved_attendance needs, so that the absences of a whole school
+-- are counted without reading the table.
+create index attendance_absence_by_student on sis.attendance (school_id, student_id, semester_id, date)
+  include (period_id, entry_id, status)
   where status <> 'present';
 create index attendance_absence_by_class on sis.attendance (school_id, semester_id, class_id)
   where status <> 'present';

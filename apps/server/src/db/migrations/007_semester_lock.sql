@@ -17,9 +17,10 @@ begin
   return null;
 end $$;
 
--- Guards a table that has school_id and semester_id. Both versions of an updated row are checked,
--- so a row can be moved neither into nor out of a closed semester.
-create procedure sis.add_semester_lock(target regclass) language plpgsql as $$
+-- Runs a function of this schema after each statement that changes target, with the rows as
+-- changed_rows. An update calls it for the old rows and for the new ones.
+create procedure sis.add_change_triggers(target regclass, function_name text)
+language plpgsql as $$
 declare
   operation text;
   row_version text;
@@ -28,18 +29,18 @@ begin
     values ('insert', 'new'), ('update', 'new'), ('update', 'old'), ('delete', 'old')
   loop
     execute format(
-      'create trigger semester_lock_%1$s_%2$s after %1$s on %3$s
+      'create trigger %4$s_%1$s_%2$s after %1$s on %3$s
        referencing %2$s table as changed_rows
-       for each statement execute function sis.assert_semester_open()',
-      operation, row_version, target);
+       for each statement execute function sis.%4$I()',
+      operation, row_version, target, function_name);
   end loop;
 end $$;
 
-call sis.add_semester_lock('sis.lesson');
-call sis.add_semester_lock('sis.attendance');
-call sis.add_semester_lock('sis.excused_range');
-call sis.add_semester_lock('sis.assessment');
-call sis.add_semester_lock('sis.grade');
+call sis.add_change_triggers('sis.lesson', 'assert_semester_open');
+call sis.add_change_triggers('sis.attendance', 'assert_semester_open');
+call sis.add_change_triggers('sis.excused_range', 'assert_semester_open');
+call sis.add_change_triggers('sis.assessment', 'assert_semester_open');
+call sis.add_change_triggers('sis.grade', 'assert_semester_open');
 
 -- Trigger function that always fails. Arguments: the SQLSTATE and the message.
 create function sis.raise_error() returns trigger language plpgsql as $$

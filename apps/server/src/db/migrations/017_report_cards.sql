@@ -44,8 +44,8 @@ create table sis.conduct_record (
   foreign key (school_id, updated_by) references sis.user
 );
 
-call sis.add_semester_lock('sis.final_grade');
-call sis.add_semester_lock('sis.conduct_record');
+call sis.add_change_triggers('sis.final_grade', 'assert_semester_open');
+call sis.add_change_triggers('sis.conduct_record', 'assert_semester_open');
 
 create trigger history after insert or update or delete on sis.final_grade
 for each row execute function sis.record_history();

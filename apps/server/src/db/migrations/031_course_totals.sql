@@ -79,27 +79,10 @@ begin
   return null;
 end $$;
 
-create procedure sis.add_total_invalidation(target regclass, trigger_function regproc)
-language plpgsql as $$
-declare
-  operation text;
-  row_version text;
-begin
-  for operation, row_version in
-    values ('insert', 'new'), ('update', 'new'), ('update', 'old'), ('delete', 'old')
-  loop
-    execute format(
-      'create trigger total_invalidation_%1$s_%2$s after %1$s on %3$s
-       referencing %2$s table as changed_rows
-       for each statement execute function %4$s()',
-      operation, row_version, target, trigger_function);
-  end loop;
-end $$;
-
-call sis.add_total_invalidation('sis.attendance', 'sis.invalidate_course_totals');
-call sis.add_total_invalidation('sis.grade', 'sis.invalidate_course_totals');
-call sis.add_total_invalidation('sis.excused_range', 'sis.invalidate_student_totals');
-call sis.add_total_invalidation('sis.timetable_change', 'sis.invalidate_cancelled_totals');
+call sis.add_change_triggers('sis.attendance', 'invalidate_course_totals');
+call sis.add_change_triggers('sis.grade', 'invalidate_course_totals');
+call sis.add_change_triggers('sis.excused_range', 'invalidate_student_totals');
+call sis.add_change_triggers('sis.timetable_change', 'invalidate_cancelled_totals');
 
 -- For a new weight. Any other change that affects totals cascades to the assessment's grades.
 create trigger total_invalidation after update on sis.assessment

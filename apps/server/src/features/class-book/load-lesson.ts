@@ -1,20 +1,50 @@
+import type { Mark } from '@sis/contract/class-book';
 import { createError } from '@sis/contract/errors';
 import type { LessonKey, ResolvedLesson } from '@sis/contract/lessons';
+import { jsonArrayFrom, jsonObjectFrom } from 'kysely/helpers/postgres';
 import type { Actor } from '../../access/actor.ts';
+import { prepareQuery, takeFirstOrThrow } from '../../access/prepare-query.ts';
 import { isAnyOf } from '../../db/expressions.ts';
 import type { ActorContext } from '../../http/handler.ts';
-import { findNumberingStart } from '../../system/class-book/numbering-start.ts';
-import { listCourseRoster, type RosterStudent } from '../directory/roster.ts';
-import { resolveLessons } from '../timetable/resolve-lessons.ts';
+import { type RosterStudent, selectRoster } from '../directory/roster.ts';
+import { selectRevisionIds } from '../timetable/timetable-cache.ts';
+import { type CourseKey, listCourseLessons } from './course-lessons.ts';
 
 export interface LoadedLesson {
   lesson: ResolvedLesson;
+  courseKey: CourseKey;
   /** False for a class teacher who may only correct the recorded marks of their class. */
   canRecord: boolean;
-  proposedNumber: number;
   /** The students whose marks the actor may see. */
   roster: RosterStudent[];
+  record: { topic: string; number: number | null; marks: (Mark & { id: string })[] } | null;
 }
+
+const selectLessonRows = prepareQuery((db, { entryId, date }: LessonKey) => {
+  const marks = db
+    .selectFrom('attendance')
+    .select(['studentId as id', 'status', 'lateMinutes'])
+    .where((eb) => eb.and({ entryId, date }));
+  const record = db
+    .selectFrom('lesson')
+    .select(['topic', 'number', jsonArrayFrom(marks).as('marks')])
+    .where((eb) => eb.and({ entryId, date }));
+  return db
+    .selectFrom('timetableEntry as entry')
+    .select((eb) => [
+      'entry.courseId',
+      eb
+        .selectFrom('courseAudience as audience')
+        .select('classId')
+        .whereRef('audience.courseId', '=', 'entry.courseId')
+        .limit(1)
+        .as('classId'),
+      selectRevisionIds(db).as('revisionIds'),
+      jsonArrayFrom(selectRoster(db, eb.ref('entry.courseId'), date)).as('roster'),
+      jsonObjectFrom(record).as('record'),
+    ])
+    .where('entry.id', '=', entryId);
+});
 
 function canRecordLesson(actor: Actor, lesson: ResolvedLesson): boolean {
   return (
@@ -39,33 +69,22 @@ export async function loadLesson(
   { entryId, date }: LessonKey,
 ): Promise<LoadedLesson> {
   const { db, actor } = context;
-  const start = await findNumberingStart(context, { entryId, date });
-  if (!start) {
-    throw createError('not_found');
-  }
-  const { courseId } = start;
-  const courseLessons = await resolveLessons(db, { courseId, fromDate: start.date, toDate: date });
-  const lesson = courseLessons.find((other) => other.entryId === entryId && other.date === date);
+  const rows = await selectLessonRows(db, { entryId, date });
+  const { roster, record, ...courseKey } = takeFirstOrThrow(rows);
+  const courseLessons = await listCourseLessons(context, courseKey, date, date);
+  const lesson = courseLessons.find((other) => other.entryId === entryId);
   if (!lesson) {
     throw createError('not_found');
   }
   const canRecord = canRecordLesson(actor, lesson);
   if (!canRecord) {
-    await assertLeadsAudience(context, courseId);
+    await assertLeadsAudience(context, lesson.courseId);
   }
-
-  // Unrecorded lessons count too, so that recording them later repeats no number.
-  const earlierLessons = courseLessons.filter(
-    (other) =>
-      !other.isCancelled &&
-      (other.date > start.date || other.period.number >= start.periodNumber) &&
-      (other.date < date || other.period.number < lesson.period.number),
-  );
-  const roster = await listCourseRoster(context, courseId, date);
   return {
     lesson,
+    courseKey,
     canRecord,
-    proposedNumber: start.number + earlierLessons.length,
+    record,
     roster: roster.filter(({ classId }) => canRecord || actor.homeroomClassIds.includes(classId)),
   };
 }

@@ -1,41 +1,36 @@
 import { getClassBookLesson } from '@sis/contract/class-book';
-import type { LessonKey } from '@sis/contract/lessons';
-import { sortByName } from '@sis/rules/names';
-import { jsonArrayFrom } from 'kysely/helpers/postgres';
-import { prepareQuery } from '../../access/prepare-query.ts';
+import { type PersonName, sortByName } from '@sis/rules/names';
+import { isAnyOf } from '../../db/expressions.ts';
+import type { Database } from '../../db/tables.ts';
 import { defineHandler } from '../../http/handler.ts';
 import { getAbsenceHints } from '../../system/class-book/absence-hints.ts';
-import { loadLesson } from './load-lesson.ts';
+import { proposeLessonNumber } from './course-lessons.ts';
+import { type LoadedLesson, loadLesson } from './load-lesson.ts';
 
-const selectLessonRecord = prepareQuery((db, key: LessonKey) =>
-  db
-    .selectFrom('lesson')
-    .select(['topic', 'number'])
-    .select((eb) =>
-      jsonArrayFrom(
-        eb
-          .selectFrom('attendance')
-          .innerJoin('userDirectory as student', 'student.id', 'attendance.studentId')
-          .select(['student.id', 'givenName', 'familyName', 'attendance.status', 'lateMinutes'])
-          .where('attendance.entryId', '=', key.entryId)
-          .where('attendance.date', '=', key.date),
-      ).as('marks'),
-    )
-    .where('entryId', '=', key.entryId)
-    .where('date', '=', key.date),
-);
+/** A backdated transfer removes a student from the roster, but their mark must stay correctable. */
+async function listFormerStudents(
+  db: Database,
+  { roster, record }: LoadedLesson,
+): Promise<(PersonName & { id: string })[]> {
+  const rosterIds = new Set(roster.map(({ id }) => id));
+  const formerIds = (record?.marks ?? []).map(({ id }) => id).filter((id) => !rosterIds.has(id));
+  if (formerIds.length === 0) {
+    return [];
+  }
+  return db
+    .selectFrom('userDirectory')
+    .select(['id', 'givenName', 'familyName'])
+    .where(isAnyOf('id', formerIds))
+    .execute();
+}
 
 export const getClassBookLessonHandler = defineHandler(getClassBookLesson, async (key, context) => {
   const { db, actor } = context;
-  const [{ lesson, canRecord, proposedNumber, roster }, [record]] = await Promise.all([
-    loadLesson(context, key),
-    selectLessonRecord(db, key),
-  ]);
+  const loaded = await loadLesson(context, key);
+  const { lesson, courseKey, canRecord, roster, record } = loaded;
 
-  const marks = record?.marks ?? [];
-  const marksByStudentId = new Map(marks.map((mark) => [mark.id, mark]));
-  // A backdated transfer removes a student from the roster, but their mark must stay correctable.
-  const formerStudents = marks.filter((mark) => !roster.some(({ id }) => id === mark.id));
+  const marksByStudentId = new Map(record?.marks.map((mark) => [mark.id, mark]));
+  const formerStudents = await listFormerStudents(db, loaded);
   const students = sortByName([...roster, ...formerStudents], actor.country);
   const hints = await getAbsenceHints(
     context,
@@ -48,9 +43,9 @@ export const getClassBookLessonHandler = defineHandler(getClassBookLesson, async
     canRecord,
     canGrade: actor.role === 'admin' || actor.courseIds.includes(lesson.courseId),
     isInFuture: lesson.date > actor.today,
-    isRecorded: record !== undefined,
+    isRecorded: record !== null,
     topic: record?.topic ?? '',
-    number: record ? record.number : proposedNumber,
+    number: record ? record.number : await proposeLessonNumber(context, courseKey, lesson),
     students: students.map(({ id, givenName, familyName }) => ({
       id,
       givenName,

@@ -8,6 +8,7 @@ import type { Tables } from '../../db/tables.ts';
 import type { ActorContext } from '../../http/handler.ts';
 import { recordSupersededEdits } from '../../system/superseded-edits.ts';
 import { getDisplayNames } from '../directory/display-names.ts';
+import { proposeLessonNumber } from './course-lessons.ts';
 import type { LoadedLesson } from './load-lesson.ts';
 
 const insertLesson = prepareQuery((db, lesson: Insertable<Tables['lesson']>) =>
@@ -20,10 +21,11 @@ const insertLesson = prepareQuery((db, lesson: Insertable<Tables['lesson']>) =>
 
 /** Creates the lesson's row. Returns false if it exists already. */
 export async function insertLessonRecord(
-  { db, actor, madeAt }: ActorContext,
-  { lesson, proposedNumber }: LoadedLesson,
+  context: ActorContext,
+  { lesson, courseKey }: LoadedLesson,
   { topic, number }: LessonSave,
 ): Promise<boolean> {
+  const { db, actor, madeAt } = context;
   const [inserted] = await insertLesson(db, {
     schoolId: actor.schoolId,
     entryId: lesson.entryId,
@@ -33,7 +35,7 @@ export async function insertLessonRecord(
     semesterId: lesson.semesterId,
     topic: topic ?? '',
     topicEditedAt: topic === undefined ? null : madeAt,
-    number: number === undefined ? proposedNumber : number,
+    number: number === undefined ? await proposeLessonNumber(context, courseKey, lesson) : number,
     numberEditedAt: number === undefined ? null : madeAt,
     updatedBy: actor.userId,
     updatedAt: madeAt,

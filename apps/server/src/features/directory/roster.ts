@@ -1,7 +1,9 @@
 import type { IsoDate } from '@sis/rules/dates';
 import { type PersonName, sortByName } from '@sis/rules/names';
+import type { Expression, SelectQueryBuilder } from 'kysely';
 import { prepareQuery } from '../../access/prepare-query.ts';
 import { isRowValidOn } from '../../db/expressions.ts';
+import type { Database, Tables } from '../../db/tables.ts';
 import type { ActorContext } from '../../http/handler.ts';
 
 export interface RosterStudent extends PersonName {
@@ -10,14 +12,22 @@ export interface RosterStudent extends PersonName {
   classId: string;
 }
 
-const selectRoster = prepareQuery((db, { courseId, date }: { courseId: string; date: IsoDate }) =>
-  db
+export function selectRoster(
+  db: Database,
+  courseId: string | Expression<string>,
+  date: IsoDate,
+): SelectQueryBuilder<Tables, never, RosterStudent> {
+  return db
     .selectFrom('courseStudent')
     .innerJoin('userDirectory as student', 'student.id', 'courseStudent.studentId')
     .select(['student.id', 'student.givenName', 'student.familyName', 'courseStudent.classId'])
     .distinct()
     .where('courseStudent.courseId', '=', courseId)
-    .where(isRowValidOn('courseStudent', date)),
+    .where(isRowValidOn('courseStudent', date));
+}
+
+const listStudents = prepareQuery((db, { courseId, date }: { courseId: string; date: IsoDate }) =>
+  selectRoster(db, courseId, date),
 );
 
 /** Lists the students who attend `courseId` on `date`, in alphabetical order. */
@@ -26,6 +36,6 @@ export async function listCourseRoster(
   courseId: string,
   date: IsoDate,
 ): Promise<RosterStudent[]> {
-  const students = await selectRoster(db, { courseId, date });
+  const students = await listStudents(db, { courseId, date });
   return sortByName(students, actor.country);
 }

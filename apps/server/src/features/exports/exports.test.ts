@@ -46,6 +46,7 @@ const OMITTED_TABLES_BY_REASON = {
     'course_total',
     'early_warning',
     'grade_value_total',
+    'timetable_revision',
     'total_invalidation',
   ],
   serverData: ['app_update', 'command_receipt', 'deleted_file', 'grade_scale'],

@@ -1,17 +1,18 @@
 import { createError } from '@sis/contract/errors';
-import { getGradeScale, getStudentGrades, type Grade } from '@sis/contract/grades';
+import { getGradeScale, getStudentGrades } from '@sis/contract/grades';
 import type { Input } from '@sis/contract/route';
 import { groupBy } from '@sis/rules/collections';
 import { computeAverage } from '@sis/rules/grades';
 import { sortByText } from '@sis/rules/names';
+import { sql } from 'kysely';
 import { canSeeWholeRecord } from '../../access/actor.ts';
 import { prepareQuery } from '../../access/prepare-query.ts';
-import type { Database } from '../../db/tables.ts';
+import { formatInstant } from '../../db/expressions.ts';
 import { defineHandler } from '../../http/handler.ts';
 
 type StudentSemester = Input<typeof getStudentGrades>;
 
-const selectGrades = prepareQuery((db, { studentId, semesterId }: StudentSemester) =>
+const listGrades = prepareQuery((db, { studentId, semesterId }: StudentSemester) =>
   db
     .selectFrom('grade')
     .innerJoin('assessment', 'assessment.id', 'grade.assessmentId')
@@ -19,38 +20,26 @@ const selectGrades = prepareQuery((db, { studentId, semesterId }: StudentSemeste
     .select([
       'grade.id',
       'grade.assessmentId',
+      'grade.studentId',
       'grade.subjectId',
+      'grade.semesterId',
       'grade.value',
       'grade.points',
       'grade.note',
-      'grade.updatedAt',
+      formatInstant('grade.updatedAt').as('updatedAt'),
       'assessment.title',
       'assessment.type',
       'assessment.weight',
       'assessment.date',
       'assessment.maxPoints',
       'assessment.teacherId',
-      'teacher.displayName as teacherName',
+      sql<string>`coalesce(teacher.display_name, '')`.as('teacherName'),
     ])
     .where('grade.studentId', '=', studentId)
     .where('grade.semesterId', '=', semesterId)
     .orderBy('assessment.date')
     .orderBy('assessment.sequenceNumber'),
 );
-
-async function listGrades(
-  db: Database,
-  { studentId, semesterId }: StudentSemester,
-): Promise<Grade[]> {
-  const rows = await selectGrades(db, { studentId, semesterId });
-  return rows.map((row) => ({
-    ...row,
-    studentId,
-    semesterId,
-    teacherName: row.teacherName ?? '',
-    updatedAt: row.updatedAt.toISOString(),
-  }));
-}
 
 /** Lists the subjects that the student attends in the semester or has a grade in. */
 const listSubjects = prepareQuery((db, { studentId, semesterId }: StudentSemester) => {

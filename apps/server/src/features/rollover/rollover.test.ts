@@ -9,7 +9,7 @@ import { createReportCardActions } from '../../../test/test-report-cards.ts';
 import { createTestSchool } from '../../../test/test-school.ts';
 import { createTestServer, TEST_NOW } from '../../../test/test-server.ts';
 import { findUserActor } from '../../system/actors.ts';
-import { resolveLessons } from '../timetable/resolve-lessons.ts';
+import { loadStudentTimetable } from '../timetable/student-timetable.ts';
 
 const NEXT_SEPTEMBER = new Date('2027-09-06T08:00:00Z');
 
@@ -189,7 +189,8 @@ test('a removed teacher gets neither a class nor a course', async () => {
 test('the old year runs on until its end', async () => {
   await rollOver();
   const db = await server.getScopedDatabase(school.admin);
-  const lessons = await resolveLessons(db, {
+  const context = { db, actor: { schoolId: school.id } };
+  const { lessons } = await loadStudentTimetable(context, {
     studentId: school.eva.id,
     fromDate: '2027-06-30',
     toDate: '2027-09-10',

@@ -53,12 +53,7 @@ export const getLessonDetailHandler = defineHandler(getLessonDetail, async (key,
         .selectAll()
         .where('id', '=', entryId)
         .executeTakeFirstOrThrow(),
-      loadWeekContext(db, {
-        schoolId: actor.schoolId,
-        fromDate: date,
-        toDate: date,
-        studentId: null,
-      }),
+      loadWeekContext(db, { schoolId: actor.schoolId, fromDate: date, toDate: date }),
       db
         .selectFrom('lesson')
         .select(['topic', 'number'])

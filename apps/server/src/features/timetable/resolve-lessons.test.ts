@@ -40,47 +40,6 @@ test('a class has the lessons of all its groups, in period order', async () => {
   ]);
 });
 
-test('a student has only the lessons of their own groups', async () => {
-  expect(await listValues('subjectCode', { ...TODAY, studentId: school.eva.id })).toContain('AJ');
-  expect(await listValues('subjectCode', { ...TODAY, studentId: school.jan.id })).toEqual([
-    'ČJ',
-    'M',
-  ]);
-});
-
-test('a student who attends a course through both class and group has its lesson once', async () => {
-  await school.insertRow('courseAudience', {
-    courseId: school.courses.english.id,
-    classId: school.classA.id,
-  });
-  expect(await listValues('subjectCode', { ...TODAY, studentId: school.eva.id })).toEqual([
-    'ČJ',
-    'M',
-    'AJ',
-  ]);
-});
-
-test('a transferred student has the lessons of the class of each date', async () => {
-  await server.db
-    .updateTable('enrollment')
-    .set({ validTo: '2027-01-11' })
-    .where('studentId', '=', school.jan.id)
-    .execute();
-  await school.insertRow('enrollment', {
-    studentId: school.jan.id,
-    classId: school.classB.id,
-    validFrom: TEST_TODAY,
-  });
-  const filter = { fromDate: '2027-01-11', toDate: TEST_TODAY, studentId: school.jan.id };
-  expect(await listValues('audienceName', filter)).toEqual(['7.A', '7.A', '7.B']);
-});
-
-test('a parent resolves the lessons of their own child only', async () => {
-  const filter = { ...TODAY, studentId: school.eva.id };
-  expect(await resolveAs(school.parent, filter)).toHaveLength(3);
-  expect(await resolveAs(school.otherParent, filter)).toEqual([]);
-});
-
 test('the lessons of another school are not resolved', async () => {
   await createTestSchool(server);
   expect(await resolveAs(school.admin, TODAY)).toHaveLength(4);

@@ -7,7 +7,7 @@ import {
   sql,
   type SqlBool,
 } from 'kysely';
-import { isAnyOf, isRowValidOn, selectArray } from '../../db/expressions.ts';
+import { isAnyOf, selectArray } from '../../db/expressions.ts';
 import type { Database, Tables } from '../../db/tables.ts';
 import type { Occurrence } from '../../system/timetable/lesson-data.ts';
 
@@ -19,8 +19,6 @@ export interface LessonFilter {
   courseId?: string;
   courseIds?: readonly string[];
   classId?: string;
-  /** Matches the lessons on whose roster the student is on that date. */
-  studentId?: string;
   /** Matches the regular teachers and the substitute. */
   teacherId?: string;
   /** Matches the regular rooms and the changed room. */
@@ -143,7 +141,7 @@ export function selectOccurrences(
   db: Database,
   filter: LessonFilter,
 ): Compilable<Occurrence & { schoolId: string }> {
-  const occurrences = db
+  return db
     .selectFrom('timetableEntry as entry')
     .crossJoinLateral(selectEntryDates(filter))
     .select([
@@ -157,13 +155,4 @@ export function selectOccurrences(
     ])
     .where(buildLessonCondition(filter))
     .where(matchesWeekPattern);
-  if (filter.studentId === undefined) {
-    return occurrences;
-  }
-  // A student in two groups of one course has two roster rows.
-  return occurrences
-    .distinct()
-    .innerJoin('courseStudent as roster', 'roster.courseId', 'entry.courseId')
-    .where('roster.studentId', '=', filter.studentId)
-    .where(isRowValidOn('roster', lessonBuilder.ref('occurrence.date')));
 }

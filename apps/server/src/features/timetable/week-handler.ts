@@ -1,5 +1,4 @@
 import { createError } from '@sis/contract/errors';
-import type { ResolvedLesson } from '@sis/contract/lessons';
 import { isStaffRole } from '@sis/contract/route';
 import {
   getTimetableWeek,
@@ -7,44 +6,18 @@ import {
   type TimetableView,
   type TimetableWeek,
 } from '@sis/contract/timetable';
-import { groupBy } from '@sis/rules/collections';
 import { addDays, getWeekStart } from '@sis/rules/dates';
-import { isValidOn } from '@sis/rules/occurrence';
-import type { Database } from '../../db/tables.ts';
 import { type ActorContext, defineHandler } from '../../http/handler.ts';
-import { type EmptyGroupCourse, loadWeekContext } from '../../system/timetable/week-context.ts';
+import { loadWeekContext } from '../../system/timetable/week-context.ts';
 import type { LessonFilter } from './select-occurrences.ts';
 import { resolveLessons } from './resolve-lessons.ts';
+import { loadStudentTimetable } from './student-timetable.ts';
 
-const FILTER_KEYS: Record<TimetableView, keyof LessonFilter> = {
-  student: 'studentId',
+const FILTER_KEYS: Record<Exclude<TimetableView, 'student'>, keyof LessonFilter> = {
   class: 'classId',
   teacher: 'teacherId',
   room: 'roomId',
 };
-
-async function resolveEmptyGroupLessons(
-  db: Database,
-  dateRange: LessonFilter,
-  courses: EmptyGroupCourse[],
-): Promise<ResolvedLesson[]> {
-  const lessons: ResolvedLesson[] = [];
-  for (const [classId, classCourses] of groupBy(courses, (course) => course.classId)) {
-    const classLessons = await resolveLessons(db, { ...dateRange, classId });
-    lessons.push(
-      ...classLessons.filter(({ courseId, date }) =>
-        classCourses.some((course) => course.courseId === courseId && isValidOn(course, date)),
-      ),
-    );
-  }
-  return lessons;
-}
-
-function isDuringOwnLesson(lesson: ResolvedLesson, ownLessons: ResolvedLesson[]): boolean {
-  return ownLessons.some(
-    ({ date, period }) => date === lesson.date && period.id === lesson.period.id,
-  );
-}
 
 /** The caller must have checked that the actor may see this timetable. */
 export async function loadTimetable(
@@ -52,19 +25,14 @@ export async function loadTimetable(
   { view, id }: TimetableOwner,
   dateRange: Pick<LessonFilter, 'fromDate' | 'toDate'>,
 ): Promise<TimetableWeek> {
-  const [lessons, { emptyGroupCourses, ...calendar }] = await Promise.all([
+  if (view === 'student') {
+    return loadStudentTimetable({ db, actor }, { ...dateRange, studentId: id });
+  }
+  const [lessons, weekContext] = await Promise.all([
     resolveLessons(db, { ...dateRange, [FILTER_KEYS[view]]: id }),
-    loadWeekContext(db, {
-      ...dateRange,
-      schoolId: actor.schoolId,
-      studentId: view === 'student' ? id : null,
-    }),
+    loadWeekContext(db, { ...dateRange, schoolId: actor.schoolId }),
   ]);
-  const emptyGroupLessons = await resolveEmptyGroupLessons(db, dateRange, emptyGroupCourses);
-  const tentativeLessons = emptyGroupLessons.filter(
-    (lesson) => !isDuringOwnLesson(lesson, lessons),
-  );
-  return { ...calendar, lessons, tentativeLessons };
+  return { ...weekContext, lessons, tentativeLessons: [] };
 }
 
 export const getTimetableWeekHandler = defineHandler(

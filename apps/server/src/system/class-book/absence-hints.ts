@@ -16,13 +16,16 @@ interface AbsenceHints {
 
 interface AbsenceHintQuery {
   schoolId: string;
+  semesterId: string;
   date: IsoDate;
   periodNumber: number;
   studentIds: string[];
 }
 
 const selectAbsenceHints = prepareQuery(
-  (_db, { schoolId, date, periodNumber, studentIds }: AbsenceHintQuery) => sql<{ json: string }>`
+  (_db, { schoolId, semesterId, date, periodNumber, studentIds }: AbsenceHintQuery) => sql<{
+    json: string;
+  }>`
     with excused as (
       select student_id, max(to_date) as to_date from sis.excused_range
       where school_id = ${schoolId} and ${isOneOfIds(sql`student_id`, studentIds)}
@@ -34,8 +37,11 @@ const selectAbsenceHints = prepareQuery(
     previous as (
       select distinct on (student_id) student_id, period_number, period_label, status
       from sis.resolved_attendance
-      where school_id = ${schoolId} and ${isOneOfIds(sql`student_id`, studentIds)}
-        and date = ${date} and period_number < ${periodNumber}
+      where school_id = ${schoolId} and date = ${date} and period_number < ${periodNumber}
+        and student_id = any(array(
+          select student_id from sis.attendance
+          where school_id = ${schoolId} and ${isOneOfIds(sql`student_id`, studentIds)}
+            and semester_id = ${semesterId} and date = ${date} and status = 'absent'))
       order by student_id, period_number desc
     )
     select json_build_object(
@@ -55,11 +61,12 @@ const selectAbsenceHints = prepareQuery(
  */
 export async function getAbsenceHints(
   { db, actor }: Pick<ActorContext, 'db' | 'actor'>,
-  { date, period }: ResolvedLesson,
+  { semesterId, date, period }: ResolvedLesson,
   studentIds: string[],
 ): Promise<AbsenceHints> {
   const rows = await selectAbsenceHints(getSystemDatabase(db), {
     schoolId: actor.schoolId,
+    semesterId,
     date,
     periodNumber: period.number,
     studentIds,

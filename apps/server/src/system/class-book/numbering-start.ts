@@ -1,7 +1,7 @@
 import type { LessonKey } from '@sis/contract/lessons';
 import type { IsoDate } from '@sis/rules/dates';
 import { sql } from 'kysely';
-import { prepareQuery } from '../../access/prepare-query.ts';
+import { prepareQuery, takeFirstOrThrow } from '../../access/prepare-query.ts';
 import { getSystemDatabase } from '../../access/system-database.ts';
 import type { ActorContext } from '../../http/handler.ts';
 
@@ -40,7 +40,6 @@ const selectNumberingStart = prepareQuery(
       limit 1
     ) numbered on true
     where entry.school_id = ${schoolId} and entry.id = ${entryId}
-      and ${date}::date between school_year.start_date and school_year.end_date
   `,
 );
 
@@ -51,11 +50,11 @@ const selectNumberingStart = prepareQuery(
 export async function findNumberingStart(
   { db, actor }: Pick<ActorContext, 'db' | 'actor'>,
   { entryId, date }: LessonKey,
-): Promise<NumberingStart | undefined> {
+): Promise<NumberingStart> {
   const rows = await selectNumberingStart(getSystemDatabase(db), {
     schoolId: actor.schoolId,
     entryId,
     date,
   });
-  return rows[0];
+  return takeFirstOrThrow(rows);
 }

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { TEST_TODAY } from '../../test-server.ts';
 import { WHOLE_SCHOOL } from '../relationships.ts';
 
@@ -27,6 +28,7 @@ export const cases = {
     buildRow: ({ school }) => ({ id: school.courses.math.id }),
     select: WHOLE_SCHOOL,
   },
+  timetableRevision: { buildRow: () => ({ id: randomUUID() }), select: WHOLE_SCHOOL },
   schoolYear: createReferenceCase(() => NEXT_YEAR),
   semester: createReferenceCase(async (_school, insertRow) => ({
     ...NEXT_YEAR,
