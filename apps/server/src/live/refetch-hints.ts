@@ -2,7 +2,7 @@ import { ROLES, type Topic } from '@sis/contract/route';
 import type { IsoDate } from '@sis/rules/dates';
 import type { Actor } from '../access/actor.ts';
 import type { Database } from '../db/tables.ts';
-import { type Audience, resolveAudience } from '../system/live/audience.ts';
+import { type Audience, countTargets, resolveAudience } from '../system/live/audience.ts';
 import { type EventSource, publishEvent } from './event-source.ts';
 
 /** More ids than this do not fit in one notification. */
@@ -18,10 +18,10 @@ export const refetchHintSource: EventSource<RefetchHint> = {
   name: 'refetch',
   listTopics: ({ topics }) => topics,
   async resolveDelivery({ topics, audience, date }, { db, schoolId }) {
-    return {
-      userIds: await resolveAudience(db, schoolId, date, audience),
-      event: { type: 'refetch', topics },
-    };
+    // Users who are named need no query: one who has lost access has no socket.
+    const { userIds = [], ...relatedAudience } = audience;
+    const relatedIds = await resolveAudience(db, schoolId, date, relatedAudience);
+    return { userIds: [...userIds, ...relatedIds], event: { type: 'refetch', topics } };
   },
 };
 
@@ -34,7 +34,7 @@ export function publishRefetchHint(
   topics: readonly Topic[],
   audience: Audience,
 ): Promise<void> {
-  const isTooLarge = Object.values(audience).flat().length > MAX_AUDIENCE_ID_COUNT;
+  const isTooLarge = countTargets(audience) > MAX_AUDIENCE_ID_COUNT;
   return publishEvent(db, refetchHintSource, actor.schoolId, {
     topics,
     audience: isTooLarge ? { roles: ROLES } : audience,

@@ -4,7 +4,6 @@ import {
   allOf,
   anyOf,
   isActor,
-  isOneOfIds,
   isOwnStudent,
   isTaughtToOwnClass,
   leadsClass,
@@ -20,12 +19,18 @@ const isCourseStudent: Predicate<'courseId' | 'studentId' | 'classId'> = (row, a
       and roster.student_id = ${row('studentId')} and roster.class_id = ${row('classId')}
     offset 0)`;
 
-/** Keeps a grade readable even if the student's membership of its course is later withdrawn. */
+/**
+ * Keeps a grade readable even if the student's membership of its course is later withdrawn. OFFSET
+ * makes it one index lookup for each student, where the planner would read the whole column.
+ */
 const hasGradeOfOwnStudent: Predicate<'id'> = (row, actor) => sql`
   exists (
-    select from sis.grade own_grade
-    where own_grade.school_id = ${actor.schoolId} and own_grade.assessment_id = ${row('id')}
-      and ${isOneOfIds(sql`own_grade.student_id`, actor.studentIds)})`;
+    select from unnest((select ${actor.studentIds}::uuid[])) own_student (id)
+    where exists (
+      select from sis.grade own_grade
+      where own_grade.school_id = ${actor.schoolId} and own_grade.assessment_id = ${row('id')}
+        and own_grade.student_id = own_student.id
+      offset 0))`;
 
 const graders: Grants<'courseId'> = { admin: wholeSchool, teacher: teachesCourse };
 

@@ -58,7 +58,7 @@ create index on sis.attendance (school_id, student_id, date, semester_id);
 create index attendance_absence_by_student on sis.attendance (school_id, student_id, semester_id, date)
   include (period_id, entry_id, status)
   where status <> 'present';
-create index attendance_absence_by_class on sis.attendance (school_id, semester_id, class_id)
+create index attendance_absence_by_class on sis.attendance (school_id, semester_id, class_id, date)
   where status <> 'present';
 
 -- The effective range of an approved excuse, without its reason. from_period applies on from_date

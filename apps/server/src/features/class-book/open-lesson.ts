@@ -32,11 +32,7 @@ export const getClassBookLessonHandler = defineHandler(getClassBookLesson, async
   const marksByStudentId = new Map(record?.marks.map((mark) => [mark.id, mark]));
   const formerStudents = await listFormerStudents(db, loaded);
   const students = sortByName([...roster, ...formerStudents], actor.country);
-  const hints = await getAbsenceHints(
-    context,
-    lesson,
-    roster.map(({ id }) => id),
-  );
+  const hints = await getAbsenceHints(context, lesson, roster);
 
   return {
     lesson,

@@ -41,7 +41,7 @@ const listGrades = prepareQuery((db, { studentId, semesterId }: StudentSemester)
     .orderBy('assessment.sequenceNumber'),
 );
 
-/** Lists the subjects that the student attends in the semester or has a grade in. */
+/** Lists the school's subjects, and tells which of them the student attends in the semester. */
 const listSubjects = prepareQuery((db, { studentId, semesterId }: StudentSemester) => {
   const attendedSubjectIds = db
     .selectFrom('courseStudent as membership')
@@ -58,15 +58,9 @@ const listSubjects = prepareQuery((db, { studentId, semesterId }: StudentSemeste
         eb.ref('semester.startDate'),
       ),
     );
-  const gradedSubjectIds = db
-    .selectFrom('grade')
-    .select('subjectId')
-    .where('studentId', '=', studentId)
-    .where('semesterId', '=', semesterId);
   return db
     .selectFrom('subject')
-    .select(['id', 'name'])
-    .where('id', 'in', attendedSubjectIds.union(gradedSubjectIds));
+    .select((eb) => ['id', 'name', eb('id', 'in', attendedSubjectIds).as('isAttended')]);
 });
 
 export const getStudentGradesHandler = defineHandler(
@@ -75,11 +69,14 @@ export const getStudentGradesHandler = defineHandler(
     if (!canSeeWholeRecord(actor, studentId)) {
       throw createError('not_found');
     }
-    const [subjects, allGrades] = await Promise.all([
+    const [allSubjects, allGrades] = await Promise.all([
       listSubjects(db, { studentId, semesterId }),
       listGrades(db, { studentId, semesterId }),
     ]);
     const gradesBySubject = groupBy(allGrades, ({ subjectId }) => subjectId);
+    const subjects = allSubjects.filter(
+      ({ id, isAttended }) => isAttended || gradesBySubject.has(id),
+    );
     return {
       subjects: sortByText(subjects, ({ name }) => name, actor.country).map((subject) => {
         const grades = gradesBySubject.get(subject.id) ?? [];

@@ -20,10 +20,14 @@ interface AbsenceHintQuery {
   date: IsoDate;
   periodNumber: number;
   studentIds: string[];
+  classIds: string[];
 }
 
 const selectAbsenceHints = prepareQuery(
-  (_db, { schoolId, semesterId, date, periodNumber, studentIds }: AbsenceHintQuery) => sql<{
+  (
+    _db,
+    { schoolId, semesterId, date, periodNumber, studentIds, classIds }: AbsenceHintQuery,
+  ) => sql<{
     json: string;
   }>`
     with excused as (
@@ -40,7 +44,7 @@ const selectAbsenceHints = prepareQuery(
       where school_id = ${schoolId} and date = ${date} and period_number < ${periodNumber}
         and student_id = any(array(
           select student_id from sis.attendance
-          where school_id = ${schoolId} and ${isOneOfIds(sql`student_id`, studentIds)}
+          where school_id = ${schoolId} and ${isOneOfIds(sql`class_id`, classIds)}
             and semester_id = ${semesterId} and date = ${date} and status = 'absent'))
       order by student_id, period_number desc
     )
@@ -55,21 +59,22 @@ const selectAbsenceHints = prepareQuery(
 );
 
 /**
- * Tells for each of `studentIds` whether an excuse covers `lesson` and whether they missed their
+ * Tells for each student of `roster` whether an excuse covers `lesson` and whether they missed their
  * previous lesson that day, which a colleague may have taught. The caller must have checked that
- * the actor may open `lesson` and that `studentIds` are on its roster.
+ * the actor may open `lesson`, and may use the values of its roster only.
  */
 export async function getAbsenceHints(
   { db, actor }: Pick<ActorContext, 'db' | 'actor'>,
   { semesterId, date, period }: ResolvedLesson,
-  studentIds: string[],
+  roster: { id: string; classId: string }[],
 ): Promise<AbsenceHints> {
   const rows = await selectAbsenceHints(getSystemDatabase(db), {
     schoolId: actor.schoolId,
     semesterId,
     date,
     periodNumber: period.number,
-    studentIds,
+    studentIds: roster.map(({ id }) => id),
+    classIds: [...new Set(roster.map(({ classId }) => classId))],
   });
   return parseJsonRow(rows);
 }

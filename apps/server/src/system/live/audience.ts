@@ -27,6 +27,10 @@ export interface AudienceQuery {
   targets: string;
 }
 
+export function countTargets(audience: Audience): number {
+  return Object.values(audience).flat().length;
+}
+
 export function serializeAudiences(audiences: readonly Audience[]): string {
   const targets = audiences.flatMap((audience, index) =>
     Object.entries<readonly string[] | undefined>({ ...audience }).flatMap(([field, values = []]) =>
@@ -91,6 +95,9 @@ export async function resolveAudience(
   date: IsoDate,
   audience: Audience,
 ): Promise<string[]> {
+  if (countTargets(audience) === 0) {
+    return [];
+  }
   const targets = serializeAudiences([audience]);
   const rows = await selectUserIds(getSystemDatabase(db), { schoolId, date, targets });
   return rows.map(({ userId }) => userId);

@@ -8,6 +8,7 @@ import type { Database } from '../../db/tables.ts';
 import {
   type Audience,
   type AudienceQuery,
+  countTargets,
   selectAudienceMembers,
   serializeAudiences,
 } from '../live/audience.ts';
@@ -92,7 +93,7 @@ export async function insertNotifications(
   requests: readonly NotificationRequest[],
 ): Promise<InsertedNotifications> {
   const audiences = requests.map(({ audience }) => audience);
-  if (audiences.every((audience) => Object.values(audience).flat().length === 0)) {
+  if (audiences.every((audience) => countTargets(audience) === 0)) {
     return { userIds: [], pushes: [] };
   }
   const items = requests.map(({ content, dedupeKey }, index) => ({
