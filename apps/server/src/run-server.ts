@@ -1,4 +1,5 @@
 import cluster from 'node:cluster';
+import { MINUTE_MS } from '@sis/rules/durations';
 import type { FastifyInstance } from 'fastify';
 import type { ConnectionConfig } from './db/pool.ts';
 import { serveWebApp, WEB_BUILD_DIRECTORY } from './http/web-app.ts';
@@ -12,6 +13,7 @@ import type { Settings } from './settings.ts';
 import { SHUTDOWN_TIMEOUT_MS, waitForStopSignal } from './stop-signal.ts';
 
 const IDLE_CONNECTION_CHECK_INTERVAL_MS = 100;
+const IDLE_DATABASE_CONNECTION_TIMEOUT_MS = 30 * MINUTE_MS;
 
 /** Migrations and the operator's commands run without these limits. */
 const DATABASE_TIMEOUTS: ConnectionConfig = {
@@ -41,6 +43,8 @@ export async function runServer(settings: Settings): Promise<never> {
   const logger = createLogger(settings.LOG_LEVEL);
   const { services, pool } = await openServices(settings, {
     ...DATABASE_TIMEOUTS,
+    // A new connection has to prepare and plan every statement again.
+    idleTimeoutMillis: IDLE_DATABASE_CONNECTION_TIMEOUT_MS,
     max: planProcesses(settings).poolSize,
   });
   const server = await createServer(services, { logger, trustedProxies: settings.TRUSTED_PROXIES });

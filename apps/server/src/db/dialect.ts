@@ -11,16 +11,16 @@ import {
   type QueryId,
   type RootOperationNode,
 } from 'kysely';
-import type pg from 'pg';
 import { HandleDriver } from './driver.ts';
+import type { QueryClient } from './open-transaction.ts';
 
 /** Compiles with `compiler`, and runs on `client` only what it has compiled itself. */
 export class HandleDialect implements Dialect, QueryCompiler {
-  readonly #client: pg.Pool | pg.PoolClient;
+  readonly #client: QueryClient;
   readonly #compiler: QueryCompiler;
   readonly #compiledQueries = new WeakSet<CompiledQuery>();
 
-  constructor(client: pg.Pool | pg.PoolClient, compiler: QueryCompiler) {
+  constructor(client: QueryClient, compiler: QueryCompiler) {
     this.#client = client;
     this.#compiler = compiler;
   }

@@ -1,6 +1,6 @@
 import type { CompiledQuery, DatabaseConnection, Driver, QueryResult } from 'kysely';
-import type pg from 'pg';
 import { executeStatement } from './execute-statement.ts';
+import type { QueryClient } from './open-transaction.ts';
 
 function rejectTransaction(): never {
   throw new Error('db.transaction() is not supported: use runInTransaction(db, callback)');
@@ -11,10 +11,10 @@ export class HandleDriver implements Driver, DatabaseConnection {
   readonly beginTransaction = rejectTransaction;
   readonly commitTransaction = rejectTransaction;
   readonly rollbackTransaction = rejectTransaction;
-  readonly #client: pg.Pool | pg.PoolClient;
+  readonly #client: QueryClient;
   readonly #compiledQueries: WeakSet<CompiledQuery>;
 
-  constructor(client: pg.Pool | pg.PoolClient, compiledQueries: WeakSet<CompiledQuery>) {
+  constructor(client: QueryClient, compiledQueries: WeakSet<CompiledQuery>) {
     this.#client = client;
     this.#compiledQueries = compiledQueries;
   }

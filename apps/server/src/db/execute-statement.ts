@@ -1,5 +1,6 @@
 import type { CompiledQuery, QueryResult } from 'kysely';
 import pg from 'pg';
+import type { QueryClient } from './open-transaction.ts';
 
 /** The column that the scoped compiler adds to RETURNING for its check. Callers never see it. */
 export const SCOPE_CHECK_COLUMN = '_scope';
@@ -53,7 +54,7 @@ function toCamelCaseKeys(value: unknown): unknown {
 
 /** Runs a compiled statement. Column names, and keys inside JSON columns, become camel case. */
 export async function executeStatement<Row>(
-  client: pg.Pool | pg.PoolClient,
+  client: QueryClient,
   statement: Statement,
 ): Promise<QueryResult<Row>> {
   const result = await client.query({

@@ -1,13 +1,12 @@
 import { CamelCasePlugin, Kysely, type KyselyPlugin, type QueryCompiler } from 'kysely';
-import type pg from 'pg';
 import type { Actor } from '../access/actor.ts';
 import { HandleDialect } from './dialect.ts';
 import type { Database, Tables } from './tables.ts';
+import type { QueryClient } from './open-transaction.ts';
 
 /** What a database handle is made of. */
 export interface HandleConfig {
-  /** The pool, or the connection of an open transaction. */
-  client: pg.Pool | pg.PoolClient;
+  client: QueryClient;
   /** Whose rules `compiler` applies. */
   scope: Actor | 'system' | 'anonymous';
   compiler: QueryCompiler;
