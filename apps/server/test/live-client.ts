@@ -1,7 +1,10 @@
 import { once } from 'node:events';
 import { LIVE_PATH } from '@sis/contract/live';
 
-/** Opens a socket as `user` and returns once it is ready. `events` collects what follows. */
+/**
+ * Opens a socket as `user` and returns once it is ready or the server has closed it. `events`
+ * collects what follows.
+ */
 export async function connectLiveClient(server, user) {
   await server.fastify.ready();
   const { authorization } = await server.actAs(user).getAuthHeaders();
@@ -10,9 +13,12 @@ export async function connectLiveClient(server, user) {
   socket.send(
     JSON.stringify({ accessToken: authorization.replace('Bearer ', ''), profileId: user.id }),
   );
-  await once(socket, 'message');
+  const isReady = await Promise.race([
+    once(socket, 'message').then(() => true),
+    closeCode.then(() => false),
+  ]);
 
   const events = [];
   socket.on('message', (frame) => events.push(JSON.parse(frame)));
-  return { socket, events, closeCode };
+  return { socket, isReady, events, closeCode };
 }

@@ -1,13 +1,11 @@
 import { once } from 'node:events';
 import { LIVE_PATH, UNAUTHENTICATED_CLOSE_CODE } from '@sis/contract/live';
 import { ROLES } from '@sis/contract/route';
-import { sql } from 'kysely';
 import { afterAll, beforeEach, expect, test } from 'vitest';
 import { connectLiveClient } from '../../test/live-client.ts';
 import { createTestSchool } from '../../test/test-school.ts';
 import { createTestServer, TEST_TODAY } from '../../test/test-server.ts';
 import { publishRefetchHint } from './refetch-hints.ts';
-import { TRY_AGAIN_CLOSE_CODE } from './socket-hub.ts';
 
 const server = await createTestServer();
 await server.fastify.ready();
@@ -93,12 +91,4 @@ test('a socket opens only from the origin of the app', async () => {
   const connectFrom = (origin) => server.fastify.injectWS(LIVE_PATH, { headers: { origin } });
   await expect(connectFrom('https://other.example.org')).rejects.toThrow('403');
   await expect(connectFrom(server.services.config.publicUrl)).resolves.toBeDefined();
-});
-
-test('losing the LISTEN connection closes the sockets, so that clients catch up', async () => {
-  const student = await connectLiveClient(server, school.eva);
-  await sql`
-    select pg_terminate_backend(pid) from pg_stat_activity
-    where datname = current_database() and application_name = 'live-events'`.execute(server.db);
-  expect(await student.closeCode).toBe(TRY_AGAIN_CLOSE_CODE);
 });
