@@ -13,9 +13,14 @@ export default defineConfig({
     projects: [
       {
         extends: true,
+        test: { name: 'packages', include: ['packages/**/*.test.ts'], isolate: false },
+      },
+      {
+        extends: true,
         test: {
           name: 'shared-modules',
-          include: ['{packages,apps/server,dev,bench}/**/*.test.ts'],
+          globalSetup: 'apps/server/test/template-database.ts',
+          include: ['{apps/server,dev,bench}/**/*.test.ts'],
           exclude: [...defaultExclude, ...MODULE_MOCKING_TESTS],
           // Importing the server takes longer than most files. Each still has its own database.
           isolate: false,

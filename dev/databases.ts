@@ -52,14 +52,17 @@ async function runMaintenance(callback: (pool: Pool) => Promise<unknown>): Promi
   }
 }
 
-export function createDatabaseIfMissing(databaseName: string): Promise<void> {
+export function createDatabaseIfMissing(
+  databaseName: string,
+  templateName = 'template0',
+): Promise<void> {
   return runMaintenance(async (pool) => {
     const { rowCount } = await pool.query('select from pg_database where datname = $1', [
       databaseName,
     ]);
     if (rowCount === 0) {
       await pool.query(
-        `create database ${pg.escapeIdentifier(databaseName)} template template0 encoding 'UTF8' locale 'C'`,
+        `create database ${pg.escapeIdentifier(databaseName)} template ${pg.escapeIdentifier(templateName)} encoding 'UTF8' locale 'C'`,
       );
     }
   });
@@ -69,7 +72,7 @@ export function createDatabaseIfMissing(databaseName: string): Promise<void> {
  * Ends this role's sessions first. DROP DATABASE WITH (FORCE) would also try to end an autovacuum
  * worker, which an ordinary role may not do; a plain DROP DATABASE cancels that worker itself.
  */
-function dropDatabase(databaseName: string): Promise<void> {
+export function dropDatabase(databaseName: string): Promise<void> {
   const identifier = pg.escapeIdentifier(databaseName);
   return runMaintenance(async (pool) => {
     await pool.query(`alter database ${identifier} allow_connections false`);
@@ -81,12 +84,13 @@ function dropDatabase(databaseName: string): Promise<void> {
   });
 }
 
-/** Creates a database with a random name. */
+/** Creates a database with a random name as a copy of `templateName`. */
 export async function createTemporaryDatabase({
   isMigrated = true,
+  templateName = 'template0',
 } = {}): Promise<TemporaryDatabase> {
   const databaseName = `sis_temporary_${randomBytes(6).toString('hex')}`;
-  await createDatabaseIfMissing(databaseName);
+  await createDatabaseIfMissing(databaseName, templateName);
   const config = getConnectionConfig(databaseName);
   const pool = await openPool(config);
 

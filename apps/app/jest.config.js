@@ -3,6 +3,8 @@ const SOURCE_PATTERN = '\\.[jt]sx?$';
 
 module.exports = {
   testTimeout: 60_000,
+  // One for each preset. With a cold cache, further workers only repeat the same Babel transforms.
+  maxWorkers: 2,
   projects: ['ios', 'android'].map((os) => {
     const preset = require(`jest-expo/${os}/jest-preset`);
     const [babelJest, babelOptions] = preset.transform[SOURCE_PATTERN];

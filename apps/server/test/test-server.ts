@@ -20,7 +20,9 @@ export const TEST_TODAY = '2027-01-12';
 
 /** Builds the real server on a database, data directory and SMTP listener of its own. */
 export async function createTestServer(serviceOverrides = {}) {
-  const database = await createTemporaryDatabase();
+  const database = await createTemporaryDatabase({
+    templateName: process.env.TEST_TEMPLATE_DATABASE,
+  });
   const mailbox = await startMailbox();
   const dataDirectory = await mkdtemp(join(tmpdir(), 'sis-test-'));
   let now = new Date(TEST_NOW);
