@@ -139,8 +139,8 @@ test('a period that starts earlier keeps its length', async ({ signInAs, school 
   await expect(page.getByRole('group', { name: 'Zvonění' })).toContainText('7:50 – 8:35');
 });
 
-test('empty groups are pointed out and filled one after another', async ({ signInAs, school }) => {
-  for (const name of ['AJ2', 'Dívky']) {
+test('empty groups are pointed out and filled class by class', async ({ signInAs, school }) => {
+  for (const name of ['AJ2', 'Dívky', 'Seminář']) {
     await school.insertRow('studentGroup', {
       schoolYearId: school.schoolYear.id,
       classId: school.classA.id,
@@ -150,15 +150,16 @@ test('empty groups are pointed out and filled one after another', async ({ signI
   const page = await signInAs(school.admin, { path: '/admin?section=classes&list=groups' });
   await expect(page.getByText('2 skupiny bez žáků')).toBeVisible();
   await clickButton(page, 'Naplnit');
-  await clickButton(page, 'Zbytek třídy');
-  await page.getByRole('radio', { name: '7.A AJ1' }).click();
-  await clickButton(page, 'Uložit a další');
-  await expect(page.getByRole('heading', { name: '7.A Dívky' })).toBeVisible();
-  await clickButton(page, 'Dívky');
+  await clickButton(page, 'Navrhnout');
+  await clickButton(page, 'Seminář');
+  await clickSheetButton(page, 'Jako jiná skupina');
+  await page.getByRole('radio', { name: '7.A AJ2' }).click();
+  await page.getByRole('checkbox', { name: /Seminář$/, checked: false }).click();
   await clickButton(page, 'Uložit$');
 
   await expect(page.getByRole('button', { name: '7.A AJ2 2 žáci' })).toBeVisible();
   await expect(page.getByRole('button', { name: '7.A Dívky 1 žák' })).toBeVisible();
+  await expect(page.getByRole('button', { name: '7.A Seminář 3 žáci' })).toBeVisible();
 });
 
 test("a course's new teacher appears in a student's open timetable", async ({

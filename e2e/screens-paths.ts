@@ -82,6 +82,7 @@ const ADMIN_PATHS = [
   'admin/import/people/:fileId',
   'admin/import/timetable/:fileId',
   'admin/years/:schoolYearId/classes/:classId',
+  'admin/years/:schoolYearId/classes/:classId/groups',
   'admin/years/:schoolYearId/groups/:groupId',
   'admin/years/:schoolYearId/rollover',
   'messages/reports',

@@ -31,6 +31,21 @@ function ChoiceLabel({ label, hint }: Pick<ChoiceRowProps, 'label' | 'hint'>): R
   );
 }
 
+export function ChoiceMark({
+  isChecked,
+  isRound,
+}: {
+  isChecked: boolean;
+  isRound?: boolean;
+}): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={[styles.mark, isRound && styles.roundMark, isChecked && styles.checkedMark]}>
+      {isChecked && <Icon icon={Check} color="onSolid" size={16} />}
+    </View>
+  );
+}
+
 /** A checkbox, or a radio button with `role="radio"`. */
 export function ChoiceRow({
   label,
@@ -49,11 +64,7 @@ export function ChoiceRow({
       onPress={() => onChange(!value)}
       style={styles.row}
     >
-      <View
-        style={[styles.mark, role === 'radio' && styles.roundMark, value && styles.checkedMark]}
-      >
-        {value && <Icon icon={Check} color="onSolid" size={16} />}
-      </View>
+      <ChoiceMark isChecked={value} isRound={role === 'radio'} />
       <ChoiceLabel label={label} hint={hint} />
     </Touchable>
   );

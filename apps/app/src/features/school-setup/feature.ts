@@ -12,6 +12,7 @@ declare module '../admin/feature.ts' {
 declare module '../../shell/navigation.ts' {
   interface ScreenParams {
     ClassSetup: { schoolYearId: string; classId: string };
+    ClassGroups: { schoolYearId: string; classId: string };
     GroupSetup: { schoolYearId: string; groupId: string };
   }
 }
@@ -23,6 +24,12 @@ export const schoolSetupFeature: AppFeature = {
       path: 'admin/years/:schoolYearId/classes/:classId',
       access: ['admin'],
       component: lazy(async () => ({ default: (await import('./screens.ts')).ClassScreen })),
+    },
+    {
+      name: 'ClassGroups',
+      path: 'admin/years/:schoolYearId/classes/:classId/groups',
+      access: ['admin'],
+      component: lazy(async () => ({ default: (await import('./screens.ts')).ClassGroupsScreen })),
     },
     {
       name: 'GroupSetup',

@@ -68,8 +68,8 @@ function AttentionCard({ progress }: { progress: SetupProgress }): ReactNode {
       {classWithoutTeacherCount > 0 && (
         <ListRow
           leading={icon}
-          title={t('classesWithoutTeacher', { count: classWithoutTeacherCount })}
-          subtitle={t('classesWithoutTeacherHint')}
+          title={classTexts('classesWithoutTeacher', { count: classWithoutTeacherCount })}
+          subtitle={classTexts('classesWithoutTeacherHint')}
           onPress={() => setParams({ section: 'classes', list: 'classes' })}
         />
       )}

@@ -28,27 +28,6 @@ export const useChecklistTexts = defineTexts('setupChecklist', {
   },
   importAction: { cs: 'Importovat soubory', sk: 'Importovať súbory', en: 'Import files' },
   attention: { cs: 'Vyžaduje pozornost', sk: 'Vyžaduje pozornosť', en: 'Needs attention' },
-  classesWithoutTeacher: {
-    cs: {
-      one: '{{count}} třída bez třídního',
-      few: '{{count}} třídy bez třídního',
-      other: '{{count}} tříd bez třídního',
-    },
-    sk: {
-      one: '{{count}} trieda bez triedneho',
-      few: '{{count}} triedy bez triedneho',
-      other: '{{count}} tried bez triedneho',
-    },
-    en: {
-      one: '{{count}} class has no class teacher',
-      other: '{{count}} classes have no class teacher',
-    },
-  },
-  classesWithoutTeacherHint: {
-    cs: 'Třídní učitel schvaluje omluvenky.',
-    sk: 'Triedny učiteľ schvaľuje ospravedlnenky.',
-    en: 'The class teacher approves excuses.',
-  },
   school: { cs: 'Škola a školní rok', sk: 'Škola a školský rok', en: 'School and school year' },
   schoolHint: {
     cs: 'Vyberte okres nebo kraj a zkontrolujte zvonění a volné dny.',

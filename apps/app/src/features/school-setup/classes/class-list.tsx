@@ -11,6 +11,7 @@ import { findTeacherName } from '../labels.ts';
 import type { StructureListProps } from '../list-section.tsx';
 import { useSetupTexts } from '../texts.ts';
 import { ClassSheet } from './class-sheet.tsx';
+import { ClassTeachersBanner } from './class-teachers-banner.tsx';
 import { EmptyGroupsBanner } from './empty-groups-banner.tsx';
 import { useClassTexts } from './texts.ts';
 
@@ -34,6 +35,7 @@ export function ClassList({ structure, searchText }: StructureListProps): ReactN
   return (
     <>
       <EmptyGroupsBanner structure={structure} />
+      <ClassTeachersBanner structure={structure} />
       <DataTable
         title={setup('classes')}
         action={<AddAction label={t('addClass')} onPress={() => setIsAdding(true)} />}

@@ -7,10 +7,12 @@ import { useSetupTexts } from '../texts.ts';
 
 interface ClassTeacherFieldProps extends Omit<FieldProps<string | null>, 'label'> {
   structure: SchoolStructure;
+  label?: string;
 }
 
 export function ClassTeacherField({
   structure,
+  label,
   value,
   onChange,
   error,
@@ -18,7 +20,7 @@ export function ClassTeacherField({
   const t = useSetupTexts();
   return (
     <SelectField
-      label={t('classTeacher')}
+      label={label ?? t('classTeacher')}
       options={[
         { value: '', label: t('noClassTeacher') },
         ...listTeacherOptions(structure, [value]),

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useNavigator } from '../../../shell/navigation.ts';
 import { Banner } from '../../../ui/banner.tsx';
 import { Button } from '../../../ui/button.tsx';
+import { listClassGroups } from './class-groups.ts';
 import { useClassTexts } from './texts.ts';
 
 export function EmptyGroupsBanner({ structure }: { structure: SchoolStructure }): ReactNode {
@@ -13,6 +14,10 @@ export function EmptyGroupsBanner({ structure }: { structure: SchoolStructure })
   if (!firstGroup) {
     return null;
   }
+  const schoolYearId = structure.year.id;
+  const firstClass = structure.classes.find(({ id }) =>
+    listClassGroups(structure, id).some((group) => emptyGroups.includes(group)),
+  );
   return (
     <Banner
       tone="warning"
@@ -24,7 +29,9 @@ export function EmptyGroupsBanner({ structure }: { structure: SchoolStructure })
           tone="warning"
           label={t('fill')}
           onPress={() =>
-            navigate('GroupSetup', { schoolYearId: structure.year.id, groupId: firstGroup.id })
+            firstClass
+              ? navigate('ClassGroups', { schoolYearId, classId: firstClass.id })
+              : navigate('GroupSetup', { schoolYearId, groupId: firstGroup.id })
           }
         />
       }

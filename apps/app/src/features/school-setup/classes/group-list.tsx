@@ -6,10 +6,12 @@ import { useNavigator } from '../../../shell/navigation.ts';
 import { Badge } from '../../../ui/badge.tsx';
 import { DataTable } from '../../../ui/data-table.tsx';
 import { EmptyState } from '../../../ui/empty-state.tsx';
-import { AddAction } from '../card-action.tsx';
+import { Row } from '../../../ui/layout.tsx';
+import { AddAction, CardAction } from '../card-action.tsx';
 import { getGroupLabel, getGroupSubjectNames } from '../labels.ts';
 import type { StructureListProps } from '../list-section.tsx';
 import { useSetupTexts } from '../texts.ts';
+import { listClassGroups, listDividedClasses } from './class-groups.ts';
 import { EmptyGroupsBanner } from './empty-groups-banner.tsx';
 import { GroupSheet } from './group-sheet.tsx';
 import { useClassTexts } from './texts.ts';
@@ -25,13 +27,9 @@ export function GroupList({
   const { navigate } = useNavigator();
   const [isAdding, setIsAdding] = useState(false);
   const emptyBadge = <Badge tone="warning" label={t('emptyGroup')} />;
-  const rows = structure.groups
-    .filter(
-      (group) =>
-        !classId ||
-        group.classId === classId ||
-        (group.classId === null && group.classIds.includes(classId)),
-    )
+  const groups = classId ? listClassGroups(structure, classId) : structure.groups;
+  const firstClass = listDividedClasses(structure).find(({ id }) => !classId || id === classId);
+  const rows = groups
     .map((group) => ({
       ...group,
       label: getGroupLabel(structure, group),
@@ -44,7 +42,23 @@ export function GroupList({
       {!classId && <EmptyGroupsBanner structure={structure} />}
       <DataTable
         title={setup('groups')}
-        action={<AddAction label={t('addGroup')} onPress={() => setIsAdding(true)} />}
+        action={
+          <Row gap={0}>
+            {firstClass && (
+              <CardAction
+                icon={Split}
+                label={t('divide')}
+                onPress={() =>
+                  navigate('ClassGroups', {
+                    schoolYearId: structure.year.id,
+                    classId: firstClass.id,
+                  })
+                }
+              />
+            )}
+            <AddAction label={t('addGroup')} onPress={() => setIsAdding(true)} />
+          </Row>
+        }
         items={rows}
         getKey={({ id }) => id}
         columns={[

@@ -4,12 +4,11 @@ import {
   type SchoolStructure,
   type StructureGroup,
 } from '@sis/contract/school-structure';
-import { isIsoDate, type IsoDate } from '@sis/rules/dates';
+import { isIsoDate } from '@sis/rules/dates';
 import { type ReactNode, useState } from 'react';
 import { useCommonTexts } from '../../../i18n/common-texts.ts';
 import { getErrorMessage } from '../../../i18n/error-texts.ts';
 import { useNavigator, useScreenParams } from '../../../shell/navigation.ts';
-import { useProfile } from '../../../shell/profile-context.ts';
 import { Screen } from '../../../shell/screen.tsx';
 import { QueryView } from '../../../sync/query-view.tsx';
 import { useMutation } from '../../../sync/use-mutation.ts';
@@ -17,10 +16,7 @@ import { useQuery } from '../../../sync/use-query.ts';
 import { Button } from '../../../ui/button.tsx';
 import { Card } from '../../../ui/card.tsx';
 import { DateField } from '../../../ui/date-field.tsx';
-import { FormError } from '../../../ui/form.tsx';
-import { Row, Stack } from '../../../ui/layout.tsx';
 import { MultiSelectField } from '../../../ui/select.tsx';
-import { Text } from '../../../ui/text.tsx';
 import { showToast } from '../../../ui/toast.tsx';
 import { toNamedOption } from '../../timetable/directory-options.ts';
 import { EditAction } from '../card-action.tsx';
@@ -29,7 +25,9 @@ import { useSetupTexts } from '../texts.ts';
 import { GroupSheet } from './group-sheet.tsx';
 import { MemberPicker } from './member-picker.tsx';
 import { MissingScreen } from './missing-screen.tsx';
+import { SelectionFooter } from './selection-footer.tsx';
 import { useClassTexts } from './texts.ts';
+import { useChangeDate } from './use-change-date.ts';
 import { useMemberSelection } from './use-member-selection.ts';
 
 interface GroupEditorProps {
@@ -37,44 +35,29 @@ interface GroupEditorProps {
   group: StructureGroup;
 }
 
-/** A first fill reaches back as far as it can, so that lessons already held get their roster. */
-function useInitialDate({ structure, group }: GroupEditorProps): IsoDate {
-  const firstOpenSemester = useProfile().semesters.find(
-    ({ schoolYearId, state }) => schoolYearId === structure.year.id && state === 'open',
-  );
-  return firstOpenSemester && !group.hasEverHadMembers
-    ? firstOpenSemester.startDate
-    : structure.date;
-}
-
 function GroupEditor({ structure, group }: GroupEditorProps): ReactNode {
   const t = useClassTexts();
   const setup = useSetupTexts();
   const common = useCommonTexts();
   const { goBack } = useNavigator();
-  const [, setParams] = useScreenParams<'GroupSetup'>();
+  const getChangeDate = useChangeDate(structure);
   const { mutate, isPending } = useMutation(changeGroupMembers);
-  const [date, setDate] = useState(useInitialDate({ structure, group }));
+  const [date, setDate] = useState(getChangeDate(group));
   const [classIds, setClassIds] = useState(group.classId ? [group.classId] : group.classIds);
   const [isEditing, setIsEditing] = useState(false);
   const [errorMessage, setErrorMessage] = useState<string>();
   const query = useQuery(listGroupCandidates, isIsoDate(date) ? { id: group.id, date } : null);
   const selection = useMemberSelection(group.id, query.data?.students ?? []);
-  const { addedIds, removedIds } = selection;
-  const hasChanges = addedIds.length + removedIds.length > 0;
-  const canSave = hasChanges && !isPending;
-  const nextEmptyGroup = structure.groups.find(
-    ({ id, memberCount }) => memberCount === 0 && id !== group.id,
-  );
+  const hasChanges = selection.hasChanges(group.id);
   const title = getGroupLabel(structure, group);
 
-  async function saveMembers(onSaved: () => void): Promise<void> {
+  async function saveMembers(): Promise<void> {
     setErrorMessage(undefined);
     try {
-      await mutate({ id: group.id, date, addedIds, removedIds });
+      await mutate({ id: group.id, date, ...selection.getChanges(group.id) });
       selection.discardChoices();
       showToast(common('saved'));
-      onSaved();
+      goBack();
     } catch (error) {
       setErrorMessage(getErrorMessage(error));
     }
@@ -86,36 +69,19 @@ function GroupEditor({ structure, group }: GroupEditorProps): ReactNode {
       subtitle={getGroupSubjectNames(structure, group) || t('group')}
       headerRight={<EditAction title={title} onPress={() => setIsEditing(true)} />}
       footer={
-        <Stack flex={1} gap={8}>
-          <FormError message={errorMessage} />
-          {hasChanges && (
-            <Row justify="space-between">
-              <Text color="muted">{t('unsavedChanges')}</Text>
-              <Button
-                variant="plain"
-                label={t('discardChanges')}
-                onPress={selection.discardChoices}
-              />
-            </Row>
-          )}
-          <Row>
-            <Button
-              flex={1}
-              variant={nextEmptyGroup ? 'soft' : 'solid'}
-              label={common('save')}
-              disabled={!canSave}
-              onPress={() => saveMembers(goBack)}
-            />
-            {nextEmptyGroup && (
-              <Button
-                flex={1}
-                label={t('saveAndNext')}
-                disabled={!canSave}
-                onPress={() => saveMembers(() => setParams({ groupId: nextEmptyGroup.id }))}
-              />
-            )}
-          </Row>
-        </Stack>
+        <SelectionFooter
+          errorMessage={errorMessage}
+          hasChanges={hasChanges}
+          onDiscard={selection.discardChoices}
+        >
+          <Button
+            flex={1}
+            label={common('save')}
+            disabled={!hasChanges}
+            isBusy={isPending}
+            onPress={saveMembers}
+          />
+        </SelectionFooter>
       }
     >
       <Card>
@@ -141,7 +107,8 @@ function GroupEditor({ structure, group }: GroupEditorProps): ReactNode {
             structure={structure}
             group={group}
             students={students.filter(
-              (student) => classIds.includes(student.classId) || selection.isSelected(student),
+              (student) =>
+                classIds.includes(student.classId) || selection.isSelected(group.id, student),
             )}
             selection={selection}
           />

@@ -12,7 +12,7 @@ import { EmptyState } from '../../../ui/empty-state.tsx';
 import { Row } from '../../../ui/layout.tsx';
 import { SearchField } from '../../../ui/text-field.tsx';
 import { useIsWideLayout } from '../../../ui/theme.ts';
-import { getGroupLabel, useValidityFormatter } from '../labels.ts';
+import { useValidityFormatter } from '../labels.ts';
 import { QuickFill } from './quick-fill.tsx';
 import { useClassTexts } from './texts.ts';
 import { findMembership, type MemberSelection } from './use-member-selection.ts';
@@ -65,16 +65,14 @@ export function MemberPicker({
   return (
     <>
       <QuickFill
+        structure={structure}
+        groupId={group.id}
         students={students}
-        otherGroups={otherGroups.map((other) => ({
-          value: other.id,
-          label: getGroupLabel(structure, other),
-        }))}
-        onSelect={selection.selectOnly}
+        selection={selection}
       />
       <Section
         title={t('selectedCount', {
-          selected: students.filter(selection.isSelected).length,
+          selected: selection.listSelectedIds(group.id).length,
           total: students.length,
         })}
       >
@@ -86,8 +84,8 @@ export function MemberPicker({
                 <ChoiceRow
                   label={formatRosterName(student)}
                   hint={describeStudent(student)}
-                  value={selection.isSelected(student)}
-                  onChange={(value) => selection.setSelected(student, value)}
+                  value={selection.isSelected(group.id, student)}
+                  onChange={(value) => selection.setSelected(group.id, student, value)}
                 />
               </View>
             ))}

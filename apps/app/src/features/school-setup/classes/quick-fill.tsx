@@ -1,50 +1,68 @@
 import type { GroupCandidate } from '@sis/contract/school-classes';
+import type { SchoolStructure } from '@sis/contract/school-structure';
+import { getEqualPart } from '@sis/rules/group-suggestions';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../../ui/button.tsx';
 import { Section } from '../../../ui/card.tsx';
 import { Row } from '../../../ui/layout.tsx';
-import { type Option, OptionSheet } from '../../../ui/option-sheet.tsx';
+import { OptionSheet } from '../../../ui/option-sheet.tsx';
 import { RADIUS, TOUCH_TARGET } from '../../../ui/theme.ts';
+import { getGroupLabel } from '../labels.ts';
 import { useClassTexts } from './texts.ts';
-import { findMembership } from './use-member-selection.ts';
+import type { MemberSelection } from './use-member-selection.ts';
 
 type Comparison = 'restOfClass' | 'sameAsGroup';
 
 interface QuickFillProps {
+  structure: SchoolStructure;
+  groupId: string;
   /** In alphabetical order. */
   students: GroupCandidate[];
-  otherGroups: Option<string>[];
-  onSelect: (members: GroupCandidate[]) => void;
+  selection: MemberSelection;
+  onFilled?: () => void;
 }
 
-export function QuickFill({ students, otherGroups, onSelect }: QuickFillProps): ReactNode {
+export function QuickFill({
+  structure,
+  groupId,
+  students,
+  selection,
+  onFilled,
+}: QuickFillProps): ReactNode {
   const t = useClassTexts();
   const [comparison, setComparison] = useState<Comparison>();
-  const halfCount = Math.ceil(students.length / 2);
-  const comparableGroups = otherGroups.filter(({ value }) =>
-    students.some((student) => findMembership(student, value)),
+  const comparableGroups = structure.groups.filter(
+    ({ id }) => id !== groupId && students.some((student) => selection.isSelected(id, student)),
   );
   const comparisons: Comparison[] =
     comparableGroups.length > 0 ? ['restOfClass', 'sameAsGroup'] : [];
+
+  function selectMembers(members: GroupCandidate[]): void {
+    selection.replaceMembers([{ id: groupId, memberIds: members.map(({ id }) => id) }]);
+    onFilled?.();
+  }
+
+  function selectByGroup(otherGroupId: string): void {
+    const isSame = comparison === 'sameAsGroup';
+    setComparison(undefined);
+    selectMembers(
+      students.filter((student) => selection.isSelected(otherGroupId, student) === isSame),
+    );
+  }
+
   const presets = [
-    { label: t('firstHalf'), members: students.slice(0, halfCount) },
-    { label: t('secondHalf'), members: students.slice(halfCount) },
+    { label: t('firstHalf'), members: getEqualPart(students, 0, 2) },
+    { label: t('secondHalf'), members: getEqualPart(students, 1, 2) },
     { label: t('girls'), members: students.filter(({ sex }) => sex === 'female') },
     { label: t('boys'), members: students.filter(({ sex }) => sex === 'male') },
     { label: t('everyone'), members: students },
   ].filter(({ members }) => members.length > 0);
   const actions = [
-    ...presets.map(({ label, members }) => ({ label, onPress: () => onSelect(members) })),
-    { label: t('nobody'), onPress: () => onSelect([]) },
+    ...presets.map(({ label, members }) => ({ label, onPress: () => selectMembers(members) })),
+    { label: t('nobody'), onPress: () => selectMembers([]) },
     ...comparisons.map((kind) => ({ label: t(kind), onPress: () => setComparison(kind) })),
   ];
-
-  function selectByGroup(groupId: string): void {
-    const isSame = comparison === 'sameAsGroup';
-    onSelect(students.filter((student) => Boolean(findMembership(student, groupId)) === isSame));
-    setComparison(undefined);
-  }
 
   return (
     <Section title={t('quickFill')}>
@@ -56,7 +74,10 @@ export function QuickFill({ students, otherGroups, onSelect }: QuickFillProps): 
       {comparison && (
         <OptionSheet
           title={t(comparison === 'restOfClass' ? 'restOfClassTitle' : 'sameAsGroup')}
-          options={comparableGroups}
+          options={comparableGroups.map((group) => ({
+            value: group.id,
+            label: getGroupLabel(structure, group),
+          }))}
           selectedValues={[]}
           onSelect={selectByGroup}
           onClose={() => setComparison(undefined)}

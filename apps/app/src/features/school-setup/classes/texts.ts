@@ -16,6 +16,34 @@ export const useClassTexts = defineTexts('setupClasses', {
     sk: 'Pridajte prvú triedu alebo importujte rozvrh či zoznam žiakov.',
     en: 'Add the first class, or import a timetable or a student list.',
   },
+  classesWithoutTeacher: {
+    cs: {
+      one: '{{count}} třída bez třídního',
+      few: '{{count}} třídy bez třídního',
+      other: '{{count}} tříd bez třídního',
+    },
+    sk: {
+      one: '{{count}} trieda bez triedneho',
+      few: '{{count}} triedy bez triedneho',
+      other: '{{count}} tried bez triedneho',
+    },
+    en: {
+      one: '{{count}} class has no class teacher',
+      other: '{{count}} classes have no class teacher',
+    },
+  },
+  classesWithoutTeacherHint: {
+    cs: 'Třídní učitel schvaluje omluvenky.',
+    sk: 'Triedny učiteľ schvaľuje ospravedlnenky.',
+    en: 'The class teacher approves excuses.',
+  },
+  assign: { cs: 'Přiřadit', sk: 'Priradiť', en: 'Assign' },
+  classTeachers: { cs: 'Třídní učitelé', sk: 'Triedni učitelia', en: 'Class teachers' },
+  classTeachersHint: {
+    cs: 'Každý výběr se hned uloží.',
+    sk: 'Každý výber sa hneď uloží.',
+    en: 'Each choice is saved at once.',
+  },
   noStudents: { cs: 'Třída nemá žáky', sk: 'Trieda nemá žiakov', en: 'The class has no students' },
   noStudentsHint: {
     cs: 'Žáky přidáte nebo přeřadíte v oddílu Lidé.',
@@ -79,5 +107,18 @@ export const useClassTexts = defineTexts('setupClasses', {
   },
   unsavedChanges: { cs: 'Neuložené změny', sk: 'Neuložené zmeny', en: 'Unsaved changes' },
   discardChanges: { cs: 'Zahodit', sk: 'Zahodiť', en: 'Discard' },
+  divide: { cs: 'Rozdělit', sk: 'Rozdeliť', en: 'Divide' },
+  classGroups: {
+    cs: 'Rozdělení do skupin',
+    sk: 'Rozdelenie do skupín',
+    en: 'Division into groups',
+  },
+  classGroupsHint: {
+    cs: 'Název skupiny otevře rychlý výběr. První naplnění platí i zpětně, další změny ode dneška.',
+    sk: 'Názov skupiny otvorí rýchly výber. Prvé naplnenie platí aj spätne, ďalšie zmeny oddnes.',
+    en: "A group's name opens its quick selection. A first fill also applies to past lessons, and later changes from today.",
+  },
+  suggestMembers: { cs: 'Navrhnout', sk: 'Navrhnúť', en: 'Suggest' },
+  nextClass: { cs: 'Další třída', sk: 'Ďalšia trieda', en: 'Next class' },
   saveAndNext: { cs: 'Uložit a další', sk: 'Uložiť a ďalšia', en: 'Save and next' },
 });

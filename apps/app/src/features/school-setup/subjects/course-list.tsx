@@ -59,8 +59,7 @@ export function CourseList({
           },
           {
             title: t('timetable'),
-            renderCell: ({ isTimetabled }) =>
-              isTimetabled ? <Badge tone="success" label={t('timetabled')} /> : unplacedBadge,
+            renderCell: ({ isTimetabled }) => (isTimetabled ? t('timetabled') : unplacedBadge),
           },
         ]}
         getPhoneRow={({

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { Badge } from '../../../ui/badge.tsx';
+import { Text } from '../../../ui/text.tsx';
 import { useSubjectTexts } from './texts.ts';
 
 export function UsageBadge({
@@ -11,5 +12,11 @@ export function UsageBadge({
   if (item.isArchived) {
     return <Badge tone="warning" label={t('archived')} />;
   }
-  return item.isInUse ? <Badge tone="success" label={t('inUse')} /> : <Badge label={t('unused')} />;
+  return item.isInUse ? (
+    <Text variant="caption" color="muted">
+      {t('inUse')}
+    </Text>
+  ) : (
+    <Badge label={t('unused')} />
+  );
 }
