@@ -1,8 +1,10 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { type ComponentProps, type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { useCommonTexts } from '../i18n/common-texts.ts';
 import { defineTexts } from '../i18n/define-texts.ts';
 import { ListCard } from './card.tsx';
+import { Icon } from './icon.tsx';
 import { Row } from './layout.tsx';
 import { ListRow } from './list-row.tsx';
 import { Pager } from './pager.tsx';
@@ -47,10 +49,13 @@ interface DataTableProps<Item> {
   pageSize?: number;
 }
 
-function HeaderRow<Item>({ columns }: Pick<DataTableProps<Item>, 'columns'>): ReactNode {
+function HeaderRow<Item>({
+  columns,
+  onItemPress,
+}: Pick<DataTableProps<Item>, 'columns' | 'onItemPress'>): ReactNode {
   const styles = useStyles();
   return (
-    <View style={[styles.row, styles.headerRow]}>
+    <View style={[styles.row, styles.headerRow, onItemPress && styles.chevronInset]}>
       {columns.map(({ title, flex = 1 }) => (
         <Text key={title} variant="label" color="muted" style={{ flex }}>
           {title}
@@ -87,8 +92,11 @@ function TableRow<Item>({ item, columns, onPress }: TableRowProps<Item>): ReactN
     return <View style={styles.row}>{cells}</View>;
   }
   return (
-    <TouchableRow onPress={onPress} style={styles.row}>
+    <TouchableRow onPress={onPress} style={[styles.row, styles.chevronInset]}>
       {cells}
+      <View style={styles.chevron}>
+        <Icon icon={ChevronRight} color="muted" size={16} />
+      </View>
     </TouchableRow>
   );
 }
@@ -133,7 +141,9 @@ export function DataTable<Item>({
           {action}
         </Row>
       )}
-      {isWideLayout && items.length > 0 && <HeaderRow columns={columns} />}
+      {isWideLayout && items.length > 0 && (
+        <HeaderRow columns={columns} onItemPress={onItemPress} />
+      )}
       {pageItems.map(renderItem)}
       {items.length === 0 &&
         (emptyState ?? (
@@ -165,12 +175,14 @@ const useStyles = defineStyles(() => ({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 16,
+    gap: 12,
     minHeight: TOUCH_TARGET,
     paddingHorizontal: 16,
     paddingVertical: 6,
   },
   headerRow: { minHeight: 36 },
+  chevronInset: { paddingRight: 28 },
+  chevron: { position: 'absolute', right: 8 },
   cellText: { fontSize: 14, fontVariant: ['tabular-nums'] },
   noResults: { padding: 16 },
 }));

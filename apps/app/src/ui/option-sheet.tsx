@@ -8,6 +8,7 @@ import { ChoiceRow } from './choice-row.tsx';
 import { Sheet } from './sheet.tsx';
 import { SearchField } from './text-field.tsx';
 import { Text } from './text.tsx';
+import { useIsWideLayout } from './theme.ts';
 
 const MIN_SEARCHABLE_OPTION_COUNT = 12;
 const PAGE_SIZE = 80;
@@ -42,11 +43,19 @@ export function OptionSheet<Value extends string | number>({
 }: OptionSheetProps<Value>): ReactNode {
   const t = useTexts();
   const common = useCommonTexts();
+  const isWideLayout = useIsWideLayout();
   const [query, setQuery] = useState('');
   const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
   const matches = options.filter(({ label, hint = '' }) =>
     matchesSearch(`${label} ${hint}`, query),
   );
+
+  function selectOnlyMatch(): void {
+    const [match, secondMatch] = matches;
+    if (match && !secondMatch && !selectedValues.includes(match.value)) {
+      onSelect(match.value);
+    }
+  }
 
   return (
     <Sheet
@@ -54,7 +63,14 @@ export function OptionSheet<Value extends string | number>({
       onClose={onClose}
       toolbar={
         options.length >= MIN_SEARCHABLE_OPTION_COUNT && (
-          <SearchField label={common('search')} value={query} onChange={setQuery} />
+          <SearchField
+            label={common('search')}
+            value={query}
+            onChange={setQuery}
+            // On a phone the keyboard would cover the list.
+            autoFocus={isWideLayout}
+            onSubmitEditing={selectOnlyMatch}
+          />
         )
       }
       footer={isMultiple && <Button label={common('done')} onPress={onClose} />}

@@ -74,12 +74,21 @@ export function NumberField({
   return <TextField inputMode="decimal" {...props} value={text} onChange={handleChange} />;
 }
 
-export function SearchField({ label, value, onChange }: FieldProps<string>): ReactNode {
+export function SearchField({
+  label,
+  value,
+  onChange,
+  ...props
+}: Pick<
+  TextFieldProps,
+  'label' | 'value' | 'onChange' | 'autoFocus' | 'onSubmitEditing'
+>): ReactNode {
   const controlStyles = useControlStyles();
   const { colors } = useTheme();
   return (
     <View style={styles.container}>
       <TextInput
+        {...props}
         role="searchbox"
         aria-label={label}
         placeholder={label}
