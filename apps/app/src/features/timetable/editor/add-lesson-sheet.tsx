@@ -5,10 +5,11 @@ import {
   type TimetableOwner,
   type WeekCycle,
 } from '@sis/contract/timetable';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useCommonTexts } from '../../../i18n/common-texts.ts';
 import { joinParts } from '../../../i18n/join-parts.ts';
 import { useMutation } from '../../../sync/use-mutation.ts';
+import { usePreference } from '../../../sync/use-preference.ts';
 import type { Option } from '../../../ui/option-sheet.tsx';
 import { SegmentedControl } from '../../../ui/segmented-control.tsx';
 import { SelectField } from '../../../ui/select.tsx';
@@ -56,7 +57,8 @@ export function AddLessonSheet({
   const timetableTexts = useTimetableTexts();
   const addLessonMutation = useMutation(addLesson);
   const createEntryMutation = useMutation(createEntry);
-  const [duration, setDuration] = useState<'oneDay' | 'permanent'>('oneDay');
+  // A timetable is built from many permanent lessons in a row.
+  const [duration = 'oneDay', setDuration] = usePreference('addedLessonDuration');
   const isPermanent = duration === 'permanent';
 
   const { form, clashCheck } = usePlacementForm({
