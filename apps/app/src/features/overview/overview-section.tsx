@@ -63,7 +63,7 @@ export function OverviewSection(): ReactNode {
             >
               <ClassTable semesterId={semesterId} classes={classes} progress={progress} />
               <QueryView query={teaching}>
-                {({ teachers }) => <TeacherTable teachers={teachers} />}
+                {({ teachers }) => teachers.length > 0 && <TeacherTable teachers={teachers} />}
               </QueryView>
             </SideColumnLayout>
           </>

@@ -9,6 +9,7 @@ import { useNavigator } from '../../shell/navigation.ts';
 import { Badge } from '../../ui/badge.tsx';
 import { DataTable } from '../../ui/data-table.tsx';
 import { EmptyState } from '../../ui/empty-state.tsx';
+import { SetupButton } from '../school-setup/setup-button.tsx';
 import { FigureSummary, ShareBar, useFigureColumns } from './figure-cells.tsx';
 import { getConfirmedShare } from './shares.ts';
 import { useOverviewTexts } from './texts.ts';
@@ -54,7 +55,14 @@ export function ClassTable({ semesterId, classes, progress }: ClassTableProps): 
         children: <FigureSummary figures={item} />,
       })}
       onItemPress={({ id }) => navigate('ClassFigures', { classId: id, semesterId })}
-      emptyState={<EmptyState icon={Users} title={t('noClasses')} message={t('noClassesHint')} />}
+      emptyState={
+        <EmptyState
+          icon={Users}
+          title={t('noClasses')}
+          message={t('noClassesHint')}
+          action={<SetupButton />}
+        />
+      }
     />
   );
 }

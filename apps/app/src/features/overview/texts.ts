@@ -120,6 +120,19 @@ export const useOverviewTexts = defineTexts('overview', {
     },
     en: { one: '{{count}} undecided excuse', other: '{{count}} undecided excuses' },
   },
+  pendingDeletions: {
+    cs: {
+      one: '{{count}} žádost o smazání účtu',
+      few: '{{count}} žádosti o smazání účtu',
+      other: '{{count}} žádostí o smazání účtu',
+    },
+    sk: {
+      one: '{{count}} žiadosť o vymazanie účtu',
+      few: '{{count}} žiadosti o vymazanie účtu',
+      other: '{{count}} žiadostí o vymazanie účtu',
+    },
+    en: { one: '{{count}} deletion request', other: '{{count}} deletion requests' },
+  },
   pendingInvitations: {
     cs: {
       one: '{{count}} nepřijatá pozvánka',
@@ -171,22 +184,6 @@ export const useOverviewTexts = defineTexts('overview', {
   timetable: { cs: 'Rozvrh', sk: 'Rozvrh', en: 'Timetable' },
   classBook: { cs: 'Třídní kniha', sk: 'Triedna kniha', en: 'Class book' },
   reportCards: { cs: 'Vysvědčení', sk: 'Vysvedčenia', en: 'Report cards' },
-  reportCardsByClass: {
-    cs: 'Vysvědčení po třídách',
-    sk: 'Vysvedčenia po triedach',
-    en: 'Report cards by class',
-  },
-  reportCardsHint: {
-    cs: 'Výsledné známky, chování, tisk výpisů a opravy',
-    sk: 'Výsledné známky, správanie, tlač výpisov a opravy',
-    en: 'Final grades, conduct, printing and reissues',
-  },
-  closeSemester: { cs: 'Uzavřít pololetí', sk: 'Uzavrieť polrok', en: 'Close the semester' },
-  closeSemesterHint: {
-    cs: 'Nejprve uvidíte, co ještě chybí',
-    sk: 'Najprv uvidíte, čo ešte chýba',
-    en: 'You will first see what is still missing',
-  },
   completedClasses: { cs: 'Hotové třídy', sk: 'Hotové triedy', en: 'Classes completed' },
   semesterEnd: { cs: 'Konec pololetí', sk: 'Koniec polroka', en: 'End of semester' },
 });

@@ -5,11 +5,13 @@ import {
   getTodayOverview,
   listEarlyWarnings,
 } from '@sis/contract/overview';
+import { listDeletionRequests } from '@sis/contract/privacy';
 import type { Semester } from '@sis/contract/profile';
 import { formatRosterName } from '@sis/rules/names';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import FileClock from 'lucide-react-native/icons/file-clock';
 import Mail from 'lucide-react-native/icons/mail';
+import Trash from 'lucide-react-native/icons/trash';
 import TrendingDown from 'lucide-react-native/icons/trending-down';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import UserX from 'lucide-react-native/icons/user-x';
@@ -44,6 +46,7 @@ export function useAttentionItems(
   const cover = useQuery(listUncoveredDays, {});
   const today = useQuery(getTodayOverview, {});
   const teaching = useQuery(getTeachingOverview, { semesterId });
+  const deletions = useQuery(listDeletionRequests, {});
   const warnings = useQuery(listEarlyWarnings, { semesterId, pageIndex: 0 });
 
   const uncoveredDays = cover.data?.days ?? [];
@@ -99,6 +102,13 @@ export function useAttentionItems(
       onPress: () => navigate('Excuses'),
     },
     {
+      titleKey: 'pendingDeletions',
+      count: deletions.data?.requests.filter(({ state }) => state === 'pending').length ?? 0,
+      icon: Trash,
+      tone: 'primary',
+      onPress: () => navigate('Admin', { section: 'privacy' }),
+    },
+    {
       titleKey: 'pendingInvitations',
       count: today.data?.pendingInvitationCount ?? 0,
       subtitle: failedInvitationCount
@@ -111,6 +121,6 @@ export function useAttentionItems(
   ];
   return {
     items: items.filter(({ count }) => count > 0),
-    queries: [cover, today, teaching, warnings],
+    queries: [cover, today, teaching, warnings, deletions],
   };
 }

@@ -3,6 +3,7 @@ import { formatRosterName } from '@sis/rules/names';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
 import { useRoleTexts } from '../../i18n/common-texts.ts';
+import { joinParts } from '../../i18n/join-parts.ts';
 import { useNavigator } from '../../shell/navigation.ts';
 import { Badge } from '../../ui/badge.tsx';
 import { type DataColumn, DataTable } from '../../ui/data-table.tsx';
@@ -41,9 +42,9 @@ export function PeopleTable({
 
   const columns: DataColumn<ListedPerson>[] = [
     { title: t('name'), flex: 2, renderCell: formatRosterName },
-    { title: t('role'), flex: 1.1, renderCell: ({ role }) => roleTexts(role) },
+    { title: t('role'), flex: 1.3, renderCell: ({ role }) => roleTexts(role) },
     { title: t('class'), flex: 0.9, renderCell: ({ classNames }) => classNames.join(', ') },
-    { title: t('email'), flex: 3.8, renderCell: ({ email }) => email ?? '—' },
+    { title: t('email'), flex: 3.6, renderCell: ({ email }) => email ?? '—' },
     { title: t('account'), flex: 1.5, renderCell: (person) => <AccountBadge person={person} /> },
   ];
 
@@ -56,9 +57,7 @@ export function PeopleTable({
         columns={actionColumn ? [...columns, actionColumn] : columns}
         getPhoneRow={(person) => ({
           title: formatRosterName(person),
-          subtitle: [roleTexts(person.role), person.classNames.join(', ')]
-            .filter(Boolean)
-            .join(' · '),
+          subtitle: joinParts(roleTexts(person.role), person.classNames.join(', ')),
           trailing: <AccountBadge person={person} />,
         })}
         onItemPress={hasRowButtons ? undefined : ({ id }) => navigate('Person', { userId: id })}

@@ -9,7 +9,7 @@ export const useEarlyWarningTexts = defineTexts('earlyWarning', {
   },
   allClasses: { cs: 'Všechny třídy', sk: 'Všetky triedy', en: 'All classes' },
   rules: { cs: 'Pravidla', sk: 'Pravidlá', en: 'Rules' },
-  failing: { cs: 'Hrozí pětka', sk: 'Hrozí päťka', en: 'Heading for a 5' },
+  failing: { cs: 'Hrozí pětka', sk: 'Hrozí päťka', en: 'At risk of failing' },
   drop: { cs: 'Prudké zhoršení', sk: 'Prudké zhoršenie', en: 'Sharp drop' },
   missedShare: { cs: 'Vysoká absence', sk: 'Vysoká absencia', en: 'High absence' },
   fewGrades: { cs: 'Málo známek', sk: 'Málo známok', en: 'Too few grades' },

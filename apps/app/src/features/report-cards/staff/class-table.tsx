@@ -50,6 +50,11 @@ function listSubjectColumns(students: ClassStudent[]): TableColumn[] {
   return subjects.map((subject) => ({ ...subject, id: subject.subjectId }));
 }
 
+/** A cell's accessible name repeats its visible text, by which voice control addresses it. */
+function joinCellLines(result: string | null, average: string | null): string {
+  return [result, average].filter(Boolean).join('/');
+}
+
 interface ClassTableProps {
   students: ClassStudent[];
   isClosed: boolean;
@@ -67,6 +72,7 @@ export function ClassTable({
   const cardTexts = useReportCardTexts();
   const isWideLayout = useIsWideLayout();
   const { formatAverage } = useFormatters();
+  const { abbreviateResult } = useTerms();
   const conductColumn = {
     id: CONDUCT_COLUMN_ID,
     name: cardTexts('conduct'),
@@ -75,11 +81,7 @@ export function ClassTable({
 
   function renderName(student: ClassStudent): ReactNode {
     return (
-      <Touchable
-        aria-label={formatRosterName(student)}
-        onPress={() => onStudentPress(student)}
-        style={styles.name}
-      >
+      <Touchable onPress={() => onStudentPress(student)} style={styles.name}>
         <Text numberOfLines={1}>
           {isWideLayout ? formatRosterName(student) : student.familyName}
         </Text>
@@ -97,6 +99,7 @@ export function ClassTable({
     const label = joinParts(
       formatRosterName(student),
       conductColumn.name,
+      conduct !== null && String(conduct),
       conductLabel,
       ...measures.map((measure) => measure.label),
     );
@@ -120,12 +123,15 @@ export function ClassTable({
     if (!subject) {
       return null;
     }
+    const average =
+      subject.averageHundredths === null ? null : formatAverage(subject.averageHundredths);
     const isConfirmed = isClosed || subject.isConfirmed;
     const label = joinParts(
       formatRosterName(student),
       subject.name,
       subject.label || t('omitted'),
       !isConfirmed && t('unconfirmed'),
+      joinCellLines(subject.result && abbreviateResult(subject.result), average),
     );
     return (
       <Touchable
@@ -138,9 +144,9 @@ export function ClassTable({
         ) : (
           <Text color="muted">–</Text>
         )}
-        {subject.averageHundredths !== null && (
+        {average !== null && (
           <Text variant="tiny" color="muted">
-            {formatAverage(subject.averageHundredths)}
+            {average}
           </Text>
         )}
       </Touchable>
@@ -149,18 +155,21 @@ export function ClassTable({
 
   function renderOverallResult(student: ClassStudent): ReactNode {
     const { overallResult, overallLabel } = student;
+    const abbreviation = overallResult && OVERALL_ABBREVIATIONS[overallResult];
+    const mean = formatAverage(student.meanHundredths);
     const label = joinParts(
       formatRosterName(student),
       cardTexts('overallResult'),
       overallLabel || cardTexts('noOverallResult'),
+      joinCellLines(abbreviation, mean),
     );
     return (
       <Touchable aria-label={label} onPress={() => onStudentPress(student)} style={styles.cell}>
         <Text variant="strong" color={overallResult ? OVERALL_TONES[overallResult] : 'muted'}>
-          {overallResult ? OVERALL_ABBREVIATIONS[overallResult] : '–'}
+          {abbreviation ?? '–'}
         </Text>
         <Text variant="tiny" color="muted">
-          {formatAverage(student.meanHundredths)}
+          {mean}
         </Text>
       </Touchable>
     );
@@ -208,7 +217,7 @@ export function OverallCounts({ students }: { students: ClassStudent[] }): React
         <Badge
           key={result}
           tone={OVERALL_TONES[result]}
-          label={`${OVERALL_ABBREVIATIONS[result]} – ${describeTerm(rules.overallTerms[result])}: ${studentsByResult.get(result)?.length}`}
+          label={`${OVERALL_ABBREVIATIONS[result]} – ${describeTerm(rules.overallTerms[result])}:\u00A0${studentsByResult.get(result)?.length}`}
         />
       ))}
     </Row>

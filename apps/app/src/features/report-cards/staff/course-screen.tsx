@@ -3,7 +3,7 @@ import {
   type CourseResults,
   getCourseResults,
 } from '@sis/contract/report-cards';
-import { isVerbalResult, type SubjectResult } from '@sis/rules/results';
+import { isFinalGrade, isVerbalResult, type SubjectResult } from '@sis/rules/results';
 import { type ReactNode, useState } from 'react';
 import { useCommonTexts } from '../../../i18n/common-texts.ts';
 import { joinParts } from '../../../i18n/join-parts.ts';
@@ -165,7 +165,12 @@ function BulkActions({ course, courseKey }: CourseProps): ReactNode {
           title={t('setRemainingTitle')}
           options={course.allowedResults
             .filter((result) => !isVerbalResult(result))
-            .map((result) => ({ value: result, label: describeResult(result) }))}
+            .map((result) => ({
+              value: result,
+              label: isFinalGrade(result)
+                ? `${result} – ${describeResult(result)}`
+                : describeResult(result),
+            }))}
           selectedValues={[]}
           onSelect={setCommonResult}
           onClose={() => setIsChoosingResult(false)}

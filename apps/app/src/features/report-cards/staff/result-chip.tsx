@@ -13,8 +13,6 @@ import { defineStyles, RADIUS, type Tone, TOUCH_TARGET, useTheme } from '../../.
 import { Touchable } from '../../../ui/touchable.tsx';
 import { useTerms } from '../use-terms.ts';
 
-const ABBREVIATION_LENGTH = 4;
-
 function getResultTone(result: SubjectResult): Tone {
   if (isFailingResult(result)) {
     return 'danger';
@@ -22,7 +20,6 @@ function getResultTone(result: SubjectResult): Tone {
   return result === 'notAssessed' ? 'warning' : 'primary';
 }
 
-/** A grade, or the start of another result's term, such as "uvol.". */
 export function ResultChip({
   result,
   isConfirmed,
@@ -31,7 +28,7 @@ export function ResultChip({
   isConfirmed: boolean;
 }): ReactNode {
   const styles = useStyles();
-  const { describeResult } = useTerms();
+  const { abbreviateResult } = useTerms();
   const tone = getResultTone(result);
   const backgroundColor = useTheme().tones[tone].background;
   const isGrade = isFinalGrade(result);
@@ -41,7 +38,7 @@ export function ResultChip({
         variant={isGrade ? 'strong' : 'tiny'}
         color={isConfirmed || tone !== 'primary' ? tone : 'muted'}
       >
-        {isGrade ? result : `${describeResult(result).slice(0, ABBREVIATION_LENGTH)}.`}
+        {abbreviateResult(result)}
       </Text>
     </View>
   );
