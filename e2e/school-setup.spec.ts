@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { removePerson } from '@sis/contract/people';
+import { createPerson, removePerson } from '@sis/contract/people';
 import { createSchool } from '@sis/server/system/schools/create-school';
 import { extractLink, inviteAs, listMailsTo } from '@sis/server/test/test-invitations';
 import { insertAttendance } from '@sis/server/test/test-records';
@@ -160,6 +160,37 @@ test('empty groups are pointed out and filled class by class', async ({ signInAs
   await expect(page.getByRole('button', { name: '7.A AJ2 2 žáci' })).toBeVisible();
   await expect(page.getByRole('button', { name: '7.A Dívky 1 žák' })).toBeVisible();
   await expect(page.getByRole('button', { name: '7.A Seminář 3 žáci' })).toBeVisible();
+});
+
+test('a class teacher is picked by typing a name', async ({ signInAs, school, server }) => {
+  await server.db
+    .updateTable('class')
+    .set({ classTeacherId: null })
+    .where('id', '=', school.classA.id)
+    .execute();
+  // Only a long list has a search field.
+  for (let index = 0; index < 10; index++) {
+    await server
+      .actAs(school.admin)
+      .call(createPerson, {
+        role: 'teacher',
+        givenName: 'Iva',
+        familyName: `Malá ${index}`,
+        email: null,
+        shortCode: null,
+        birthDate: null,
+        sex: null,
+      });
+  }
+  const page = await signInAs(school.admin, { path: '/admin?section=classes', ...DESKTOP });
+  await clickButton(page, 'Přiřadit');
+  await clickSheetButton(page, '7.A:');
+  await expect(page.getByRole('dialog', { name: '7.A' }).getByRole('searchbox')).toBeFocused();
+
+  await page.keyboard.type('mala 7');
+  await page.keyboard.press('Enter');
+
+  await expect(page.getByRole('button', { name: '7.A: Malá 7 Iva' })).toBeVisible();
 });
 
 test("a course's new teacher appears in a student's open timetable", async ({

@@ -1,6 +1,6 @@
 import { matchesSearch } from '@sis/rules/names';
-import { type ReactNode, useState } from 'react';
-import { View } from 'react-native';
+import { type ReactNode, useRef, useState } from 'react';
+import { type TextInputInstance, View } from 'react-native';
 import { useCommonTexts } from '../i18n/common-texts.ts';
 import { defineTexts } from '../i18n/define-texts.ts';
 import { Button } from './button.tsx';
@@ -44,6 +44,7 @@ export function OptionSheet<Value extends string | number>({
   const t = useTexts();
   const common = useCommonTexts();
   const isWideLayout = useIsWideLayout();
+  const searchInput = useRef<TextInputInstance>(null);
   const [query, setQuery] = useState('');
   const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
   const matches = options.filter(({ label, hint = '' }) =>
@@ -61,14 +62,15 @@ export function OptionSheet<Value extends string | number>({
     <Sheet
       title={title}
       onClose={onClose}
+      // On a phone the keyboard would cover the list.
+      initialFocusRef={isWideLayout ? searchInput : undefined}
       toolbar={
         options.length >= MIN_SEARCHABLE_OPTION_COUNT && (
           <SearchField
             label={common('search')}
             value={query}
             onChange={setQuery}
-            // On a phone the keyboard would cover the list.
-            autoFocus={isWideLayout}
+            ref={searchInput}
             onSubmitEditing={selectOnlyMatch}
           />
         )

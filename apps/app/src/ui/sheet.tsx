@@ -1,6 +1,14 @@
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { type ReactNode, type RefObject, useEffect, useState } from 'react';
+import {
+  KeyboardAvoidingView,
+  Modal,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  type TextInputInstance,
+  View,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useCommonTexts } from '../i18n/common-texts.ts';
 import { IconButton } from './button.tsx';
@@ -17,6 +25,8 @@ interface SheetProps {
   toolbar?: ReactNode;
   /** Stays below the scrolling content. */
   footer?: ReactNode;
+  /** Gets the focus once the sheet is open. `autoFocus` would lose it to a sheet underneath. */
+  initialFocusRef?: RefObject<TextInputInstance | null>;
 }
 
 /**
@@ -30,11 +40,20 @@ export function Sheet({
   children,
   toolbar,
   footer,
+  initialFocusRef,
 }: SheetProps): ReactNode {
   const styles = useStyles();
   const t = useCommonTexts();
   const insets = useSafeAreaInsets();
   const isWideLayout = useIsWideLayout();
+  const [isShown, setIsShown] = useState(false);
+
+  useEffect(() => {
+    if (isShown) {
+      initialFocusRef?.current?.focus();
+    }
+  }, [initialFocusRef, isShown]);
+
   return (
     <Modal
       transparent
@@ -42,13 +61,13 @@ export function Sheet({
       navigationBarTranslucent
       animationType="fade"
       aria-label={title}
+      onShow={() => setIsShown(true)}
       onRequestClose={onClose}
     >
       <KeyboardAvoidingView
         behavior="padding"
         style={[styles.backdrop, isWideLayout && styles.wideBackdrop]}
       >
-        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
         <View
           style={[
             styles.panel,
@@ -75,6 +94,8 @@ export function Sheet({
           </ScrollView>
           {Boolean(footer) && <View style={styles.footer}>{footer}</View>}
         </View>
+        {/* After the panel, because a browser's modal focuses its first focusable element. */}
+        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
       </KeyboardAvoidingView>
     </Modal>
   );
@@ -85,6 +106,7 @@ const useStyles = defineStyles(({ colors }) => ({
   wideBackdrop: { justifyContent: 'center', alignItems: 'center' },
   panel: {
     flexShrink: 1,
+    zIndex: 1,
     backgroundColor: colors.card,
     borderTopLeftRadius: 20,
     borderTopRightRadius: 20,

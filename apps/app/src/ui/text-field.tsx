@@ -1,6 +1,12 @@
 import Search from 'lucide-react-native/icons/search';
-import { type ReactNode, useState } from 'react';
-import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
+import { type ReactNode, type Ref, useState } from 'react';
+import {
+  StyleSheet,
+  TextInput,
+  type TextInputInstance,
+  type TextInputProps,
+  View,
+} from 'react-native';
 import { useFormatters } from '../i18n/format.ts';
 import { FieldFrame, type FieldProps, useControlStyles } from './field.tsx';
 import { Icon } from './icon.tsx';
@@ -74,15 +80,14 @@ export function NumberField({
   return <TextField inputMode="decimal" {...props} value={text} onChange={handleChange} />;
 }
 
-export function SearchField({
-  label,
-  value,
-  onChange,
-  ...props
-}: Pick<
+interface SearchFieldProps extends Pick<
   TextFieldProps,
-  'label' | 'value' | 'onChange' | 'autoFocus' | 'onSubmitEditing'
->): ReactNode {
+  'label' | 'value' | 'onChange' | 'onSubmitEditing'
+> {
+  ref?: Ref<TextInputInstance>;
+}
+
+export function SearchField({ label, value, onChange, ...props }: SearchFieldProps): ReactNode {
   const controlStyles = useControlStyles();
   const { colors } = useTheme();
   return (

@@ -11,6 +11,7 @@ import { Icon } from '../../../ui/icon.tsx';
 import { Row } from '../../../ui/layout.tsx';
 import { Sheet } from '../../../ui/sheet.tsx';
 import { Text } from '../../../ui/text.tsx';
+import { useIsWideLayout } from '../../../ui/theme.ts';
 import { Touchable } from '../../../ui/touchable.tsx';
 import { FrozenTable } from '../../grades/gradebook/frozen-table.tsx';
 import { getGroupLabel, getGroupSubjectNames } from '../labels.ts';
@@ -33,6 +34,7 @@ export function MembershipTable({
   selection,
 }: MembershipTableProps): ReactNode {
   const t = useSetupTexts();
+  const isWideLayout = useIsWideLayout();
   const [openGroup, setOpenGroup] = useState<StructureGroup>();
   const closeSheet = (): void => setOpenGroup(undefined);
 
@@ -70,7 +72,7 @@ export function MembershipTable({
     <>
       <FrozenTable
         initialScroll="start"
-        sizes={{ columnWidth: 72, trailingWidth: 68 }}
+        sizes={{ columnWidth: isWideLayout ? 92 : 72, trailingWidth: 68 }}
         rows={students}
         columns={groups}
         leadingHeader={
