@@ -49,6 +49,10 @@ test.each([
         .execute(),
   ],
   [
+    'deleted attendance',
+    () => db.deleteFrom('attendance').where('schoolId', '=', school.id).execute(),
+  ],
+  [
     'new dates',
     () =>
       db

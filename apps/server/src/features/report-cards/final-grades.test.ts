@@ -146,6 +146,18 @@ test("progress counts the teacher's own courses and classes", async () => {
   });
 });
 
+test('progress is complete once the semester is closed', async () => {
+  const { school, semesterId, closeSemester } = await createReportCardFixture(server);
+  await closeSemester();
+
+  expect(
+    await server.actAs(school.classTeacher).call(getGradingProgress, { semesterId }),
+  ).toMatchObject({
+    courses: [{ confirmedCount: 3, totalCount: 3 }],
+    classes: [{ confirmedCount: 7, totalCount: 7 }],
+  });
+});
+
 describe('conduct', () => {
   test('grade 4 exists in a Slovak school only', async () => {
     const czech = await createReportCardFixture(server);

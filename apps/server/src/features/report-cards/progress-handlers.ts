@@ -82,14 +82,26 @@ async function listClassProgress(
   );
 }
 
+/** The close settles every result that no teacher has confirmed. */
+function completeProgress(progress: GradingProgress): GradingProgress {
+  return { ...progress, confirmedCount: progress.totalCount };
+}
+
 export const getGradingProgressHandler = defineHandler(
   getGradingProgress,
   async ({ semesterId }, context) => {
-    const [courses, classes] = await Promise.all([
+    const [semester, courses, classes] = await Promise.all([
+      context.db
+        .selectFrom('semester')
+        .select('state')
+        .where('id', '=', semesterId)
+        .executeTakeFirst(),
       listCourseProgress(context, semesterId),
       listClassProgress(context, semesterId),
     ]);
-    return { courses, classes };
+    return semester?.state === 'closed'
+      ? { courses: courses.map(completeProgress), classes: classes.map(completeProgress) }
+      : { courses, classes };
   },
 );
 
