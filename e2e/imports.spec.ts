@@ -100,7 +100,7 @@ test('a refused list names its row, and imports once the column is corrected', a
   await page.getByRole('button', { name: '4. E-mail' }).click();
   await page.getByRole('radio', { name: 'Vynechat' }).click();
   await confirmImport(page);
-  await page.getByRole('button', { name: 'Noví žáci: 1' }).click();
+  await page.getByRole('button', { name: 'Noví žáci 1' }).click();
   await expect(page.getByText('Říha Ota')).toBeVisible();
 });
 
@@ -111,10 +111,10 @@ test('a pseudo-class is left out of a timetable', async ({ signInAs, school }) =
     'Nahrát rozvrh',
     createBakalariXml([{ className: '9.C' }, { className: 'Knihovna', dayIndex: 2 }]),
   );
-  await expect(page.getByRole('button', { name: 'Nové třídy: 2' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Nové třídy 2' })).toBeVisible();
   await page.getByRole('checkbox', { name: 'Knihovna' }).click();
   await confirmImport(page);
-  await expect(page.getByRole('button', { name: 'Nové třídy: 1' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Nové třídy 1' })).toBeVisible();
 });
 
 test('a teacher who changed her name is matched by the admin', async ({ signInAs, school }) => {

@@ -94,7 +94,7 @@ test('management narrows the warnings to one rule @teaching', async ({ signInAs,
   await page.getByRole('button', { name: '3 žáci s včasným varováním' }).click();
   await expect(page.getByRole('group', { name: 'Chalupa Jan' })).toBeVisible();
 
-  await page.getByRole('checkbox', { name: 'Hrozí pětka: 1' }).click();
+  await page.getByRole('checkbox', { name: '1 Hrozí pětka' }).click();
 
   await expect(page.getByRole('group', { name: 'Chalupa Jan' })).toBeHidden();
   await expect(page.getByRole('group', { name: 'Horáková Eva' })).toBeVisible();

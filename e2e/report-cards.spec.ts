@@ -99,16 +99,16 @@ test("the class teacher's conduct grade changes the overall result", async ({
   const page = await signInAs(school.classTeacher, { path: '/report-cards', ...DESKTOP });
   await getButton(page, /^7\.A/).click();
 
-  await getButton(page, `${EVA} · Celkové hodnocení · prospěla s vyznamenáním`).click();
+  await getButton(page, `${EVA} · Celkové hodnocení · prospěla s vyznamenáním · PV/1,00`).click();
   await getButton(page.getByRole('dialog'), /^Chování/).click();
   await page.getByRole('radio', { name: '2 – uspokojivé' }).click();
   await getButton(page, 'Přidat pochvalu nebo opatření').click();
   await page.getByRole('radio', { name: 'důtka ředitele školy' }).click();
   await getButton(page, 'Uložit').click();
 
-  await expect(getButton(page, `${EVA} · Celkové hodnocení · prospěla`)).toBeVisible();
+  await expect(getButton(page, `${EVA} · Celkové hodnocení · prospěla · P/1,00`)).toBeVisible();
   await expect(
-    getButton(page, `${EVA} · Chování · uspokojivé · důtka ředitele školy`),
+    getButton(page, `${EVA} · Chování · 2 · uspokojivé · důtka ředitele školy`),
   ).toBeVisible();
 });
 

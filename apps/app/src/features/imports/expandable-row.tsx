@@ -37,7 +37,6 @@ export function ExpandableRow<Item>({
     <View>
       <Touchable
         aria-expanded={isExpanded}
-        aria-label={`${title}: ${items.length}`}
         style={styles.header}
         onPress={() => setIsExpanded(!isExpanded)}
       >

@@ -75,7 +75,6 @@ export function KindFilter({ studentCounts, selectedKind, onChange }: KindFilter
           key={kind}
           role="checkbox"
           aria-checked={kind === selectedKind}
-          aria-label={`${t(kind)}: ${count}`}
           onPress={() => onChange(kind === selectedKind ? undefined : kind)}
           style={[styles.tile, { flexBasis }, kind === selectedKind && styles.selectedTile]}
         >
