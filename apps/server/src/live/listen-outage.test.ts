@@ -18,11 +18,10 @@ afterEach(() => vi.restoreAllMocks());
 
 /** Ends the LISTEN connection and fails each new one, until the mocks are restored. */
 async function startListenOutage() {
-  const { query } = pg.Client.prototype;
-  vi.spyOn(pg.Client.prototype, 'query').mockImplementation(function (statement, ...rest) {
-    return typeof statement === 'string' && statement.startsWith('listen ')
-      ? Promise.reject(new Error('LISTEN failed'))
-      : query.call(this, statement, ...rest);
+  // The pool keeps its own reference to `Client`, so only the listener is affected.
+  const { Client } = pg;
+  vi.spyOn(pg, 'Client').mockImplementation(function (config) {
+    return new Client({ ...config, database: `${config.database}_missing` });
   });
   await server.database.pool.query(`
     select pg_terminate_backend(pid) from pg_stat_activity
