@@ -57,8 +57,8 @@ create table sis.parent_link (
   constraint parent_link_no_overlap exclude using gist
     (parent_id with =, student_id with =, daterange(valid_from, valid_to + 1) with &&)
 );
-create index on sis.parent_link (school_id, parent_id);
-create index on sis.parent_link (school_id, student_id);
+create index on sis.parent_link (school_id, parent_id) include (student_id, valid_from, valid_to);
+create index on sis.parent_link (school_id, student_id) include (parent_id, valid_from, valid_to);
 
 -- An adult student of a Slovak school who has withdrawn the view of all their parents.
 create table sis.parent_view_withdrawal (

@@ -25,8 +25,8 @@ create table sis.enrollment (
   constraint enrollment_no_overlap
     exclude using gist (student_id with =, daterange(valid_from, valid_to + 1) with &&)
 );
-create index on sis.enrollment (school_id, class_id);
-create index on sis.enrollment (school_id, student_id);
+create index on sis.enrollment (school_id, class_id) include (student_id, valid_from, valid_to);
+create index on sis.enrollment (school_id, student_id) include (class_id, valid_from, valid_to);
 
 create table sis.student_group (
   school_id uuid not null,
@@ -98,7 +98,7 @@ create table sis.course_teacher (
     (course_id with =, teacher_id with =, daterange(valid_from, valid_to + 1) with &&)
 );
 create index on sis.course_teacher (school_id, course_id);
-create index on sis.course_teacher (school_id, teacher_id);
+create index on sis.course_teacher (school_id, teacher_id) include (course_id, valid_from, valid_to);
 
 -- Who attends which course, in which class, between which dates. A student in two groups of one
 -- course has two rows, so rosters select distinct students.

@@ -15,7 +15,7 @@ create table sis.notification (
   -- The student whom it is about. The row is readable only while its user may see that student.
   student_id uuid,
   grade_id uuid,
-  dedupe_key text,
+  dedupe_key text collate "C",
   -- How many unread messages of one conversation the row stands for.
   event_count integer not null default 1,
   created_at timestamptz not null,
