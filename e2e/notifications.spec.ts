@@ -126,7 +126,7 @@ test('older notifications are on the next page', async ({ signInAs, server, scho
   }
   const page = await signInAs(school.parent, { path: '/notifications' });
 
-  await page.getByRole('button', { name: 'Zobrazit starší' }).click();
+  await page.getByRole('button', { name: 'Zobrazit další' }).click();
 
   await expect(page.getByText('Důvod: Chybí potvrzení')).toBeVisible();
 });

@@ -24,6 +24,7 @@ export const useCommonTexts = defineTexts('common', {
     en: 'Semester {{number}}',
   },
   schoolYear: { cs: 'Školní rok', sk: 'Školský rok', en: 'School year' },
+  showMore: { cs: 'Zobrazit další', sk: 'Zobraziť ďalšie', en: 'Show more' },
   today: { cs: 'Dnes', sk: 'Dnes', en: 'Today' },
   tomorrow: { cs: 'Zítra', sk: 'Zajtra', en: 'Tomorrow' },
   yesterday: { cs: 'Včera', sk: 'Včera', en: 'Yesterday' },

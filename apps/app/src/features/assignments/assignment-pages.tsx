@@ -5,13 +5,12 @@ import type {
 } from '@sis/contract/assignments';
 import type { Input } from '@sis/contract/route';
 import { groupBy } from '@sis/rules/collections';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { QueryView } from '../../sync/query-view.tsx';
 import { type Query, useQuery } from '../../sync/use-query.ts';
-import { Button } from '../../ui/button.tsx';
 import { ListCard, Section } from '../../ui/card.tsx';
+import { NextPage } from '../../ui/next-page.tsx';
 import { AssignmentRow, type ListedAssignment } from './assignment-row.tsx';
-import { useAssignmentTexts } from './texts.ts';
 import { useDueFormatters } from './use-due-formatters.ts';
 
 export type ListSource =
@@ -34,15 +33,10 @@ interface AssignmentPagesProps {
   onOpen: (assignmentId: string) => void;
 }
 
-/**
- * One page grouped by due date, followed on request by the next. Each page takes its cursor from
- * the current data of the one before, so a refetch leaves no gap and no duplicate.
- */
+/** One page grouped by due date, followed on request by the next. */
 export function AssignmentPages(props: AssignmentPagesProps): ReactNode {
   const { source, cursor, selectedId, onOpen } = props;
-  const t = useAssignmentTexts();
   const { toSchoolTime, formatDay } = useDueFormatters();
-  const [isNextPageShown, setIsNextPageShown] = useState(false);
   return (
     <QueryView query={usePage(source, cursor)}>
       {({ assignments, nextCursor }) => (
@@ -63,9 +57,10 @@ export function AssignmentPages(props: AssignmentPagesProps): ReactNode {
               </Section>
             ),
           )}
-          {nextCursor && isNextPageShown && <AssignmentPages {...props} cursor={nextCursor} />}
-          {nextCursor && !isNextPageShown && (
-            <Button variant="soft" label={t('showMore')} onPress={() => setIsNextPageShown(true)} />
+          {nextCursor && (
+            <NextPage>
+              <AssignmentPages {...props} cursor={nextCursor} />
+            </NextPage>
           )}
         </>
       )}

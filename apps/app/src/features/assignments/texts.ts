@@ -3,7 +3,6 @@ import { defineTexts } from '../../i18n/define-texts.ts';
 export const useAssignmentTexts = defineTexts('assignments', {
   assignments: { cs: 'Úkoly', sk: 'Úlohy', en: 'Assignments' },
   assignment: { cs: 'Úkol', sk: 'Úloha', en: 'Assignment' },
-  showMore: { cs: 'Zobrazit další', sk: 'Zobraziť ďalšie', en: 'Show more' },
   dueAt: { cs: 'Termín: {{time}}', sk: 'Termín: {{time}}', en: 'Due: {{time}}' },
   dueBy: { cs: 'do {{time}}', sk: 'do {{time}}', en: 'by {{time}}' },
   assignedOn: { cs: 'Zadáno {{date}}', sk: 'Zadané {{date}}', en: 'Set on {{date}}' },

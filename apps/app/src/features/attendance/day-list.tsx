@@ -4,18 +4,15 @@ import { Fragment, type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { QueryView } from '../../sync/query-view.tsx';
 import { useQuery } from '../../sync/use-query.ts';
-import { Button } from '../../ui/button.tsx';
 import { Divider, ListCard } from '../../ui/card.tsx';
 import { ChoiceRow } from '../../ui/choice-row.tsx';
+import { NextPage } from '../../ui/next-page.tsx';
 import { DayRow } from './day-row.tsx';
 import { NoAbsencesState, NoRecordsState } from './empty-states.tsx';
 import { useAttendanceTexts } from './texts.ts';
 
-/** Renders the next page itself, so that page's cursor follows when a new day shifts this one. */
 function DayPage(input: Input<typeof listAttendanceDays>): ReactNode {
-  const t = useAttendanceTexts();
   const query = useQuery(listAttendanceDays, input);
-  const [isNextPageShown, setIsNextPageShown] = useState(false);
   if (query.data?.days.length === 0) {
     return input.isAbsenceOnly ? <NoAbsencesState /> : <NoRecordsState />;
   }
@@ -32,15 +29,9 @@ function DayPage(input: Input<typeof listAttendanceDays>): ReactNode {
           {nextBeforeDate !== null && (
             <>
               <Divider />
-              {isNextPageShown ? (
+              <NextPage>
                 <DayPage {...input} beforeDate={nextBeforeDate} />
-              ) : (
-                <Button
-                  variant="plain"
-                  label={t('showOlder')}
-                  onPress={() => setIsNextPageShown(true)}
-                />
-              )}
+              </NextPage>
             </>
           )}
         </>

@@ -46,7 +46,6 @@ export const useAttendanceTexts = defineTexts('attendance', {
     sk: 'Len dni s absenciou',
     en: 'Only days with an absence',
   },
-  showOlder: { cs: 'Zobrazit starší', sk: 'Zobraziť staršie', en: 'Show older' },
   noRecordsTitle: {
     cs: 'Zatím žádná docházka',
     sk: 'Zatiaľ žiadna dochádzka',

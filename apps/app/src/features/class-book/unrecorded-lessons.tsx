@@ -5,6 +5,7 @@ import {
 } from '@sis/contract/class-book';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { type ReactNode, useState } from 'react';
+import { useCommonTexts } from '../../i18n/common-texts.ts';
 import { QueryView } from '../../sync/query-view.tsx';
 import { useQuery } from '../../sync/use-query.ts';
 import { usePendingInputs } from '../../sync/use-queued-command.ts';
@@ -12,7 +13,6 @@ import { Badge } from '../../ui/badge.tsx';
 import { Banner } from '../../ui/banner.tsx';
 import { Button } from '../../ui/button.tsx';
 import { ListCard, Section } from '../../ui/card.tsx';
-import { useAttendanceTexts } from '../attendance/texts.ts';
 import { LessonRow } from './lesson-row.tsx';
 import { filterLessonSaves } from './lesson-state.ts';
 import { useClassBookTexts } from './texts.ts';
@@ -21,7 +21,7 @@ const COLLAPSED_ROW_COUNT = 5;
 
 export function UnrecordedLessons({ owner }: { owner: ClassBookOwner }): ReactNode {
   const t = useClassBookTexts();
-  const attendanceTexts = useAttendanceTexts();
+  const common = useCommonTexts();
   const query = useQuery(listUnrecordedLessons, owner);
   const pendingSaves = usePendingInputs(saveClassBookLesson);
   const [isExpanded, setIsExpanded] = useState(false);
@@ -50,7 +50,7 @@ export function UnrecordedLessons({ owner }: { owner: ClassBookOwner }): ReactNo
           {isCollapsed && (
             <Button
               variant="plain"
-              label={attendanceTexts('showOlder')}
+              label={common('showMore')}
               onPress={() => setIsExpanded(true)}
             />
           )}

@@ -17,11 +17,11 @@ import { Button } from '../../ui/button.tsx';
 import { Card } from '../../ui/card.tsx';
 import { EmptyState } from '../../ui/empty-state.tsx';
 import { Row, Stack } from '../../ui/layout.tsx';
+import { NextPage } from '../../ui/next-page.tsx';
 import { SegmentedControl } from '../../ui/segmented-control.tsx';
 import { Text } from '../../ui/text.tsx';
 import { defineStyles, RADIUS } from '../../ui/theme.ts';
 import { showErrorToast } from '../../ui/toast.tsx';
-import { NextPage } from './next-page.tsx';
 import { useMessageTexts } from './texts.ts';
 
 type ReportState = (typeof REPORT_STATES)[number];

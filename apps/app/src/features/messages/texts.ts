@@ -42,7 +42,6 @@ export const useMessageTexts = defineTexts('messages', {
     sk: 'Správy čítajú len účastníci konverzácie.',
     en: 'Only the participants of a conversation read its messages.',
   },
-  showMore: { cs: 'Zobrazit další', sk: 'Zobraziť ďalšie', en: 'Show more' },
   you: { cs: 'Vy', sk: 'Vy', en: 'You' },
   draft: { cs: 'Koncept', sk: 'Koncept', en: 'Draft' },
   muted: { cs: 'Ztlumeno', sk: 'Stlmené', en: 'Muted' },

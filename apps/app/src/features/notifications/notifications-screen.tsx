@@ -6,15 +6,16 @@ import {
 import Bell from 'lucide-react-native/icons/bell';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
-import { Fragment, type ReactNode, useState } from 'react';
+import { Fragment, type ReactNode } from 'react';
 import { useNavigator } from '../../shell/navigation.ts';
 import { Screen } from '../../shell/screen.tsx';
 import { QueryView } from '../../sync/query-view.tsx';
 import { useMutation } from '../../sync/use-mutation.ts';
 import { useQuery } from '../../sync/use-query.ts';
-import { Button, IconButton } from '../../ui/button.tsx';
+import { IconButton } from '../../ui/button.tsx';
 import { Divider, ListCard } from '../../ui/card.tsx';
 import { EmptyState } from '../../ui/empty-state.tsx';
+import { NextPage } from '../../ui/next-page.tsx';
 import { showErrorToast } from '../../ui/toast.tsx';
 import { NotificationRow } from './notification-row.tsx';
 import { PermissionBanner } from './permission-banner.tsx';
@@ -22,12 +23,10 @@ import { usePermission } from './permission.ts';
 import { useNotificationTexts } from './texts.ts';
 import { useOpenNotification } from './use-open-notification.ts';
 
-/** Each page renders its successor, so a new notification shifts all pages and leaves no gap. */
 function NotificationPage({ cursor }: { cursor?: number }): ReactNode {
   const t = useNotificationTexts();
   const query = useQuery(listNotifications, { cursor });
   const openNotification = useOpenNotification();
-  const [isNextPageShown, setIsNextPageShown] = useState(false);
 
   return (
     <QueryView query={query}>
@@ -48,15 +47,9 @@ function NotificationPage({ cursor }: { cursor?: number }): ReactNode {
           {nextCursor !== null && (
             <>
               <Divider />
-              {isNextPageShown ? (
+              <NextPage>
                 <NotificationPage cursor={nextCursor} />
-              ) : (
-                <Button
-                  variant="plain"
-                  label={t('showOlder')}
-                  onPress={() => setIsNextPageShown(true)}
-                />
-              )}
+              </NextPage>
             </>
           )}
         </>

@@ -32,7 +32,6 @@ export const useNotificationTexts = defineTexts('notifications', {
     en: 'Mark all as read',
   },
   settings: { cs: 'Nastavení oznámení', sk: 'Nastavenia oznámení', en: 'Notification settings' },
-  showOlder: { cs: 'Zobrazit starší', sk: 'Zobraziť staršie', en: 'Show older' },
   emptyTitle: {
     cs: 'Zatím žádná oznámení',
     sk: 'Zatiaľ žiadne oznámenia',
