@@ -1,7 +1,6 @@
 import { type ReactNode, useEffect } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
 import { useNavigator } from '../../shell/navigation.ts';
-import { Row, Stack } from '../../ui/layout.tsx';
+import { ListDetail } from '../../ui/list-detail.tsx';
 import { useIsWideLayout } from '../../ui/theme.ts';
 import { AssignmentPages, type ListSource, usePage } from './assignment-pages.tsx';
 
@@ -49,27 +48,12 @@ export function AssignmentBrowser({
       />
     );
 
-  if (!isWideLayout) {
-    return (
-      <>
-        {filters}
-        {list}
-      </>
-    );
-  }
   return (
-    <Row flex={1} align="stretch" gap={20}>
-      <Stack flex={2}>
-        {filters}
-        <ScrollView contentContainerStyle={styles.paneContent}>{list}</ScrollView>
-      </Stack>
-      <Stack flex={3}>
-        <ScrollView key={selectedId} contentContainerStyle={styles.paneContent}>
-          {selectedId ? renderDetail(selectedId) : null}
-        </ScrollView>
-      </Stack>
-    </Row>
+    <ListDetail
+      filters={filters}
+      list={list}
+      selectedId={selectedId}
+      detail={selectedId ? renderDetail(selectedId) : null}
+    />
   );
 }
-
-const styles = StyleSheet.create({ paneContent: { gap: 12, paddingBottom: 24 } });
