@@ -8,11 +8,11 @@ import { joinParts } from '../../i18n/join-parts.ts';
 import { useNavigator } from '../../shell/navigation.ts';
 import { Screen } from '../../shell/screen.tsx';
 import { useDraft } from '../../sync/use-draft.ts';
-import { Button } from '../../ui/button.tsx';
 import { Card } from '../../ui/card.tsx';
-import { FormError, useForm } from '../../ui/form.tsx';
+import { useForm } from '../../ui/form.tsx';
 import { Row, Stack } from '../../ui/layout.tsx';
 import { SelectField } from '../../ui/select.tsx';
+import { SubmitFooter } from '../../ui/submit-footer.tsx';
 import { TextField } from '../../ui/text-field.tsx';
 import { showToast } from '../../ui/toast.tsx';
 import { useEntryTexts } from '../grades/entry/texts.ts';
@@ -75,16 +75,7 @@ export function TestForm({
     <Screen
       title={t(testId ? 'edit' : 'announce')}
       subtitle={joinParts(course.subjectName, course.audienceName)}
-      footer={
-        <Stack flex={1} gap={8}>
-          <FormError message={form.error} />
-          <Button
-            label={testId ? common('save') : t('announce')}
-            isBusy={form.isSubmitting}
-            onPress={form.submit}
-          />
-        </Stack>
-      }
+      footer={<SubmitFooter form={form} label={testId ? common('save') : t('announce')} />}
     >
       <Card>
         <TextField {...form.bindField('title')} label={t('title')} />

@@ -1,15 +1,15 @@
 import { type ReactNode, useState } from 'react';
 import { Screen } from '../../../shell/screen.tsx';
 import { useDraft } from '../../../sync/use-draft.ts';
-import { Banner } from '../../../ui/banner.tsx';
-import { Button } from '../../../ui/button.tsx';
 import { Card } from '../../../ui/card.tsx';
 import { ChoiceRow } from '../../../ui/choice-row.tsx';
+import { DraftBanner } from '../../../ui/draft-banner.tsx';
 import { FieldFrame } from '../../../ui/field.tsx';
-import { FormError, useForm } from '../../../ui/form.tsx';
+import { useForm } from '../../../ui/form.tsx';
 import { Stack } from '../../../ui/layout.tsx';
 import type { Option } from '../../../ui/option-sheet.tsx';
 import { SelectField } from '../../../ui/select.tsx';
+import { SubmitFooter } from '../../../ui/submit-footer.tsx';
 import { TextField } from '../../../ui/text-field.tsx';
 import { FileField } from '../../files/file-uploader.tsx';
 import { DueFields } from './due-fields.tsx';
@@ -54,27 +54,13 @@ function DraftForm({
     onDiscard();
   }
 
-  const footer = (
-    <Stack flex={1} gap={8}>
-      <FormError message={form.error} />
-      <Button label={submitLabel} isBusy={form.isSubmitting} onPress={form.submit} />
-    </Stack>
-  );
   return (
-    <Screen title={title} subtitle={subtitle} footer={footer}>
-      {isDraftRestored && (
-        <Banner
-          message={t('draftRestored')}
-          action={
-            <Button
-              variant="plain"
-              label={t('discardDraft')}
-              disabled={isUploading}
-              onPress={discardDraft}
-            />
-          }
-        />
-      )}
+    <Screen
+      title={title}
+      subtitle={subtitle}
+      footer={<SubmitFooter form={form} label={submitLabel} />}
+    >
+      {isDraftRestored && <DraftBanner disabled={isUploading} onDiscard={discardDraft} />}
       <Card>
         {courseOptions && (
           <SelectField

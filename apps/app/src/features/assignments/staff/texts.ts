@@ -96,10 +96,4 @@ export const useStaffTexts = defineTexts('staffAssignments', {
   },
   attachment: { cs: 'Příloha', sk: 'Príloha', en: 'Attachment' },
   create: { cs: 'Zadat úkol', sk: 'Zadať úlohu', en: 'Set assignment' },
-  draftRestored: {
-    cs: 'Pokračujete v rozepsaném konceptu.',
-    sk: 'Pokračujete v rozpísanom koncepte.',
-    en: 'You are continuing an unsaved draft.',
-  },
-  discardDraft: { cs: 'Zahodit', sk: 'Zahodiť', en: 'Discard' },
 });

@@ -12,11 +12,13 @@ import { useMutation } from '../../../sync/use-mutation.ts';
 import { useQuery } from '../../../sync/use-query.ts';
 import { Banner } from '../../../ui/banner.tsx';
 import { EmptyState } from '../../../ui/empty-state.tsx';
+import { SubmitFooter } from '../../../ui/submit-footer.tsx';
 import { showToast } from '../../../ui/toast.tsx';
 import { useCanSubmitExcuse } from '../permissions.ts';
 import { useExcuseTexts } from '../texts.ts';
 import { ChildrenCard } from './children-card.tsx';
-import { DaysCard, ReasonCard, SubmitFooter } from './excuse-fields.tsx';
+import { DaysCard } from './days-card.tsx';
+import { ReasonCard } from './reason-card.tsx';
 import { useExcuseFormTexts } from './texts.ts';
 import { useExcuseForm } from './use-excuse-form.ts';
 

@@ -15,10 +15,12 @@ import { ChoiceRow } from '../../../ui/choice-row.tsx';
 import { EmptyState } from '../../../ui/empty-state.tsx';
 import type { Option } from '../../../ui/option-sheet.tsx';
 import { MultiSelectField, SelectPill } from '../../../ui/select.tsx';
+import { SubmitFooter } from '../../../ui/submit-footer.tsx';
 import { showToast } from '../../../ui/toast.tsx';
 import { useExcuseTexts } from '../texts.ts';
 import { useClassOptions } from '../use-class-options.ts';
-import { DaysCard, ReasonCard, SubmitFooter } from './excuse-fields.tsx';
+import { DaysCard } from './days-card.tsx';
+import { ReasonCard } from './reason-card.tsx';
 import { useExcuseFormTexts } from './texts.ts';
 import { useExcuseForm } from './use-excuse-form.ts';
 

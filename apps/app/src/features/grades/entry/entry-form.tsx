@@ -13,13 +13,13 @@ import { Screen } from '../../../shell/screen.tsx';
 import { Banner } from '../../../ui/banner.tsx';
 import { Button } from '../../../ui/button.tsx';
 import { Card } from '../../../ui/card.tsx';
+import { DraftBanner } from '../../../ui/draft-banner.tsx';
 import { EmptyState } from '../../../ui/empty-state.tsx';
 import { FormError } from '../../../ui/form.tsx';
 import { Stack } from '../../../ui/layout.tsx';
 import { SegmentedControl } from '../../../ui/segmented-control.tsx';
 import { NumberField } from '../../../ui/text-field.tsx';
 import { Text } from '../../../ui/text.tsx';
-import { useConfirmedAction } from '../../../ui/use-confirmed-action.ts';
 import { ConversionControls } from '../../grade-insights/points/conversion-controls.tsx';
 import { usePointsConversion } from '../../grade-insights/points/use-points-conversion.ts';
 import { useGradeTexts } from '../texts.ts';
@@ -42,7 +42,6 @@ export function EntryForm({ requestedDate, onDiscard, ...options }: EntryFormPro
   const t = useEntryTexts();
   const gradeTexts = useGradeTexts();
   const common = useCommonTexts();
-  const runConfirmedAction = useConfirmedAction();
   const { formatDate } = useFormatters();
   const [{ studentId }] = useScreenParams<'GradeEntry'>();
   const baseEntry = useEntryForm(options);
@@ -66,17 +65,9 @@ export function EntryForm({ requestedDate, onDiscard, ...options }: EntryFormPro
   );
   const singleStudent = studentId ? students[0] : undefined;
 
-  function discardDraft(): Promise<void> {
-    return runConfirmedAction({
-      label: t('discard'),
-      title: t('discardTitle'),
-      message: t('discardMessage'),
-      isDestructive: true,
-      run() {
-        entry.draft.discard();
-        onDiscard();
-      },
-    });
+  function discardDraft(): void {
+    entry.draft.discard();
+    onDiscard();
   }
 
   return (
@@ -119,12 +110,7 @@ export function EntryForm({ requestedDate, onDiscard, ...options }: EntryFormPro
         </Stack>
       }
     >
-      {isDraftRestored && (
-        <Banner
-          message={t('draftRestored')}
-          action={<Button variant="plain" label={t('discard')} onPress={discardDraft} />}
-        />
-      )}
+      {isDraftRestored && <DraftBanner onDiscard={discardDraft} />}
       {requestedDate !== defaultDate && form.values.date === defaultDate && (
         <Banner
           tone="warning"

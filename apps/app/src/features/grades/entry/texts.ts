@@ -64,22 +64,6 @@ export const useEntryTexts = defineTexts('gradeEntry', {
     sk: '{{name}} ({{grades}}) zmizne žiakom aj rodičom a priemery sa prepočítajú.',
     en: 'Students and parents will no longer see {{name}} ({{grades}}), and averages will change.',
   },
-  draftRestored: {
-    cs: 'Pokračujete v neuloženém zápisu.',
-    sk: 'Pokračujete v neuloženom zápise.',
-    en: 'You are continuing an unsaved entry.',
-  },
-  discard: { cs: 'Zahodit', sk: 'Zahodiť', en: 'Discard' },
-  discardTitle: {
-    cs: 'Zahodit neuložený zápis?',
-    sk: 'Zahodiť neuložený zápis?',
-    en: 'Discard the unsaved entry?',
-  },
-  discardMessage: {
-    cs: 'Vše, co jste zadali a neuložili, se ztratí.',
-    sk: 'Všetko, čo ste zadali a neuložili, sa stratí.',
-    en: 'Everything that you entered and did not save will be lost.',
-  },
   dateMoved: {
     cs: '{{requestedDate}} nespadá do otevřeného pololetí, proto je nastaveno datum {{date}}.',
     sk: '{{requestedDate}} nepatrí do otvoreného polroka, preto je nastavený dátum {{date}}.',
