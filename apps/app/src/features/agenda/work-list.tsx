@@ -1,14 +1,8 @@
-import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import type { ReactNode } from 'react';
-import { joinParts } from '../../i18n/join-parts.ts';
 import { useNavigator } from '../../shell/navigation.ts';
 import { useProfile } from '../../shell/profile-context.ts';
 import { ListCard, Section } from '../../ui/card.tsx';
-import { IconTile } from '../../ui/icon.tsx';
-import { ListRow } from '../../ui/list-row.tsx';
-import { Text } from '../../ui/text.tsx';
-import { type ListedAssignment, useProgressLabel } from '../assignments/assignment-row.tsx';
-import { useDueFormatters } from '../assignments/use-due-formatters.ts';
+import { AssignmentRow, type ListedAssignment } from '../assignments/assignment-row.tsx';
 import { useAgendaTexts } from './texts.ts';
 
 /** `childId` becomes the selected child, because a family's assignment screen shows their work. */
@@ -21,8 +15,6 @@ export function WorkRow({
 }): ReactNode {
   const { navigate } = useNavigator();
   const { selectStudent } = useProfile();
-  const { formatInstant } = useDueFormatters();
-  const progress = useProgressLabel(work);
 
   function openAssignment(): void {
     if (childId) {
@@ -31,24 +23,7 @@ export function WorkRow({
     navigate('Assignment', { assignmentId: work.id });
   }
 
-  return (
-    <ListRow
-      title={work.title}
-      subtitle={joinParts(
-        work.subjectName,
-        !('status' in work) && work.audienceName,
-        formatInstant(work.dueAt),
-      )}
-      leading={<IconTile icon={NotebookPen} tone="accent" />}
-      onPress={openAssignment}
-    >
-      {progress && (
-        <Text variant="label" color={progress.color}>
-          {progress.text}
-        </Text>
-      )}
-    </ListRow>
-  );
+  return <AssignmentRow isDated assignment={work} onPress={openAssignment} />;
 }
 
 /** Renders nothing without work. */

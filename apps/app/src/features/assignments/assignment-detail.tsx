@@ -10,6 +10,7 @@ import { Card, Divider } from '../../ui/card.tsx';
 import { EmptyState } from '../../ui/empty-state.tsx';
 import { Icon } from '../../ui/icon.tsx';
 import { Row, Stack } from '../../ui/layout.tsx';
+import { LinkedText } from '../../ui/linked-text.tsx';
 import { Text } from '../../ui/text.tsx';
 import { FileRow } from '../files/file-row.tsx';
 import { useAssignmentTexts } from './texts.ts';
@@ -28,24 +29,26 @@ function InstructionsCard({
   const dueColor = assignment.isPastDue ? 'muted' : 'primary';
   return (
     <Card>
-      <Row align="flex-start" gap={4}>
-        <Stack flex={1} gap={2}>
-          <Text variant="label" color="muted">
-            {joinParts(assignment.subjectName, assignment.audienceName)}
-          </Text>
-          <Text role="heading" aria-level={2} variant="heading">
-            {assignment.title}
-          </Text>
-        </Stack>
-        {actions}
-      </Row>
+      <Stack gap={2}>
+        <Row gap={4}>
+          <Stack flex={1}>
+            <Text variant="label" color="muted">
+              {joinParts(assignment.subjectName, assignment.audienceName)}
+            </Text>
+          </Stack>
+          {actions}
+        </Row>
+        <Text role="heading" aria-level={2} variant="heading">
+          {assignment.title}
+        </Text>
+      </Stack>
       <Row>
         <Icon icon={CalendarClock} color={dueColor} />
         <Text variant="strong" color={dueColor}>
           {t('dueAt', { time: formatInstant(assignment.dueAt) })}
         </Text>
       </Row>
-      {assignment.description !== '' && <Text selectable>{assignment.description}</Text>}
+      {assignment.description !== '' && <LinkedText body={assignment.description} />}
       <Text variant="caption" color="muted">
         {joinParts(
           t('assignedOn', { date: formatDate(assignment.assignedDate) }),

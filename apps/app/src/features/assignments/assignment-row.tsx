@@ -16,14 +16,14 @@ export type ListedAssignment = StudentWork | Output<typeof listAssignments>['ass
 
 interface AssignmentRowProps {
   assignment: ListedAssignment;
-  isSelected: boolean;
+  isSelected?: boolean;
+  /** Names the due date too, for a list that is not grouped by it. */
+  isDated?: boolean;
   onPress: () => void;
 }
 
 /** A student's status, or for staff how many students are done. */
-export function useProgressLabel(
-  assignment: ListedAssignment,
-): { text: string; color: TextColor } | null {
+function useProgressLabel(assignment: ListedAssignment): { text: string; color: TextColor } | null {
   const t = useAssignmentTexts();
   const { requiresFile } = assignment;
   if (!('status' in assignment)) {
@@ -41,13 +41,19 @@ export function useProgressLabel(
   return { text: t(getStatusTextKey(status, requiresFile)), color: STATUS_STYLES[status].tone };
 }
 
-export function AssignmentRow({ assignment, ...rowProps }: AssignmentRowProps): ReactNode {
+export function AssignmentRow({
+  assignment,
+  isDated = false,
+  ...rowProps
+}: AssignmentRowProps): ReactNode {
   const t = useAssignmentTexts();
-  const { toSchoolTime } = useDueFormatters();
+  const { formatInstant, toSchoolTime } = useDueFormatters();
   const progressLabel = useProgressLabel(assignment);
   const { title, subjectName, audienceName, requiresFile } = assignment;
   const status = 'status' in assignment ? assignment.status : undefined;
-  const dueText = t('dueBy', { time: formatTime(toSchoolTime(assignment.dueAt).time) });
+  const dueText = isDated
+    ? formatInstant(assignment.dueAt)
+    : t('dueBy', { time: formatTime(toSchoolTime(assignment.dueAt).time) });
   const kindIcon = requiresFile ? Upload : NotebookPen;
   const tileProps = status && status !== 'due' ? STATUS_STYLES[status] : { icon: kindIcon };
 

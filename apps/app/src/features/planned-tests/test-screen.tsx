@@ -20,6 +20,7 @@ import { Button } from '../../ui/button.tsx';
 import { Card, Section } from '../../ui/card.tsx';
 import { IconTile } from '../../ui/icon.tsx';
 import { Row, Stack } from '../../ui/layout.tsx';
+import { LinkedText } from '../../ui/linked-text.tsx';
 import { Text } from '../../ui/text.tsx';
 import { showErrorToast } from '../../ui/toast.tsx';
 import { useConfirmedAction } from '../../ui/use-confirmed-action.ts';
@@ -56,7 +57,7 @@ function TestFacts({ test }: { test: PlannedTest }): ReactNode {
       {Boolean(test.description) && (
         <Section title={t('description')}>
           <Card>
-            <Text selectable>{test.description}</Text>
+            <LinkedText body={test.description} />
           </Card>
         </Section>
       )}

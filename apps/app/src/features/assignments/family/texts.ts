@@ -32,6 +32,11 @@ export const useFamilyTexts = defineTexts('familyAssignments', {
     sk: 'Súbor alebo fotka, najviac {{megabytes}} MB',
     en: 'A file or a photo, up to {{megabytes}} MB',
   },
+  studentSubmits: {
+    cs: 'Odevzdává žák ze svého účtu',
+    sk: 'Odovzdáva žiak zo svojho účtu',
+    en: 'The student hands it in from their own account',
+  },
   noFileHint: {
     cs: 'V aplikaci se nic neodevzdává',
     sk: 'V aplikácii sa nič neodovzdáva',

@@ -58,7 +58,8 @@ function FactRow({
 function StatusRow({
   assignment: { requiresFile },
   work: { status, submittedAt },
-}: WorkProps): ReactNode {
+  canSubmit,
+}: WorkProps & { canSubmit: boolean }): ReactNode {
   const t = useFamilyTexts();
   const assignmentTexts = useAssignmentTexts();
   const { formatInstant } = useDueFormatters();
@@ -68,7 +69,10 @@ function StatusRow({
     submitted: assignmentTexts(getStatusTextKey('submitted', requiresFile)),
     late: t('submittedLate'),
   };
-  const hint = requiresFile ? t('fileHint', { megabytes: MAX_FILE_MEGABYTES }) : t('noFileHint');
+  const fileHint = canSubmit
+    ? t('fileHint', { megabytes: MAX_FILE_MEGABYTES })
+    : t('studentSubmits');
+  const hint = requiresFile ? fileHint : t('noFileHint');
   return (
     <FactRow
       leading={<IconTile {...STATUS_STYLES[status]} />}
@@ -137,7 +141,7 @@ export function WorkCard(props: WorkProps): ReactNode {
   return (
     <Section title={isOwnWork ? t('ownWork') : work.name}>
       <Card>
-        <StatusRow {...props} />
+        <StatusRow {...props} canSubmit={canSubmit} />
         {work.file && <FileRow file={work.file} />}
         {canSubmit && assignment.requiresFile && <FileSubmission {...props} />}
         {canSubmit && !assignment.requiresFile && !work.file && <TickButton {...props} />}

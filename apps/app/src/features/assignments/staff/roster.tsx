@@ -14,7 +14,6 @@ import { useMutation } from '../../../sync/use-mutation.ts';
 import { useFetchQuery } from '../../../sync/use-query.ts';
 import { Banner } from '../../../ui/banner.tsx';
 import { Button } from '../../../ui/button.tsx';
-import { ListCard, Section } from '../../../ui/card.tsx';
 import { Row } from '../../../ui/layout.tsx';
 import { StatTile } from '../../../ui/stat-tile.tsx';
 import { showErrorToast } from '../../../ui/toast.tsx';
@@ -23,7 +22,7 @@ import { DownloadButton } from '../../files/download-button.tsx';
 import { useColumnEntry } from '../../grades/use-column-entry.ts';
 import { getStatusTextKey } from '../status.ts';
 import { useAssignmentTexts } from '../texts.ts';
-import { RosterRow } from './roster-row.tsx';
+import { StudentList } from './student-list.tsx';
 import { useStaffTexts } from './texts.ts';
 
 function RemindButton({
@@ -112,18 +111,10 @@ export function Roster({ assignment }: { assignment: Assignment }): ReactNode {
           />
         )}
       </Row>
-      <Section title={t('students')}>
-        <ListCard>
-          {students.map((student) => (
-            <RosterRow
-              key={student.id}
-              assignment={assignment}
-              student={student}
-              onGrade={() => openGradeEntry(student.id).catch(showErrorToast)}
-            />
-          ))}
-        </ListCard>
-      </Section>
+      <StudentList
+        assignment={assignment}
+        onGrade={(studentId) => openGradeEntry(studentId).catch(showErrorToast)}
+      />
     </>
   );
 }

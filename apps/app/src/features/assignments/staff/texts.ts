@@ -42,6 +42,8 @@ export const useStaffTexts = defineTexts('staffAssignments', {
   deleted: { cs: 'Úkol je smazán', sk: 'Úloha je zmazaná', en: 'Assignment deleted' },
   created: { cs: 'Úkol je zadán', sk: 'Úloha je zadaná', en: 'Assignment set' },
   students: { cs: 'Žáci', sk: 'Žiaci', en: 'Students' },
+  everyone: { cs: 'Všichni', sk: 'Všetci', en: 'Everyone' },
+  nobody: { cs: 'Nikdo', sk: 'Nikto', en: 'Nobody' },
   noStudents: {
     cs: 'V den termínu nemá tento předmět žádné žáky.',
     sk: 'V deň termínu nemá tento predmet žiadnych žiakov.',

@@ -11,13 +11,13 @@ import { Badge } from '../../../ui/badge.tsx';
 import { Button, IconButton } from '../../../ui/button.tsx';
 import { Icon } from '../../../ui/icon.tsx';
 import { Row } from '../../../ui/layout.tsx';
+import { LinkedText } from '../../../ui/linked-text.tsx';
 import { Text } from '../../../ui/text.tsx';
 import { defineStyles, TOUCH_TARGET } from '../../../ui/theme.ts';
 import { Touchable } from '../../../ui/touchable.tsx';
 import { useConfirmedAction } from '../../../ui/use-confirmed-action.ts';
 import { useMessageTexts } from '../texts.ts';
 import type { MessageSender, UnsentMessage } from '../unsent-messages.ts';
-import { MessageText } from './message-text.tsx';
 import type { ThreadItem } from './thread-items.ts';
 
 interface MessageRowProps {
@@ -112,7 +112,7 @@ export function MessageRow({
               {message.senderName}
             </Text>
           )}
-          <MessageText body={message.body} isOnSolid={isSolid} />
+          <LinkedText body={message.body} isOnSolid={isSolid} />
           <Text variant="tiny" align="right" color={isSolid ? 'onSolid' : 'muted'}>
             {unsent?.isSending ? t('sending') : formatClock(message.createdAt)}
           </Text>

@@ -1,7 +1,7 @@
 import { type ReactNode, useMemo } from 'react';
 import { Linking, Platform, StyleSheet } from 'react-native';
-import { Text } from '../../../ui/text.tsx';
-import { showErrorToast } from '../../../ui/toast.tsx';
+import { Text } from './text.tsx';
+import { showErrorToast } from './toast.tsx';
 import { splitLinks } from './split-links.ts';
 
 function getLinkProps(url: string): object {
@@ -11,7 +11,14 @@ function getLinkProps(url: string): object {
     : { onPress: () => Linking.openURL(url).catch(showErrorToast) };
 }
 
-export function MessageText({ body, isOnSolid }: { body: string; isOnSolid: boolean }): ReactNode {
+/** A user's text, in which web and e-mail addresses are links. */
+export function LinkedText({
+  body,
+  isOnSolid = false,
+}: {
+  body: string;
+  isOnSolid?: boolean;
+}): ReactNode {
   const parts = useMemo(() => splitLinks(body), [body]);
   return (
     <Text selectable color={isOnSolid ? 'onSolid' : 'default'}>
