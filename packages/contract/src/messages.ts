@@ -32,22 +32,24 @@ const kindField = createEnumField(['direct', 'group', 'announcement']);
 const userIdsField = createListField(idField).min(1).max(MAX_GROUP_SIZE);
 export const conversationKey = object({ conversationId: idField });
 
-export const personSchema = object({
+export const contactSchema = object({
   id: idField,
   role: createEnumField(ROLES),
   name: stringField,
   /** False until the person accepts an invitation. What is sent to them waits. */
   hasAccount: boolean().required(),
-});
-export type Person = InferType<typeof personSchema>;
-
-export const contactSchema = personSchema.shape({
   /** A student's class, the classes of a parent's children, or those that a teacher teaches. */
   classIds: createListField(idField),
   /** A parent's children, as far as the caller may know their names. */
   childNames: createListField(stringField),
+  /** What a teacher teaches in `classIds`. */
+  subjectNames: createListField(stringField),
 });
 export type Contact = InferType<typeof contactSchema>;
+
+const classesField = createListField(
+  object({ id: idField, name: stringField, classTeacherId: idField.nullable() }),
+);
 
 const messageSchema = object({
   id: idField,
@@ -68,9 +70,7 @@ export const listContacts = defineRoute({
   input: object({}),
   output: object({
     contacts: createListField(contactSchema),
-    classes: createListField(
-      object({ id: idField, name: stringField, classTeacherId: idField.nullable() }),
-    ),
+    classes: classesField,
   }),
 });
 export type ContactList = Output<typeof listContacts>;
@@ -139,7 +139,9 @@ export const getConversation = defineRoute({
     isMuted: boolean().required(),
     lastReadAt: instantField,
     /** Empty for an announcement. */
-    participants: createListField(personSchema),
+    participants: createListField(contactSchema),
+    /** The classes that `participants` refer to. */
+    classes: classesField,
     announcement: object({
       /** Empty for the whole school. */
       classNames: createListField(stringField),

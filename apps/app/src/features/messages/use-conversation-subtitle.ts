@@ -8,7 +8,7 @@ export function useConversationSubtitle(
 ): string | undefined {
   const t = useMessageTexts();
   const { user } = useProfile();
-  const describePerson = useDescribePerson();
+  const describePerson = useDescribePerson(conversation?.classes);
   if (conversation?.announcement) {
     return `${t('announcement')} · ${conversation.announcement.classNames.join(', ') || t('wholeSchool')}`;
   }

@@ -11,7 +11,7 @@ import { type RawBuilder, sql } from 'kysely';
 import { defineHandler } from '../../http/handler.ts';
 import { publishRefetchHint } from '../../live/refetch-hints.ts';
 import { addMissingRecipients } from '../../system/messages/announcement-recipients.ts';
-import { addClassDetails, listFamilyMemberships } from './contacts.ts';
+import { addClassDetails, listFamilyMemberships } from './class-details.ts';
 import { getCreationFields, insertParticipants, type MessagingContext } from './conversations.ts';
 import { postMessage } from './post-message.ts';
 

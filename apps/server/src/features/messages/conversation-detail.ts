@@ -3,6 +3,7 @@ import { sortByName, sortByText } from '@sis/rules/names';
 import { isAnyOf } from '../../db/expressions.ts';
 import { defineHandler } from '../../http/handler.ts';
 import { addMissingRecipients } from '../../system/messages/announcement-recipients.ts';
+import { addClassDetails, loadClassDirectory } from './class-details.ts';
 import { canWriteTo, type ConversationRow, type MessagingContext } from './conversations.ts';
 
 type Announcement = NonNullable<Conversation['announcement']>;
@@ -67,12 +68,17 @@ export const getConversationHandler = defineHandler(
       isAnnouncement ? [] : participantsQuery.execute(),
       isAnnouncement ? describeAnnouncement(context, conversation) : null,
     ]);
+    const { classes, memberships } = await loadClassDirectory(
+      context,
+      participants.map(({ id }) => id),
+    );
     return {
       ...conversation,
       title: conversation.title ?? participants.find(({ id }) => id !== actor.userId)?.name ?? '',
       lastReadAt: conversation.lastReadAt.toISOString(),
       canWrite,
-      participants: sortByName(participants, actor.country),
+      participants: addClassDetails(sortByName(participants, actor.country), memberships),
+      classes,
       announcement,
     };
   },

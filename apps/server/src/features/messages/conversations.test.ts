@@ -49,6 +49,23 @@ describe('contacts', () => {
     expect(contacts.find(({ id }) => id === school.parent.id).childNames).toEqual(['Eva Horáková']);
   });
 
+  test("a parent sees the subjects that a teacher teaches in their child's class only", async () => {
+    const { contacts } = await actAs(school.parent).call(listContacts);
+    expect(contacts.find(({ id }) => id === school.mathTeacher.id).subjectNames).toEqual([
+      'Matematika',
+    ]);
+    expect(contacts.find(({ id }) => id === school.otherTeacher.id).subjectNames).toEqual([]);
+  });
+
+  test.each([
+    ['mathTeacher', ['Eva Horáková']],
+    ['otherParent', []],
+  ])("in a group, %s sees a parent's children as %j", async (viewer, childNames) => {
+    const group = await actAs(school.mathTeacher).createGroup([school.parent, school.otherParent]);
+    const { participants } = await actAs(school[viewer]).call(getConversation, group);
+    expect(participants.find(({ id }) => id === school.parent.id).childNames).toEqual(childNames);
+  });
+
   test.each([
     ['eva', 'otherStudent', 'jan'],
     ['eva', 'otherParent', 'parent'],

@@ -1,15 +1,18 @@
 import type { GradedSubject } from '@sis/contract/grades';
 import type { Semester } from '@sis/contract/profile';
+import { isStaffRole } from '@sis/contract/route';
 import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import type { ReactNode } from 'react';
 import { useFormatters } from '../../../i18n/format.ts';
 import { joinParts } from '../../../i18n/join-parts.ts';
+import { useProfile } from '../../../shell/profile-context.ts';
 import { ListCard } from '../../../ui/card.tsx';
 import { EmptyState } from '../../../ui/empty-state.tsx';
 import { Stack } from '../../../ui/layout.tsx';
 import { ListRow } from '../../../ui/list-row.tsx';
 import { Text } from '../../../ui/text.tsx';
 import { InsightLinks } from '../../grade-insights/insight-links.tsx';
+import { WriteButton } from '../../messages/write-button.tsx';
 import { GradeRow, useGradeLabels } from '../grade-row.tsx';
 import { useGradeTexts } from '../texts.ts';
 import { useStudentGradeTexts } from './texts.ts';
@@ -25,7 +28,9 @@ export function SubjectDetail({ studentId, subject, semester }: SubjectDetailPro
   const gradeTexts = useGradeTexts();
   const { formatAverage } = useFormatters();
   const getLabel = useGradeLabels();
-  if (!subject || subject.grades.length === 0) {
+  const isStaff = isStaffRole(useProfile().user.role);
+  const newestGrade = subject?.grades.at(-1);
+  if (!subject || !newestGrade) {
     return <EmptyState icon={GraduationCap} title={gradeTexts('noGrades')} />;
   }
   return (
@@ -46,6 +51,12 @@ export function SubjectDetail({ studentId, subject, semester }: SubjectDetailPro
           <GradeRow key={grade.id} grade={grade} valueLabel={getLabel(grade.value)} />
         ))}
       </ListCard>
+      {!isStaff && (
+        <WriteButton
+          userId={newestGrade.teacherId}
+          label={t('writeTo', { name: newestGrade.teacherName })}
+        />
+      )}
     </Stack>
   );
 }

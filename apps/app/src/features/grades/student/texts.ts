@@ -4,6 +4,7 @@ export const useStudentGradeTexts = defineTexts('studentGrades', {
   newestGrades: { cs: 'Nejnovější známky', sk: 'Najnovšie známky', en: 'Newest grades' },
   subjects: { cs: 'Předměty', sk: 'Predmety', en: 'Subjects' },
   new: { cs: 'Nová', sk: 'Nová', en: 'New' },
+  writeTo: { cs: 'Napsat: {{name}}', sk: 'Napísať: {{name}}', en: 'Write to {{name}}' },
   semesterAverage: {
     cs: 'Průměr za {{number}}. pololetí',
     sk: 'Priemer za {{number}}. polrok',

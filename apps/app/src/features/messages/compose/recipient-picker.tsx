@@ -5,9 +5,10 @@ import {
   listContacts,
   MAX_GROUP_SIZE,
 } from '@sis/contract/messages';
-import { ROLES, STAFF_ROLES } from '@sis/contract/route';
+import { isStaffRole, ROLES, STAFF_ROLES } from '@sis/contract/route';
 import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useMemo, useState } from 'react';
+import { useProfile } from '../../../shell/profile-context.ts';
 import { QueryView } from '../../../sync/query-view.tsx';
 import { useQuery } from '../../../sync/use-query.ts';
 import { Button, IconButton } from '../../../ui/button.tsx';
@@ -20,7 +21,7 @@ import { Text } from '../../../ui/text.tsx';
 import { defineStyles, TOUCH_TARGET } from '../../../ui/theme.ts';
 import { NoMatches } from '../no-matches.tsx';
 import { Panel } from '../panel.tsx';
-import { matchesContact, useDescribePerson } from '../people.ts';
+import { matchesContact, sortOwnTeachersFirst, useDescribePerson } from '../people.ts';
 import { useMessageTexts } from '../texts.ts';
 
 const ALL_CLASSES = '';
@@ -162,15 +163,19 @@ export function RecipientPicker({
   excludedIds = [],
   ...selection
 }: SelectionProps & { excludedIds?: string[] }): ReactNode {
+  const isStaff = isStaffRole(useProfile().user.role);
   return (
     <QueryView query={useQuery(listContacts, {})}>
-      {({ contacts, classes }) => (
-        <ContactBrowser
-          {...selection}
-          classes={classes}
-          contacts={contacts.filter(({ id }) => !excludedIds.includes(id))}
-        />
-      )}
+      {(list) => {
+        const contacts = isStaff ? list.contacts : sortOwnTeachersFirst(list);
+        return (
+          <ContactBrowser
+            {...selection}
+            classes={list.classes}
+            contacts={contacts.filter(({ id }) => !excludedIds.includes(id))}
+          />
+        );
+      }}
     </QueryView>
   );
 }

@@ -55,7 +55,11 @@ export function DetailsScreen(): ReactNode {
   const isOwnAnnouncement = Boolean(query.data?.announcement?.totals);
 
   return (
-    <Screen title={t('details')} subtitle={query.data?.title} isScrollable={!isOwnAnnouncement}>
+    <Screen
+      title={t('details')}
+      subtitle={isOwnAnnouncement ? query.data?.title : undefined}
+      isScrollable={!isOwnAnnouncement}
+    >
       <QueryView query={query}>
         {(conversation) =>
           isOwnAnnouncement ? (

@@ -1,4 +1,4 @@
-import { type Conversation, type Person, removeParticipant } from '@sis/contract/messages';
+import { type Contact, type Conversation, removeParticipant } from '@sis/contract/messages';
 import UserMinus from 'lucide-react-native/icons/user-minus';
 import type { ReactNode } from 'react';
 import { useProfile } from '../../../shell/profile-context.ts';
@@ -15,12 +15,12 @@ export function ParticipantList({ conversation }: { conversation: Conversation }
   const t = useMessageTexts();
   const runConfirmedAction = useConfirmedAction();
   const { user } = useProfile();
-  const describePerson = useDescribePerson();
+  const describePerson = useDescribePerson(conversation.classes);
   const { mutate: remove } = useMutation(removeParticipant);
   const { kind, createdBy, participants } = conversation;
   const canRemove = kind === 'group' && createdBy === user.id;
 
-  function confirmRemoval({ id, name }: Person): Promise<void> {
+  function confirmRemoval({ id, name }: Contact): Promise<void> {
     return runConfirmedAction({
       label: t('remove'),
       title: t('removePerson', { name }),

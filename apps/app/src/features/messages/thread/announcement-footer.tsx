@@ -1,7 +1,6 @@
-import { type Conversation, openDirectConversation } from '@sis/contract/messages';
+import type { Conversation } from '@sis/contract/messages';
 import { confirmAnnouncement } from '@sis/contract/messages-announcements';
 import CheckCheck from 'lucide-react-native/icons/check-check';
-import MessageCircle from 'lucide-react-native/icons/message-circle';
 import type { ReactNode } from 'react';
 import { useNavigator } from '../../../shell/navigation.ts';
 import { useTimeLabels } from '../../../shell/use-time-labels.ts';
@@ -11,9 +10,9 @@ import { Button } from '../../../ui/button.tsx';
 import { ListCard } from '../../../ui/card.tsx';
 import { IconTile } from '../../../ui/icon.tsx';
 import { ListRow } from '../../../ui/list-row.tsx';
-import { useIsWideLayout } from '../../../ui/theme.ts';
 import { showErrorToast } from '../../../ui/toast.tsx';
 import { useMessageTexts } from '../texts.ts';
+import { WriteButton } from '../write-button.tsx';
 
 interface AnnouncementFooterProps {
   conversation: Conversation;
@@ -22,19 +21,9 @@ interface AnnouncementFooterProps {
 
 function RecipientActions({ conversation, announcement }: AnnouncementFooterProps): ReactNode {
   const t = useMessageTexts();
-  const { navigate } = useNavigator();
   const { formatInstant } = useTimeLabels();
-  const isWideLayout = useIsWideLayout();
   const confirmation = useMutation(confirmAnnouncement);
-  const opening = useMutation(openDirectConversation);
   const { requiresConfirmation, confirmedAt } = announcement;
-
-  async function writeToSender(): Promise<void> {
-    navigate(
-      isWideLayout ? 'Messages' : 'Conversation',
-      await opening.mutate({ userId: conversation.createdBy }),
-    );
-  }
 
   return (
     <>
@@ -55,13 +44,7 @@ function RecipientActions({ conversation, announcement }: AnnouncementFooterProp
           }
         />
       )}
-      <Button
-        variant="soft"
-        icon={MessageCircle}
-        label={t('replyPrivately')}
-        isBusy={opening.isPending}
-        onPress={() => writeToSender().catch(showErrorToast)}
-      />
+      <WriteButton userId={conversation.createdBy} label={t('replyPrivately')} />
     </>
   );
 }

@@ -29,6 +29,7 @@ async function openThread() {
     isMuted: false,
     lastReadAt: STAMP,
     participants: [],
+    classes: [],
     announcement: null,
   }));
   server.handleRoute(listMessages, () => ({ messages: [message], hasMore: false }));
