@@ -132,7 +132,7 @@ test('a teacher deletes a grade after confirming', async ({ signInAs, school }) 
 test('a teacher deletes a column after confirming', async ({ signInAs, school }) => {
   await insertGrade(school);
   const page = await signInAs(school.mathTeacher, { path: getGradebookPath(school) });
-  await getButton(page, 'Sloupec Opakování').click();
+  await getButton(page, /^Sloupec .* Opakování/).click();
   await getButton(page, 'Smazat sloupec').click();
   await getButton(page.getByRole('dialog'), 'Smazat').click();
   await expect(page.getByText('Zatím bez známek')).toBeVisible();

@@ -19,6 +19,7 @@ import { Row } from '../../ui/layout.tsx';
 import { ListRow } from '../../ui/list-row.tsx';
 import { SelectField } from '../../ui/select.tsx';
 import { StatTile } from '../../ui/stat-tile.tsx';
+import { useStudentName } from '../grades/student/use-student-name.ts';
 import { useGradeTexts } from '../grades/texts.ts';
 import { useTimetableLabels } from '../timetable/labels.ts';
 import { useAgendaLabels } from './labels.ts';
@@ -105,9 +106,10 @@ export function CatchUpScreen(): ReactNode {
   const t = useAgendaTexts();
   const [{ studentId, date }] = useScreenParams<'CatchUp'>();
   const child = useProfile().students.find(({ id }) => id === studentId);
+  const studentName = useStudentName(studentId);
   const query = useQuery(getCatchUpList, { studentId, date });
   return (
-    <Screen title={t('catchUp')} subtitle={child && joinParts(child.givenName, child.className)}>
+    <Screen title={t('catchUp')} subtitle={studentName}>
       <QueryView query={query}>
         {(list) => <CatchUpView list={list} childId={child?.id} />}
       </QueryView>

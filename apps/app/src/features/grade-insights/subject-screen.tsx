@@ -4,11 +4,11 @@ import type { ComponentType, ReactNode } from 'react';
 import { useCommonTexts } from '../../i18n/common-texts.ts';
 import { joinParts } from '../../i18n/join-parts.ts';
 import { useScreenParams } from '../../shell/navigation.ts';
-import { useProfile } from '../../shell/profile-context.ts';
 import { Screen } from '../../shell/screen.tsx';
 import { useSemester } from '../../shell/semester-switcher.tsx';
 import { QueryView } from '../../sync/query-view.tsx';
 import { useQuery } from '../../sync/use-query.ts';
+import { useStudentName } from '../grades/student/use-student-name.ts';
 
 export interface SubjectContentProps {
   studentId: string;
@@ -27,7 +27,7 @@ export function SubjectScreen({ title, Content }: SubjectScreenProps): ReactNode
   const common = useCommonTexts();
   const [{ subjectId, studentId, semesterId }] = useScreenParams<'SubjectAverage'>();
   const semester = useSemester(semesterId);
-  const student = useProfile().students.find(({ id }) => id === studentId);
+  const studentName = useStudentName(studentId);
   const query = useQuery(getStudentGrades, { studentId, semesterId: semester.id });
   const subject = query.data?.subjects.find(({ id }) => id === subjectId);
   return (
@@ -35,7 +35,7 @@ export function SubjectScreen({ title, Content }: SubjectScreenProps): ReactNode
       title={title}
       subtitle={joinParts(
         subject?.name,
-        student?.givenName,
+        studentName,
         common('semesterNumber', { number: semester.number }),
       )}
     >

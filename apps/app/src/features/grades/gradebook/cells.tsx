@@ -28,17 +28,19 @@ export function ColumnHeader({
   const gradeTexts = useGradeTexts();
   const styles = useStyles();
   const { formatDate } = useFormatters();
-  const { formatDetails, formatName } = useGradeFormatters();
-  const label = t('columnLabel', { name: joinParts(formatName(column), formatDetails(column)) });
+  const date = formatDate(column.date, 'dayMonth');
+  const name = useGradeFormatters().formatName(column);
+  const weight = gradeTexts('weightNumber', { weight: column.weight });
+  const label = t('columnLabel', { name: `${date} ${name}, ${weight}` });
   const style = [styles.cell, column.isPending && styles.pending];
   const content = (
     <>
-      <Text variant="label">{formatDate(column.date, 'dayMonth')}</Text>
+      <Text variant="label">{date}</Text>
       <Text variant="tiny" numberOfLines={1} style={styles.title}>
-        {formatName(column)}
+        {name}
       </Text>
       <Text variant="tiny" color="muted">
-        {gradeTexts('weightNumber', { weight: column.weight })}
+        {weight}
       </Text>
     </>
   );

@@ -1,4 +1,4 @@
-import { attendsCourse, type GradedCourse } from '@sis/contract/grades';
+import type { GradedCourse } from '@sis/contract/grades';
 import type { Semester } from '@sis/contract/profile';
 import { computeAverage } from '@sis/rules/grades';
 import { formatRosterName } from '@sis/rules/names';
@@ -16,39 +16,13 @@ import type { Column } from '../columns.ts';
 import { useGradeTexts } from '../texts.ts';
 import { useGradeFormatters } from '../use-grade-formatters.ts';
 import type { GradebookStudent, LocalGradebook } from '../use-gradebook.ts';
-import { CellInput, type Direction } from './cell-input.tsx';
+import { CellInput } from './cell-input.tsx';
+import { type CellAddress, findNextCell, isCellAvailable } from './cell-navigation.ts';
 import { ColumnHeader, GradeCell, NameCell, UnavailableCell } from './cells.tsx';
 import { FrozenTable } from './frozen-table.tsx';
 import { StudentSheet } from './student-sheet.tsx';
 import { useGradebookTexts } from './texts.ts';
 import { useCellCommit } from './use-cell-commit.ts';
-
-interface CellAddress {
-  studentId: string;
-  columnId: string;
-}
-
-function isCellAvailable(student: GradebookStudent, column: Column): boolean {
-  return column.gradesByStudent.has(student.id) || attendsCourse(student, column.date);
-}
-
-/** Returns the nearest available cell in `direction`, or undefined at the edge of the table. */
-function findNextCell(
-  gradebook: LocalGradebook,
-  from: CellAddress,
-  direction: Direction,
-): CellAddress | undefined {
-  const { students, columns } = gradebook;
-  const student =
-    students[students.findIndex(({ id }) => id === from.studentId) + direction.rowStep];
-  const column =
-    columns[columns.findIndex(({ id }) => id === from.columnId) + direction.columnStep];
-  if (!student || !column) {
-    return undefined;
-  }
-  const address = { studentId: student.id, columnId: column.id };
-  return isCellAvailable(student, column) ? address : findNextCell(gradebook, address, direction);
-}
 
 function computeStudentAverage(
   { id, otherCourseGrades }: GradebookStudent,

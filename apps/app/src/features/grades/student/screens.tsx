@@ -11,6 +11,7 @@ import { useIsWideLayout } from '../../../ui/theme.ts';
 import { useGradeTexts } from '../texts.ts';
 import { StudentGradesView } from './student-grades-view.tsx';
 import { SubjectDetail } from './subject-detail.tsx';
+import { useStudentName } from './use-student-name.ts';
 
 export function FamilyGradesScreen(): ReactNode {
   const t = useGradeTexts();
@@ -29,7 +30,7 @@ export function FamilyGradesScreen(): ReactNode {
 
 export function SubjectGradesScreen(): ReactNode {
   const t = useGradeTexts();
-  const { students, selectedStudent } = useProfile();
+  const { selectedStudent } = useProfile();
   const [{ subjectId, semesterId, studentId = selectedStudent?.id }, setParams] =
     useScreenParams<'SubjectGrades'>();
   const semester = useSemester(semesterId);
@@ -38,15 +39,12 @@ export function SubjectGradesScreen(): ReactNode {
     studentId ? { studentId, semesterId: semester.id } : null,
   );
   const subject = query.data?.subjects.find(({ id }) => id === subjectId);
-  const student = students.find(({ id }) => id === studentId);
+  const studentName = useStudentName(studentId);
   const detail = (
     <SubjectDetail studentId={studentId ?? ''} subject={subject} semester={semester} />
   );
   return (
-    <Screen
-      title={subject?.name ?? t('grades')}
-      subtitle={student && `${student.givenName} ${student.familyName}`}
-    >
+    <Screen title={subject?.name ?? t('grades')} subtitle={studentName}>
       <SemesterSwitcher semester={semester} onChange={(id) => setParams({ semesterId: id })} />
       {studentId ? <QueryView query={query}>{() => detail}</QueryView> : detail}
     </Screen>
