@@ -13,6 +13,7 @@ import { EmptyState } from '../../ui/empty-state.tsx';
 import { Row, Stack } from '../../ui/layout.tsx';
 import { SelectPill } from '../../ui/select.tsx';
 import { useIsWideLayout } from '../../ui/theme.ts';
+import { AssignedExcusesLink } from '../excuses/queue-link.tsx';
 import { CurrentLessonCard } from './current-lesson-card.tsx';
 import { DayPager } from './day-pager.tsx';
 import { LessonRow } from './lesson-row.tsx';
@@ -75,7 +76,8 @@ export function ClassBookScreen(): ReactNode {
           </QueryView>
         </Stack>
         <Stack flex={isWideLayout ? 2 : undefined}>
-          <UnrecordedLessons key={ownerId} owner={owner} />
+          <AssignedExcusesLink />
+          {!week.error && <UnrecordedLessons key={ownerId} owner={owner} />}
         </Stack>
       </Columns>
     </Screen>

@@ -1,15 +1,18 @@
 import type { ClassBookLesson } from '@sis/contract/class-book';
 import { findSemesterOn } from '@sis/rules/semesters';
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
 import { joinParts } from '../../i18n/join-parts.ts';
+import { useNavigator } from '../../shell/navigation.ts';
 import { useProfile } from '../../shell/profile-context.ts';
 import { useToday } from '../../shell/school-time.ts';
 import { Screen } from '../../shell/screen.tsx';
 import { Banner } from '../../ui/banner.tsx';
-import { Button } from '../../ui/button.tsx';
+import { Button, IconButton } from '../../ui/button.tsx';
 import { ListCard } from '../../ui/card.tsx';
 import { EmptyState } from '../../ui/empty-state.tsx';
+import { useIsWideLayout } from '../../ui/theme.ts';
 import { useConfirmedAction } from '../../ui/use-confirmed-action.ts';
 import { LessonActions } from './lesson-actions.tsx';
 import { formatLessonTitle, useLessonRooms, useLessonTime } from './lesson-labels.ts';
@@ -45,12 +48,14 @@ function useLockReason({
 export function LessonForm({ record }: { record: ClassBookLesson }): ReactNode {
   const t = useClassBookTexts();
   const runConfirmedAction = useConfirmedAction();
+  const { navigate } = useNavigator();
   const formatLessonTime = useLessonTime();
   const formatRooms = useLessonRooms();
   const editor = useLessonEditor(record);
   const lockReason = useLockReason(record);
   const { lesson, students } = record;
   const { draft } = editor;
+  const AssignmentButton = useIsWideLayout() ? Button : IconButton;
 
   function confirmDiscard(): Promise<void> {
     return runConfirmedAction({
@@ -65,6 +70,18 @@ export function LessonForm({ record }: { record: ClassBookLesson }): ReactNode {
     <Screen
       title={formatLessonTitle(lesson)}
       subtitle={joinParts(formatLessonTime(lesson), formatRooms(lesson))}
+      headerRight={
+        record.canGrade &&
+        students.length > 0 && (
+          <AssignmentButton
+            variant="soft"
+            tone="primary"
+            icon={NotebookPen}
+            label={t('newAssignment')}
+            onPress={() => navigate('NewAssignment', { courseId: lesson.courseId })}
+          />
+        )
+      }
       footer={!lockReason && <LessonActions record={record} editor={editor} />}
     >
       {lockReason && (

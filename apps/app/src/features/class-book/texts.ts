@@ -39,6 +39,7 @@ export const useClassBookTexts = defineTexts('classBook', {
   },
 
   room: { cs: 'učebna {{name}}', sk: 'učebňa {{name}}', en: 'room {{name}}' },
+  newAssignment: { cs: 'Nový úkol', sk: 'Nová úloha', en: 'New assignment' },
   topic: { cs: 'Téma', sk: 'Téma', en: 'Topic' },
   topicPlaceholder: { cs: 'Probírané učivo', sk: 'Preberané učivo', en: 'What the lesson covers' },
   lessonNumber: { cs: 'Hodina č.', sk: 'Hodina č.', en: 'Lesson no.' },

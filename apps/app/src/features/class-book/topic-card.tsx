@@ -1,11 +1,13 @@
 import { type ClassBookLesson, MAX_TOPIC_LENGTH } from '@sis/contract/class-book';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { joinParts } from '../../i18n/join-parts.ts';
 import { Card } from '../../ui/card.tsx';
+import { GROWING_INPUT_PROPS, GROWING_INPUT_STYLE } from '../../ui/growing-input.ts';
 import { Stack } from '../../ui/layout.tsx';
 import { parseDecimal, TextField } from '../../ui/text-field.tsx';
 import { Text } from '../../ui/text.tsx';
+import { CONTROL_HEIGHT } from '../../ui/theme.ts';
 import { useClassBookTexts } from './texts.ts';
 import type { LessonEditor } from './use-lesson-editor.ts';
 
@@ -22,12 +24,18 @@ export function TopicCard({ record, editor }: TopicCardProps): ReactNode {
     <Card style={styles.fields}>
       <Stack flex={1}>
         <TextField
+          {...GROWING_INPUT_PROPS}
+          multiline
+          // react-native-web does not read submitBehavior, which replaces this property on phones.
+          blurOnSubmit
           label={t('topic')}
           placeholder={t('topicPlaceholder')}
           maxLength={MAX_TOPIC_LENGTH}
           enterKeyHint="done"
           value={topic}
-          onChange={(text) => setDraft({ ...draft, topic: text })}
+          onChange={(text) => setDraft({ ...draft, topic: text.replaceAll('\n', ' ') })}
+          onSubmitEditing={() => Keyboard.dismiss()}
+          style={[styles.topic, GROWING_INPUT_STYLE]}
         />
       </Stack>
       <View style={styles.number}>
@@ -59,6 +67,7 @@ export function ReadOnlyTopicCard({ record }: Pick<TopicCardProps, 'record'>): R
 
 const styles = StyleSheet.create({
   fields: { flexDirection: 'row', padding: 12, gap: 8 },
+  topic: { minHeight: CONTROL_HEIGHT, lineHeight: 22 },
   number: { width: 80 },
   summary: { gap: 0, paddingVertical: 12 },
 });

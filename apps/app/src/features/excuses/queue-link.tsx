@@ -15,9 +15,12 @@ function useCanDecideExcuses(): boolean {
   return user.role === 'admin' || homeroomClasses.length > 0;
 }
 
+function useAssignedExcuseCount(): number {
+  return useQuery(countPendingExcuses, useCanDecideExcuses() ? {} : null).data?.assignedCount ?? 0;
+}
+
 export function PendingExcusesBadge(): ReactNode {
-  const { data } = useQuery(countPendingExcuses, useCanDecideExcuses() ? {} : null);
-  return <CountBadge count={data?.assignedCount ?? 0} />;
+  return <CountBadge count={useAssignedExcuseCount()} />;
 }
 
 /** Leads to the queue. Renders nothing for a teacher who has no class. */
@@ -40,4 +43,9 @@ export function QueueLink(): ReactNode {
       </ListCard>
     )
   );
+}
+
+/** Renders nothing unless an excuse waits for the user's own decision. */
+export function AssignedExcusesLink(): ReactNode {
+  return useAssignedExcuseCount() > 0 && <QueueLink />;
 }

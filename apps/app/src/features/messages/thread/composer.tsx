@@ -5,6 +5,7 @@ import { Platform, StyleSheet, TextInput, type TextInputKeyPressEvent } from 're
 import { useFormatters } from '../../../i18n/format.ts';
 import { IconButton } from '../../../ui/button.tsx';
 import { useControlStyles } from '../../../ui/field.tsx';
+import { GROWING_INPUT_PROPS, GROWING_INPUT_STYLE } from '../../../ui/growing-input.ts';
 import { Row, Stack } from '../../../ui/layout.tsx';
 import { Text } from '../../../ui/text.tsx';
 import { RADIUS, TOUCH_TARGET, useIsWideLayout, useTheme } from '../../../ui/theme.ts';
@@ -16,10 +17,6 @@ interface ComposerProps {
   placeholder: string;
   onSend: (body: string) => void;
 }
-
-/** A phone's input grows with its text by default; a browser's has to be told. */
-const WEB_INPUT_PROPS: object = Platform.OS === 'web' ? { rows: 1 } : {};
-const WEB_INPUT_STYLE: object = Platform.OS === 'web' ? { fieldSizing: 'content' } : {};
 
 export function Composer({ conversationId, placeholder, onSend }: ComposerProps): ReactNode {
   const t = useMessageTexts();
@@ -65,7 +62,7 @@ export function Composer({ conversationId, placeholder, onSend }: ComposerProps)
       )}
       <Row align="flex-end">
         <TextInput
-          {...WEB_INPUT_PROPS}
+          {...GROWING_INPUT_PROPS}
           ref={inputRef}
           multiline
           autoFocus={isDesktop}
@@ -79,7 +76,7 @@ export function Composer({ conversationId, placeholder, onSend }: ComposerProps)
             controlStyles.box,
             controlStyles.inputText,
             styles.input,
-            WEB_INPUT_STYLE,
+            GROWING_INPUT_STYLE,
             { outlineColor: tones.primary.foreground },
           ]}
         />
