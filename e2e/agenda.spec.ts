@@ -139,7 +139,7 @@ test(
 
     const page = await signInAs(school.eva);
     await openTab(page, 'Docházka');
-    await getButton(page, 'Co dohnat po absenci').click();
+    await getButton(page, 'Co dohnat').click();
     await expect(page.getByRole('heading', { level: 2 })).toHaveText(['Matematika']);
     await expect(page.getByRole('main')).toContainText(
       /Krácení zlomků.*Čtvrtletní práce.*Slovní úlohy/,

@@ -5,22 +5,27 @@ import { useNavigator } from '../../shell/navigation.ts';
 import { Button } from '../../ui/button.tsx';
 import { useAgendaTexts } from './texts.ts';
 
+interface CatchUpButtonProps {
+  studentId: string;
+  date: IsoDate | undefined;
+  /** Fits beside another control. */
+  isCompact?: boolean;
+}
+
 /** Opens the catch-up list of the absence on `date`. Renders nothing without a date. */
 export function CatchUpButton({
   studentId,
   date,
-}: {
-  studentId: string;
-  date: IsoDate | undefined;
-}): ReactNode {
+  isCompact = false,
+}: CatchUpButtonProps): ReactNode {
   const t = useAgendaTexts();
   const { navigate } = useNavigator();
   return (
     date !== undefined && (
       <Button
-        variant="soft"
-        icon={ListChecks}
-        label={t('catchUpAfterAbsence')}
+        variant={isCompact ? 'plain' : 'soft'}
+        icon={isCompact ? undefined : ListChecks}
+        label={t(isCompact ? 'catchUp' : 'catchUpAfterAbsence')}
         onPress={() => navigate('CatchUp', { studentId, date })}
       />
     )

@@ -1,12 +1,15 @@
 import { listAttendanceDays, type StudentSemester } from '@sis/contract/attendance';
 import type { Input } from '@sis/contract/route';
+import type { IsoDate } from '@sis/rules/dates';
 import { Fragment, type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { QueryView } from '../../sync/query-view.tsx';
 import { useQuery } from '../../sync/use-query.ts';
 import { Divider, ListCard } from '../../ui/card.tsx';
 import { ChoiceRow } from '../../ui/choice-row.tsx';
+import { Row } from '../../ui/layout.tsx';
 import { NextPage } from '../../ui/next-page.tsx';
+import { CatchUpButton } from '../agenda/catch-up-button.tsx';
 import { DayRow } from './day-row.tsx';
 import { NoAbsencesState, NoRecordsState } from './empty-states.tsx';
 import { useAttendanceTexts } from './texts.ts';
@@ -40,17 +43,23 @@ function DayPage(input: Input<typeof listAttendanceDays>): ReactNode {
   );
 }
 
-export function DayList(props: StudentSemester): ReactNode {
+export function DayList({
+  lastAbsenceDate,
+  ...input
+}: StudentSemester & { lastAbsenceDate: IsoDate | undefined }): ReactNode {
   const t = useAttendanceTexts();
   const [isAbsenceOnly, setIsAbsenceOnly] = useState(false);
   return (
     <ListCard>
-      <View style={styles.filter}>
-        <ChoiceRow label={t('absencesOnly')} value={isAbsenceOnly} onChange={setIsAbsenceOnly} />
-      </View>
-      <DayPage key={String(isAbsenceOnly)} {...props} isAbsenceOnly={isAbsenceOnly} />
+      <Row gap={0}>
+        <View style={styles.filter}>
+          <ChoiceRow label={t('absencesOnly')} value={isAbsenceOnly} onChange={setIsAbsenceOnly} />
+        </View>
+        <CatchUpButton isCompact studentId={input.studentId} date={lastAbsenceDate} />
+      </Row>
+      <DayPage key={String(isAbsenceOnly)} {...input} isAbsenceOnly={isAbsenceOnly} />
     </ListCard>
   );
 }
 
-const styles = StyleSheet.create({ filter: { paddingHorizontal: 14 } });
+const styles = StyleSheet.create({ filter: { flex: 1, paddingLeft: 14 } });

@@ -8,7 +8,7 @@ import { useQuery } from '../../sync/use-query.ts';
 import { Row } from '../../ui/layout.tsx';
 import { SegmentedControl } from '../../ui/segmented-control.tsx';
 import { StatTile } from '../../ui/stat-tile.tsx';
-import { CatchUpButton } from '../agenda/catch-up-button.tsx';
+import { useIsWideLayout } from '../../ui/theme.ts';
 import { StudentExcuseList } from '../excuses/excuse-list.tsx';
 import { StatutoryWarnings, StudentNotices } from '../excuses/warnings/student-notices.tsx';
 import { DayList } from './day-list.tsx';
@@ -25,6 +25,7 @@ interface StudentAttendanceProps {
 /** One student's semester, as their family, their class teacher and management see it. */
 export function StudentAttendance({ studentId, excuseButton }: StudentAttendanceProps): ReactNode {
   const t = useAttendanceTexts();
+  const isWideLayout = useIsWideLayout();
   const [params, setParams] = useScreenParams<'Attendance'>();
   const semester = useSemester(params.semesterId);
   const view = VIEWS.find((name) => name === params.view) ?? 'days';
@@ -45,19 +46,18 @@ export function StudentAttendance({ studentId, excuseButton }: StudentAttendance
               )}
             </QueryView>
             <Row>
-              <StatTile label={t('excusedShort')} value={totals.excusedHours} />
               <StatTile
-                label={t('unexcusedShort')}
+                label={t(isWideLayout ? 'excused' : 'excusedShort')}
+                value={totals.excusedHours}
+              />
+              <StatTile
+                label={t(isWideLayout ? 'unexcused' : 'unexcusedShort')}
                 value={totals.unexcusedHours}
                 color={totals.unexcusedHours > 0 ? 'danger' : 'default'}
               />
               <StatTile label={t('late')} value={totals.lateCount} />
             </Row>
             {excuseButton}
-            <CatchUpButton
-              studentId={studentId}
-              date={absences.find(({ status }) => status !== 'late')?.date}
-            />
             <StatutoryWarnings warnings={noticesQuery.data?.warnings ?? []} />
             <SegmentedControl
               label={t('view')}
@@ -65,7 +65,13 @@ export function StudentAttendance({ studentId, excuseButton }: StudentAttendance
               value={view}
               onChange={(newView) => setParams({ view: newView })}
             />
-            {view === 'days' && <DayList key={semester.id} {...input} />}
+            {view === 'days' && (
+              <DayList
+                key={semester.id}
+                {...input}
+                lastAbsenceDate={absences.find(({ status }) => status !== 'late')?.date}
+              />
+            )}
             {view === 'subjects' && <SubjectList {...input} absences={absences} />}
             {view === 'excuses' && <StudentExcuseList {...input} />}
           </>

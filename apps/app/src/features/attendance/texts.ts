@@ -44,7 +44,7 @@ export const useAttendanceTexts = defineTexts('attendance', {
   absencesOnly: {
     cs: 'Jen dny s absencí',
     sk: 'Len dni s absenciou',
-    en: 'Only days with an absence',
+    en: 'Absences only',
   },
   noRecordsTitle: {
     cs: 'Zatím žádná docházka',

@@ -6,7 +6,9 @@ import {
   withdrawExcuse,
 } from '@sis/contract/excuses';
 import Check from 'lucide-react-native/icons/check';
+import FilePen from 'lucide-react-native/icons/file-pen';
 import { type ReactNode, useState } from 'react';
+import { useNavigator } from '../../shell/navigation.ts';
 import { useMutation } from '../../sync/use-mutation.ts';
 import { Button } from '../../ui/button.tsx';
 import { FormError, useForm } from '../../ui/form.tsx';
@@ -119,6 +121,22 @@ export function WithdrawButton({ excuse }: ExcuseActionProps): ReactNode {
       label={t('withdraw')}
       isBusy={isPending}
       onPress={confirmWithdrawal}
+    />
+  );
+}
+
+/** Opens the form for the student and the days of a rejected excuse. */
+export function ResubmitButton({
+  excuse: { studentId, fromDate, toDate },
+}: ExcuseActionProps): ReactNode {
+  const t = useExcuseTexts();
+  const { navigate } = useNavigator();
+  return (
+    <Button
+      flex={1}
+      icon={FilePen}
+      label={t('resubmit')}
+      onPress={() => navigate('NewExcuse', { studentIds: studentId, fromDate, toDate })}
     />
   );
 }

@@ -12,14 +12,18 @@ import { Card, Section } from '../../ui/card.tsx';
 import { Row } from '../../ui/layout.tsx';
 import { Text } from '../../ui/text.tsx';
 import { AffectedLessons } from './affected-lessons.tsx';
-import { ApproveButton, RejectButton, WithdrawButton } from './excuse-actions.tsx';
+import { ApproveButton, RejectButton, ResubmitButton, WithdrawButton } from './excuse-actions.tsx';
 import { ExcuseSummary } from './excuse-summary.tsx';
 import { formatStudentWithClass, StateBadge, useRangeFormatter } from './labels.tsx';
+import { useCanSubmitExcuse } from './permissions.ts';
 import { useExcuseTexts } from './texts.ts';
 
-function renderActions(excuse: Excuse, user: Profile['user']): ReactNode {
+function renderActions(excuse: Excuse, user: Profile['user'], canSubmit: boolean): ReactNode {
   const isPending = excuse.state === 'pending';
   if (!isStaffRole(user.role)) {
+    if (excuse.state === 'rejected' && canSubmit) {
+      return <ResubmitButton excuse={excuse} />;
+    }
     return isPending && excuse.submittedBy === user.id && <WithdrawButton excuse={excuse} />;
   }
   // The key closes an open rejection when a colleague approves, so it cannot become a revocation.
@@ -65,13 +69,14 @@ function ExcuseContent({ excuse }: { excuse: ExcuseDetail }): ReactNode {
 export function ExcuseScreen(): ReactNode {
   const t = useExcuseTexts();
   const { user } = useProfile();
+  const canSubmit = useCanSubmitExcuse();
   const [{ excuseId }] = useScreenParams<'Excuse'>();
   const query = useQuery(getExcuse, { excuseId });
   return (
     <Screen
       title={t('excuse')}
       subtitle={query.data && formatStudentWithClass(query.data)}
-      footer={query.data && renderActions(query.data, user)}
+      footer={query.data && renderActions(query.data, user, canSubmit)}
     >
       <QueryView query={query}>{(excuse) => <ExcuseContent excuse={excuse} />}</QueryView>
     </Screen>

@@ -4,6 +4,7 @@ export const useExcuseTexts = defineTexts('excuses', {
   excuse: { cs: 'Omluvenka', sk: 'Ospravedlnenka', en: 'Excuse' },
   excuses: { cs: 'Omluvenky', sk: 'Ospravedlnenky', en: 'Excuses' },
   excuseAbsence: { cs: 'Omluvit absenci', sk: 'Ospravedlniť absenciu', en: 'Excuse absence' },
+  resubmit: { cs: 'Omluvit znovu', sk: 'Ospravedlniť znova', en: 'Excuse again' },
   recordPaper: {
     cs: 'Zapsat papírovou omluvenku',
     sk: 'Zapísať papierovú ospravedlnenku',
