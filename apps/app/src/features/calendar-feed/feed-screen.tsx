@@ -19,6 +19,7 @@ export function FeedSettingsRow(): ReactNode {
   return (
     <ListRow
       title={t('title')}
+      subtitle={t('summary')}
       leading={<IconTile icon={CalendarSync} />}
       onPress={() => navigate('CalendarFeed')}
     />

@@ -2,6 +2,11 @@ import { defineTexts } from '../../i18n/define-texts.ts';
 
 export const useFeedTexts = defineTexts('calendarFeed', {
   title: { cs: 'Rozvrh v kalendáři', sk: 'Rozvrh v kalendári', en: 'Timetable in your calendar' },
+  summary: {
+    cs: 'Google, Apple nebo Outlook',
+    sk: 'Google, Apple alebo Outlook',
+    en: 'Google, Apple or Outlook',
+  },
   introduction: {
     cs: 'Hodiny, změny, písemky a termíny úkolů se samy objeví v kalendáři Google, Apple nebo v Outlooku. Známky ani docházka v něm nejsou.',
     sk: 'Hodiny, zmeny, písomky a termíny úloh sa samy objavia v kalendári Google, Apple alebo v Outlooku. Známky ani dochádzka v ňom nie sú.',

@@ -11,6 +11,7 @@ export function AccountSettingsRow(): ReactNode {
   return (
     <ListRow
       title={t('title')}
+      subtitle={t('summary')}
       leading={<IconTile icon={KeyRound} />}
       onPress={() => navigate('Account')}
     />

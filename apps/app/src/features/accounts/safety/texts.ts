@@ -2,6 +2,11 @@ import { defineTexts } from '../../../i18n/define-texts.ts';
 
 export const useSafetyTexts = defineTexts('accountSafety', {
   title: { cs: 'Účet a zabezpečení', sk: 'Účet a zabezpečenie', en: 'Account and security' },
+  summary: {
+    cs: 'Heslo, e-mail a zařízení',
+    sk: 'Heslo, e-mail a zariadenia',
+    en: 'Password, e-mail and devices',
+  },
   signIn: { cs: 'Přihlášení', sk: 'Prihlásenie', en: 'Sign-in' },
   changeEmail: { cs: 'Změnit e-mail', sk: 'Zmeniť e-mail', en: 'Change e-mail' },
   newEmail: { cs: 'Nový e-mail', sk: 'Nový e-mail', en: 'New e-mail' },
