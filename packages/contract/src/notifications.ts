@@ -108,7 +108,6 @@ const notificationSchema = object({
     id: idField,
     givenName: stringField,
     displayName: stringField,
-    classId: idField.nullable(),
   }).nullable(),
   grade: object({
     subjectId: idField,

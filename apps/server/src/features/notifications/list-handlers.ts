@@ -10,13 +10,13 @@ import {
 } from '@sis/contract/notifications';
 import { type Expression, sql } from 'kysely';
 import { jsonObjectFrom } from 'kysely/helpers/postgres';
-import { isAnyOf, isRowValidOn } from '../../db/expressions.ts';
+import { isAnyOf } from '../../db/expressions.ts';
 import { type ActorContext, defineHandler } from '../../http/handler.ts';
 import { markReadWhere } from './create-notifications.ts';
 
 /** Returns up to one row more than a page. */
 async function findNotifications(
-  { db, actor }: ActorContext,
+  { db }: ActorContext,
   condition: Expression<boolean>,
 ): Promise<(NotificationItem & { sequenceNumber: number })[]> {
   const rows = await db
@@ -31,14 +31,8 @@ async function findNotifications(
       jsonObjectFrom(
         eb
           .selectFrom('userDirectory as student')
-          .leftJoin('enrollment', (join) =>
-            join
-              .onRef('enrollment.studentId', '=', 'student.id')
-              .on(isRowValidOn('enrollment', actor.today)),
-          )
-          .select(['student.id', 'student.givenName', 'student.displayName', 'enrollment.classId'])
-          .whereRef('student.id', '=', 'notification.studentId')
-          .limit(1),
+          .select(['student.id', 'student.givenName', 'student.displayName'])
+          .whereRef('student.id', '=', 'notification.studentId'),
       ).as('student'),
       jsonObjectFrom(
         eb

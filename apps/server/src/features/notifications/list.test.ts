@@ -48,7 +48,7 @@ test('a rejected excuse is listed with its reason, its student and who rejected 
       content,
       isRead: false,
       authorName: 'Petra Horká',
-      student: { givenName: 'Eva', classId: school.classA.id },
+      student: { givenName: 'Eva' },
     },
   ]);
 });
