@@ -1,8 +1,14 @@
+import { randomUUID } from 'node:crypto';
 import { refreshSession } from '@sis/contract/accounts';
+import { getAssignment } from '@sis/contract/assignments';
+import { getClassBookWeek, listUnrecordedLessons } from '@sis/contract/class-book';
+import { createError } from '@sis/contract/errors';
+import { getExcuse, submitExcuse } from '@sis/contract/excuses';
+import { getStudentOverview } from '@sis/contract/overview';
 import { getProfile } from '@sis/contract/profile';
 import { isStaffRole, ROLES } from '@sis/contract/route';
 import { getTimetableWeek } from '@sis/contract/timetable';
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { fillPath, PATHS_BY_ROLE, SIGNED_OUT_PATHS } from '../../../e2e/screens-paths.ts';
 import {
   createExample,
@@ -92,4 +98,66 @@ test.each(SIGNED_OUT_PATHS)('/%s renders before sign-in', async (path) => {
   await renderApp(createTestPlatform(new FakeServer()), `/${path}`);
 
   expect(await screen.findAllByRole('heading')).not.toHaveLength(0);
+});
+
+/** Opens `path` with the examples, after `handlers` have replaced those of their routes. */
+async function openScreen(role, path, handlers = []) {
+  const server = createExampleServer(role);
+  for (const [route, handler] of handlers) {
+    server.handleRoute(route, () => handler(outputsByRoute.get(route)));
+  }
+  await renderApp(await createSignedInPlatform(server), fillPath(path, PATH_PARAMS));
+  await waitForContent();
+  return server;
+}
+
+test('a Class Book that cannot load shows one error', async () => {
+  const refuseRequest = () => Promise.reject(createError('forbidden'));
+  await openScreen('teacher', 'class-book', [
+    [getClassBookWeek, refuseRequest],
+    [listUnrecordedLessons, refuseRequest],
+  ]);
+
+  expect(await screen.findAllByText('Could not load')).toHaveLength(1);
+});
+
+test.each([
+  'grades/subjects/:subjectId?studentId=:studentId',
+  'grades/subjects/:subjectId/students/:studentId/average',
+  'catch-up/:studentId',
+])('/%s names the student for staff', async (path) => {
+  await openScreen('teacher', path, [
+    [getStudentOverview, (student) => ({ ...student, givenName: 'Eva', familyName: 'Horáková' })],
+  ]);
+
+  expect(await screen.findByText(/Eva Horáková/)).toBeOnTheScreen();
+});
+
+test('a rejected excuse is sent again for the same days', async () => {
+  const days = { fromDate: '2027-01-07', toDate: '2027-01-08' };
+  const server = await openScreen('parent', 'excuses/:excuseId', [
+    [getExcuse, (excuse) => ({ ...excuse, ...days, state: 'rejected' })],
+  ]);
+
+  await userEvent.press(await screen.findByRole('button', { name: 'Excuse again' }));
+  await userEvent.press(await screen.findByRole('radio', { name: 'Illness' }));
+  await userEvent.press(screen.getByRole('button', { name: 'Send the excuse' }));
+
+  await screen.findByRole('heading', { name: 'Attendance' });
+  expect(server.listRequests(submitExcuse)).toMatchObject([{ input: days }]);
+});
+
+test("an assignment's roster can list only the missing students", async () => {
+  const createRoster = ({ students: [student] }) => [
+    { ...student, id: randomUUID(), name: 'Horáková Eva', status: 'late' },
+    { ...student, id: randomUUID(), name: 'Chalupa Jan', status: 'overdue' },
+  ];
+  await openScreen('teacher', 'assignments/:assignmentId', [
+    [getAssignment, (assignment) => ({ ...assignment, students: createRoster(assignment) })],
+  ]);
+
+  await userEvent.press(await screen.findByRole('radio', { name: 'Missing' }));
+
+  expect(screen.getByText('Chalupa Jan')).toBeOnTheScreen();
+  expect(screen.queryByText('Horáková Eva')).not.toBeOnTheScreen();
 });
