@@ -39,16 +39,20 @@ export function ChildSwitcher(): ReactNode {
   );
 }
 
+export function NoChildState(): ReactNode {
+  const t = useShellTexts();
+  return <EmptyState icon={Users} title={t('noChildTitle')} message={t('noChildMessage')} />;
+}
+
 /** Renders content for the selected student. Switching the child remounts it, which resets its state. */
 export function SelectedStudentView({
   children,
 }: {
   children: (student: ProfileStudent) => ReactNode;
 }): ReactNode {
-  const t = useShellTexts();
   const { selectedStudent } = useProfile();
   if (!selectedStudent) {
-    return <EmptyState icon={Users} title={t('noChildTitle')} message={t('noChildMessage')} />;
+    return <NoChildState />;
   }
   return <Fragment key={selectedStudent.id}>{children(selectedStudent)}</Fragment>;
 }

@@ -2,6 +2,7 @@ import { getFamilyAgenda, type StudentAgenda } from '@sis/contract/agenda';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { joinParts } from '../../../i18n/join-parts.ts';
+import { NoChildState } from '../../../shell/child-switcher.tsx';
 import { useProfile } from '../../../shell/profile-context.ts';
 import { Screen } from '../../../shell/screen.tsx';
 import { QueryView } from '../../../sync/query-view.tsx';
@@ -55,7 +56,11 @@ export function FamilyAgendaScreen(): ReactNode {
       width={studentCount > 1 ? 'wide' : 'narrow'}
       footer={canExcuse && <NewExcuseButton flex={1} />}
     >
-      <QueryView query={query}>{({ students }) => <ChildColumns agendas={students} />}</QueryView>
+      {studentCount === 0 ? (
+        <NoChildState />
+      ) : (
+        <QueryView query={query}>{({ students }) => <ChildColumns agendas={students} />}</QueryView>
+      )}
     </Screen>
   );
 }

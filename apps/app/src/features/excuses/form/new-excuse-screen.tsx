@@ -3,7 +3,7 @@ import { getAbsenceNotices } from '@sis/contract/excuses-absence';
 import { getAbsenceRules } from '@sis/rules/absence-rules';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
-import { ChildSwitcher, SelectedStudentView } from '../../../shell/child-switcher.tsx';
+import { ChildSwitcher, NoChildState } from '../../../shell/child-switcher.tsx';
 import { useNavigator, useScreenParams } from '../../../shell/navigation.ts';
 import { useProfile } from '../../../shell/profile-context.ts';
 import { useCurrentSemester } from '../../../shell/school-time.ts';
@@ -82,9 +82,11 @@ export function NewExcuseScreen(): ReactNode {
   }
   return (
     <Screen title={excuseTexts('excuse')}>
-      <SelectedStudentView>
-        {() => <EmptyState icon={Users} title={t('minorTitle')} message={t('minorMessage')} />}
-      </SelectedStudentView>
+      {selectedStudent ? (
+        <EmptyState icon={Users} title={t('minorTitle')} message={t('minorMessage')} />
+      ) : (
+        <NoChildState />
+      )}
     </Screen>
   );
 }
