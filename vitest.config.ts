@@ -1,4 +1,5 @@
 import { defaultExclude, defineConfig } from 'vitest/config';
+import './dev/map-group-by.ts';
 import { TEST_WORKER_COUNT } from './dev/test-workers.ts';
 
 /** `vi.mock` needs a module graph of its own. */

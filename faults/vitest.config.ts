@@ -1,4 +1,5 @@
 import { defineConfig } from 'vitest/config';
+import '../dev/map-group-by.ts';
 
 export default defineConfig({
   test: {
