@@ -61,23 +61,32 @@ export function parseDecimal(text: string): number | null {
   return normalized === '' ? null : Number(normalized);
 }
 
+/** Connects a text input to a number. */
+export function useDecimalText(
+  value: number | null,
+  onChange: (value: number | null) => void,
+): [string, (text: string) => void] {
+  const { formatNumber } = useFormatters();
+  const [typedText, setTypedText] = useState('');
+  const formattedValue = value === null || Number.isNaN(value) ? '' : formatNumber(value);
+  // Typed text such as "1," stays as long as it still means `value`.
+  const text = Object.is(parseDecimal(typedText), value) ? typedText : formattedValue;
+
+  function changeText(newText: string): void {
+    setTypedText(newText);
+    onChange(parseDecimal(newText));
+  }
+
+  return [text, changeText];
+}
+
 export function NumberField({
   value,
   onChange,
   ...props
 }: FieldProps<number | null> & InputProps): ReactNode {
-  const { formatNumber } = useFormatters();
-  const [typedText, setTypedText] = useState('');
-  const formattedValue = value === null ? '' : formatNumber(value);
-  // Typed text such as "1," stays as long as it still means `value`.
-  const text = Object.is(parseDecimal(typedText), value) ? typedText : formattedValue;
-
-  function handleChange(newText: string): void {
-    setTypedText(newText);
-    onChange(parseDecimal(newText));
-  }
-
-  return <TextField inputMode="decimal" {...props} value={text} onChange={handleChange} />;
+  const [text, changeText] = useDecimalText(value, onChange);
+  return <TextField inputMode="decimal" {...props} value={text} onChange={changeText} />;
 }
 
 interface SearchFieldProps extends Pick<

@@ -1,11 +1,10 @@
 import { type GradeValue, listGradeValues } from '@sis/rules/grades';
-import { type ComponentRef, type ReactNode, type Ref, useState } from 'react';
+import type { ComponentRef, ReactNode, Ref } from 'react';
 import { StyleSheet, TextInput } from 'react-native';
-import { useFormatters } from '../../../i18n/format.ts';
 import { useProfile } from '../../../shell/profile-context.ts';
 import { type FieldProps, useControlStyles } from '../../../ui/field.tsx';
 import { Row } from '../../../ui/layout.tsx';
-import { parseDecimal } from '../../../ui/text-field.tsx';
+import { useDecimalText } from '../../../ui/text-field.tsx';
 import { TOUCH_TARGET } from '../../../ui/theme.ts';
 import { ValueButton } from './value-button.tsx';
 
@@ -50,10 +49,7 @@ export function PointsInput({
   onSubmit,
 }: PointsInputProps): ReactNode {
   const controlStyles = useControlStyles();
-  const { formatNumber } = useFormatters();
-  const [typedText, setTypedText] = useState('');
-  const isTypedTextCurrent = Object.is(parseDecimal(typedText), value);
-  const valueText = value === null || Number.isNaN(value) ? '' : formatNumber(value);
+  const [text, changeText] = useDecimalText(value, onChange);
   return (
     <TextInput
       ref={ref}
@@ -61,11 +57,8 @@ export function PointsInput({
       inputMode="decimal"
       enterKeyHint="next"
       submitBehavior="submit"
-      value={isTypedTextCurrent ? typedText : valueText}
-      onChangeText={(newText) => {
-        setTypedText(newText);
-        onChange(parseDecimal(newText));
-      }}
+      value={text}
+      onChangeText={changeText}
       onSubmitEditing={onSubmit}
       style={[
         controlStyles.box,
