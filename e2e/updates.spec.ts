@@ -47,16 +47,19 @@ test(
     await page.getByRole('button', { name: 'Zpět' }).click();
     await openTab(page, 'Nastavení');
     await page.getByRole('button', { name: 'Aktualizace aplikace' }).click();
-    const oldVersion = await page.getByText(/^Verze /).textContent();
+    const oldVersion = await page
+      .getByRole('main')
+      .getByText(/^Verze /)
+      .textContent();
 
     await deployNewBuild('99.0.0');
     await page.getByRole('button', { name: 'Zkontrolovat nyní' }).click();
     const restartButton = page.getByRole('button', { name: 'Restartovat a použít' });
     await expect(restartButton).toBeVisible();
-    await expect(page.getByText(oldVersion)).toBeVisible();
+    await expect(page.getByRole('main').getByText(oldVersion)).toBeVisible();
 
     await restartButton.click();
-    await expect(page.getByText('Verze 99.0.0')).toBeVisible();
+    await expect(page.getByRole('main').getByText('Verze 99.0.0')).toBeVisible();
     await page.goto(lessonUrl);
     await expect(page.getByRole('textbox', { name: 'Téma' })).toHaveValue('Sčítání zlomků');
     expect(await readStatus(server, school.eva)).toBeUndefined();
