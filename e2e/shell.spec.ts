@@ -28,7 +28,6 @@ test('a teacher who is also a parent switches between profiles', async ({
   await expect(switcher).toContainText('Učitel');
 
   await switcher.click();
-  await page.waitForTimeout(500);
   await page.getByRole('radio', { name: 'Rodič' }).click();
 
   await expect(switcher).toContainText('Rodič');
