@@ -5,7 +5,7 @@ import { describeSheet } from './people/read/describe-sheet.ts';
 import type { LayoutCorrection } from './people/read/layout.ts';
 import { readPeopleSheets, readSheets } from './people/read/read-people.ts';
 
-export interface PeopleParseTask {
+interface PeopleParseTask {
   bytes: Uint8Array;
   corrections: SheetCorrection[];
 }

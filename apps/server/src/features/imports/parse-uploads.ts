@@ -1,25 +1,24 @@
-import { readFile } from 'node:fs/promises';
 import type { SheetCorrection } from '@sis/contract/imports';
 import type { ActorContext } from '../../http/handler.ts';
 import { workerPool } from '../../worker-pool.ts';
 import { getStoredPath } from '../files/file-store.ts';
 import type { ImportOutcome } from './import-error.ts';
-import type { ParsedPeopleFile, PeopleParseTask } from './parse-people-file.ts';
+import type { ParsedPeopleFile } from './parse-people-file.ts';
 import type { SourceTimetable } from './timetable/source-timetable.ts';
 
 const WORKER_URL = new URL('./parse-worker.js', import.meta.url);
 
-async function readOwnFile(
+async function getOwnFilePath(
   { db, actor, config }: ActorContext,
   fileId: string,
-): Promise<Uint8Array> {
+): Promise<string> {
   const { storageKey } = await db
     .selectFrom('file')
     .select('storageKey')
     .where('id', '=', fileId)
     .where('ownerId', '=', actor.userId)
     .executeTakeFirstOrThrow();
-  return readFile(getStoredPath(config, storageKey));
+  return getStoredPath(config, storageKey);
 }
 
 /** Runs `parsePeopleFile` on a worker thread. */
@@ -28,7 +27,7 @@ export async function parsePeopleUpload(
   fileId: string,
   corrections: SheetCorrection[],
 ): Promise<ParsedPeopleFile> {
-  const task: PeopleParseTask = { bytes: await readOwnFile(context, fileId), corrections };
+  const task = { path: await getOwnFilePath(context, fileId), corrections };
   return workerPool.run(task, { filename: WORKER_URL.href, name: 'parsePeopleFile' });
 }
 
@@ -37,9 +36,9 @@ export async function parseTimetableUploads(
   context: ActorContext,
   fileIds: string[],
 ): Promise<ImportOutcome<SourceTimetable>> {
-  const files: Uint8Array[] = [];
+  const paths: string[] = [];
   for (const fileId of fileIds) {
-    files.push(await readOwnFile(context, fileId));
+    paths.push(await getOwnFilePath(context, fileId));
   }
-  return workerPool.run(files, { filename: WORKER_URL.href, name: 'parseTimetableFiles' });
+  return workerPool.run(paths, { filename: WORKER_URL.href, name: 'parseTimetableFiles' });
 }

@@ -2,7 +2,7 @@ import type { Actor } from '../../../access/actor.ts';
 import { lockSchool } from '../../../db/lock-school.ts';
 import type { Database } from '../../../db/tables.ts';
 import { runInTransaction } from '../../../db/transaction.ts';
-import { lockRosters } from '../../people/guards.ts';
+import { lockEnrollments } from '../../people/guards.ts';
 import type { PeopleModel } from './model.ts';
 import { ClassResolver } from './store/class-resolver.ts';
 import { planEnrollments } from './store/plan-enrollments.ts';
@@ -30,7 +30,7 @@ export function importPeople(
 ): Promise<PeopleImportSummary> {
   return runInTransaction(db, async (transaction) => {
     // Serializes the imports of one school, so that two runs cannot both add the same person.
-    await (isPreview ? lockSchool(transaction) : lockRosters(transaction));
+    await (isPreview ? lockSchool(transaction) : lockEnrollments(transaction));
     const plan = createPlan(await loadSnapshot(transaction, actor, schoolYearId), model);
     const resolver = new ClassResolver(plan);
 

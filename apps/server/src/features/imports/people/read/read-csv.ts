@@ -21,8 +21,14 @@ export function readCsv(bytes: Uint8Array): Sheet {
     throw createError('unsupportedFormat', {});
   }
   assertLineLimits(rawText, assertRowNumber);
-  const text = rawText.replaceAll(/\r\n?/g, '\n');
+  // Cleaning is the slowest step, so it follows the check of the row count.
+  const rows = splitRows(rawText.replaceAll(/\r\n?/g, '\n'))
+    .map(({ number, cells }) => ({ number, cells: cells.map(cleanCell) }))
+    .filter(({ cells }) => cells.some(Boolean));
+  return { name: '', rows };
+}
 
+function splitRows(text: string): SheetRow[] {
   const rows: SheetRow[] = [];
   let number = 0;
   Papa.parse<string[]>(text, {
@@ -39,13 +45,12 @@ export function readCsv(bytes: Uint8Array): Sheet {
       if (data.findLastIndex(Boolean) >= MAX_COLUMN_COUNT) {
         throw createError('tooManyColumns', { limit: MAX_COLUMN_COUNT }, number);
       }
-      const cells = data.slice(0, MAX_COLUMN_COUNT).map(cleanCell);
-      if (cells.some(Boolean)) {
-        rows.push({ number, cells });
+      if (data.some((cell) => cell.trim() !== '')) {
+        rows.push({ number, cells: data.slice(0, MAX_COLUMN_COUNT) });
       }
     },
   });
-  return { name: '', rows };
+  return rows;
 }
 
 /** Picks the delimiter that yields the best header. Title rows mislead Papa Parse's own guess. */
