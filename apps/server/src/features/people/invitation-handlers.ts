@@ -26,8 +26,8 @@ export const invitePeopleHandler = defineHandler(
     // Without the lock, two admins who invite everyone at once would mail each person twice.
     await lockSchool(context.db);
     const states = invitationState ? [invitationState] : UNINVITED_STATES;
-    const userIds = (await findPeople(context, filter))
-      .filter((person) => !person.isFormer && states.includes(person.invitationState))
+    const userIds = (await findPeople(context, 'current', filter))
+      .filter((person) => states.includes(person.invitationState))
       .map(({ id }) => id);
     const { invited } = await inviteUsers(context, userIds);
     await publishInvitationChange(context);
