@@ -1,4 +1,5 @@
 import { listClassStudents } from '@sis/contract/directory';
+import { addGrades, createAssessment } from '@sis/contract/grades';
 import {
   endEnrollment,
   enrollStudent,
@@ -10,6 +11,7 @@ import { afterAll, beforeEach, expect, test } from 'vitest';
 import { raceTransactions } from '../../../test/races.ts';
 import { runHandlerAs } from '../../../test/run-handler.ts';
 import { createLessonClient, getLessonKey } from '../../../test/test-class-book.ts';
+import { createAssessmentInput, createNewGrade } from '../../../test/test-grades.ts';
 import { createTestSchool } from '../../../test/test-school.ts';
 import { insertAttendance, insertGrade } from '../../../test/test-records.ts';
 import { createTestServer, TEST_NOW, TEST_TODAY } from '../../../test/test-server.ts';
@@ -190,4 +192,31 @@ test('a transfer during the save of a lesson of that day is refused', async () =
     () => moveEva(TEST_TODAY),
   );
   await expect(transfer).rejects.toThrow('date_before_student_records');
+});
+
+function saveDuringEvaTransfer(route, input) {
+  const transfer = { userId: school.eva.id, classId: school.classB.id, startDate: TEST_TODAY };
+  const grades = [createNewGrade(school.eva, '2'), createNewGrade(school.jan, '1')];
+  return raceTransactions(
+    server,
+    runHandlerAs(server, school.admin, enrollStudentHandler, transfer),
+    () => server.actAs(school.mathTeacher).call(route, { ...input, grades }),
+  );
+}
+
+test('an assessment that is created during a transfer of that day leaves the student out', async () => {
+  const { conflicts } = await saveDuringEvaTransfer(
+    createAssessment,
+    createAssessmentInput(school),
+  );
+  expect(conflicts).toMatchObject([{ studentName: school.eva.displayName }]);
+});
+
+test('grades that are added during a transfer of that day leave the student out', async () => {
+  const input = createAssessmentInput(school, { grades: [createNewGrade(school.petr, '3')] });
+  await server.actAs(school.mathTeacher).call(createAssessment, input);
+  const { conflicts } = await saveDuringEvaTransfer(addGrades, {
+    assessmentId: input.assessmentId,
+  });
+  expect(conflicts).toMatchObject([{ studentName: school.eva.displayName }]);
 });

@@ -7,7 +7,7 @@ import { isAnyOf } from '../../db/expressions.ts';
 import type { Database, Tables } from '../../db/tables.ts';
 import { defineHandler } from '../../http/handler.ts';
 import { publishRefetchHint } from '../../live/refetch-hints.ts';
-import { lockRosters, lockUser, type PeopleContext } from './guards.ts';
+import { lockEnrollments, lockUser, type PeopleContext } from './guards.ts';
 import { findLastRecordedDate } from './last-recorded-date.ts';
 
 type Enrollment = Selectable<Tables['enrollment']>;
@@ -127,7 +127,7 @@ export async function saveEnrollment(
 }
 
 export const enrollStudentHandler = defineHandler(enrollStudent, async (input, context) => {
-  await lockRosters(context.db);
+  await lockEnrollments(context.db);
   await lockUser(context.db, input.userId, ['student']);
   await saveEnrollment(context, input);
   await publishRefetchHint(context, enrollStudent.topics, {
@@ -140,7 +140,7 @@ export const enrollStudentHandler = defineHandler(enrollStudent, async (input, c
 export const endEnrollmentHandler = defineHandler(
   endEnrollment,
   async ({ userId, lastDate }, context) => {
-    await lockRosters(context.db);
+    await lockEnrollments(context.db);
     await lockUser(context.db, userId, ['student']);
     const earliestDate = await findLastRecordedDate(context, userId);
     if (earliestDate && lastDate < earliestDate) {

@@ -1,6 +1,6 @@
 import { createPeopleError } from '@sis/contract/people';
 import { type Role, ROLES } from '@sis/contract/route';
-import type { Selectable } from 'kysely';
+import type { Selectable, SelectQueryBuilder } from 'kysely';
 import { isAnyOf } from '../../db/expressions.ts';
 import { lockSchool } from '../../db/lock-school.ts';
 import type { Database, Tables } from '../../db/tables.ts';
@@ -10,23 +10,44 @@ import { listEmailHolders } from '../../system/people/user-accounts.ts';
 export type User = Selectable<Tables['user']>;
 export type PeopleContext = Pick<ActorContext, 'db' | 'actor' | 'now'>;
 
+function selectOpenCourseIds(
+  db: Database,
+): SelectQueryBuilder<Tables, 'course' | 'semester', { id: string }> {
+  return db
+    .selectFrom('course')
+    .innerJoin('semester', 'semester.schoolYearId', 'course.schoolYearId')
+    .select('course.id')
+    .where('semester.state', '=', 'open');
+}
+
 /**
  * Takes `lockSchool`, waits for class book saves in progress and delays new ones. A save
  * share-locks its timetable entry before it reads the roster, so this comes before any other lock.
  */
 export async function lockRosters(db: Database): Promise<void> {
   await lockSchool(db);
-  const openCourseIds = db
-    .selectFrom('course')
-    .innerJoin('semester', 'semester.schoolYearId', 'course.schoolYearId')
-    .select('course.id')
-    .where('semester.state', '=', 'open');
   await db
     .selectFrom('timetableEntry')
     .select('id')
-    .where('courseId', 'in', openCourseIds)
+    .where('courseId', 'in', selectOpenCourseIds(db))
     .orderBy('id')
     .forNoKeyUpdate()
+    .execute();
+}
+
+/**
+ * Takes `lockRosters`, and does the same for saves of grades. Before it reads the roster, such a save
+ * has locked its assessment, or by inserting one the key of its course.
+ */
+export async function lockEnrollments(db: Database): Promise<void> {
+  await lockRosters(db);
+  const courseIds = selectOpenCourseIds(db);
+  await db.selectFrom('course').select('id').where('id', 'in', courseIds).forUpdate().execute();
+  await db
+    .selectFrom('assessment')
+    .select('id')
+    .where('courseId', 'in', courseIds)
+    .forKeyShare()
     .execute();
 }
 
