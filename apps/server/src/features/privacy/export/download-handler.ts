@@ -80,14 +80,14 @@ export const downloadPersonalDataHandler = defineHandler(
     const isStaff = isStaffRole(actor.role);
     // A class teacher may read their students' records, but those are not the teacher's own data.
     const studentIds = isStaff ? [] : actor.studentIds;
-    const { people, ...userData } = await loadUserData(context, studentIds, language);
-    const roleData = await (isStaff ? loadStaffData(context) : loadStudentData(db, studentIds));
+    const [cardEntries, { people, ...userData }, roleData, uploadEntries] = await Promise.all([
+      listReportCardEntries(context, studentIds),
+      loadUserData(context, studentIds, language),
+      isStaff ? loadStaffData(context) : loadStudentData(db, studentIds),
+      listUploadEntries(context),
+    ]);
     const data = { people, ...roleData, ...userData };
-
-    const attachments = [
-      ...(await listReportCardEntries(context, studentIds)),
-      ...(await listUploadEntries(context)),
-    ];
+    const attachments = [...cardEntries, ...uploadEntries];
     const html = renderHtml(data, {
       language,
       schoolName,
