@@ -34,7 +34,9 @@ create table sis.attendance (
   course_id uuid not null,
   period_id uuid not null,
   semester_id uuid not null,
-  -- The student's class on the date of the lesson.
+  -- The student's class on the date of the lesson. The insert policy checks it against an enrollment,
+  -- which is never deleted and so keeps the class. With a foreign key, deleting any class would read
+  -- all of the school's attendance.
   class_id uuid not null,
   updated_by uuid not null,
   updated_at timestamptz not null,
@@ -47,7 +49,6 @@ create table sis.attendance (
   foreign key (school_id, course_id, date, entry_id, period_id, semester_id)
     references sis.lesson (school_id, course_id, date, entry_id, period_id, semester_id),
   foreign key (school_id, student_id) references sis.user,
-  foreign key (school_id, class_id) references sis.class,
   foreign key (school_id, updated_by) references sis.user,
   check (status = 'late' or late_minutes is null)
 );
