@@ -101,6 +101,26 @@ describe('an absence', () => {
   });
 });
 
+describe('the outlook', () => {
+  test('counts the lessons of an absent class', async () => {
+    await addAbsence({ teacherId: null, classId: school.classA.id, toDate: TEST_TODAY });
+    expect((await admin.call(listUncoveredDays)).days).toEqual([
+      { date: TEST_TODAY, lessonCount: 3 },
+    ]);
+  });
+
+  test('counts a lesson whose substitute has a regular lesson in that period', async () => {
+    await school.insertRow('timetableChange', {
+      ...getKey('czech', TOMORROW),
+      kind: 'substitute',
+      substituteTeacherId: school.otherTeacher.id,
+    });
+    expect((await admin.call(listUncoveredDays)).days).toEqual([
+      { date: TOMORROW, lessonCount: 1 },
+    ]);
+  });
+});
+
 describe('publishing', () => {
   test('applies nothing if one substitute is absent', async () => {
     await addAbsence({ teacherId: school.otherTeacher.id, fromDate: TOMORROW });
