@@ -32,10 +32,13 @@ export const getSetupProgressHandler = defineHandler(
       .where(isRowValidSince('timetableEntry', year.startDate));
     const invitations = db.selectFrom('invitation').select('id').where('role', '<>', 'admin');
     const accountHolders = users.where('role', '<>', 'admin').where('authId', 'is not', null);
-    const lessons = db
+    // For EXISTS the planner scans the table, through the lessons of other schools and years.
+    const firstLessonDate = db
       .selectFrom('lesson')
       .select('date')
-      .where((eb) => eb.between('date', year.startDate, year.endDate));
+      .where((eb) => eb.between('date', year.startDate, year.endDate))
+      .orderBy('date')
+      .limit(1);
 
     const progress = await db
       .selectFrom('school')
@@ -50,7 +53,7 @@ export const getSetupProgressHandler = defineHandler(
         countRows(courses).as('courseCount'),
         sql<boolean>`exists ${entries}`.as('hasTimetable'),
         sql<boolean>`exists ${invitations} or exists ${accountHolders}`.as('hasInvitedUsers'),
-        sql<boolean>`exists ${lessons}`.as('hasRecordedLesson'),
+        sql<boolean>`${firstLessonDate} is not null`.as('hasRecordedLesson'),
       ])
       .executeTakeFirstOrThrow();
     const isReady = progress.studentCount > 0 && progress.hasTimetable && progress.hasInvitedUsers;
