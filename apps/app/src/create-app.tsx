@@ -14,6 +14,7 @@ import { SignedOutNavigator } from './shell/signed-out-navigator.tsx';
 import { SplashView } from './shell/splash-view.tsx';
 import { StoreProvider } from './sync/store-provider.tsx';
 import { ConfirmProvider } from './ui/confirm.tsx';
+import { ThemeProvider } from './ui/theme-provider.tsx';
 import { useTheme } from './ui/theme.ts';
 import { ToastHost } from './ui/toast.tsx';
 
@@ -64,9 +65,11 @@ export function createApp(platform: Platform): ComponentType {
       <PlatformContext value={platform}>
         <SessionContext value={session}>
           <FeaturesContext value={features}>
-            <AppFrame>
-              <SessionView />
-            </AppFrame>
+            <ThemeProvider>
+              <AppFrame>
+                <SessionView />
+              </AppFrame>
+            </ThemeProvider>
           </FeaturesContext>
         </SessionContext>
       </PlatformContext>

@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { resolveTextColor, type TextColor } from './text.tsx';
 import { type Tone, useTheme } from './theme.ts';
@@ -13,14 +13,18 @@ interface IconProps {
 }
 
 /** A decorative icon. Its meaning must also be in a label or a text beside it. */
-export function Icon({ icon: Glyph, color = 'default', size = 20 }: IconProps): ReactNode {
+export const Icon = memo(function Icon({
+  icon: Glyph,
+  color = 'default',
+  size = 20,
+}: IconProps): ReactNode {
   const theme = useTheme();
   return (
     <View aria-hidden>
       <Glyph color={resolveTextColor(theme, color)} size={size} strokeWidth={1.9} />
     </View>
   );
-}
+});
 
 interface IconTileProps {
   icon: IconComponent;

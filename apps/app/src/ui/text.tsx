@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps, StyleSheet } from 'react-native';
-import { FONT_FAMILY, type Theme, type Tone, useTheme } from './theme.ts';
+import { defineStyles, FONT_FAMILY, type Theme, type Tone } from './theme.ts';
 
 export type TextColor = Tone | 'default' | 'muted' | 'onSolid';
 
@@ -14,8 +14,6 @@ const variantStyles = StyleSheet.create({
   caption: { fontSize: 13, lineHeight: 18 },
   tiny: { fontSize: 11, lineHeight: 14 },
 });
-
-const styles = StyleSheet.create({ text: { fontFamily: FONT_FAMILY, flexShrink: 1 } });
 
 interface TextProps extends NativeTextProps {
   variant?: keyof typeof variantStyles;
@@ -36,6 +34,17 @@ export function resolveTextColor({ colors, tones }: Theme, color: TextColor): st
   }
 }
 
+/** A style for each colour: the browser build converts an inline style again on every render. */
+const useColorStyles = defineStyles((theme) => {
+  const colors = ['default', 'muted', 'onSolid', ...Object.keys(theme.tones)] as TextColor[];
+  return Object.fromEntries(
+    colors.map((color) => [
+      color,
+      { color: resolveTextColor(theme, color), fontFamily: FONT_FAMILY, flexShrink: 1 },
+    ]),
+  );
+});
+
 export function Text({
   variant = 'body',
   color = 'default',
@@ -43,7 +52,11 @@ export function Text({
   style,
   ...props
 }: TextProps): ReactNode {
-  const theme = useTheme();
-  const colorStyle = { color: resolveTextColor(theme, color), textAlign: align };
-  return <NativeText {...props} style={[styles.text, variantStyles[variant], colorStyle, style]} />;
+  const colorStyle = useColorStyles()[color];
+  return (
+    <NativeText
+      {...props}
+      style={[colorStyle, variantStyles[variant], align && { textAlign: align }, style]}
+    />
+  );
 }

@@ -1,11 +1,5 @@
-import {
-  Platform,
-  StyleSheet,
-  type TextStyle,
-  useColorScheme,
-  useWindowDimensions,
-  type ViewStyle,
-} from 'react-native';
+import { createContext, use } from 'react';
+import { Platform, StyleSheet, type TextStyle, type ViewStyle } from 'react-native';
 
 /** primary: excused. success: present. warning: late, substitute. danger: absent, cancelled. accent: room change. */
 export type Tone = 'neutral' | 'primary' | 'success' | 'warning' | 'danger' | 'accent';
@@ -92,15 +86,18 @@ export const FONT_FAMILY = Platform.select({
   web: '-apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, Inter, system-ui, sans-serif',
 });
 
-const WIDE_LAYOUT_MIN_WIDTH = 900;
+export const THEMES = { light: lightTheme, dark: darkTheme };
+
+export const ThemeContext = createContext(lightTheme);
+export const WideLayoutContext = createContext(false);
 
 export function useTheme(): Theme {
-  return useColorScheme() === 'dark' ? darkTheme : lightTheme;
+  return use(ThemeContext);
 }
 
 /** True where the app shows a sidebar, tables, and a list beside its detail. */
 export function useIsWideLayout(): boolean {
-  return useWindowDimensions().width >= WIDE_LAYOUT_MIN_WIDTH;
+  return use(WideLayoutContext);
 }
 
 /** Builds a style sheet for each theme and returns the hook that selects the current one. */
