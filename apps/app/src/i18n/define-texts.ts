@@ -1,7 +1,6 @@
 import { LANGUAGES } from '@sis/contract/fields';
 import { useCallback } from 'react';
-import { useTranslation } from 'react-i18next';
-import { i18n } from './i18n.ts';
+import { i18n, useLanguage } from './i18n.ts';
 
 /** `few` is 2 to 4, `other` is 0 and 5 or more, and `many` is a decimal number. */
 type SlavicPlural = { one: string; few: string; other: string; many?: string };
@@ -41,7 +40,10 @@ export function defineTexts<Key extends string>(
 ): () => Translate<Key> {
   addTexts(namespace, translations);
   return function useTexts() {
-    const { t } = useTranslation(namespace);
-    return useCallback((key: string, params = {}) => t(key, params), [t]);
+    const language = useLanguage();
+    return useCallback(
+      (key: string, params = {}) => i18n.t(key, { ...params, ns: namespace, lng: language }),
+      [language],
+    );
   };
 }

@@ -1,7 +1,7 @@
 import { type Language, LANGUAGES } from '@sis/contract/fields';
 import { getLocales } from 'expo-localization';
 import { createInstance } from 'i18next';
-import { initReactI18next, useTranslation } from 'react-i18next';
+import { useSyncExternalStore } from 'react';
 
 /** Returns the first of the device's languages that the app has, if any. */
 export function getDeviceLanguage(): Language | undefined {
@@ -9,7 +9,7 @@ export function getDeviceLanguage(): Language | undefined {
   return languageCodes.find((code) => LANGUAGES.includes(code));
 }
 
-export const i18n = createInstance().use(initReactI18next);
+export const i18n = createInstance();
 
 void i18n.init({
   lng: getDeviceLanguage() ?? 'en',
@@ -24,6 +24,15 @@ i18n.services.formatter?.add('period', (label: string, _language, { noun }) =>
   /^\d+$/.test(label) ? `${label}. ${noun}` : label,
 );
 
+function subscribeToLanguage(listener: () => void): () => void {
+  i18n.on('languageChanged', listener);
+  return () => i18n.off('languageChanged', listener);
+}
+
+function getLanguage(): Language {
+  return i18n.language as Language;
+}
+
 export function useLanguage(): Language {
-  return useTranslation().i18n.language as Language;
+  return useSyncExternalStore(subscribeToLanguage, getLanguage);
 }
