@@ -20,6 +20,9 @@ export const browserPlatform: Platform = {
   tabs: browserTabs,
   subscribeToNetwork,
   links: browserLinks,
+  setDocumentTitle(title) {
+    document.title = title;
+  },
   notifications: browserNotifications,
   openSocket: (url) => new WebSocket(url),
   files: browserFiles,

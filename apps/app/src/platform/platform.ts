@@ -33,6 +33,8 @@ export interface Platform {
   /** Reports that the device has gained, lost or changed its network. */
   subscribeToNetwork: Subscribe;
   links: Links;
+  /** Absent on phones. */
+  setDocumentTitle?: (title: string) => void;
   notifications: SystemNotifications;
   openSocket: (url: string) => WebSocket;
   files: DeviceFiles;

@@ -10,7 +10,7 @@ export interface ScreenDefinition {
   path: string;
   /** `signedOut` screens exist only before sign-in; `everyone` screens also after it. */
   access: readonly Role[] | 'signedOut' | 'everyone';
-  /** Wrap staff-only screens in `lazy`, so that families do not download them. */
+  /** Use `createLazyScreen`, unless the screen must be part of a family's first download. */
   component: ComponentType;
   /** Rendered on the screen's tab; usually a `CountBadge`. */
   TabBadge?: ComponentType;

@@ -4,17 +4,8 @@ import { useCommonTexts } from '../i18n/common-texts.ts';
 import { getErrorMessage } from '../i18n/error-texts.ts';
 import { Button } from '../ui/button.tsx';
 import { EmptyState } from '../ui/empty-state.tsx';
-import { LoadingState } from '../ui/loading-state.tsx';
+import { LoadingScreen } from './loading-screen.tsx';
 import { Screen } from './screen.tsx';
-
-function LoadingScreen(): ReactNode {
-  const t = useCommonTexts();
-  return (
-    <Screen title={t('loading')}>
-      <LoadingState />
-    </Screen>
-  );
-}
 
 function FailedScreen({ error, onRetry }: { error: unknown; onRetry: () => void }): ReactNode {
   const t = useCommonTexts();

@@ -1,8 +1,9 @@
-import { useNavigation, useRoute } from '@react-navigation/native';
+import { useFocusEffect, useNavigation, useRoute } from '@react-navigation/native';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
-import { type ReactNode, useEffect } from 'react';
+import { type ReactNode, useCallback } from 'react';
 import { StyleSheet } from 'react-native';
 import { useCommonTexts } from '../i18n/common-texts.ts';
+import { usePlatform } from '../platform/platform.ts';
 import { IconButton } from '../ui/button.tsx';
 import { Row, Stack } from '../ui/layout.tsx';
 import { Text } from '../ui/text.tsx';
@@ -18,8 +19,9 @@ export interface ScreenHeaderProps {
 
 /** Names the browser tab and the history entry of the current screen. */
 export function useDocumentTitle(title: string): void {
-  const navigation = useNavigation();
-  useEffect(() => navigation.setOptions({ title }), [navigation, title]);
+  const { setDocumentTitle } = usePlatform();
+  // The `title` option of a screen would render its navigator again.
+  useFocusEffect(useCallback(() => setDocumentTitle?.(title), [setDocumentTitle, title]));
 }
 
 export function ScreenHeader({ title, subtitle, headerRight }: ScreenHeaderProps): ReactNode {

@@ -1,7 +1,7 @@
 import { type BottomTabBarProps, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { type ReactNode, useState } from 'react';
+import { memo, type ReactNode, useState } from 'react';
 import { usePlatform } from '../platform/platform.ts';
 import { Row, Stack } from '../ui/layout.tsx';
 import { useIsWideLayout } from '../ui/theme.ts';
@@ -42,6 +42,22 @@ function TabsNavigator(): ReactNode {
   );
 }
 
+function listStackScreens(screens: ScreenDefinition[]): ScreenDefinition[] {
+  return screens.filter(({ name }) => !isTabName(name));
+}
+
+const RootNavigator = memo(function RootNavigator(): ReactNode {
+  const screens = listScreens(useFeatures(), useProfile().user.role);
+  return (
+    <RootStack.Navigator screenOptions={{ headerShown: false }} screenLayout={renderScreenBoundary}>
+      <RootStack.Screen name={TABS_ROUTE_NAME} component={TabsNavigator} />
+      {listStackScreens(screens).map(({ name, component }) => (
+        <RootStack.Screen key={name} name={name} component={component} />
+      ))}
+    </RootStack.Navigator>
+  );
+});
+
 /** A screen above the tabs belongs to the tab whose path starts its own, however it was opened. */
 function findOwningTabName(
   routeName: string | undefined,
@@ -58,7 +74,6 @@ export function SignedInNavigator(): ReactNode {
   const isWideLayout = useIsWideLayout();
   const tabScreens = useTabScreens();
   const screens = listScreens(features, useProfile().user.role);
-  const stackScreens = screens.filter(({ name }) => !isTabName(name));
   const containerRef = useNavigationContainerRef<RootParamList>();
   const [activeTabName, setActiveTabName] = useState<string>();
   const [linking] = useState(() =>
@@ -66,7 +81,7 @@ export function SignedInNavigator(): ReactNode {
       initialRouteName: TABS_ROUTE_NAME,
       screens: {
         [TABS_ROUTE_NAME]: { screens: getScreenPaths(tabScreens) },
-        ...getScreenPaths(stackScreens),
+        ...getScreenPaths(listStackScreens(screens)),
       },
     }),
   );
@@ -82,6 +97,7 @@ export function SignedInNavigator(): ReactNode {
     <NavigationContainer
       ref={containerRef}
       linking={linking}
+      documentTitle={{ enabled: false }}
       theme={useNavigationTheme()}
       onReady={updateActiveTab}
       onStateChange={updateActiveTab}
@@ -89,15 +105,7 @@ export function SignedInNavigator(): ReactNode {
       <Row flex={1} gap={0} align="stretch">
         {isWideLayout && <Sidebar activeTabName={activeTabName} />}
         <Stack flex={1} gap={0}>
-          <RootStack.Navigator
-            screenOptions={{ headerShown: false }}
-            screenLayout={renderScreenBoundary}
-          >
-            <RootStack.Screen name={TABS_ROUTE_NAME} component={TabsNavigator} />
-            {stackScreens.map(({ name, component }) => (
-              <RootStack.Screen key={name} name={name} component={component} />
-            ))}
-          </RootStack.Navigator>
+          <RootNavigator />
         </Stack>
       </Row>
       <FeatureSlot name="ProfileEffects" />

@@ -21,7 +21,11 @@ export function SignedOutNavigator(): ReactNode {
     }),
   );
   return (
-    <NavigationContainer linking={linking} theme={useNavigationTheme()}>
+    <NavigationContainer
+      linking={linking}
+      documentTitle={{ enabled: false }}
+      theme={useNavigationTheme()}
+    >
       <Stack.Navigator initialRouteName={INITIAL_ROUTE_NAME} screenOptions={{ headerShown: false }}>
         {screens.map(({ name, component }) => (
           <Stack.Screen key={name} name={name} component={component} />

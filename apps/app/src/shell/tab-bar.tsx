@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Menu from 'lucide-react-native/icons/menu';
-import { type ReactNode, useState } from 'react';
+import { memo, type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ListCard } from '../ui/card.tsx';
@@ -61,7 +61,11 @@ function TabButton({
   );
 }
 
-export function TabBar({ activeTabName }: { activeTabName: string | undefined }): ReactNode {
+export const TabBar = memo(function TabBar({
+  activeTabName,
+}: {
+  activeTabName: string | undefined;
+}): ReactNode {
   const styles = useStyles();
   const t = useTabTexts();
   const navigation = useNavigation();
@@ -126,7 +130,7 @@ export function TabBar({ activeTabName }: { activeTabName: string | undefined })
       )}
     </View>
   );
-}
+});
 
 const useStyles = defineStyles(({ colors }) => ({
   bar: { backgroundColor: colors.card, borderTopWidth: 1, borderTopColor: colors.border },

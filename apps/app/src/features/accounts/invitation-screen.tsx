@@ -11,12 +11,11 @@ import { Divider } from '../../ui/card.tsx';
 import { Row, Stack } from '../../ui/layout.tsx';
 import { Text } from '../../ui/text.tsx';
 import { CodeScreen } from './code-screen.tsx';
+import { INVITATION_PATH } from './link-paths.ts';
 import { PasswordForm } from './password-form.tsx';
 import { ResetRequestButton } from './reset-request.tsx';
 import { useAccountTexts } from './texts.ts';
 import { useSessionStart } from './use-session-start.ts';
-
-export const INVITATION_PATH = 'invite';
 
 interface AcceptanceProps {
   code: string;

@@ -6,12 +6,11 @@ import { useNavigator } from '../../shell/navigation.ts';
 import { Text } from '../../ui/text.tsx';
 import { showToast } from '../../ui/toast.tsx';
 import { CodeScreen } from './code-screen.tsx';
+import { RESET_PASSWORD_PATH } from './link-paths.ts';
 import { PasswordForm } from './password-form.tsx';
 import { ResetRequestButton } from './reset-request.tsx';
 import { useAccountTexts } from './texts.ts';
 import { useSessionStart } from './use-session-start.ts';
-
-export const RESET_PASSWORD_PATH = 'reset-password';
 
 export function ResetPasswordScreen(): ReactNode {
   const t = useAccountTexts();

@@ -1,5 +1,5 @@
 import { getSetupProgress } from '@sis/contract/school-setup';
-import { type ReactNode, Suspense } from 'react';
+import { type ReactNode, useDeferredValue, useMemo } from 'react';
 import { useScreenParams } from '../../shell/navigation.ts';
 import { Screen } from '../../shell/screen.tsx';
 import { useQuery } from '../../sync/use-query.ts';
@@ -10,8 +10,9 @@ import { useAdminTexts } from './texts.ts';
 import { useSchoolYearId } from './use-school-year-id.ts';
 
 function SectionContent({ sectionId }: { sectionId: SectionId }): ReactNode {
-  const Section = SECTION_COMPONENTS[sectionId];
-  return <Suspense fallback={<LoadingState />}>{Section && <Section />}</Suspense>;
+  // The tap is painted first, and the section that it replaces is not rendered again.
+  const Section = SECTION_COMPONENTS[useDeferredValue(sectionId)];
+  return useMemo(() => Section && <Section />, [Section]);
 }
 
 export function AdminScreen(): ReactNode {

@@ -1,5 +1,5 @@
-import { lazy } from 'react';
 import type { AppFeature } from '../../shell/feature.ts';
+import { createLazyScreen } from '../../shell/lazy-component.tsx';
 
 /** A section adds its own parameters with `declare module '../admin/feature.ts'`. */
 export interface AdminParams {
@@ -18,7 +18,7 @@ export const adminFeature: AppFeature = {
       name: 'Admin',
       path: 'admin',
       access: ['admin'],
-      component: lazy(async () => ({ default: (await import('./admin-screen.tsx')).AdminScreen })),
+      component: createLazyScreen(async () => (await import('./admin-screen.tsx')).AdminScreen),
     },
   ],
 };

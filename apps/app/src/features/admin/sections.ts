@@ -1,4 +1,5 @@
-import { type ComponentType, lazy } from 'react';
+import type { ComponentType } from 'react';
+import { createLazyComponent } from '../../shell/lazy-component.tsx';
 
 /** In the order of the section strip. */
 export const SECTION_IDS = [
@@ -19,47 +20,48 @@ export const SECTION_IDS = [
 export type SectionId = (typeof SECTION_IDS)[number];
 
 /**
- * Each section's `lazy` component. It is the content of the Admin tab's scrolling `Screen`, so it
+ * Each section's component. It is the content of the Admin tab's scrolling `Screen`, so it
  * renders no `Screen` itself.
  */
 export const SECTION_COMPONENTS: Partial<Record<SectionId, ComponentType>> = {
-  people: lazy(async () => ({
-    default: (await import('../people/admin-bundle.ts')).PeopleSection,
-  })),
-  setup: lazy(async () => ({
-    default: (await import('../school-setup/screens.ts')).ChecklistSection,
-  })),
-  overview: lazy(async () => ({
-    default: (await import('../overview/staff-bundle.ts')).OverviewSection,
-  })),
-  'report-cards': lazy(async () => ({
-    default: (await import('../overview/staff-bundle.ts')).ReportCardsSection,
-  })),
-  exports: lazy(async () => ({
-    default: (await import('../overview/staff-bundle.ts')).ExportsSection,
-  })),
-  classes: lazy(async () => ({
-    default: (await import('../school-setup/screens.ts')).ClassesSection,
-  })),
-  cover: lazy(async () => ({ default: (await import('../cover/admin-bundle.ts')).CoverSection })),
-  privacy: lazy(async () => ({ default: (await import('../privacy/screens.ts')).RequestsSection })),
-  subjects: lazy(async () => ({
-    default: (await import('../school-setup/screens.ts')).SubjectsSection,
-  })),
-  school: lazy(async () => ({
-    default: (await import('../school-setup/screens.ts')).SchoolSection,
-  })),
-  import: lazy(async () => ({
-    default: (await import('../imports/admin-bundle.ts')).ImportSection,
-  })),
-  invitations: lazy(async () => ({
-    default: (await import('../people/admin-bundle.ts')).InvitationsSection,
-  })),
+  people: createLazyComponent(
+    async () => (await import('../people/admin-bundle.ts')).PeopleSection,
+  ),
+  setup: createLazyComponent(
+    async () => (await import('../school-setup/screens.ts')).ChecklistSection,
+  ),
+  overview: createLazyComponent(
+    async () => (await import('../overview/staff-bundle.ts')).OverviewSection,
+  ),
+  'report-cards': createLazyComponent(
+    async () => (await import('../overview/staff-bundle.ts')).ReportCardsSection,
+  ),
+  exports: createLazyComponent(
+    async () => (await import('../overview/staff-bundle.ts')).ExportsSection,
+  ),
+  classes: createLazyComponent(
+    async () => (await import('../school-setup/screens.ts')).ClassesSection,
+  ),
+  cover: createLazyComponent(async () => (await import('../cover/admin-bundle.ts')).CoverSection),
+  privacy: createLazyComponent(async () => (await import('../privacy/screens.ts')).RequestsSection),
+  subjects: createLazyComponent(
+    async () => (await import('../school-setup/screens.ts')).SubjectsSection,
+  ),
+  school: createLazyComponent(
+    async () => (await import('../school-setup/screens.ts')).SchoolSection,
+  ),
+  import: createLazyComponent(
+    async () => (await import('../imports/admin-bundle.ts')).ImportSection,
+  ),
+  invitations: createLazyComponent(
+    async () => (await import('../people/admin-bundle.ts')).InvitationsSection,
+  ),
 };
 
 /** Controls beside the tab's title in every section, by name. */
 export const HEADER_CONTROLS: Record<string, ComponentType> = {
-  overview: lazy(async () => ({
-    default: (await import('../overview/staff-bundle.ts')).HeaderControls,
-  })),
+  overview: createLazyComponent(
+    async () => (await import('../overview/staff-bundle.ts')).HeaderControls,
+    () => null,
+  ),
 };

@@ -1,8 +1,6 @@
 import { FAMILY_ROLES, ROLES, STAFF_ROLES } from '@sis/contract/route';
-import { lazy } from 'react';
 import type { AppFeature } from '../../shell/feature.ts';
-import { CatchUpScreen } from './catch-up-screen.tsx';
-import { FamilyAgendaScreen } from './family/family-screen.tsx';
+import { createLazyScreen } from '../../shell/lazy-component.tsx';
 
 declare module '../../shell/navigation.ts' {
   interface ScreenParams {
@@ -17,16 +15,25 @@ export const agendaFeature: AppFeature = {
       name: 'Agenda',
       path: 'timetable/today',
       access: FAMILY_ROLES,
-      component: FamilyAgendaScreen,
+      component: createLazyScreen(
+        async () => (await import('./family/family-screen.tsx')).FamilyAgendaScreen,
+      ),
     },
     {
       name: 'Agenda',
       path: 'timetable/today',
       access: STAFF_ROLES,
-      component: lazy(async () => ({
-        default: (await import('./teacher/teacher-screen.tsx')).TeacherAgendaScreen,
-      })),
+      component: createLazyScreen(
+        async () => (await import('./teacher/teacher-screen.tsx')).TeacherAgendaScreen,
+      ),
     },
-    { name: 'CatchUp', path: 'catch-up/:studentId', access: ROLES, component: CatchUpScreen },
+    {
+      name: 'CatchUp',
+      path: 'catch-up/:studentId',
+      access: ROLES,
+      component: createLazyScreen(
+        async () => (await import('./catch-up-screen.tsx')).CatchUpScreen,
+      ),
+    },
   ],
 };

@@ -1,6 +1,6 @@
 import { FAMILY_ROLES, STAFF_ROLES } from '@sis/contract/route';
-import { lazy } from 'react';
 import type { AppFeature, ScreenDefinition } from '../../shell/feature.ts';
+import { createLazyScreen } from '../../shell/lazy-component.tsx';
 import './error-texts.ts';
 
 declare module '../../shell/navigation.ts' {
@@ -26,10 +26,9 @@ function defineStaffScreen(
   name: keyof typeof import('./staff/bundle.ts').staffScreens,
   path: string,
 ): ScreenDefinition {
-  const component = lazy(async () => {
-    const { staffScreens } = await import('./staff/bundle.ts');
-    return { default: staffScreens[name] };
-  });
+  const component = createLazyScreen(
+    async () => (await import('./staff/bundle.ts')).staffScreens[name],
+  );
   return { name, path, component, access: STAFF_ROLES };
 }
 
@@ -39,17 +38,17 @@ export const assignmentsFeature: AppFeature = {
       name: 'Assignments',
       path: 'assignments',
       access: FAMILY_ROLES,
-      component: lazy(async () => ({
-        default: (await import('./family/screens.tsx')).FamilyListScreen,
-      })),
+      component: createLazyScreen(
+        async () => (await import('./family/screens.tsx')).FamilyListScreen,
+      ),
     },
     {
       name: 'Assignment',
       path: 'assignments/:assignmentId',
       access: FAMILY_ROLES,
-      component: lazy(async () => ({
-        default: (await import('./family/screens.tsx')).FamilyAssignmentScreen,
-      })),
+      component: createLazyScreen(
+        async () => (await import('./family/screens.tsx')).FamilyAssignmentScreen,
+      ),
     },
     defineStaffScreen('Assignments', 'assignments'),
     defineStaffScreen('NewAssignment', 'assignments/new'),

@@ -1,5 +1,6 @@
 import { isStaffRole } from '@sis/contract/route';
-import { lazy, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
+import { createLazyScreen } from '../../shell/lazy-component.tsx';
 import { ChildSwitcher, SelectedStudentView } from '../../shell/child-switcher.tsx';
 import { useProfile } from '../../shell/profile-context.ts';
 import { Screen } from '../../shell/screen.tsx';
@@ -8,9 +9,9 @@ import { NewExcuseButton } from '../excuses/excuse-button.tsx';
 import { ParentViewNotice } from '../excuses/parent-view.tsx';
 import { StudentAttendance } from './student-attendance.tsx';
 
-const StaffAttendanceScreen = lazy(async () => ({
-  default: (await import('./staff-attendance-screen.tsx')).StaffAttendanceScreen,
-}));
+const StaffAttendanceScreen = createLazyScreen(
+  async () => (await import('./staff-attendance-screen.tsx')).StaffAttendanceScreen,
+);
 
 export function AttendanceScreen(): ReactNode {
   const tabTexts = useTabTexts();

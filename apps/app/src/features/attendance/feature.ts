@@ -1,7 +1,7 @@
 import { ROLES } from '@sis/contract/route';
 import type { AppFeature } from '../../shell/feature.ts';
+import { createLazyScreen } from '../../shell/lazy-component.tsx';
 import { PendingExcusesBadge } from '../excuses/queue-link.tsx';
-import { AttendanceScreen } from './attendance-screen.tsx';
 
 declare module '../../shell/navigation.ts' {
   interface ScreenParams {
@@ -16,7 +16,9 @@ export const attendanceFeature: AppFeature = {
       name: 'Attendance',
       path: 'attendance',
       access: ROLES,
-      component: AttendanceScreen,
+      component: createLazyScreen(
+        async () => (await import('./attendance-screen.tsx')).AttendanceScreen,
+      ),
       TabBadge: PendingExcusesBadge,
     },
   ],

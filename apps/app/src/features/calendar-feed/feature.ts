@@ -1,6 +1,7 @@
 import { ROLES } from '@sis/contract/route';
 import type { AppFeature } from '../../shell/feature.ts';
-import { FeedScreen, FeedSettingsRow } from './feed-screen.tsx';
+import { createLazyScreen } from '../../shell/lazy-component.tsx';
+import { FeedSettingsRow } from './settings-row.tsx';
 
 declare module '../../shell/navigation.ts' {
   interface ScreenParams {
@@ -10,7 +11,12 @@ declare module '../../shell/navigation.ts' {
 
 export const calendarFeedFeature: AppFeature = {
   screens: [
-    { name: 'CalendarFeed', path: 'settings/calendar', access: ROLES, component: FeedScreen },
+    {
+      name: 'CalendarFeed',
+      path: 'settings/calendar',
+      access: ROLES,
+      component: createLazyScreen(async () => (await import('./feed-screen.tsx')).FeedScreen),
+    },
   ],
   SettingsRow: FeedSettingsRow,
 };

@@ -1,30 +1,14 @@
 import { listCalendarFeeds } from '@sis/contract/calendar-feed';
 import CalendarSync from 'lucide-react-native/icons/calendar-sync';
 import type { ReactNode } from 'react';
-import { useNavigator } from '../../shell/navigation.ts';
 import { useProfile } from '../../shell/profile-context.ts';
 import { Screen } from '../../shell/screen.tsx';
 import { QueryView } from '../../sync/query-view.tsx';
 import { useQuery } from '../../sync/use-query.ts';
 import { Banner } from '../../ui/banner.tsx';
-import { IconTile } from '../../ui/icon.tsx';
-import { ListRow } from '../../ui/list-row.tsx';
 import { Text } from '../../ui/text.tsx';
 import { FeedCard } from './feed-card.tsx';
 import { useFeedTexts } from './texts.ts';
-
-export function FeedSettingsRow(): ReactNode {
-  const t = useFeedTexts();
-  const { navigate } = useNavigator();
-  return (
-    <ListRow
-      title={t('title')}
-      subtitle={t('summary')}
-      leading={<IconTile icon={CalendarSync} />}
-      onPress={() => navigate('CalendarFeed')}
-    />
-  );
-}
 
 export function FeedScreen(): ReactNode {
   const t = useFeedTexts();

@@ -1,8 +1,8 @@
 import type { ClassBookOwner } from '@sis/contract/class-book';
 import type { LessonKey } from '@sis/contract/lessons';
 import { STAFF_ROLES } from '@sis/contract/route';
-import { lazy } from 'react';
 import type { AppFeature } from '../../shell/feature.ts';
+import { createLazyScreen } from '../../shell/lazy-component.tsx';
 // A queued save can be refused before any screen of this feature has loaded.
 import './error-texts.ts';
 import { LessonPrefetcher } from './lesson-prefetcher.ts';
@@ -20,13 +20,13 @@ export const classBookFeature: AppFeature = {
       name: 'ClassBook',
       path: 'class-book',
       access: STAFF_ROLES,
-      component: lazy(async () => ({ default: (await import('./screens.ts')).ClassBookScreen })),
+      component: createLazyScreen(async () => (await import('./screens.ts')).ClassBookScreen),
     },
     {
       name: 'ClassBookLesson',
       path: 'class-book/:entryId/:date',
       access: STAFF_ROLES,
-      component: lazy(async () => ({ default: (await import('./screens.ts')).LessonScreen })),
+      component: createLazyScreen(async () => (await import('./screens.ts')).LessonScreen),
     },
   ],
   ProfileEffects: LessonPrefetcher,

@@ -1,5 +1,5 @@
-import { lazy } from 'react';
 import type { AppFeature } from '../../shell/feature.ts';
+import { createLazyScreen } from '../../shell/lazy-component.tsx';
 
 declare module '../../shell/navigation.ts' {
   interface ScreenParams {
@@ -19,7 +19,7 @@ export const coverFeature: AppFeature = {
       name: 'CoverMonth',
       path: 'admin/cover/month',
       access: ['admin'],
-      component: lazy(async () => ({ default: (await import('./admin-bundle.ts')).MonthScreen })),
+      component: createLazyScreen(async () => (await import('./admin-bundle.ts')).MonthScreen),
     },
   ],
 };

@@ -1,9 +1,7 @@
 import { FAMILY_ROLES, ROLES, STAFF_ROLES } from '@sis/contract/route';
-import { lazy } from 'react';
 import type { AppFeature } from '../../shell/feature.ts';
+import { createLazyScreen } from '../../shell/lazy-component.tsx';
 import './error-texts.ts';
-import { ExcuseScreen } from './excuse-screen.tsx';
-import { NewExcuseScreen } from './form/new-excuse-screen.tsx';
 import { ParentViewSettingsRow } from './parent-view.tsx';
 
 declare module '../../shell/navigation.ts' {
@@ -26,16 +24,28 @@ export const excusesFeature: AppFeature = {
       name: 'Excuses',
       path: 'excuses',
       access: STAFF_ROLES,
-      component: lazy(async () => ({ default: (await importStaffScreens()).QueueScreen })),
+      component: createLazyScreen(async () => (await importStaffScreens()).QueueScreen),
     },
     {
       name: 'PaperExcuse',
       path: 'excuses/paper',
       access: STAFF_ROLES,
-      component: lazy(async () => ({ default: (await importStaffScreens()).PaperExcuseScreen })),
+      component: createLazyScreen(async () => (await importStaffScreens()).PaperExcuseScreen),
     },
-    { name: 'NewExcuse', path: 'excuses/new', access: FAMILY_ROLES, component: NewExcuseScreen },
-    { name: 'Excuse', path: 'excuses/:excuseId', access: ROLES, component: ExcuseScreen },
+    {
+      name: 'NewExcuse',
+      path: 'excuses/new',
+      access: FAMILY_ROLES,
+      component: createLazyScreen(
+        async () => (await import('./form/new-excuse-screen.tsx')).NewExcuseScreen,
+      ),
+    },
+    {
+      name: 'Excuse',
+      path: 'excuses/:excuseId',
+      access: ROLES,
+      component: createLazyScreen(async () => (await import('./excuse-screen.tsx')).ExcuseScreen),
+    },
   ],
   SettingsRow: ParentViewSettingsRow,
 };

@@ -1,8 +1,7 @@
 import { ROLES } from '@sis/contract/route';
 import type { AppFeature } from '../../shell/feature.ts';
-import { AverageScreen } from './average/average-screen.tsx';
+import { createLazyScreen } from '../../shell/lazy-component.tsx';
 import { PointsScalePrefetch } from './points/points-scale-prefetch.ts';
-import { WhatIfScreen } from './what-if/what-if-screen.tsx';
 
 declare module '../../shell/navigation.ts' {
   interface ScreenParams {
@@ -19,13 +18,17 @@ export const gradeInsightsFeature: AppFeature = {
       name: 'SubjectAverage',
       path: `${SUBJECT_PATH}/average`,
       access: ROLES,
-      component: AverageScreen,
+      component: createLazyScreen(
+        async () => (await import('./average/average-screen.tsx')).AverageScreen,
+      ),
     },
     {
       name: 'SubjectWhatIf',
       path: `${SUBJECT_PATH}/what-if`,
       access: ROLES,
-      component: WhatIfScreen,
+      component: createLazyScreen(
+        async () => (await import('./what-if/what-if-screen.tsx')).WhatIfScreen,
+      ),
     },
   ],
   ProfileEffects: PointsScalePrefetch,

@@ -1,9 +1,9 @@
 import { FAMILY_ROLES, ROLES, STAFF_ROLES } from '@sis/contract/route';
-import { type ComponentType, lazy } from 'react';
+import type { ComponentType } from 'react';
 import type { AppFeature } from '../../shell/feature.ts';
+import { createLazyScreen } from '../../shell/lazy-component.tsx';
 import './error-texts.ts';
 import { GradingPrefetch } from './grading-prefetch.ts';
-import { FamilyGradesScreen, SubjectGradesScreen } from './student/screens.tsx';
 
 declare module '../../shell/navigation.ts' {
   interface ScreenParams {
@@ -33,15 +33,19 @@ declare module '../../shell/navigation.ts' {
 function createLazyStaffScreen(
   name: keyof typeof import('./staff-screens.ts').staffScreens,
 ): ComponentType {
-  return lazy(async () => {
-    const { staffScreens } = await import('./staff-screens.ts');
-    return { default: staffScreens[name] };
-  });
+  return createLazyScreen(async () => (await import('./staff-screens.ts')).staffScreens[name]);
 }
 
 export const gradesFeature: AppFeature = {
   screens: [
-    { name: 'Grades', path: 'grades', access: FAMILY_ROLES, component: FamilyGradesScreen },
+    {
+      name: 'Grades',
+      path: 'grades',
+      access: FAMILY_ROLES,
+      component: createLazyScreen(
+        async () => (await import('./student/screens.tsx')).FamilyGradesScreen,
+      ),
+    },
     {
       name: 'Grades',
       path: 'grades',
@@ -52,7 +56,9 @@ export const gradesFeature: AppFeature = {
       name: 'SubjectGrades',
       path: 'grades/subjects/:subjectId',
       access: ROLES,
-      component: SubjectGradesScreen,
+      component: createLazyScreen(
+        async () => (await import('./student/screens.tsx')).SubjectGradesScreen,
+      ),
     },
     {
       name: 'Gradebook',

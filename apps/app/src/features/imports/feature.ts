@@ -1,5 +1,5 @@
-import { lazy } from 'react';
 import type { AppFeature } from '../../shell/feature.ts';
+import { createLazyScreen } from '../../shell/lazy-component.tsx';
 
 declare module '../../shell/navigation.ts' {
   interface ScreenParams {
@@ -14,17 +14,17 @@ export const importsFeature: AppFeature = {
       name: 'PeopleImport',
       path: 'admin/import/people/:fileId',
       access: ['admin'],
-      component: lazy(async () => ({
-        default: (await import('./admin-bundle.ts')).PeopleImportScreen,
-      })),
+      component: createLazyScreen(
+        async () => (await import('./admin-bundle.ts')).PeopleImportScreen,
+      ),
     },
     {
       name: 'TimetableImport',
       path: 'admin/import/timetable/:fileId',
       access: ['admin'],
-      component: lazy(async () => ({
-        default: (await import('./admin-bundle.ts')).TimetableImportScreen,
-      })),
+      component: createLazyScreen(
+        async () => (await import('./admin-bundle.ts')).TimetableImportScreen,
+      ),
     },
   ],
 };

@@ -1,6 +1,7 @@
 import { ROLES, STAFF_ROLES } from '@sis/contract/route';
-import { type ComponentType, lazy } from 'react';
+import type { ComponentType } from 'react';
 import type { AppFeature } from '../../shell/feature.ts';
+import { createLazyScreen } from '../../shell/lazy-component.tsx';
 import { MessageUpdates, UnreadBadge } from './message-updates.tsx';
 import type * as screens from './screens.ts';
 
@@ -18,7 +19,7 @@ declare module '../../shell/navigation.ts' {
 }
 
 function loadScreen(name: keyof typeof screens): ComponentType {
-  return lazy(async () => ({ default: (await import('./screens.ts'))[name] }));
+  return createLazyScreen(async () => (await import('./screens.ts'))[name]);
 }
 
 export const messagesFeature: AppFeature = {

@@ -1,9 +1,9 @@
 import { ROLES } from '@sis/contract/route';
 import type { AppFeature } from '../../shell/feature.ts';
+import { createLazyScreen } from '../../shell/lazy-component.tsx';
 import { NotificationBell } from './notification-bell.tsx';
-import { NotificationsScreen } from './notifications-screen.tsx';
 import { usePermissionMonitor } from './permission.ts';
-import { NotificationSettingsRow, NotificationSettingsScreen } from './settings-screen.tsx';
+import { NotificationSettingsRow } from './settings-row.tsx';
 import { useAlertTaps, usePushToken, useSystemAlerts } from './system-effects.ts';
 import { useReadOnVisit } from './use-open-notification.ts';
 
@@ -25,12 +25,21 @@ function NotificationEffects(): null {
 
 export const notificationsFeature: AppFeature = {
   screens: [
-    { name: 'Notifications', path: 'notifications', access: ROLES, component: NotificationsScreen },
+    {
+      name: 'Notifications',
+      path: 'notifications',
+      access: ROLES,
+      component: createLazyScreen(
+        async () => (await import('./notifications-screen.tsx')).NotificationsScreen,
+      ),
+    },
     {
       name: 'NotificationSettings',
       path: 'settings/notifications',
       access: ROLES,
-      component: NotificationSettingsScreen,
+      component: createLazyScreen(
+        async () => (await import('./settings-screen.tsx')).NotificationSettingsScreen,
+      ),
     },
   ],
   HeaderAction: NotificationBell,

@@ -6,10 +6,8 @@ import {
 } from '@sis/contract/notifications';
 import type { Role } from '@sis/contract/route';
 import type { ClockTime } from '@sis/rules/dates';
-import Bell from 'lucide-react-native/icons/bell';
 import { type ReactNode, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { useNavigator } from '../../shell/navigation.ts';
+import { StyleSheet } from 'react-native';
 import { useProfile } from '../../shell/profile-context.ts';
 import { Screen } from '../../shell/screen.tsx';
 import { QueryView } from '../../sync/query-view.tsx';
@@ -18,11 +16,8 @@ import { Card, Section } from '../../ui/card.tsx';
 import { SwitchRow } from '../../ui/choice-row.tsx';
 import { TimeField } from '../../ui/date-field.tsx';
 import type { FieldProps } from '../../ui/field.tsx';
-import { IconTile } from '../../ui/icon.tsx';
 import { Row, Stack } from '../../ui/layout.tsx';
-import { ListRow } from '../../ui/list-row.tsx';
 import { PermissionBanner } from './permission-banner.tsx';
-import { usePermission } from './permission.ts';
 import { useSettingsTexts } from './settings-texts.ts';
 import { useNotificationTexts } from './texts.ts';
 import { usePreferencesEditor } from './use-preferences-editor.ts';
@@ -156,29 +151,6 @@ export function NotificationSettingsScreen(): ReactNode {
   );
 }
 
-export function NotificationSettingsRow(): ReactNode {
-  const t = useSettingsTexts();
-  const notificationTexts = useNotificationTexts();
-  const { navigate } = useNavigator();
-  const permission = usePermission();
-  return (
-    <>
-      <ListRow
-        title={notificationTexts('notifications')}
-        subtitle={t('rowSubtitle')}
-        leading={<IconTile icon={Bell} />}
-        onPress={() => navigate('NotificationSettings')}
-      />
-      {permission === 'denied' && (
-        <View style={styles.rowBanner}>
-          <PermissionBanner />
-        </View>
-      )}
-    </>
-  );
-}
-
 const styles = StyleSheet.create({
   card: { paddingVertical: 8, gap: 0 },
-  rowBanner: { paddingHorizontal: 12, paddingBottom: 12 },
 });

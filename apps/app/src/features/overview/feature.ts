@@ -1,6 +1,6 @@
 import { STAFF_ROLES } from '@sis/contract/route';
-import { lazy } from 'react';
 import type { AppFeature } from '../../shell/feature.ts';
+import { createLazyScreen } from '../../shell/lazy-component.tsx';
 
 declare module '../../shell/navigation.ts' {
   interface ScreenParams {
@@ -28,25 +28,25 @@ export const overviewFeature: AppFeature = {
       name: 'ClassFigures',
       path: 'admin/overview/:classId',
       access: ['admin'],
-      component: lazy(async () => ({
-        default: (await import('./staff-bundle.ts')).ClassFiguresScreen,
-      })),
+      component: createLazyScreen(
+        async () => (await import('./staff-bundle.ts')).ClassFiguresScreen,
+      ),
     },
     {
       name: 'StudentRecord',
       path: 'students/:studentId',
       access: STAFF_ROLES,
-      component: lazy(async () => ({
-        default: (await import('./staff-bundle.ts')).StudentRecordScreen,
-      })),
+      component: createLazyScreen(
+        async () => (await import('./staff-bundle.ts')).StudentRecordScreen,
+      ),
     },
     {
       name: 'EarlyWarnings',
       path: 'early-warnings',
       access: STAFF_ROLES,
-      component: lazy(async () => ({
-        default: (await import('./staff-bundle.ts')).EarlyWarningsScreen,
-      })),
+      component: createLazyScreen(
+        async () => (await import('./staff-bundle.ts')).EarlyWarningsScreen,
+      ),
     },
   ],
 };

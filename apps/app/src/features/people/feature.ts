@@ -1,5 +1,5 @@
-import { lazy } from 'react';
 import type { AppFeature } from '../../shell/feature.ts';
+import { createLazyScreen } from '../../shell/lazy-component.tsx';
 
 declare module '../../shell/navigation.ts' {
   interface ScreenParams {
@@ -22,7 +22,7 @@ export const peopleFeature: AppFeature = {
       name: 'Person',
       path: 'admin/people/:userId',
       access: ['admin'],
-      component: lazy(async () => ({ default: (await import('./admin-bundle.ts')).PersonScreen })),
+      component: createLazyScreen(async () => (await import('./admin-bundle.ts')).PersonScreen),
     },
   ],
 };

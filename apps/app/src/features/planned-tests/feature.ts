@@ -1,8 +1,7 @@
 import type { LessonKey } from '@sis/contract/lessons';
 import { ROLES, STAFF_ROLES } from '@sis/contract/route';
-import { lazy } from 'react';
 import type { AppFeature } from '../../shell/feature.ts';
-import { TestScreen } from './test-screen.tsx';
+import { createLazyScreen } from '../../shell/lazy-component.tsx';
 
 declare module '../../shell/navigation.ts' {
   interface ScreenParams {
@@ -14,22 +13,23 @@ declare module '../../shell/navigation.ts' {
 
 export const plannedTestsFeature: AppFeature = {
   screens: [
-    { name: 'PlannedTest', path: 'timetable/tests/:testId', access: ROLES, component: TestScreen },
+    {
+      name: 'PlannedTest',
+      path: 'timetable/tests/:testId',
+      access: ROLES,
+      component: createLazyScreen(async () => (await import('./test-screen.tsx')).TestScreen),
+    },
     {
       name: 'NewPlannedTest',
       path: 'timetable/courses/:courseId/new-test',
       access: STAFF_ROLES,
-      component: lazy(async () => ({
-        default: (await import('./form-screens.tsx')).NewTestScreen,
-      })),
+      component: createLazyScreen(async () => (await import('./form-screens.tsx')).NewTestScreen),
     },
     {
       name: 'EditPlannedTest',
       path: 'timetable/tests/:testId/edit',
       access: STAFF_ROLES,
-      component: lazy(async () => ({
-        default: (await import('./form-screens.tsx')).EditTestScreen,
-      })),
+      component: createLazyScreen(async () => (await import('./form-screens.tsx')).EditTestScreen),
     },
   ],
 };

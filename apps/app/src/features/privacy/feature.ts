@@ -1,6 +1,6 @@
 import { ROLES } from '@sis/contract/route';
-import { lazy } from 'react';
 import type { AppFeature } from '../../shell/feature.ts';
+import { createLazyScreen } from '../../shell/lazy-component.tsx';
 import { PrivacySettingsRow } from './settings-row.tsx';
 
 declare module '../../shell/navigation.ts' {
@@ -16,13 +16,13 @@ export const privacyFeature: AppFeature = {
       name: 'Privacy',
       path: 'settings/privacy',
       access: ROLES,
-      component: lazy(async () => ({ default: (await import('./screens.ts')).PrivacyScreen })),
+      component: createLazyScreen(async () => (await import('./screens.ts')).PrivacyScreen),
     },
     {
       name: 'DeletionRequests',
       path: 'admin/deletion-requests',
       access: ['admin'],
-      component: lazy(async () => ({ default: (await import('./screens.ts')).RequestsScreen })),
+      component: createLazyScreen(async () => (await import('./screens.ts')).RequestsScreen),
     },
   ],
   SettingsRow: PrivacySettingsRow,

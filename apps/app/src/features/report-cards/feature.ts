@@ -1,6 +1,7 @@
 import { ROLES, STAFF_ROLES } from '@sis/contract/route';
-import { type ComponentType, lazy } from 'react';
+import type { ComponentType } from 'react';
 import type { AppFeature } from '../../shell/feature.ts';
+import { createLazyScreen } from '../../shell/lazy-component.tsx';
 import './error-texts.ts';
 
 declare module '../../shell/navigation.ts' {
@@ -17,7 +18,7 @@ declare module '../../shell/navigation.ts' {
 type StaffScreenName = keyof typeof import('./staff/screens.ts').staffScreens;
 
 function loadStaffScreen(name: StaffScreenName): ComponentType {
-  return lazy(async () => ({ default: (await import('./staff/screens.ts')).staffScreens[name] }));
+  return createLazyScreen(async () => (await import('./staff/screens.ts')).staffScreens[name]);
 }
 
 export const reportCardsFeature: AppFeature = {
@@ -50,9 +51,9 @@ export const reportCardsFeature: AppFeature = {
       name: 'ReportCard',
       path: 'report-cards/students/:studentId',
       access: ROLES,
-      component: lazy(async () => ({
-        default: (await import('./report-card-screen.tsx')).ReportCardScreen,
-      })),
+      component: createLazyScreen(
+        async () => (await import('./report-card-screen.tsx')).ReportCardScreen,
+      ),
     },
     {
       name: 'ReissueReportCard',

@@ -1,5 +1,5 @@
-import { lazy } from 'react';
 import type { AppFeature } from '../../shell/feature.ts';
+import { createLazyScreen } from '../../shell/lazy-component.tsx';
 
 declare module '../../shell/navigation.ts' {
   interface ScreenParams {
@@ -14,9 +14,9 @@ export const rolloverFeature: AppFeature = {
       name: 'Rollover',
       path: 'admin/years/:schoolYearId/rollover',
       access: ['admin'],
-      component: lazy(async () => ({
-        default: (await import('../school-setup/screens.ts')).RolloverScreen,
-      })),
+      component: createLazyScreen(
+        async () => (await import('../school-setup/screens.ts')).RolloverScreen,
+      ),
     },
   ],
 };

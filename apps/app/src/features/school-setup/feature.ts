@@ -1,5 +1,5 @@
-import { lazy } from 'react';
 import type { AppFeature } from '../../shell/feature.ts';
+import { createLazyScreen } from '../../shell/lazy-component.tsx';
 
 declare module '../admin/feature.ts' {
   interface AdminParams {
@@ -23,19 +23,19 @@ export const schoolSetupFeature: AppFeature = {
       name: 'ClassSetup',
       path: 'admin/years/:schoolYearId/classes/:classId',
       access: ['admin'],
-      component: lazy(async () => ({ default: (await import('./screens.ts')).ClassScreen })),
+      component: createLazyScreen(async () => (await import('./screens.ts')).ClassScreen),
     },
     {
       name: 'ClassGroups',
       path: 'admin/years/:schoolYearId/classes/:classId/groups',
       access: ['admin'],
-      component: lazy(async () => ({ default: (await import('./screens.ts')).ClassGroupsScreen })),
+      component: createLazyScreen(async () => (await import('./screens.ts')).ClassGroupsScreen),
     },
     {
       name: 'GroupSetup',
       path: 'admin/years/:schoolYearId/groups/:groupId',
       access: ['admin'],
-      component: lazy(async () => ({ default: (await import('./screens.ts')).GroupScreen })),
+      component: createLazyScreen(async () => (await import('./screens.ts')).GroupScreen),
     },
   ],
 };

@@ -1,8 +1,9 @@
 import type { LessonKey } from '@sis/contract/lessons';
-import { ROLES } from '@sis/contract/route';
+import { FAMILY_ROLES, ROLES, STAFF_ROLES } from '@sis/contract/route';
 import type { AppFeature } from '../../shell/feature.ts';
+import { createLazyScreen } from '../../shell/lazy-component.tsx';
+import { FamilyTimetable } from './family-timetable.tsx';
 import { LessonDetailScreen } from './lesson-detail-screen.tsx';
-import { TimetableScreen } from './timetable-screen.tsx';
 
 declare module '../../shell/navigation.ts' {
   interface ScreenParams {
@@ -23,7 +24,13 @@ declare module '../../shell/navigation.ts' {
 
 export const timetableFeature: AppFeature = {
   screens: [
-    { name: 'Timetable', path: 'timetable', access: ROLES, component: TimetableScreen },
+    { name: 'Timetable', path: 'timetable', access: FAMILY_ROLES, component: FamilyTimetable },
+    {
+      name: 'Timetable',
+      path: 'timetable',
+      access: STAFF_ROLES,
+      component: createLazyScreen(async () => (await import('./staff-bundle.ts')).StaffTimetable),
+    },
     {
       name: 'LessonDetail',
       path: 'timetable/lessons/:entryId/:date',

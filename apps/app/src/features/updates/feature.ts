@@ -1,6 +1,6 @@
 import { ROLES } from '@sis/contract/route';
 import type { AppFeature } from '../../shell/feature.ts';
-import { AppUpdatesScreen } from './app-updates-screen.tsx';
+import { createLazyScreen } from '../../shell/lazy-component.tsx';
 import { BackgroundUpdateCheck } from './background-update-check.ts';
 import { SignedOutUpdates } from './signed-out-updates.tsx';
 import { UpdateBanner } from './update-banner.tsx';
@@ -14,7 +14,14 @@ declare module '../../shell/navigation.ts' {
 
 export const updatesFeature: AppFeature = {
   screens: [
-    { name: 'AppUpdates', path: 'settings/updates', access: ROLES, component: AppUpdatesScreen },
+    {
+      name: 'AppUpdates',
+      path: 'settings/updates',
+      access: ROLES,
+      component: createLazyScreen(
+        async () => (await import('./app-updates-screen.tsx')).AppUpdatesScreen,
+      ),
+    },
   ],
   TabBanner: UpdateBanner,
   SignedOutFooter: SignedOutUpdates,

@@ -2,6 +2,7 @@ import { type ReactNode, useState } from 'react';
 import { Modal } from 'react-native';
 import { useSession, useSessionState } from '../../../session/session-context.ts';
 import { useSignOut } from '../../../session/use-sign-out.ts';
+import { createLazyComponent } from '../../../shell/lazy-component.tsx';
 import { useProfile } from '../../../shell/profile-context.ts';
 import { ProfileSwitcher } from '../../../shell/profile-switcher.tsx';
 import { useShellTexts } from '../../../shell/texts.ts';
@@ -11,8 +12,11 @@ import { Button } from '../../../ui/button.tsx';
 import { Card } from '../../../ui/card.tsx';
 import { showErrorToast } from '../../../ui/toast.tsx';
 import { AccountLayout } from '../account-frame.tsx';
-import { AuthenticatorSetup } from './authenticator-setup.tsx';
 import { useAuthenticatorTexts } from './authenticator-texts.ts';
+
+const AuthenticatorSetup = createLazyComponent(
+  async () => (await import('../screens.ts')).AuthenticatorSetup,
+);
 
 /** Covers the app while the server refuses this profile for lack of an authenticator. */
 export function AuthenticatorGate(): ReactNode {

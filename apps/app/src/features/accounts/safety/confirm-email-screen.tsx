@@ -6,11 +6,10 @@ import { Button } from '../../../ui/button.tsx';
 import { FormError, useForm } from '../../../ui/form.tsx';
 import { Stack } from '../../../ui/layout.tsx';
 import { CodeScreen } from '../code-screen.tsx';
+import { CONFIRM_EMAIL_PATH } from '../link-paths.ts';
 import { EmailField, PasswordField } from '../credential-fields.tsx';
 import { useAccountTexts } from '../texts.ts';
 import { useSafetyTexts } from './texts.ts';
-
-export const CONFIRM_EMAIL_PATH = 'confirm-email';
 
 const passwordSchema = confirmEmailChange.input.pick(['currentPassword']);
 
