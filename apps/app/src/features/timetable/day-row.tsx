@@ -33,19 +33,11 @@ interface DayRowProps {
   day: GridDay;
   periods: Period[];
   owner: TimetableOwner;
-  cellWidth: number;
   gap: number;
   onAddLesson?: (slot: Slot) => void;
 }
 
-export function DayRow({
-  day,
-  periods,
-  owner,
-  cellWidth,
-  gap,
-  onAddLesson,
-}: DayRowProps): ReactNode {
+export function DayRow({ day, periods, owner, gap, onAddLesson }: DayRowProps): ReactNode {
   const t = useTimetableTexts();
   const styles = useStyles();
   const { formatSlot } = useTimetableLabels();
@@ -66,7 +58,7 @@ export function DayRow({
       {periods.map((period) => {
         const lessons = day.lessonsByPeriodId.get(period.id) ?? [];
         return (
-          <Stack key={period.id} gap={gap} style={{ width: cellWidth, height }}>
+          <Stack key={period.id} flex={1} gap={gap} style={{ height }}>
             {lessons.map((lesson) => (
               <LessonCell
                 key={lesson.entryId}

@@ -1,20 +1,18 @@
 import { listWeekTests } from '@sis/contract/planned-tests';
 import { getTimetableWeek, type TimetableOwner } from '@sis/contract/timetable';
-import { addDays } from '@sis/rules/dates';
-import { type ReactNode, useEffect } from 'react';
+import { addDays, type IsoDate } from '@sis/rules/dates';
+import { type ReactNode, useEffect, useMemo } from 'react';
 import { ChildSwitcher, SelectedStudentView } from '../../shell/child-switcher.tsx';
 import { Screen } from '../../shell/screen.tsx';
 import { useTabTexts } from '../../shell/tabs.ts';
 import { QueryView } from '../../sync/query-view.tsx';
 import { useFetchQuery } from '../../sync/use-query.ts';
 import { FamilyAgendaCard } from '../agenda/family/family-card.tsx';
-import { useSelectedWeek } from './use-selected-week.ts';
 import { WeekNavigator } from './week-navigator.tsx';
 import { useWeekQuery, WeekView } from './week-view.tsx';
 
-function usePrefetchAdjacentWeeks(studentId: string, isEnabled: boolean): void {
+function usePrefetchAdjacentWeeks(studentId: string, weekStart: IsoDate, isEnabled: boolean): void {
   const fetchQuery = useFetchQuery();
-  const { weekStart } = useSelectedWeek();
   useEffect(() => {
     if (isEnabled) {
       const weeks = [addDays(weekStart, 7), addDays(weekStart, -7)];
@@ -31,14 +29,16 @@ function usePrefetchAdjacentWeeks(studentId: string, isEnabled: boolean): void {
 }
 
 function StudentWeek({ studentId }: { studentId: string }): ReactNode {
-  const owner: TimetableOwner = { view: 'student', id: studentId };
+  const owner = useMemo((): TimetableOwner => ({ view: 'student', id: studentId }), [studentId]);
   const query = useWeekQuery(owner);
-  usePrefetchAdjacentWeeks(studentId, query.data !== undefined);
+  usePrefetchAdjacentWeeks(studentId, query.weekStart, query.data !== undefined);
   return (
     <>
       <FamilyAgendaCard studentId={studentId} />
       <WeekNavigator cycle={query.data?.cycle} />
-      <QueryView query={query}>{(week) => <WeekView week={week} owner={owner} />}</QueryView>
+      <QueryView query={query}>
+        {(week) => <WeekView week={week} weekStart={query.weekStart} owner={owner} />}
+      </QueryView>
     </>
   );
 }

@@ -1,6 +1,6 @@
 import type { TimetableOwner } from '@sis/contract/timetable';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { joinParts } from '../../i18n/join-parts.ts';
 import { useNavigator } from '../../shell/navigation.ts';
@@ -39,7 +39,7 @@ function listDetails(lesson: GridLesson, owner: TimetableOwner, hasFullNames: bo
   ].filter(Boolean);
 }
 
-export function LessonCell({
+export const LessonCell = memo(function LessonCell({
   lesson,
   owner,
   isParallel,
@@ -127,7 +127,7 @@ export function LessonCell({
       )}
     </Touchable>
   );
-}
+});
 
 const useStyles = defineStyles(({ colors, tones }) => ({
   cell: {

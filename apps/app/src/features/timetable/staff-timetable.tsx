@@ -62,6 +62,7 @@ export function StaffTimetable(): ReactNode {
           {(week) => (
             <WeekView
               week={week}
+              weekStart={weekQuery.weekStart}
               owner={owner}
               onAddLesson={canAddLesson ? setNewLessonSlot : undefined}
             />

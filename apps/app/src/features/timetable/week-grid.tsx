@@ -4,7 +4,7 @@ import { groupBy } from '@sis/rules/collections';
 import type { IsoDate } from '@sis/rules/dates';
 import { findFreeDayOn, listWorkdays } from '@sis/rules/school-weeks';
 import { findSemesterOn } from '@sis/rules/semesters';
-import { type ReactNode, useState } from 'react';
+import { memo, type ReactNode, useState } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { formatTime, useFormatters } from '../../i18n/format.ts';
 import { useProfile } from '../../shell/profile-context.ts';
@@ -14,15 +14,21 @@ import { Row, Stack } from '../../ui/layout.tsx';
 import { Text } from '../../ui/text.tsx';
 import { RADIUS, useIsWideLayout, useTheme } from '../../ui/theme.ts';
 import { DayRow, type GridDay, type Slot } from './day-row.tsx';
-import { getCellWidth, getGridMetrics, getRowHeight, trimUnusedPeriods } from './grid-layout.ts';
+import {
+  getCellWidth,
+  getGridMetrics,
+  getRowHeight,
+  type GridMetrics,
+  trimUnusedPeriods,
+} from './grid-layout.ts';
 import { getDayOfMonth } from './labels.ts';
 import type { GridLesson } from './lesson-marks.ts';
 import { useTimetableTexts } from './texts.ts';
 
-function PeriodHeading({ period, width }: { period: Period; width: number }): ReactNode {
+function PeriodHeading({ period }: { period: Period }): ReactNode {
   const separator = useIsWideLayout() ? '–' : '\n';
   return (
-    <Stack gap={0} align="center" style={{ width }}>
+    <Stack flex={1} gap={0} align="center">
       <Text variant="label" numberOfLines={1}>
         {period.label}
       </Text>
@@ -54,6 +60,30 @@ function DayHeading({ day, isToday }: { day: GridDay; isToday: boolean }): React
   );
 }
 
+interface ColumnScrollerProps {
+  metrics: GridMetrics;
+  columnCount: number;
+  children: ReactNode;
+}
+
+/** Sets the width that the columns share, so that a measurement renders none of the cells again. */
+function ColumnScroller({ metrics, columnCount, children }: ColumnScrollerProps): ReactNode {
+  const [viewportWidth, setViewportWidth] = useState(0);
+  const { gap } = metrics;
+  const width = columnCount * (getCellWidth(metrics, viewportWidth, columnCount) + gap) - gap;
+  return (
+    <ScrollView
+      horizontal
+      alwaysBounceHorizontal={false}
+      onLayout={({ nativeEvent }) => setViewportWidth(nativeEvent.layout.width)}
+    >
+      <Stack gap={gap} style={{ width }}>
+        {children}
+      </Stack>
+    </ScrollView>
+  );
+}
+
 interface WeekGridProps {
   week: TimetableWeek;
   weekStart: IsoDate;
@@ -63,12 +93,16 @@ interface WeekGridProps {
 }
 
 /** Days by periods. The periods scroll sideways when they do not fit; the days stay. */
-export function WeekGrid({ week, weekStart, owner, onAddLesson }: WeekGridProps): ReactNode {
+export const WeekGrid = memo(function WeekGrid({
+  week,
+  weekStart,
+  owner,
+  onAddLesson,
+}: WeekGridProps): ReactNode {
   const t = useTimetableTexts();
   const now = useSchoolTime();
   const { semesters } = useProfile();
   const metrics = getGridMetrics(useIsWideLayout(), useWindowDimensions().fontScale);
-  const [viewportWidth, setViewportWidth] = useState(0);
 
   const { gap, headerHeight } = metrics;
   const lessons: GridLesson[] = [
@@ -76,7 +110,6 @@ export function WeekGrid({ week, weekStart, owner, onAddLesson }: WeekGridProps)
     ...week.tentativeLessons.map((lesson) => ({ ...lesson, isTentative: true })),
   ];
   const periods = onAddLesson ? week.periods : trimUnusedPeriods(week.periods, lessons);
-  const cellWidth = getCellWidth(metrics, viewportWidth, periods.length);
   const currentPeriod = periods.find(
     ({ startTime, endTime }) => startTime <= now.time && now.time < endTime,
   );
@@ -104,33 +137,26 @@ export function WeekGrid({ week, weekStart, owner, onAddLesson }: WeekGridProps)
           <DayHeading key={day.date} day={day} isToday={day.date === now.date} />
         ))}
       </Stack>
-      <ScrollView
-        horizontal
-        alwaysBounceHorizontal={false}
-        onLayout={({ nativeEvent }) => setViewportWidth(nativeEvent.layout.width)}
-      >
-        <Stack gap={gap}>
-          <Row gap={gap} style={{ height: headerHeight }}>
-            {periods.map((period) => (
-              <PeriodHeading key={period.id} period={period} width={cellWidth} />
-            ))}
-          </Row>
-          {days.map((day) => (
-            <DayRow
-              key={day.date}
-              day={day}
-              periods={periods}
-              owner={owner}
-              cellWidth={cellWidth}
-              gap={gap}
-              onAddLesson={onAddLesson}
-            />
+      <ColumnScroller metrics={metrics} columnCount={periods.length}>
+        <Row gap={gap} style={{ height: headerHeight }}>
+          {periods.map((period) => (
+            <PeriodHeading key={period.id} period={period} />
           ))}
-        </Stack>
-      </ScrollView>
+        </Row>
+        {days.map((day) => (
+          <DayRow
+            key={day.date}
+            day={day}
+            periods={periods}
+            owner={owner}
+            gap={gap}
+            onAddLesson={onAddLesson}
+          />
+        ))}
+      </ColumnScroller>
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row' },

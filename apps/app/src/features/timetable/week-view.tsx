@@ -1,8 +1,9 @@
 import { getTimetableWeek, type TimetableOwner, type TimetableWeek } from '@sis/contract/timetable';
+import type { IsoDate } from '@sis/rules/dates';
 import { findNearestSchoolWeek, findFreeDayOn } from '@sis/rules/school-weeks';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Sun from 'lucide-react-native/icons/sun';
-import type { ReactNode } from 'react';
+import { type ReactNode, useDeferredValue, useMemo } from 'react';
 import { useProfile } from '../../shell/profile-context.ts';
 import { type Query, useQuery } from '../../sync/use-query.ts';
 import { Banner } from '../../ui/banner.tsx';
@@ -17,24 +18,31 @@ import { useTimetableTexts } from './texts.ts';
 import { useSelectedWeek } from './use-selected-week.ts';
 import { WeekGrid } from './week-grid.tsx';
 
-export function useWeekQuery(owner: TimetableOwner | null): Query<TimetableWeek> {
-  const { weekStart } = useSelectedWeek();
-  return useQuery(getTimetableWeek, owner && { ...owner, week: weekStart });
+interface WeekQuery extends Query<TimetableWeek> {
+  /** Follows the selected week once the tap that selected it has been painted. */
+  weekStart: IsoDate;
+}
+
+export function useWeekQuery(owner: TimetableOwner | null): WeekQuery {
+  const weekStart = useDeferredValue(useSelectedWeek().weekStart);
+  return { ...useQuery(getTimetableWeek, owner && { ...owner, week: weekStart }), weekStart };
 }
 
 interface WeekViewProps {
   week: TimetableWeek;
+  weekStart: IsoDate;
   owner: TimetableOwner;
   onAddLesson?: (slot: Slot) => void;
 }
 
 /** The selected week's grid and changes, or the reason why it has no lessons. */
-export function WeekView({ week, owner, onAddLesson }: WeekViewProps): ReactNode {
+export function WeekView({ week, weekStart, owner, onAddLesson }: WeekViewProps): ReactNode {
   const t = useTimetableTexts();
   const { semesters } = useProfile();
   const { formatWeekRange } = useTimetableLabels();
-  const { weekStart, selectWeek } = useSelectedWeek();
+  const { selectWeek } = useSelectedWeek();
   const tests = useWeekTests(owner, weekStart);
+  const markedWeek = useMemo(() => markTestLessons(week, tests), [tests, week]);
   const { freeDays, lessons, tentativeLessons } = week;
 
   const schoolWeekStart = findNearestSchoolWeek({ semesters, freeDays }, weekStart);
@@ -61,12 +69,7 @@ export function WeekView({ week, owner, onAddLesson }: WeekViewProps): ReactNode
   }
   return (
     <>
-      <WeekGrid
-        week={markTestLessons(week, tests)}
-        weekStart={weekStart}
-        owner={owner}
-        onAddLesson={onAddLesson}
-      />
+      <WeekGrid week={markedWeek} weekStart={weekStart} owner={owner} onAddLesson={onAddLesson} />
       {tentativeLessons.length > 0 && <Banner message={t('tentativeNotice')} />}
       <TestList tests={tests} />
       <ChangeList lessons={[...lessons, ...tentativeLessons]} view={owner.view} />
