@@ -6,7 +6,7 @@ import {
 } from '@sis/contract/class-book';
 import { formatRosterName } from '@sis/rules/names';
 import Pencil from 'lucide-react-native/icons/pencil';
-import { type ReactNode, useState } from 'react';
+import { memo, type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useFormatters } from '../../i18n/format.ts';
 import { Icon } from '../../ui/icon.tsx';
@@ -14,6 +14,7 @@ import { Row } from '../../ui/layout.tsx';
 import { Text, type TextColor } from '../../ui/text.tsx';
 import { type Theme, TOUCH_TARGET, useTheme } from '../../ui/theme.ts';
 import { Touchable } from '../../ui/touchable.tsx';
+import { useStableCallback } from '../../use-stable-callback.ts';
 import { STATUS_STYLES, StatusBadge, useStatusLabel } from '../attendance/status.tsx';
 import { LateMinutesSheet } from './late-minutes-sheet.tsx';
 import { useClassBookTexts } from './texts.ts';
@@ -82,7 +83,11 @@ function useAbsenceHint(
   return null;
 }
 
-export function StudentRow({ student, mark, onChange }: StudentRowProps): ReactNode {
+const EditableRow = memo(function EditableRow({
+  student,
+  onChange,
+  ...mark
+}: Omit<StudentRowProps, 'mark'> & Mark): ReactNode {
   const t = useClassBookTexts();
   const formatStatus = useStatusLabel();
   const hint = useAbsenceHint(student, mark);
@@ -120,6 +125,19 @@ export function StudentRow({ student, mark, onChange }: StudentRowProps): ReactN
         />
       )}
     </Row>
+  );
+});
+
+/** Passes on only stable props, so that a tap renders one row of the roster. */
+export function StudentRow({ student, mark, onChange }: StudentRowProps): ReactNode {
+  const handleChange = useStableCallback(onChange);
+  return (
+    <EditableRow
+      student={student}
+      status={mark.status}
+      lateMinutes={mark.lateMinutes}
+      onChange={handleChange}
+    />
   );
 }
 

@@ -1,7 +1,7 @@
-import { useIsFocused } from '@react-navigation/native';
+import { useFocusEffect } from '@react-navigation/native';
 import type { Grade } from '@sis/contract/grades';
 import { addDays } from '@sis/rules/dates';
-import { useEffect, useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useToday } from '../../../shell/school-time.ts';
 import { usePreference } from '../../../sync/use-preference.ts';
 
@@ -16,16 +16,17 @@ function getVersionKey({ id, updatedAt }: Grade): string {
 /** Returns a test for grades that were added or changed since this device last showed `listKey`. */
 export function useNewGrades(listKey: string, grades: Grade[]): (grade: Grade) => boolean {
   const firstVisitCutoff = addDays(useToday(), -FIRST_VISIT_DAY_COUNT);
-  const isFocused = useIsFocused();
   const [storedKeys, setStoredKeys] = usePreference(`grades-seen:${listKey}`);
   const [keysAtMount] = useState(() => storedKeys?.split(','));
   const currentKeys = grades.map(getVersionKey).join(',');
 
-  useEffect(() => {
-    if (isFocused && currentKeys !== storedKeys) {
-      setStoredKeys(currentKeys);
-    }
-  }, [currentKeys, isFocused, setStoredKeys, storedKeys]);
+  useFocusEffect(
+    useCallback(() => {
+      if (currentKeys !== storedKeys) {
+        setStoredKeys(currentKeys);
+      }
+    }, [currentKeys, setStoredKeys, storedKeys]),
+  );
 
   return (grade) =>
     keysAtMount ? !keysAtMount.includes(getVersionKey(grade)) : grade.updatedAt > firstVisitCutoff;
