@@ -1,4 +1,4 @@
-import type { Dispatch } from '@reduxjs/toolkit';
+import { type Dispatch, weakMapMemoize } from '@reduxjs/toolkit';
 import { createApi, fakeBaseQuery } from '@reduxjs/toolkit/query/react';
 import type { Topic } from '@sis/contract/route';
 import {
@@ -95,12 +95,6 @@ export const api = createApi({
       },
       providesTags: (_result, _error, { topics }) => [TOPIC_TAG, ...toTags(topics)],
     }),
-    readCached: builder.query<ReadResult, ReadCall>({
-      queryFn: async (call, { extra }) => ({
-        data: (await (extra as StoreServices).cache.readResponse(call)) ?? {},
-      }),
-      keepUnusedDataFor: 0,
-    }),
     write: builder.mutation<unknown, WriteCall>({
       async queryFn({ request, headers, topics }, { dispatch, extra }) {
         try {
@@ -115,6 +109,8 @@ export const api = createApi({
     }),
   }),
 });
+
+export const getReadSelector = weakMapMemoize((call: ReadCall) => api.endpoints.read.select(call));
 
 /** Returns the thunk that refetches the open reads of `topics`, or all of them. */
 export function invalidateTopics(topics?: readonly Topic[]): (dispatch: Dispatch) => void {

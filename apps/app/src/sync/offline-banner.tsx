@@ -4,12 +4,14 @@ import { MINUTE_MS } from '@sis/rules/durations';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { type ReactNode, useEffect, useState } from 'react';
 import { defineTexts } from '../i18n/define-texts.ts';
+import type { RequestFailure } from '../session/http-client.ts';
 import { useIsOffline } from '../session/session-context.ts';
 import { useProfile } from '../shell/profile-context.ts';
 import { Icon } from '../ui/icon.tsx';
 import { Row } from '../ui/layout.tsx';
 import { Text } from '../ui/text.tsx';
 import { defineStyles, RADIUS } from '../ui/theme.ts';
+import { getReadSelector, type ReadResult } from './api.ts';
 import { useStoreSelector } from './profile-sync.ts';
 import type { StoreState } from './store.ts';
 
@@ -49,16 +51,28 @@ const useTexts = defineTexts('offline', {
   },
 });
 
-function selectOldestFetchedAt(state: StoreState, screenKey: string): number | undefined {
-  const instants = Object.values(state.reads.openReadsById)
+function listScreenResults(state: StoreState, screenKey: string): ReadResult[] {
+  return Object.values(state.reads.openReadsById)
     .filter((read) => read.screenKey === screenKey)
-    .flatMap((read) => read.fetchedAt ?? []);
+    .map(({ call, savedAt }) => {
+      const { data, error } = getReadSelector(call)(state);
+      return {
+        fetchedAt: data ? data.fetchedAt : savedAt,
+        failure: (error as RequestFailure | undefined) ?? data?.failure,
+      };
+    });
+}
+
+function selectOldestFetchedAt(state: StoreState, screenKey: string): number | undefined {
+  const instants = listScreenResults(state, screenKey).flatMap(({ fetchedAt }) => fetchedAt ?? []);
   return instants.length > 0 ? Math.min(...instants) : undefined;
 }
 
+/** True if the screen shows older data because the server answered with an error. */
 function selectHasServerError(state: StoreState, screenKey: string): boolean {
-  return Object.values(state.reads.openReadsById).some(
-    (read) => read.screenKey === screenKey && read.hasServerError,
+  return listScreenResults(state, screenKey).some(
+    ({ fetchedAt, failure }) =>
+      fetchedAt !== undefined && failure !== undefined && failure.status !== 0,
   );
 }
 

@@ -6,11 +6,17 @@ import { getErrorMessage } from '../i18n/error-texts.ts';
 import { Button } from '../ui/button.tsx';
 import { EmptyState } from '../ui/empty-state.tsx';
 import { LoadingState } from '../ui/loading-state.tsx';
-import type { Query } from './use-query.ts';
+import { type Query, useIsFetching } from './use-query.ts';
 
 interface QueryViewProps<Data> {
   query: Query<Data>;
   children: (data: Data) => ReactNode;
+}
+
+function RetryButton({ query }: { query: Query<unknown> }): ReactNode {
+  const t = useCommonTexts();
+  const isFetching = useIsFetching(query);
+  return <Button variant="soft" label={t('retry')} isBusy={isFetching} onPress={query.refetch} />;
 }
 
 /** Renders a query's data, or its loading, failed or offline state. */
@@ -29,14 +35,7 @@ export function QueryView<Data>({ query, children }: QueryViewProps<Data>): Reac
       tone={isOffline ? 'neutral' : 'danger'}
       title={t('loadFailed')}
       message={getErrorMessage(query.error)}
-      action={
-        <Button
-          variant="soft"
-          label={t('retry')}
-          isBusy={query.isFetching}
-          onPress={query.refetch}
-        />
-      }
+      action={<RetryButton query={query} />}
     />
   );
 }

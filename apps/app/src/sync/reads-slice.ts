@@ -7,10 +7,8 @@ interface OpenRead {
   call: ReadCall;
   /** The navigation key of its screen. Undefined outside a screen. */
   screenKey: string | undefined;
-  /** When the data that it shows was fetched. */
-  fetchedAt: number | undefined;
-  /** True if it shows saved data because the server answered with an error. */
-  hasServerError: boolean;
+  /** When the saved response was fetched that it shows until the store has a result. */
+  savedAt: number | undefined;
 }
 
 interface ReadsState {

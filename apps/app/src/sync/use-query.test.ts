@@ -8,9 +8,13 @@ import { createNoteServer, listNotes } from '../../test/note-routes.ts';
 import { renderProfileHook } from '../../test/render-profile-hook.tsx';
 import { createSignedInPlatform } from '../../test/test-platform.ts';
 import { createTestProfile } from '../../test/test-profiles.ts';
-import { useFetchQuery, useQuery } from './use-query.ts';
+import { useFetchQuery, useIsFetching, useQuery } from './use-query.ts';
 
-const useNotes = () => useQuery(listNotes, {});
+function useNotes() {
+  const query = useQuery(listNotes, {});
+  return { ...query, isFetching: useIsFetching(query) };
+}
+
 const neverRespond = () => new Promise(() => {});
 
 let notes;
@@ -52,6 +56,21 @@ test('a fresh response replaces saved data', async () => {
   const { result } = await renderProfileHook(platform, useNotes);
 
   await waitFor(() => expect(result.current.data).toEqual({ notes: ['saved', 'new'] }));
+});
+
+test('a refetch of unchanged data causes no render', async () => {
+  const useCountedQuery = jest.fn(useQuery);
+  const { result } = await renderProfileHook(platform, function useCountedNotes() {
+    return useCountedQuery(listNotes, {});
+  });
+  await waitFor(() => expect(result.current.data).toEqual({ notes }));
+  useCountedQuery.mockClear();
+
+  await act(() => result.current.refetch());
+  await advanceTime(200);
+
+  expect(server.listRequests(listNotes)).toHaveLength(2);
+  expect(useCountedQuery).not.toHaveBeenCalled();
 });
 
 test('a request that times out is retried twice before the app counts as offline', async () => {

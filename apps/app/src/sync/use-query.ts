@@ -1,5 +1,6 @@
 import { NavigationContext, NavigationRouteContext } from '@react-navigation/native';
-import { skipToken } from '@reduxjs/toolkit/query/react';
+import { weakMapMemoize } from '@reduxjs/toolkit';
+import { copyWithStructuralSharing, skipToken } from '@reduxjs/toolkit/query/react';
 import type { Input, Output, Route, Topic } from '@sis/contract/route';
 import { use, useCallback, useEffect, useId } from 'react';
 import type { RequestFailure } from '../session/http-client.ts';
@@ -7,31 +8,35 @@ import { api, fetchIntoCache, invalidateTopics, type ReadResult } from './api.ts
 import { useProfileSync, useStoreSelector } from './profile-sync.ts';
 import { createReadCall, type ReadCall, useReadCall } from './read-call.ts';
 import { readsSlice } from './reads-slice.ts';
+import { useSavedResponse } from './use-saved-response.ts';
 
 export interface Query<Data> {
   /** The saved response until a fresh one arrives. It belongs to the current input. */
   data: Data | undefined;
   /** Why there is no `data`. `Screen` reports a failure to refresh data that is shown. */
   error: RequestFailure | undefined;
-  isFetching: boolean;
+  /** Null while the request is skipped. */
+  call: ReadCall | null;
   refetch: () => unknown;
 }
 
-/** Tells the offline banner and the outbox that the current screen shows `result`. */
-function useOpenRead(call: ReadCall | null, { fetchedAt, failure }: ReadResult): void {
+/** What a fresh response shares with the saved one keeps its identity, and is not rendered again. */
+const shareEqualParts = weakMapMemoize(copyWithStructuralSharing<unknown>);
+
+/** Tells the offline banner and the outbox that the current screen shows `call`. */
+function useOpenRead(call: ReadCall | null, savedAt: number | undefined): void {
   const { store } = useProfileSync();
   const id = useId();
   const screenKey = use(NavigationRouteContext)?.key;
-  const hasServerError = fetchedAt !== undefined && failure !== undefined && failure.status !== 0;
 
   useEffect(() => {
     if (!call) {
       return;
     }
-    const read = { call, screenKey, fetchedAt, hasServerError };
+    const read = { call, screenKey, savedAt };
     store.dispatch(readsSlice.actions.openRead({ id, read }));
     return () => void store.dispatch(readsSlice.actions.closeRead(id));
-  }, [call, fetchedAt, hasServerError, id, screenKey, store]);
+  }, [call, id, savedAt, screenKey, store]);
 }
 
 /** Reads a GET route and keeps the result fresh. A null `input` skips the request. */
@@ -42,11 +47,18 @@ export function useQuery<R extends Route & { method: 'GET' }>(
   const { store } = useProfileSync();
   const navigation = use(NavigationContext);
   const call = useReadCall(route, input);
-  const live = api.useReadQuery(call ?? skipToken);
-  const cached = api.useReadCachedQuery(call && !live.currentData ? call : skipToken);
-  const result = live.currentData ?? cached.currentData ?? {};
-  const failure = (live.error as RequestFailure | undefined) ?? result.failure;
-  useOpenRead(call, { ...result, failure });
+  const saved = useSavedResponse(call);
+  const { data, error } = api.useReadQuery(call ?? skipToken, {
+    // Selecting no request status means that a refetch of unchanged data renders nothing.
+    selectFromResult(read) {
+      const result: ReadResult = read.currentData ?? saved ?? {};
+      const failure = (read.error as RequestFailure | undefined) ?? result.failure;
+      return result.body === undefined
+        ? { data: undefined, error: failure }
+        : { data: shareEqualParts(saved?.body, result.body), error: undefined };
+    },
+  });
+  useOpenRead(call, saved?.fetchedAt);
 
   const refetch = useCallback(async () => {
     if (call) {
@@ -57,12 +69,18 @@ export function useQuery<R extends Route & { method: 'GET' }>(
 
   useEffect(() => navigation?.addListener('focus', refetch), [navigation, refetch]);
 
-  return {
-    data: result.body as Output<R> | undefined,
-    error: result.body === undefined ? failure : undefined,
-    isFetching: live.isFetching,
-    refetch,
-  };
+  return { data: data as Output<R> | undefined, error, call, refetch };
+}
+
+/** True while a request of `query` is running or about to start. */
+export function useIsFetching(query: Query<unknown> | undefined): boolean {
+  const call = query?.call ?? skipToken;
+  const read = api.endpoints.read.useQueryState(call, {
+    selectFromResult: ({ isFetching, isUninitialized }) => ({
+      isPending: isFetching || isUninitialized,
+    }),
+  });
+  return call !== skipToken && read.isPending;
 }
 
 /** Returns a function that refetches the open reads of `topics`, or all, and waits for them. */

@@ -1,5 +1,6 @@
 import { type ReactNode, useEffect } from 'react';
 import { useNavigator } from '../../shell/navigation.ts';
+import { useIsFetching } from '../../sync/use-query.ts';
 import { ListDetail } from '../../ui/list-detail.tsx';
 import { useIsWideLayout } from '../../ui/theme.ts';
 import { AssignmentPages, type ListSource, usePage } from './assignment-pages.tsx';
@@ -24,8 +25,10 @@ export function AssignmentBrowser({
 }: AssignmentBrowserProps): ReactNode {
   const isWideLayout = useIsWideLayout();
   const { navigate } = useNavigator();
-  const { data: firstPage, isFetching } = usePage(source);
-  const defaultId = isWideLayout && !selectedId && !isFetching && firstPage?.assignments[0]?.id;
+  const firstPage = usePage(source);
+  const isFetching = useIsFetching(firstPage);
+  const defaultId =
+    isWideLayout && !selectedId && !isFetching && firstPage.data?.assignments[0]?.id;
 
   // Stores the default selection, so that the detail stays open when its row leaves the list.
   useEffect(() => {
@@ -35,7 +38,7 @@ export function AssignmentBrowser({
   }, [defaultId, onSelect]);
 
   const list =
-    firstPage?.assignments.length === 0 ? (
+    firstPage.data?.assignments.length === 0 ? (
       emptyState
     ) : (
       <AssignmentPages

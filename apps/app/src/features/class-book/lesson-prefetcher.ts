@@ -5,16 +5,15 @@ import { getWeekStart } from '@sis/rules/dates';
 import { useEffect, useRef } from 'react';
 import { useProfile } from '../../shell/profile-context.ts';
 import { useToday } from '../../shell/school-time.ts';
-import { useFetchQuery, useQuery } from '../../sync/use-query.ts';
+import { useFetchQuery, useIsFetching, useQuery } from '../../sync/use-query.ts';
 
 /** Caches a teacher's week and its rosters, so that a lesson that was never opened works offline. */
 export function LessonPrefetcher(): null {
   const today = useToday();
   const isStaff = isStaffRole(useProfile().user.role);
-  const { data: week, isFetching } = useQuery(
-    getClassBookWeek,
-    isStaff ? { date: getWeekStart(today) } : null,
-  );
+  const weekQuery = useQuery(getClassBookWeek, isStaff ? { date: getWeekStart(today) } : null);
+  const week = weekQuery.data;
+  const isFetching = useIsFetching(weekQuery);
   const fetchQuery = useFetchQuery();
   /** The week's summary of each lesson, as JSON, when its roster was cached. */
   const cachedSummaries = useRef(new Map<string, string>());

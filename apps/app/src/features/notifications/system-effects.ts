@@ -12,7 +12,7 @@ import { createObservable } from '../../session/observable.ts';
 import { useSession } from '../../session/session-context.ts';
 import { useNavigator } from '../../shell/navigation.ts';
 import { useMutation } from '../../sync/use-mutation.ts';
-import { useFetchQuery, useQuery } from '../../sync/use-query.ts';
+import { useFetchQuery, useIsFetching, useQuery } from '../../sync/use-query.ts';
 import { useLiveEvents } from '../live/live-events.ts';
 import { checkAlerts, raiseAlerts } from './alerts.ts';
 import { usePermission } from './permission.ts';
@@ -26,8 +26,9 @@ export function usePushToken(): void {
   const { notifications } = usePlatform();
   const session = useSession();
   const { mutate } = useMutation(registerPushToken);
-  const { data, isFetching } = useQuery(getNotificationSummary, {});
-  const canRegister = data?.hasPushSender && !isFetching;
+  const summary = useQuery(getNotificationSummary, {});
+  const isFetching = useIsFetching(summary);
+  const canRegister = summary.data?.hasPushSender && !isFetching;
   const isRegistered = useRef(false);
 
   useEffect(() => {

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { getErrorMessage } from '../../../i18n/error-texts.ts';
 import { Screen } from '../../../shell/screen.tsx';
 import { QueryView } from '../../../sync/query-view.tsx';
-import type { Query } from '../../../sync/use-query.ts';
+import { type Query, useIsFetching } from '../../../sync/use-query.ts';
 import { EmptyState } from '../../../ui/empty-state.tsx';
 import { LoadingState } from '../../../ui/loading-state.tsx';
 
@@ -15,11 +15,12 @@ export function MissingScreen({
   title: string;
   query: Query<unknown>;
 }): ReactNode {
+  const isFetching = useIsFetching(query);
   return (
     <Screen title={title}>
       <QueryView query={query}>
         {() =>
-          query.isFetching ? (
+          isFetching ? (
             <LoadingState />
           ) : (
             <EmptyState

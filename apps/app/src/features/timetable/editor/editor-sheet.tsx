@@ -6,6 +6,7 @@ import type { ReactNode } from 'react';
 import { useCommonTexts } from '../../../i18n/common-texts.ts';
 import { getErrorMessage } from '../../../i18n/error-texts.ts';
 import { joinParts } from '../../../i18n/join-parts.ts';
+import { useIsFetching } from '../../../sync/use-query.ts';
 import { Banner } from '../../../ui/banner.tsx';
 import { Button } from '../../../ui/button.tsx';
 import { type Form, FormError } from '../../../ui/form.tsx';
@@ -27,7 +28,7 @@ export interface LessonSheetProps {
 
 function ClashNotice({ clashCheck: { query, messages } }: { clashCheck: ClashCheck }): ReactNode {
   const t = useEditorTexts();
-  if (query.isFetching) {
+  if (useIsFetching(query)) {
     return <Banner tone="neutral" message={t('checkingClashes')} />;
   }
   if (query.error) {
@@ -71,6 +72,7 @@ export function EditorSheet({
   const t = useEditorTexts();
   const common = useCommonTexts();
   const { formatSlot } = useTimetableLabels();
+  const isCheckingClashes = useIsFetching(clashCheck?.query);
   const saveLabel = clashCheck?.messages.length ? t('saveAnyway') : common('save');
   return (
     <Sheet
@@ -91,7 +93,7 @@ export function EditorSheet({
           <Button
             label={destructiveLabel ?? saveLabel}
             tone={destructiveLabel ? 'danger' : 'primary'}
-            disabled={clashCheck?.query.isFetching}
+            disabled={isCheckingClashes}
             isBusy={form.isSubmitting}
             onPress={form.submit}
           />
