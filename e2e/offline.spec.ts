@@ -57,7 +57,7 @@ test(
     await expect(parent.getByRole('group', { name: 'Neomluveno: 1' })).toBeVisible();
     await parent.goto(`/grades/subjects/${school.subjects.math.id}`);
     await expect(getVisibleText(parent, '2,00').first()).toBeVisible();
-    await expect(getVisibleText(parent, 'Alena Nováková')).toHaveCount(1);
+    await expect(getVisibleText(parent, 'Chvalitebný · Alena Nováková')).toHaveCount(1);
   },
 );
 
