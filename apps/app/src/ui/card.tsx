@@ -2,7 +2,7 @@ import { Children, Fragment, isValidElement, type ReactNode } from 'react';
 import { View, type ViewProps } from 'react-native';
 import { Row, Stack } from './layout.tsx';
 import { Text } from './text.tsx';
-import { defineStyles, RADIUS } from './theme.ts';
+import { defineStyles, RADIUS, TOUCH_TARGET } from './theme.ts';
 
 export function Card({ style, ...props }: ViewProps): ReactNode {
   const styles = useStyles();
@@ -21,6 +21,28 @@ export function ListCard({ style, children, ...props }: ViewProps): ReactNode {
         </Fragment>
       ))}
     </View>
+  );
+}
+
+interface TitledCardProps extends Omit<SectionProps, 'title'> {
+  title: string | undefined;
+}
+
+/** A `ListCard` whose first row holds its title and an action. */
+export function TitledCard({ title, action, children }: TitledCardProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <ListCard role="group" aria-label={title}>
+      {Boolean(title) && (
+        <Row justify="space-between" style={styles.cardHeader}>
+          <Text role="heading" aria-level={2} variant="strong">
+            {title}
+          </Text>
+          {action}
+        </Row>
+      )}
+      {children}
+    </ListCard>
   );
 }
 
@@ -58,6 +80,7 @@ const useStyles = defineStyles(({ colors }) => ({
     overflow: 'hidden',
   },
   padded: { padding: 16, gap: 12 },
+  cardHeader: { minHeight: TOUCH_TARGET + 4, paddingHorizontal: 16, paddingVertical: 4 },
   divider: { height: 1, backgroundColor: colors.border },
   sectionHeader: { paddingHorizontal: 4, paddingTop: 4 },
 }));

@@ -2,27 +2,16 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { type ComponentProps, type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { useCommonTexts } from '../i18n/common-texts.ts';
-import { defineTexts } from '../i18n/define-texts.ts';
-import { ListCard } from './card.tsx';
+import { TitledCard } from './card.tsx';
 import { Icon } from './icon.tsx';
 import { Row } from './layout.tsx';
+import { ListPager } from './list-pager.tsx';
 import { ListRow } from './list-row.tsx';
-import { Pager } from './pager.tsx';
 import { Text } from './text.tsx';
 import { defineStyles, TOUCH_TARGET, useIsWideLayout } from './theme.ts';
 import { TouchableRow } from './touchable.tsx';
 
 const DEFAULT_PAGE_SIZE = 40;
-
-const useTexts = defineTexts('dataTable', {
-  range: {
-    cs: '{{first}}–{{last}} z {{total}}',
-    sk: '{{first}}–{{last}} z {{total}}',
-    en: '{{first}}–{{last}} of {{total}}',
-  },
-  previousPage: { cs: 'Předchozí strana', sk: 'Predchádzajúca strana', en: 'Previous page' },
-  nextPage: { cs: 'Další strana', sk: 'Ďalšia strana', en: 'Next page' },
-});
 
 export interface DataColumn<Item> {
   /** Unique within the table. */
@@ -114,13 +103,12 @@ export function DataTable<Item>({
   pageSize = DEFAULT_PAGE_SIZE,
 }: DataTableProps<Item>): ReactNode {
   const styles = useStyles();
-  const t = useTexts();
   const common = useCommonTexts();
   const isWideLayout = useIsWideLayout();
-  const [requestedOffset, setOffset] = useState(0);
+  const [requestedPageIndex, setPageIndex] = useState(0);
   // A filter can shorten `items` to less than the requested page.
-  const offset = requestedOffset < items.length ? requestedOffset : 0;
-  const pageItems = items.slice(offset, offset + pageSize);
+  const pageIndex = requestedPageIndex * pageSize < items.length ? requestedPageIndex : 0;
+  const pageItems = items.slice(pageIndex * pageSize, (pageIndex + 1) * pageSize);
 
   function renderItem(item: Item): ReactNode {
     const onPress = onItemPress && ((): unknown => onItemPress(item));
@@ -132,15 +120,7 @@ export function DataTable<Item>({
   }
 
   return (
-    <ListCard role="group" aria-label={title}>
-      {Boolean(title) && (
-        <Row justify="space-between" style={styles.title}>
-          <Text role="heading" aria-level={2} variant="strong">
-            {title}
-          </Text>
-          {action}
-        </Row>
-      )}
+    <TitledCard title={title} action={action}>
       {isWideLayout && items.length > 0 && (
         <HeaderRow columns={columns} onItemPress={onItemPress} />
       )}
@@ -151,27 +131,17 @@ export function DataTable<Item>({
             {common('noResults')}
           </Text>
         ))}
-      {items.length > pageSize && (
-        <Pager
-          title={t('range', {
-            first: offset + 1,
-            last: offset + pageItems.length,
-            total: items.length,
-          })}
-          previousLabel={t('previousPage')}
-          nextLabel={t('nextPage')}
-          hasPrevious={offset > 0}
-          hasNext={offset + pageSize < items.length}
-          onPrevious={() => setOffset(offset - pageSize)}
-          onNext={() => setOffset(offset + pageSize)}
-        />
-      )}
-    </ListCard>
+      <ListPager
+        pageIndex={pageIndex}
+        pageSize={pageSize}
+        totalCount={items.length}
+        onChange={setPageIndex}
+      />
+    </TitledCard>
   );
 }
 
 const useStyles = defineStyles(() => ({
-  title: { minHeight: TOUCH_TARGET + 4, paddingHorizontal: 16, paddingVertical: 4 },
   row: {
     flexDirection: 'row',
     alignItems: 'center',

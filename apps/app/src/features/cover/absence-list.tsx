@@ -9,12 +9,12 @@ import { useFormatters } from '../../i18n/format.ts';
 import { joinParts } from '../../i18n/join-parts.ts';
 import { useMutation } from '../../sync/use-mutation.ts';
 import { IconButton } from '../../ui/button.tsx';
+import { TitledCard } from '../../ui/card.tsx';
 import { IconTile } from '../../ui/icon.tsx';
 import { ListRow } from '../../ui/list-row.tsx';
 import { useConfirmedAction } from '../../ui/use-confirmed-action.ts';
 import { useDirectoryOn } from '../timetable/directory-options.ts';
 import { useCoverTexts } from './texts.ts';
-import { TitledList } from './titled-list.tsx';
 import { useCoverDraft } from './use-cover-draft.ts';
 
 function AbsenceRow({ absence, date }: { absence: CoverAbsence; date: IsoDate }): ReactNode {
@@ -87,10 +87,10 @@ export function AbsenceList({
     return null;
   }
   return (
-    <TitledList title={t('absences')}>
+    <TitledCard title={t('absences')}>
       {absences.map((absence) => (
         <AbsenceRow key={absence.id} absence={absence} date={date} />
       ))}
-    </TitledList>
+    </TitledCard>
   );
 }

@@ -5,11 +5,11 @@ import type { ReactNode } from 'react';
 import { useFormatters } from '../../i18n/format.ts';
 import { useQuery } from '../../sync/use-query.ts';
 import { Badge } from '../../ui/badge.tsx';
+import { TitledCard } from '../../ui/card.tsx';
 import { IconTile } from '../../ui/icon.tsx';
 import { Row } from '../../ui/layout.tsx';
 import { ListRow } from '../../ui/list-row.tsx';
 import { useCoverTexts } from './texts.ts';
-import { TitledList } from './titled-list.tsx';
 import { useCoverDraft } from './use-cover-draft.ts';
 
 interface UncoveredDaysProps {
@@ -28,7 +28,7 @@ export function UncoveredDays({ selectedDate, onSelect }: UncoveredDaysProps): R
     return null;
   }
   return (
-    <TitledList title={t('otherDays')}>
+    <TitledCard title={t('otherDays')}>
       {days.map(({ date, lessonCount }) => (
         <ListRow
           key={date}
@@ -44,6 +44,6 @@ export function UncoveredDays({ selectedDate, onSelect }: UncoveredDaysProps): R
           )}
         </ListRow>
       ))}
-    </TitledList>
+    </TitledCard>
   );
 }

@@ -4,7 +4,7 @@ import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useCommonTexts } from '../../i18n/common-texts.ts';
-import { ListCard } from '../../ui/card.tsx';
+import { TitledCard } from '../../ui/card.tsx';
 import { IconTile } from '../../ui/icon.tsx';
 import { ListRow } from '../../ui/list-row.tsx';
 import { Text } from '../../ui/text.tsx';
@@ -24,10 +24,7 @@ export function AttentionCard({ semester, classes }: AttentionCardProps): ReactN
   const isLoading = queries.some(({ data, error }) => !data && !error);
   const isComplete = queries.every(({ data }) => data);
   return (
-    <ListCard role="group" aria-label={t('needsAttention')}>
-      <Text role="heading" aria-level={2} variant="strong" style={styles.line}>
-        {t('needsAttention')}
-      </Text>
+    <TitledCard title={t('needsAttention')}>
       {items.map(({ titleKey, count, icon, tone, ...rowProps }) => (
         <ListRow
           key={titleKey}
@@ -51,8 +48,8 @@ export function AttentionCard({ semester, classes }: AttentionCardProps): ReactN
       {isComplete && items.length === 0 && (
         <ListRow title={t('nothingPending')} leading={<IconTile icon={Check} tone="success" />} />
       )}
-    </ListCard>
+    </TitledCard>
   );
 }
 
-const styles = StyleSheet.create({ line: { paddingHorizontal: 16, paddingVertical: 13.5 } });
+const styles = StyleSheet.create({ line: { paddingHorizontal: 16, paddingVertical: 12 } });

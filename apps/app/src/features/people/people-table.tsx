@@ -8,7 +8,7 @@ import { useNavigator } from '../../shell/navigation.ts';
 import { Badge } from '../../ui/badge.tsx';
 import { type DataColumn, DataTable } from '../../ui/data-table.tsx';
 import { EmptyState } from '../../ui/empty-state.tsx';
-import { Pager } from '../../ui/pager.tsx';
+import { ListPager } from '../../ui/list-pager.tsx';
 import { useIsWideLayout } from '../../ui/theme.ts';
 import { InvitationBadge } from './invitation-badge.tsx';
 import { usePeopleTexts } from './texts.ts';
@@ -38,7 +38,6 @@ export function PeopleTable({
   const roleTexts = useRoleTexts();
   const { navigate } = useNavigator();
   const hasRowButtons = useIsWideLayout() && actionColumn !== undefined;
-  const offset = pageIndex * PEOPLE_PAGE_SIZE;
 
   const columns: DataColumn<ListedPerson>[] = [
     { title: t('name'), flex: 2, renderCell: formatRosterName },
@@ -63,21 +62,12 @@ export function PeopleTable({
         onItemPress={hasRowButtons ? undefined : ({ id }) => navigate('Person', { userId: id })}
         emptyState={<EmptyState icon={Users} title={t('noMatches')} message={t('noMatchesHint')} />}
       />
-      {totalCount > PEOPLE_PAGE_SIZE && (
-        <Pager
-          title={t('pageRange', {
-            first: offset + 1,
-            last: offset + people.length,
-            total: totalCount,
-          })}
-          previousLabel={t('previousPage')}
-          nextLabel={t('nextPage')}
-          hasPrevious={pageIndex > 0}
-          hasNext={offset + people.length < totalCount}
-          onPrevious={() => onPageChange(pageIndex - 1)}
-          onNext={() => onPageChange(pageIndex + 1)}
-        />
-      )}
+      <ListPager
+        pageIndex={pageIndex}
+        pageSize={PEOPLE_PAGE_SIZE}
+        totalCount={totalCount}
+        onChange={onPageChange}
+      />
     </>
   );
 }

@@ -15,13 +15,6 @@ export const usePeopleTexts = defineTexts('people', {
   name: { cs: 'Jméno', sk: 'Meno', en: 'Name' },
   email: { cs: 'E-mail', sk: 'E-mail', en: 'E-mail' },
   account: { cs: 'Účet', sk: 'Účet', en: 'Account' },
-  pageRange: {
-    cs: '{{first}}–{{last}} z {{total}}',
-    sk: '{{first}}–{{last}} z {{total}}',
-    en: '{{first}}–{{last}} of {{total}}',
-  },
-  previousPage: { cs: 'Předchozí strana', sk: 'Predchádzajúca strana', en: 'Previous page' },
-  nextPage: { cs: 'Další strana', sk: 'Ďalšia strana', en: 'Next page' },
   noMatches: { cs: 'Nikoho jsme nenašli', sk: 'Nikoho sme nenašli', en: 'Nobody found' },
   noMatchesHint: {
     cs: 'Změňte hledání nebo filtry.',

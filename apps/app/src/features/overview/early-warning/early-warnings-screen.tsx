@@ -12,7 +12,7 @@ import { QueryView } from '../../../sync/query-view.tsx';
 import { useQuery } from '../../../sync/use-query.ts';
 import { EmptyState } from '../../../ui/empty-state.tsx';
 import { Row } from '../../../ui/layout.tsx';
-import { Pager } from '../../../ui/pager.tsx';
+import { ListPager } from '../../../ui/list-pager.tsx';
 import { SelectPill } from '../../../ui/select.tsx';
 import { useOverviewTexts } from '../texts.ts';
 import { useEarlyWarningTexts } from './texts.ts';
@@ -23,10 +23,9 @@ function WarningList({ filter }: { filter: Input<typeof listEarlyWarnings> }): R
   const [, setParams] = useScreenParams<'EarlyWarnings'>();
   const [requestedPageIndex, setPageIndex] = useState(0);
   const query = useQuery(listEarlyWarnings, { ...filter, pageIndex: requestedPageIndex });
-  const pageCount = Math.ceil((query.data?.totalCount ?? 0) / WARNED_STUDENTS_PER_PAGE);
   return (
     <QueryView query={query}>
-      {({ students, studentCounts, pageIndex }) => (
+      {({ students, studentCounts, pageIndex, totalCount }) => (
         <>
           <KindFilter
             studentCounts={studentCounts}
@@ -44,17 +43,12 @@ function WarningList({ filter }: { filter: Input<typeof listEarlyWarnings> }): R
           {students.map((student) => (
             <StudentWarnings key={student.id} student={student} semesterId={filter.semesterId} />
           ))}
-          {pageCount > 1 && (
-            <Pager
-              title={t('page', { number: pageIndex + 1, total: pageCount })}
-              previousLabel={t('previousStudents')}
-              nextLabel={t('nextStudents')}
-              hasPrevious={pageIndex > 0}
-              hasNext={pageIndex + 1 < pageCount}
-              onPrevious={() => setPageIndex(pageIndex - 1)}
-              onNext={() => setPageIndex(pageIndex + 1)}
-            />
-          )}
+          <ListPager
+            pageIndex={pageIndex}
+            pageSize={WARNED_STUDENTS_PER_PAGE}
+            totalCount={totalCount}
+            onChange={setPageIndex}
+          />
         </>
       )}
     </QueryView>

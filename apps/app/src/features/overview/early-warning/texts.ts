@@ -39,11 +39,4 @@ export const useEarlyWarningTexts = defineTexts('earlyWarning', {
     sk: 'Podľa zapísaných známok a dochádzky teraz nikomu nič nehrozí.',
     en: 'The recorded grades and attendance put nobody at risk.',
   },
-  page: {
-    cs: 'Strana {{number}} z {{total}}',
-    sk: 'Strana {{number}} z {{total}}',
-    en: 'Page {{number}} of {{total}}',
-  },
-  previousStudents: { cs: 'Předchozí žáci', sk: 'Predchádzajúci žiaci', en: 'Previous students' },
-  nextStudents: { cs: 'Další žáci', sk: 'Ďalší žiaci', en: 'Next students' },
 });

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { ListCard } from '../../../ui/card.tsx';
+import { TitledCard } from '../../../ui/card.tsx';
 import { Row } from '../../../ui/layout.tsx';
 import { Text } from '../../../ui/text.tsx';
 import { EditAction } from '../card-action.tsx';
@@ -15,13 +15,7 @@ interface FactsCardProps {
 
 export function FactsCard({ title, facts, onEdit, children }: FactsCardProps): ReactNode {
   return (
-    <ListCard role="group" aria-label={title}>
-      <Row justify="space-between" style={styles.row}>
-        <Text role="heading" aria-level={2} variant="strong">
-          {title}
-        </Text>
-        <EditAction title={title} onPress={onEdit} />
-      </Row>
+    <TitledCard title={title} action={<EditAction title={title} onPress={onEdit} />}>
       {facts.map(([label, value]) => (
         <Row key={label} gap={16} justify="space-between" style={styles.row}>
           <Text color="muted" style={styles.text}>
@@ -33,7 +27,7 @@ export function FactsCard({ title, facts, onEdit, children }: FactsCardProps): R
         </Row>
       ))}
       {children}
-    </ListCard>
+    </TitledCard>
   );
 }
 
