@@ -1,23 +1,11 @@
-import { AxeBuilder } from '@axe-core/playwright';
 import { expect } from './fixtures.ts';
+import { injectAxe } from './screens-axe.ts';
 
 const LOAD_TIMEOUT_MS = 60_000;
-const FAILING_IMPACTS = ['serious', 'critical'];
 
 /** A placeholder, a camelCase or snake_case key, or a JavaScript value that was turned into text. */
 const RAW_TEXT_PATTERN =
   /\{\{.*?\}\}|(?<![\p{L}.])[a-z]{2,}(?:[A-Z][a-z]+|_[a-z]+)+\b|\b(?:undefined|null|NaN)\b|\[object /gu;
-
-async function listAxeViolations(page) {
-  // The default mode opens a second page for each run, which only frames need.
-  const { violations } = await new AxeBuilder({ page })
-    .options({ resultTypes: ['violations'] })
-    .setLegacyMode()
-    .analyze();
-  return violations
-    .filter(({ impact }) => FAILING_IMPACTS.includes(impact))
-    .map(({ id, nodes: [node] }) => `axe ${id}: ${node.failureSummary} ${node.html}`);
-}
 
 async function listRawTexts(page) {
   const text: string = await page.evaluate(() => {
@@ -40,15 +28,16 @@ function listOverflows(page) {
   });
 }
 
-/** Watches the console and the requests of `page`, and opens and checks its screens. */
-export function createScreenAuditor(page, origin) {
+/** Watches the console and the requests of `page`, and checks its screens and sheets. */
+export async function createScreenAuditor(page) {
+  const appHost = new URL(page.url()).host;
   const pendingRequests = new Set();
   const eventProblems = [];
 
   function checkHost(url) {
     const { host } = new URL(url);
     // `data:` and `blob:` addresses have no host.
-    if (host && host !== new URL(origin).host) {
+    if (host && host !== appHost) {
       eventProblems.push(`request to another origin: ${url}`);
     }
   }
@@ -77,27 +66,41 @@ export function createScreenAuditor(page, origin) {
     return !hasLoadingIndicator && pendingRequests.size === 0;
   }
 
+  // Repeats the launch, so that its requests and errors are recorded too.
+  await page.reload();
+  await expect(page.getByRole('heading').first()).toBeVisible();
+  const listAxeViolations = await injectAxe(page);
+
+  /** Waits for the data, and lists what is wrong inside `root` and the events since the last call. */
+  async function listProblems(root) {
+    await expect.poll(isLoaded, { intervals: [50], timeout: LOAD_TIMEOUT_MS }).toBe(true);
+    await expect(root.getByRole('heading').first()).toBeVisible();
+    return [
+      ...(await listAxeViolations(root)),
+      ...(await listRawTexts(page)),
+      ...(await listOverflows(page)),
+      ...eventProblems.splice(0),
+    ];
+  }
+
   return {
-    /** Navigates as the browser's Forward button does, without a reload, and waits for the data. */
-    async openScreen(url) {
+    /** Navigates as the browser's Forward button does, without a reload. */
+    async checkScreen(url) {
       await page.evaluate((target) => {
         history.pushState(null, '', target);
         dispatchEvent(new PopStateEvent('popstate'));
       }, url);
-      await expect
-        .poll(isLoaded, { message: `${url} loads`, intervals: [50], timeout: LOAD_TIMEOUT_MS })
-        .toBe(true);
-      await expect(page.getByRole('heading').first()).toBeVisible();
+      expect.soft(await listProblems(page.locator('html')), url).toEqual([]);
     },
 
-    /** Lists what is wrong on the open screen, and the events since the previous call. */
-    async listProblems() {
-      return [
-        ...(await listAxeViolations(page)),
-        ...(await listRawTexts(page)),
-        ...(await listOverflows(page)),
-        ...eventProblems.splice(0),
-      ];
+    /** Opens a sheet of the current screen by the first button named `name`, and closes it again. */
+    async checkSheet(name) {
+      const dialog = page.getByRole('dialog');
+      await page.getByRole('button', { name }).first().click();
+      await expect(dialog).toBeVisible();
+      expect.soft(await listProblems(dialog), `${name} on ${page.url()}`).toEqual([]);
+      await page.keyboard.press('Escape');
+      await expect(dialog).toBeHidden();
     },
   };
 }

@@ -70,14 +70,14 @@ async function findRecordIds({ db }, { id: schoolId, personas, currentYear }, us
   };
 }
 
-/** Lists the address of each screen of `user`, with the ids of records of the student persona. */
-export async function listSampleUrls(server, sampleSchool, user) {
+/** Lists the path and URL of each screen of `user`, with the ids of records of the student persona. */
+export async function listSampleScreens(server, sampleSchool, user) {
   const ids = await findRecordIds(server, sampleSchool, user);
   const client = server.actAs(user);
   const peopleFile = await client.upload(uploadFile, { name: 'zaci.csv' }, PEOPLE_CSV);
   const timetableFile = await client.upload(uploadFile, { name: 'rozvrh.xml' }, createAscXml());
   return PATHS_BY_ROLE[user.role].map((path) => {
     const file = path.includes('timetable') ? timetableFile : peopleFile;
-    return fillPath(path, { ...ids, fileId: file.id });
+    return { path, url: fillPath(path, { ...ids, fileId: file.id }) };
   });
 }
