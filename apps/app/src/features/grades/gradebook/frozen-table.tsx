@@ -3,6 +3,7 @@ import { Animated, RefreshControl, ScrollView, useWindowDimensions, View } from 
 import { usePullToRefresh } from '../../../shell/screen.tsx';
 import { Card } from '../../../ui/card.tsx';
 import { ScrollPosition } from '../../../ui/scroll-position.tsx';
+import { Text } from '../../../ui/text.tsx';
 import { defineStyles, useIsWideLayout } from '../../../ui/theme.ts';
 
 const SIZES = {
@@ -28,8 +29,8 @@ interface FrozenTableProps<RowItem, ColumnItem> {
   /** The columns that are in view at first; the last ones by default. */
   initialScroll?: 'start' | 'end';
   sizes?: Partial<typeof SIZES.wide>;
-  leadingHeader: ReactNode;
-  trailingHeader: ReactNode;
+  leadingTitle: string;
+  trailingTitle: string;
   renderHeader: (column: ColumnItem) => ReactNode;
   renderLeading: (row: RowItem) => ReactNode;
   renderTrailing: (row: RowItem) => ReactNode;
@@ -42,8 +43,8 @@ export function FrozenTable<RowItem extends { id: string }, ColumnItem extends {
   columns,
   initialScroll = 'end',
   sizes: sizeOverrides,
-  leadingHeader,
-  trailingHeader,
+  leadingTitle,
+  trailingTitle,
   renderHeader,
   renderLeading,
   renderTrailing,
@@ -82,7 +83,11 @@ export function FrozenTable<RowItem extends { id: string }, ColumnItem extends {
   return (
     <Card style={styles.card}>
       <View style={[styles.row, { height: sizes.headerHeight * fontScale }]}>
-        <View style={[leadingStyle, styles.corner]}>{leadingHeader}</View>
+        <View style={[leadingStyle, styles.corner]}>
+          <Text variant="label" color="muted" style={styles.leadingTitle}>
+            {leadingTitle}
+          </Text>
+        </View>
         <ScrollView
           ref={headerScroll}
           horizontal
@@ -91,7 +96,11 @@ export function FrozenTable<RowItem extends { id: string }, ColumnItem extends {
         >
           {renderColumns(renderHeader)}
         </ScrollView>
-        <View style={[trailingStyle, styles.corner]}>{trailingHeader}</View>
+        <View style={[trailingStyle, styles.corner]}>
+          <Text variant="label" color="muted" align="center">
+            {trailingTitle}
+          </Text>
+        </View>
         <View style={[styles.scrollPosition, { left: sizes.leadingWidth }]}>
           <ScrollPosition
             offset={scrollOffset}
@@ -147,5 +156,6 @@ const useStyles = defineStyles(({ colors }) => ({
   leading: { borderRightWidth: 1, borderColor: colors.border },
   trailing: { borderLeftWidth: 1, borderColor: colors.border },
   scrollPosition: { position: 'absolute', bottom: 0 },
+  leadingTitle: { paddingHorizontal: 12 },
   corner: { justifyContent: 'flex-end', paddingBottom: 8 },
 }));

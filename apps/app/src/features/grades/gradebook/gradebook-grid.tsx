@@ -144,16 +144,8 @@ export function GradebookGrid({
       <FrozenTable
         rows={students}
         columns={columns}
-        leadingHeader={
-          <Text variant="label" color="muted" style={styles.nameHeader}>
-            {t('student')}
-          </Text>
-        }
-        trailingHeader={
-          <Text variant="label" color="muted" align="center">
-            {gradeTexts('average')}
-          </Text>
-        }
+        leadingTitle={t('student')}
+        trailingTitle={gradeTexts('average')}
         renderHeader={(column) => (
           <ColumnHeader
             column={column}
@@ -205,7 +197,6 @@ export function GradebookGrid({
 
 const styles = StyleSheet.create({
   container: { paddingBottom: 12 },
-  nameHeader: { paddingLeft: 12 },
   average: { flex: 1, alignItems: 'center', justifyContent: 'center' },
   figure: { fontVariant: ['tabular-nums'], fontWeight: '700' },
 });

@@ -181,16 +181,8 @@ export function ClassTable({
       sizes={{ columnWidth: COLUMN_WIDTH, trailingWidth: 68, headerHeight: 36, rowHeight: 52 }}
       rows={students}
       columns={[conductColumn, ...listSubjectColumns(students)]}
-      leadingHeader={
-        <Text variant="label" color="muted" style={styles.leadingHeader}>
-          {t('student')}
-        </Text>
-      }
-      trailingHeader={
-        <Text variant="label" color="muted" align="center">
-          {t('overall')}
-        </Text>
-      }
+      leadingTitle={t('student')}
+      trailingTitle={t('overall')}
       renderHeader={({ name, shortCode }) => (
         <View accessible aria-label={name} style={styles.cell}>
           <Text variant="label" numberOfLines={1}>
@@ -227,5 +219,4 @@ export function OverallCounts({ students }: { students: ClassStudent[] }): React
 const styles = StyleSheet.create({
   cell: { flex: 1, alignItems: 'center', justifyContent: 'center' },
   name: { flex: 1, justifyContent: 'center', paddingHorizontal: 12 },
-  leadingHeader: { paddingHorizontal: 12 },
 });

@@ -75,16 +75,8 @@ export function MembershipTable({
         sizes={{ columnWidth: isWideLayout ? 92 : 72, trailingWidth: 68 }}
         rows={students}
         columns={groups}
-        leadingHeader={
-          <Text variant="label" color="muted" style={styles.leadingHeader}>
-            {t('students')}
-          </Text>
-        }
-        trailingHeader={
-          <Text variant="label" color="muted" align="center">
-            {t('groups')}
-          </Text>
-        }
+        leadingTitle={t('students')}
+        trailingTitle={t('groups')}
         renderHeader={renderHeader}
         renderLeading={(student) => (
           <View style={styles.name}>
@@ -122,5 +114,4 @@ export function MembershipTable({
 const styles = StyleSheet.create({
   cell: { flex: 1, gap: 4, alignItems: 'center', justifyContent: 'center' },
   name: { flex: 1, justifyContent: 'center', paddingHorizontal: 12 },
-  leadingHeader: { paddingHorizontal: 12 },
 });
