@@ -58,6 +58,7 @@ export const LessonCell = memo(function LessonCell({
   const isCurrent = isInCurrentPeriod && isOwn;
   const isSpacious = isWideLayout && !isParallel;
   const hasFullSubjectName = isSpacious && lesson.subjectName.length <= MAX_SUBJECT_NAME_LENGTH;
+  const subjectText = hasFullSubjectName ? lesson.subjectName : lesson.subjectCode;
   const hasGroupName =
     isWideLayout && isParallel && (owner.view === 'class' || owner.view === 'student');
   const markText = joinParts(
@@ -76,6 +77,11 @@ export const LessonCell = memo(function LessonCell({
     joinNames(lesson.teachers),
     joinNames(lesson.rooms),
     ...marks.map(({ name }) => t(name)),
+    // Voice control addresses a cell by its visible text.
+    subjectText,
+    hasGroupName && lesson.audienceName,
+    ...detailLines,
+    markText,
   );
 
   return (
@@ -96,7 +102,7 @@ export const LessonCell = memo(function LessonCell({
         numberOfLines={isSpacious ? 2 : 1}
         style={[styles.subject, !isOwn && styles.struckOut]}
       >
-        {hasFullSubjectName ? lesson.subjectName : lesson.subjectCode}
+        {subjectText}
         {hasGroupName && (
           <Text
             variant="tiny"
