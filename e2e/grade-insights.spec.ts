@@ -16,8 +16,9 @@ async function insertMathGrades(school) {
   return insertGrade(school, { date: '2027-01-07', value: '2', weight: 4 });
 }
 
-async function openMath(signInAs, school) {
+async function openMath(signInAs, school, options = {}) {
   const page = await signInAs(school.parent, {
+    ...options,
     path: `/grades/subjects/${school.subjects.math.id}`,
   });
   await expect(getButton(page, 'Co kdyby')).toBeVisible();
@@ -75,7 +76,8 @@ test(
   { tag: '@family' },
   async ({ signInAs, school, server }) => {
     await insertMathGrades(school);
-    const page = await openMath(signInAs, school);
+    const page = await openMath(signInAs, school, { serviceWorkers: 'allow' });
+    await page.waitForFunction(() => navigator.serviceWorker.controller);
     await goOffline(page);
 
     await getButton(page, 'Co kdyby').click();
