@@ -12,11 +12,13 @@ export async function raceTransactions(server, first, second, db = server.db) {
     secondResult = second();
     // The caller handles a rejection, which can arrive before the commit below returns.
     secondResult.catch(() => {});
-    await expect
-      .poll(() => countBlockedConnections(server), { timeout: 20_000 })
-      .toBeGreaterThan(0);
+    await waitForBlockedConnection(server);
   });
   return secondResult;
+}
+
+export function waitForBlockedConnection(server) {
+  return expect.poll(() => countBlockedConnections(server), { timeout: 20_000 }).toBeGreaterThan(0);
 }
 
 async function countBlockedConnections({ database }) {

@@ -7,16 +7,19 @@ import {
   listPeople,
   removePerson,
 } from '@sis/contract/people';
+import { saveFinalGrade } from '@sis/contract/report-cards';
 import { afterAll, beforeEach, expect, test } from 'vitest';
-import { raceTransactions } from '../../../test/races.ts';
+import { raceTransactions, waitForBlockedConnection } from '../../../test/races.ts';
 import { runHandlerAs } from '../../../test/run-handler.ts';
 import { createLessonClient, getLessonKey } from '../../../test/test-class-book.ts';
 import { createAssessmentInput, createNewGrade } from '../../../test/test-grades.ts';
 import { createTestSchool } from '../../../test/test-school.ts';
 import { insertAttendance, insertGrade } from '../../../test/test-records.ts';
 import { createTestServer, TEST_NOW, TEST_TODAY } from '../../../test/test-server.ts';
+import { runInTransaction } from '../../db/transaction.ts';
 import { saveClassBookLessonHandler } from '../class-book/save-lesson.ts';
 import { enrollStudentHandler } from './enrollments.ts';
+import { lockEnrollments } from './guards.ts';
 
 const server = await createTestServer();
 afterAll(() => server.close());
@@ -219,4 +222,25 @@ test('grades that are added during a transfer of that day leave the student out'
     assessmentId: input.assessmentId,
   });
   expect(conflicts).toMatchObject([{ studentName: school.eva.displayName }]);
+});
+
+test('a final grade that is saved during a transfer causes no deadlock', async () => {
+  const transfer = { userId: school.eva.id, classId: school.classB.id, startDate: '2027-02-01' };
+  const lockHandler = { handle: (_input, { db }) => lockEnrollments(db) };
+
+  const { pendingResponse } = await runInTransaction(server.db, async (transaction) => {
+    await runHandlerAs(server, school.admin, lockHandler, {})(transaction);
+    const pendingResponse = server.actAs(school.mathTeacher).send(saveFinalGrade, {
+      semesterId: school.firstSemester.id,
+      courseId: school.courses.math.id,
+      studentId: school.eva.id,
+      result: '2',
+      verbalText: '',
+    });
+    await waitForBlockedConnection(server);
+    await runHandlerAs(server, school.admin, enrollStudentHandler, transfer)(transaction);
+    return { pendingResponse };
+  });
+
+  expect((await pendingResponse).statusCode).toBe(200);
 });

@@ -58,6 +58,23 @@ async function getAssessedCourse(
   };
 }
 
+/**
+ * Loads a course for a write. The foreign keys of a new result would lock its student before its
+ * course, and so deadlock with `lockEnrollments`.
+ */
+async function lockAssessedCourse(
+  context: ActorContext,
+  key: CourseSemester,
+): Promise<AssessedCourse> {
+  await context.db
+    .selectFrom('course')
+    .select('id')
+    .where('id', '=', key.courseId)
+    .forKeyShare()
+    .execute();
+  return getAssessedCourse(context, key);
+}
+
 function assertCanSetResult(course: AssessedCourse, result: SubjectResult | null): void {
   if (course.isClosed) {
     throw createError('semester_closed');
@@ -120,7 +137,7 @@ export const getCourseResultsHandler = defineHandler(getCourseResults, async (in
 
 export const saveFinalGradeHandler = defineHandler(saveFinalGrade, async (input, context) => {
   const { semesterId, studentId, result, verbalText } = input;
-  const course = await getAssessedCourse(context, input);
+  const course = await lockAssessedCourse(context, input);
   assertCanSetResult(course, result);
   const record = course.records.find((candidate) => candidate.studentId === studentId);
   if (!record) {
@@ -153,7 +170,7 @@ export const saveFinalGradeHandler = defineHandler(saveFinalGrade, async (input,
 export const confirmFinalGradesHandler = defineHandler(
   confirmFinalGrades,
   async (input, context) => {
-    const course = await getAssessedCourse(context, input);
+    const course = await lockAssessedCourse(context, input);
     const commonResult = input.result ?? null;
     assertCanSetResult(course, commonResult);
     if (isVerbalResult(commonResult)) {
