@@ -1,6 +1,7 @@
 const OUTAGE_ERROR_CODES = new Set([
   // PostgreSQL
   '25P03', // idle_in_transaction_session_timeout
+  '40P01', // deadlock_detected: the transaction was rolled back, and a retry can succeed
   '53100', // disk_full
   '53300', // too_many_connections
   '57014', // query_canceled, by statement_timeout

@@ -27,6 +27,7 @@ const server = await createServer(testServer.services, { logger, trustedProxies:
 server.get('/client-address', (request) => request.ip);
 server.get('/invalid-query/:token', ({ params }) => pool.query('select $1::uuid', [params.token]));
 server.get('/lost-connection', () => pool.query('select pg_terminate_backend(pg_backend_pid())'));
+server.get('/deadlock', () => pool.query('do $$ begin raise deadlock_detected; end $$'));
 await serveWebApp(server, buildDirectory);
 
 beforeEach(() => {
@@ -46,6 +47,10 @@ test('a lost database connection answers 503 with Retry-After', async () => {
     statusCode: 503,
     headers: { 'retry-after': '2' },
   });
+});
+
+test('a deadlock answers 503', async () => {
+  expect((await server.inject('/deadlock')).statusCode).toBe(503);
 });
 
 test('a failed query answers 500', async () => {
