@@ -54,8 +54,11 @@ export async function openPool(config: ConnectionConfig): Promise<Pool> {
     types: createTypeParsers(),
     // Independent statements of one transaction are sent without waiting for each other.
     pipeline: true,
-    options: SESSION_SETTINGS.map((setting) => `-c ${setting}`).join(' '),
     ...config,
+    // The last value of a setting wins, so the `options` of a database URL cannot change these.
+    options: [config.options ?? '', ...SESSION_SETTINGS.map((setting) => `-c ${setting}`)].join(
+      ' ',
+    ),
   });
   // A broken connection rejects its running query and leaves the pool. These events repeat that
   // error, and an unhandled one would end the process.
