@@ -5,6 +5,8 @@ module.exports = {
   testTimeout: 60_000,
   // One for each preset. With a cold cache, further workers only repeat the same Babel transforms.
   maxWorkers: 2,
+  // A worker holds over 1 GB by the end, and can need more than the default 500 ms to exit.
+  workerGracefulExitTimeout: 10_000,
   projects: ['ios', 'android'].map((os) => {
     const preset = require(`jest-expo/${os}/jest-preset`);
     const [babelJest, babelOptions] = preset.transform[SOURCE_PATTERN];
