@@ -6,6 +6,7 @@ import {
   TEST_TOMORROW,
 } from '@sis/server/test/test-planned-tests';
 import { insertAttendance, insertGrade } from '@sis/server/test/test-records';
+import { reloadAfterWrites } from './device-storage.ts';
 import { expect, openTab, test } from './fixtures.ts';
 
 const FAMILY = { tag: '@family' };
@@ -74,7 +75,7 @@ test(
     await expect(getCard(page)).toContainText('Zítra začíná až v 8:55');
     await page.route('**/api/**', (route) => route.abort());
     await page.clock.setSystemTime('2027-01-13T06:00:00Z');
-    await page.reload();
+    await reloadAfterWrites(page);
     await expect(getCard(page)).toContainText('Dnes začíná až v 8:55');
   },
 );
