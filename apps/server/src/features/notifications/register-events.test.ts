@@ -1,4 +1,10 @@
-import { addGrades, createAssessment, deleteGrades, editAssessment } from '@sis/contract/grades';
+import {
+  addGrades,
+  createAssessment,
+  deleteAssessment,
+  deleteGrades,
+  editAssessment,
+} from '@sis/contract/grades';
 import { readNotifications } from '@sis/contract/notifications';
 import {
   addLesson,
@@ -92,6 +98,17 @@ describe('grades', () => {
     const grades = [{ studentId: school.eva.id, seen: createMark('2') }];
     await teacher.call(deleteGrades, { assessmentId, grades });
     expect(await listNotifications(school.parent)).toEqual([]);
+  });
+
+  test('a deleted assessment leaves no notification row', async () => {
+    const rows = server.db
+      .selectFrom('notification')
+      .select('id')
+      .where('schoolId', '=', school.id);
+    expect(await rows.execute()).not.toEqual([]);
+    const grades = [{ studentId: school.eva.id, seen: createMark('2') }];
+    await teacher.call(deleteAssessment, { assessmentId, grades });
+    expect(await rows.execute()).toEqual([]);
   });
 
   test("an edit refreshes the class teacher's open screens", () =>

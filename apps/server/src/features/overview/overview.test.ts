@@ -234,6 +234,18 @@ describe('early warning', () => {
     expect(await readWarnings({ kind: 'drop' })).toEqual(['Eva Matematika drop']);
   });
 
+  test('a drop ends when its assessments get an earlier date', async () => {
+    await Promise.all([1, 2, 3].map(() => insertGrade(school, { value: '1', date: '2026-10-05' })));
+    await Promise.all([1, 2, 3].map(() => insertGrade(school, { value: '4', date: TEST_TODAY })));
+    expect(await readWarnings({ kind: 'drop' })).toHaveLength(1);
+    await server.db
+      .updateTable('assessment')
+      .set({ date: '2026-09-07' })
+      .where((eb) => eb.and({ schoolId: school.id, date: TEST_TODAY }))
+      .execute();
+    expect(await readWarnings({ kind: 'drop' })).toEqual([]);
+  });
+
   test('a warning ends when its grade is corrected', async () => {
     const { id } = await insertGrade(school, { value: '5' });
     expect(await readWarnings({ kind: 'failing' })).toEqual([
