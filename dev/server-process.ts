@@ -7,7 +7,9 @@ import { isPortOpen } from './ports.ts';
 import { waitUntil } from './wait-until.ts';
 
 export const ROOT_DIRECTORY = fileURLToPath(new URL('..', import.meta.url));
-export const API_ENTRY_PATH = 'apps/server/src/main.ts';
+/** The same as in `npm start`. A test keeps the two in agreement. */
+export const HEAP_FLAGS = ['--max-semi-space-size=8', '--heap-growing-percent=50'];
+export const API_NODE_ARGUMENTS = [...HEAP_FLAGS, '--import=tsx', 'apps/server/src/main.ts'];
 /** The server's informational log lines, and its warning that there is no browser build to serve. */
 export const API_STARTUP_OUTPUT = [/^{"level":"info"/, /root.* path .* must exist/];
 /** Logged once every process of the server listens. */

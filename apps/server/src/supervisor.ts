@@ -7,11 +7,6 @@ import type { Settings } from './settings.ts';
 import { SHUTDOWN_TIMEOUT_MS, waitForStopSignal } from './stop-signal.ts';
 
 const RESTART_DELAY_MS = 1000;
-/**
- * On a machine with much memory, V8 lets short-lived garbage grow to over 100 MB a process, and the
- * old generation to four times its live size between collections.
- */
-const HEAP_FLAGS = ['--max-semi-space-size=8', '--heap-growing-percent=50'];
 const KILL_TIMEOUT_MS = SHUTDOWN_TIMEOUT_MS + 2000;
 
 function waitUntilListening(worker: Worker): Promise<void> {
@@ -34,7 +29,7 @@ export async function superviseProcesses(settings: Settings, processCount: numbe
   await connectAndMigrate(settings.DATABASE_URL);
   // Workers inherit the settings, so a replacement does not pick up a changed settings file.
   cluster.setupPrimary({
-    execArgv: [...HEAP_FLAGS, ...process.execArgv.filter((flag) => !flag.startsWith('--env-file'))],
+    execArgv: process.execArgv.filter((flag) => !flag.startsWith('--env-file')),
   });
   const workers = new Set<Worker>();
   let isStopping = false;

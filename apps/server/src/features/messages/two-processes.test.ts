@@ -7,7 +7,7 @@ import { openLiveSocket } from '../../../../../dev/live-socket.ts';
 import { startMailbox } from '../../../../../dev/mailbox/mailbox.ts';
 import { findFreePort, LOOPBACK_HOST } from '../../../../../dev/ports.ts';
 import {
-  API_ENTRY_PATH,
+  API_NODE_ARGUMENTS,
   API_STARTUP_OUTPUT,
   startServerProcess,
 } from '../../../../../dev/server-process.ts';
@@ -46,7 +46,7 @@ async function startApiProcess() {
   const child = startServerProcess({
     name: 'api',
     port,
-    nodeArguments: ['--import=tsx', API_ENTRY_PATH],
+    nodeArguments: API_NODE_ARGUMENTS,
     ignoredOutput: API_STARTUP_OUTPUT,
     environment: {
       DATABASE_URL: getDatabaseUrl(server.database.name, process.env.DATABASE_URL),
