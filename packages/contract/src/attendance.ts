@@ -113,6 +113,8 @@ export const getClassAttendance = defineRoute({
   input: object({ classId: idField, semesterId: idField }),
   output: object({
     thresholdHours: number().required(),
+    /** Those that overlap the semester. */
+    freeDays: createListField(object({ fromDate: dateField, toDate: dateField })),
     students: createListField(
       studentSchema.shape({
         /** Null if the actor no longer sees the student's whole record. */

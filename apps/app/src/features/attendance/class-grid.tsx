@@ -1,6 +1,7 @@
 import type { AttendanceTotals, ClassAttendance } from '@sis/contract/attendance';
 import { getWeekday, type IsoDate } from '@sis/rules/dates';
 import { formatRosterName } from '@sis/rules/names';
+import Sun from 'lucide-react-native/icons/sun';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
@@ -12,10 +13,16 @@ import { Row, Stack } from '../../ui/layout.tsx';
 import { Text } from '../../ui/text.tsx';
 import { useTheme } from '../../ui/theme.ts';
 import { Touchable } from '../../ui/touchable.tsx';
+import type { DayKind } from './day-kind.ts';
 import { STATUS_STYLES } from './status.tsx';
 import { useAttendanceTexts } from './texts.ts';
 
 type Student = ClassAttendance['students'][number];
+
+interface Day {
+  date: IsoDate;
+  kind: DayKind;
+}
 
 /** Most severe first. */
 const COUNTERS = [
@@ -24,25 +31,40 @@ const COUNTERS = [
   { field: 'lateCount', textKey: 'late', ...STATUS_STYLES.late },
 ] as const;
 
+const FREE_DAY_LEGEND = { textKey: 'freeDay', icon: Sun, tone: 'muted' } as const;
+
 function DateColumn({ date, style, ...props }: ViewProps & { date: IsoDate }): ReactNode {
   return <View {...props} style={[styles.cell, getWeekday(date) === 1 && styles.monday, style]} />;
+}
+
+function EmptyDayCell({ date, kind }: Day): ReactNode {
+  const { colors } = useTheme();
+  if (kind === 'free') {
+    return (
+      <DateColumn date={date}>
+        <Icon icon={Sun} color="muted" size={12} />
+      </DateColumn>
+    );
+  }
+  if (kind === 'upcoming') {
+    return <DateColumn date={date} style={[styles.upcoming, { borderColor: colors.border }]} />;
+  }
+  return <DateColumn date={date} style={{ backgroundColor: colors.cell }} />;
 }
 
 /** Shows the day's most severe count. Its label names all of them. */
 function DayCell({
   date,
+  kind,
   totals,
-}: {
-  date: IsoDate;
-  totals: AttendanceTotals | undefined;
-}): ReactNode {
+}: Day & { totals: AttendanceTotals | undefined }): ReactNode {
   const t = useAttendanceTexts();
   const { formatDate } = useFormatters();
-  const { colors, tones } = useTheme();
+  const { tones } = useTheme();
   const counters = COUNTERS.filter(({ field }) => totals?.[field]);
   const [counter] = counters;
   if (!totals || !counter) {
-    return <DateColumn date={date} style={{ backgroundColor: colors.cell }} />;
+    return <EmptyDayCell date={date} kind={kind} />;
   }
   const counts = counters.map(({ field, textKey }) => `${t(textKey)} ${totals[field]}`);
   return (
@@ -94,13 +116,13 @@ function SemesterTotals({ totals }: Pick<Student, 'totals'>): ReactNode {
 
 interface ClassGridProps {
   students: Student[];
-  dates: IsoDate[];
+  days: Day[];
   onOpenStudent: (studentId: string) => void;
 }
 
 function StudentGridRow({
   student,
-  dates,
+  days,
   onOpenStudent,
 }: Omit<ClassGridProps, 'students'> & { student: Student }): ReactNode {
   const content = (
@@ -114,8 +136,13 @@ function StudentGridRow({
         </Row>
         <SemesterTotals totals={student.totals} />
       </Stack>
-      {dates.map((date) => (
-        <DayCell key={date} date={date} totals={student.days.find((day) => day.date === date)} />
+      {days.map(({ date, kind }) => (
+        <DayCell
+          key={date}
+          date={date}
+          kind={kind}
+          totals={student.days.find((day) => day.date === date)}
+        />
       ))}
     </Row>
   );
@@ -127,14 +154,16 @@ function StudentGridRow({
 }
 
 /** Students by days, with each student's totals for the semester under their name. */
-export function ClassGrid({ students, dates, onOpenStudent }: ClassGridProps): ReactNode {
+export function ClassGrid({ students, days, onOpenStudent }: ClassGridProps): ReactNode {
   const t = useAttendanceTexts();
   const { formatDate } = useFormatters();
   const today = useToday();
+  const hasFreeDay = days.some(({ kind }) => kind === 'free');
+  const legend = hasFreeDay ? [...COUNTERS, FREE_DAY_LEGEND] : COUNTERS;
   return (
     <>
       <Row wrap gap={12} justify="center">
-        {COUNTERS.map(({ textKey, icon, tone }) => (
+        {legend.map(({ textKey, icon, tone }) => (
           <Row key={textKey} gap={4}>
             <Icon icon={icon} color={tone} size={14} />
             <Text variant="caption" color="muted">
@@ -150,7 +179,7 @@ export function ClassGrid({ students, dates, onOpenStudent }: ClassGridProps): R
               {t('semesterTotals')}
             </Text>
           </Stack>
-          {dates.map((date) => (
+          {days.map(({ date }) => (
             <DateColumn key={date} date={date}>
               <Text variant="tiny" color={date === today ? 'primary' : 'muted'}>
                 {formatDate(date, 'shortWeekday')}
@@ -165,7 +194,7 @@ export function ClassGrid({ students, dates, onOpenStudent }: ClassGridProps): R
           <StudentGridRow
             key={student.id}
             student={student}
-            dates={dates}
+            days={days}
             onOpenStudent={onOpenStudent}
           />
         ))}
@@ -184,6 +213,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
+  upcoming: { borderWidth: 1, borderStyle: 'dashed' },
   monday: { marginLeft: 12 },
   total: { minWidth: 44 },
 });

@@ -16,6 +16,7 @@ import { Pager } from '../../ui/pager.tsx';
 import { ClassWarnings } from '../excuses/warnings/class-warnings.tsx';
 import { MonthlyReportLink } from '../excuses/warnings/monthly-report.tsx';
 import { ClassGrid } from './class-grid.tsx';
+import { getDayKind } from './day-kind.ts';
 import { useAttendanceTexts } from './texts.ts';
 
 function getVisibleWeekCount(windowWidth: number): number {
@@ -51,7 +52,7 @@ export function ClassOverview({ classId, semester }: ClassOverviewProps): ReactN
   }
   return (
     <QueryView query={query}>
-      {({ students, thresholdHours }) => (
+      {({ students, thresholdHours, freeDays }) => (
         <>
           {studentsAtThreshold.length > 0 && (
             <Banner
@@ -72,7 +73,7 @@ export function ClassOverview({ classId, semester }: ClassOverviewProps): ReactN
           />
           <ClassGrid
             students={students}
-            dates={dates}
+            days={dates.map((date) => ({ date, kind: getDayKind(date, today, freeDays) }))}
             onOpenStudent={(studentId) =>
               navigate('StudentRecord', { studentId, semesterId: semester.id, tab: 'attendance' })
             }

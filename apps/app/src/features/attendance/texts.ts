@@ -92,6 +92,7 @@ export const useAttendanceTexts = defineTexts('attendance', {
   },
   earlierDays: { cs: 'Předchozí dny', sk: 'Predchádzajúce dni', en: 'Earlier days' },
   laterDays: { cs: 'Další dny', sk: 'Ďalšie dni', en: 'Later days' },
+  freeDay: { cs: 'Volno', sk: 'Voľno', en: 'Free day' },
   semesterTotals: { cs: 'Za pololetí', sk: 'Za polrok', en: 'Semester totals' },
   leftClass: { cs: 'Už není ve třídě', sk: 'Už nie je v triede', en: 'No longer in the class' },
 });

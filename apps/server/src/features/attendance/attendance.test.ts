@@ -122,6 +122,19 @@ test('only the class teacher sees who in the class is at the threshold', async (
   await expect(readRoute(getClassAttendance, school.mathTeacher)).rejects.toThrow('not_found');
 });
 
+test("a class's attendance lists the free days of that semester only", async () => {
+  const christmas = { fromDate: '2026-12-23', toDate: '2027-01-03' };
+  const springBreak = { fromDate: '2027-03-01', toDate: '2027-03-05' };
+  for (const range of [christmas, springBreak]) {
+    await school.insertRow('freeDay', {
+      ...range,
+      name: 'Prázdniny',
+      schoolYearId: school.schoolYear.id,
+    });
+  }
+  expect((await readRoute(getClassAttendance, school.classTeacher)).freeDays).toEqual([christmas]);
+});
+
 test('a former class teacher keeps the days in their class but gets no totals', async () => {
   await insertMark({ date: '2026-11-13' });
   await transferEva(server, school);

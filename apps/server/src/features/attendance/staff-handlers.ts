@@ -15,7 +15,7 @@ export const getClassAttendanceHandler = defineHandler(
     const { db, actor } = context;
     const students = await listSemesterStudents(context, classId, semesterId);
     const studentIds = students.map(({ id }) => id);
-    const [absences, thresholdHours] = await Promise.all([
+    const [absences, thresholdHours, freeDays] = await Promise.all([
       db
         .selectFrom('resolvedAttendance as attendance')
         .select(['studentId', 'date', attendanceStatus])
@@ -25,11 +25,21 @@ export const getClassAttendanceHandler = defineHandler(
         .orderBy('date')
         .execute(),
       getThresholdHours(db),
+      db
+        .selectFrom('freeDay')
+        .innerJoin('semester', 'semester.schoolYearId', 'freeDay.schoolYearId')
+        .select(['freeDay.fromDate', 'freeDay.toDate'])
+        .where('semester.id', '=', semesterId)
+        .whereRef('freeDay.fromDate', '<=', 'semester.endDate')
+        .whereRef('freeDay.toDate', '>=', 'semester.startDate')
+        .orderBy('freeDay.fromDate')
+        .execute(),
     ]);
 
     const absencesByStudentId = groupBy(absences, ({ studentId }) => studentId);
     return {
       thresholdHours,
+      freeDays,
       students: sortByName(students, actor.country).map((student) => {
         const ownAbsences = absencesByStudentId.get(student.id) ?? [];
         const totals = canSeeWholeRecord(actor, student.id) ? countTotals(ownAbsences) : null;
