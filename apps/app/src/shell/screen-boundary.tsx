@@ -1,10 +1,9 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import { Component, type ReactElement, type ReactNode, Suspense } from 'react';
+import { Component, type ReactElement, type ReactNode } from 'react';
 import { useCommonTexts } from '../i18n/common-texts.ts';
 import { getErrorMessage } from '../i18n/error-texts.ts';
 import { Button } from '../ui/button.tsx';
 import { EmptyState } from '../ui/empty-state.tsx';
-import { LoadingScreen } from './loading-screen.tsx';
 import { Screen } from './screen.tsx';
 
 function FailedScreen({ error, onRetry }: { error: unknown; onRetry: () => void }): ReactNode {
@@ -25,7 +24,7 @@ interface BoundaryState {
   error: unknown;
 }
 
-/** Confines a rendering error, or the download of a lazy screen, to that screen. */
+/** Confines a rendering error, or the failed download of a lazy screen, to that screen. */
 class ScreenBoundary extends Component<{ children: ReactNode }, BoundaryState> {
   override state: BoundaryState = { error: null };
 
@@ -39,7 +38,7 @@ class ScreenBoundary extends Component<{ children: ReactNode }, BoundaryState> {
         <FailedScreen error={this.state.error} onRetry={() => this.setState({ error: null })} />
       );
     }
-    return <Suspense fallback={<LoadingScreen />}>{this.props.children}</Suspense>;
+    return this.props.children;
   }
 }
 

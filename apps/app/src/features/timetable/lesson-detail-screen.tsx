@@ -1,7 +1,8 @@
 import { getLessonDetail } from '@sis/contract/timetable';
 import BookOpen from 'lucide-react-native/icons/book-open';
-import { lazy, type ReactNode, Suspense } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { createLazyComponent } from '../../shell/lazy-component.tsx';
 import { useNavigator, useScreenParams } from '../../shell/navigation.ts';
 import { useProfile } from '../../shell/profile-context.ts';
 import { Screen } from '../../shell/screen.tsx';
@@ -16,9 +17,9 @@ import { useTimetableLabels } from './labels.ts';
 import { LessonFacts } from './lesson-facts.tsx';
 import { useTimetableTexts } from './texts.ts';
 
-const LessonActions = lazy(async () => ({
-  default: (await import('./staff-bundle.ts')).LessonActions,
-}));
+const LessonActions = createLazyComponent(
+  async () => (await import('./staff-bundle.ts')).LessonActions,
+);
 
 export function LessonDetailScreen(): ReactNode {
   const t = useTimetableTexts();
@@ -60,9 +61,7 @@ export function LessonDetailScreen(): ReactNode {
             </Stack>
             {isAdmin && (
               <Stack style={hasTwoColumns && styles.column}>
-                <Suspense>
-                  <LessonActions detail={detail} />
-                </Suspense>
+                <LessonActions detail={detail} />
               </Stack>
             )}
           </Stack>
