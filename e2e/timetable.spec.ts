@@ -1,4 +1,5 @@
 import { insertAttendance } from '@sis/server/test/test-records';
+import { clickButton } from './admin-steps.ts';
 import { DESKTOP, expect, test } from './fixtures.ts';
 
 const TIMETABLE = { path: '/timetable' };
@@ -6,10 +7,6 @@ const TIMETABLE = { path: '/timetable' };
 /** Finds the lessons of a cell. `day` is as on screen, such as "Út 12. 1.". */
 function getCell(page, day, periodNumber) {
   return page.getByRole('button', { name: new RegExp(`^${day} · ${periodNumber}. hodina`) });
-}
-
-function clickButton(scope, name) {
-  return scope.getByRole('button', { name: new RegExp(`^${name}`) }).click();
 }
 
 async function chooseOption(page, field, option) {
