@@ -1,22 +1,17 @@
 import { type GradeValue, listGradeValues } from '@sis/rules/grades';
-import { type ComponentRef, memo, type ReactNode, type Ref } from 'react';
+import type { ComponentRef, ReactNode, Ref } from 'react';
 import { StyleSheet, TextInput } from 'react-native';
 import { useProfile } from '../../../shell/profile-context.ts';
 import { type FieldProps, useControlStyles } from '../../../ui/field.tsx';
 import { Row } from '../../../ui/layout.tsx';
 import { useDecimalText } from '../../../ui/text-field.tsx';
 import { TOUCH_TARGET } from '../../../ui/theme.ts';
-import { useStableCallback } from '../../../use-stable-callback.ts';
 import { ValueButton } from './value-button.tsx';
 
 const WHOLE_VALUES = ['1', '2', '3', '4', '5'] as const;
 
-/** Memoised, so that a tap renders the buttons of one student and not of the whole roster. */
-const ValueButtons = memo(function ValueButtons({
-  label,
-  value,
-  onChange,
-}: FieldProps<GradeValue | null>): ReactNode {
+/** Five buttons. Pressing one repeatedly cycles through its value, its minus mark if allowed, and none. */
+export function ValuePicker({ label, value, onChange }: FieldProps<GradeValue | null>): ReactNode {
   const allowedValues = listGradeValues(useProfile().school.allowsMinusMarks);
   return (
     <Row gap={0} role="radiogroup" aria-label={label}>
@@ -35,11 +30,6 @@ const ValueButtons = memo(function ValueButtons({
       })}
     </Row>
   );
-});
-
-/** Five buttons. Pressing one repeatedly cycles through its value, its minus mark if allowed, and none. */
-export function ValuePicker({ label, value, onChange }: FieldProps<GradeValue | null>): ReactNode {
-  return <ValueButtons label={label} value={value} onChange={useStableCallback(onChange)} />;
 }
 
 export type InputHandle = ComponentRef<typeof TextInput>;

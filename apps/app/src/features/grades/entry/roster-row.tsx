@@ -1,8 +1,8 @@
 import type { CourseStudent } from '@sis/contract/grades';
-import { formatGradeValue, setMarkPoints, setMarkValue } from '@sis/rules/grades';
+import { formatGradeValue, type Mark, setMarkPoints, setMarkValue } from '@sis/rules/grades';
 import { formatRosterName } from '@sis/rules/names';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import type { ReactNode, Ref } from 'react';
+import { memo, type ReactNode, type RefObject } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { joinParts } from '../../../i18n/join-parts.ts';
 import { Icon } from '../../../ui/icon.tsx';
@@ -14,34 +14,36 @@ import { useGradeTexts } from '../texts.ts';
 import { useFormatters } from '../../../i18n/format.ts';
 import { type InputHandle, PointsInput, ValuePicker } from './roster-inputs.tsx';
 import { useEntryTexts } from './texts.ts';
-import type { Entry } from './use-entry-form.ts';
 import { ValueButton } from './value-button.tsx';
 
-interface RosterRowProps {
-  entry: Entry;
+interface RosterRowProps extends Mark {
   student: CourseStudent;
+  index: number;
+  error: string | undefined;
   isAbsent: boolean;
   isPointsMode: boolean;
-  inputRef: Ref<InputHandle>;
-  onSubmitPoints: () => void;
-  onOpen: () => void;
+  /** The points inputs of all rows, by `index`. */
+  pointsInputs: RefObject<(InputHandle | null)[]>;
+  onChange: (student: CourseStudent, mark: Mark) => void;
+  onOpen: (student: CourseStudent) => void;
 }
 
-export function RosterRow({
-  entry,
+/** Memoised, so that a tap renders one student and not the whole roster. */
+export const RosterRow = memo(function RosterRow({
   student,
+  index,
+  error,
   isAbsent,
   isPointsMode,
-  inputRef,
-  onSubmitPoints,
+  pointsInputs,
+  onChange,
   onOpen,
+  ...mark
 }: RosterRowProps): ReactNode {
   const t = useEntryTexts();
   const gradeTexts = useGradeTexts();
   const { formatNumber } = useFormatters();
   const name = formatRosterName(student);
-  const mark = entry.getMark(student.id);
-  const error = entry.getMarkError(student.id);
   const remarks = joinParts(
     mark.value === 'missed' && gradeTexts('missed'),
     !isPointsMode &&
@@ -54,7 +56,7 @@ export function RosterRow({
       <Row gap={0}>
         <Touchable
           aria-label={t('more', { name: joinParts(name, isAbsent && t('absent')) })}
-          onPress={onOpen}
+          onPress={() => onOpen(student)}
           style={styles.nameButton}
         >
           <Text numberOfLines={2} style={styles.familyName}>
@@ -70,12 +72,14 @@ export function RosterRow({
         {isPointsMode ? (
           <Row>
             <PointsInput
-              ref={inputRef}
+              ref={(input) => {
+                pointsInputs.current[index] = input;
+              }}
               label={`${gradeTexts('points')}: ${name}`}
               value={mark.points}
               error={error}
-              onChange={(points) => entry.setMark(student, setMarkPoints(mark, points))}
-              onSubmit={onSubmitPoints}
+              onChange={(points) => onChange(student, setMarkPoints(mark, points))}
+              onSubmit={() => pointsInputs.current[index + 1]?.focus()}
             />
             <ValueButton
               role="button"
@@ -85,14 +89,14 @@ export function RosterRow({
               )}
               text={mark.value ? formatGradeValue(mark.value) : '+'}
               isSelected={mark.value !== null}
-              onPress={onOpen}
+              onPress={() => onOpen(student)}
             />
           </Row>
         ) : (
           <ValuePicker
             label={name}
             value={mark.value}
-            onChange={(value) => entry.setMark(student, setMarkValue(mark, value))}
+            onChange={(value) => onChange(student, setMarkValue(mark, value))}
           />
         )}
       </Row>
@@ -109,7 +113,7 @@ export function RosterRow({
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { paddingLeft: 12, paddingRight: 4, paddingVertical: 3 },

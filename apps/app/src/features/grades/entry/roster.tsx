@@ -9,6 +9,7 @@ import { ListCard } from '../../../ui/card.tsx';
 import { Row } from '../../../ui/layout.tsx';
 import { Sheet } from '../../../ui/sheet.tsx';
 import { Text } from '../../../ui/text.tsx';
+import { useStableCallback } from '../../../use-stable-callback.ts';
 import { MarkFields } from './mark-fields.tsx';
 import type { InputHandle } from './roster-inputs.tsx';
 import { RosterRow } from './roster-row.tsx';
@@ -29,9 +30,10 @@ export function Roster({ entry, students, isPointsMode }: RosterProps): ReactNod
   const absentStudentIds = useAbsentStudentIds();
   const [openStudent, setOpenStudent] = useState<CourseStudent | null>(null);
   const pointsInputs = useRef<(InputHandle | null)[]>([]);
+  const setMark = useStableCallback(entry.setMark);
 
   function clearMark(student: CourseStudent): void {
-    entry.setMark(student, EMPTY_MARK);
+    setMark(student, EMPTY_MARK);
     setOpenStudent(null);
   }
 
@@ -46,15 +48,15 @@ export function Roster({ entry, students, isPointsMode }: RosterProps): ReactNod
         {students.map((student, index) => (
           <RosterRow
             key={student.id}
-            entry={entry}
+            {...entry.getMark(student.id)}
             student={student}
+            index={index}
+            error={entry.getMarkError(student.id)}
             isAbsent={absentStudentIds.has(student.id)}
             isPointsMode={isPointsMode}
-            inputRef={(input) => {
-              pointsInputs.current[index] = input;
-            }}
-            onSubmitPoints={() => pointsInputs.current[index + 1]?.focus()}
-            onOpen={() => setOpenStudent(student)}
+            pointsInputs={pointsInputs}
+            onChange={setMark}
+            onOpen={setOpenStudent}
           />
         ))}
       </ListCard>
