@@ -133,10 +133,10 @@ test.each([
   expect(await screen.findByText(/Eva Horáková/)).toBeOnTheScreen();
 });
 
-test('a rejected excuse is sent again for the same days', async () => {
-  const days = { fromDate: '2027-01-07', toDate: '2027-01-08' };
+test('a rejected excuse is sent again for the same days and periods', async () => {
+  const range = { fromDate: '2027-01-07', toDate: '2027-01-08', fromPeriod: 3, toPeriod: null };
   const server = await openScreen('parent', 'excuses/:excuseId', [
-    [getExcuse, (excuse) => ({ ...excuse, ...days, state: 'rejected' })],
+    [getExcuse, (excuse) => ({ ...excuse, ...range, state: 'rejected' })],
   ]);
 
   await userEvent.press(await screen.findByRole('button', { name: 'Excuse again' }));
@@ -144,7 +144,7 @@ test('a rejected excuse is sent again for the same days', async () => {
   await userEvent.press(screen.getByRole('button', { name: 'Send the excuse' }));
 
   await screen.findByRole('heading', { name: 'Attendance' });
-  expect(server.listRequests(submitExcuse)).toMatchObject([{ input: days }]);
+  expect(server.listRequests(submitExcuse)).toMatchObject([{ input: range }]);
 });
 
 test("an assignment's roster can list only the missing students", async () => {

@@ -127,7 +127,7 @@ export function WithdrawButton({ excuse }: ExcuseActionProps): ReactNode {
 
 /** Opens the form for the student and the days of a rejected excuse. */
 export function ResubmitButton({
-  excuse: { studentId, fromDate, toDate },
+  excuse: { studentId, fromDate, toDate, fromPeriod, toPeriod },
 }: ExcuseActionProps): ReactNode {
   const t = useExcuseTexts();
   const { navigate } = useNavigator();
@@ -136,7 +136,15 @@ export function ResubmitButton({
       flex={1}
       icon={FilePen}
       label={t('resubmit')}
-      onPress={() => navigate('NewExcuse', { studentIds: studentId, fromDate, toDate })}
+      onPress={() =>
+        navigate('NewExcuse', {
+          studentIds: studentId,
+          fromDate,
+          toDate,
+          fromPeriod: fromPeriod?.toString(),
+          toPeriod: toPeriod?.toString(),
+        })
+      }
     />
   );
 }

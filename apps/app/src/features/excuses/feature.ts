@@ -10,7 +10,15 @@ declare module '../../shell/navigation.ts' {
     Excuses: { classId?: string; view?: string } | undefined;
     Excuse: { excuseId: string };
     /** `studentIds` is a comma-separated list. The default is the selected child and today. */
-    NewExcuse: { studentIds?: string; fromDate?: string; toDate?: string } | undefined;
+    NewExcuse:
+      | {
+          studentIds?: string;
+          fromDate?: string;
+          toDate?: string;
+          fromPeriod?: string;
+          toPeriod?: string;
+        }
+      | undefined;
     PaperExcuse: { classId?: string; studentId?: string } | undefined;
   }
 }

@@ -26,16 +26,15 @@ function NewExcuseForm({ studentIds }: { studentIds: string[] }): ReactNode {
   const t = useExcuseFormTexts();
   const excuseTexts = useExcuseTexts();
   const { navigate } = useNavigator();
-  const [{ fromDate, toDate }] = useScreenParams<'NewExcuse'>();
+  const [params] = useScreenParams<'NewExcuse'>();
   const { school, students, selectStudent } = useProfile();
   const { id: semesterId } = useCurrentSemester();
   const { excuseDeadlineDays } = getAbsenceRules(school.country);
   const { mutate } = useMutation(submitExcuse);
   const form = useExcuseForm({
+    ...params,
     draftKey: `excuse:${studentIds.join(',')}`,
     studentIds,
-    fromDate,
-    toDate,
     async onSubmit(input) {
       await mutate(input);
       showToast(t('sent'));

@@ -25,7 +25,13 @@ interface ExcuseFormOptions {
   studentIds: string[];
   fromDate?: string;
   toDate?: string;
+  fromPeriod?: string;
+  toPeriod?: string;
   onSubmit: (input: Input<typeof recordPaperExcuse>) => Promise<void>;
+}
+
+function parsePeriodNumber(text = ''): number | null {
+  return /^\d+$/.test(text) ? Number(text) : null;
 }
 
 /** A draft from another day gives only its reason, so that old dates are not sent by oversight. */
@@ -43,6 +49,8 @@ export function useExcuseForm({
   studentIds,
   fromDate,
   toDate,
+  fromPeriod,
+  toPeriod,
   onSubmit,
 }: ExcuseFormOptions): ExcuseForm {
   const today = useToday();
@@ -51,8 +59,8 @@ export function useExcuseForm({
     studentIds,
     fromDate: fromDate ?? today,
     toDate: toDate ?? today,
-    fromPeriod: null,
-    toPeriod: null,
+    fromPeriod: parsePeriodNumber(fromPeriod),
+    toPeriod: parsePeriodNumber(toPeriod),
     reason: '',
     file: null,
     hasDoctorNote: false,
