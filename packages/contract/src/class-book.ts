@@ -111,7 +111,7 @@ export const getClassBookLesson = defineRoute({
         mark: markSchema.nullable(),
         /** The last day of the approved excuse that covers this lesson. */
         excusedUntil: dateField.nullable(),
-        /** The student's latest recorded lesson earlier that day, if they have an absence that day. */
+        /** The latest recorded lesson earlier that day, of a student with no `mark` or with an absence. */
         previousLesson: object({
           periodNumber: number().required(),
           periodLabel: stringField,

@@ -59,6 +59,12 @@ describe('hints', () => {
     );
   });
 
+  test('an unmarked student has the previous lesson at which they were present', async () => {
+    await createClient('czech').save({ marks: [createMark(school.eva, 'present')] });
+    const { previousLesson } = await createClient('math').getStudent(school.eva);
+    expect(previousLesson).toMatchObject({ periodNumber: 1, isAbsent: false });
+  });
+
   test("yesterday's absence is no hint", async () => {
     await createClient('czech', '2027-01-11').save({ marks: [createMark(school.eva, 'absent')] });
     expect((await createClient('math').getStudent(school.eva)).previousLesson).toBeNull();

@@ -32,7 +32,8 @@ export const getClassBookLessonHandler = defineHandler(getClassBookLesson, async
   const marksByStudentId = new Map(record?.marks.map((mark) => [mark.id, mark]));
   const formerStudents = await listFormerStudents(db, loaded);
   const students = sortByName([...roster, ...formerStudents], actor.country);
-  const hints = await getAbsenceHints(context, lesson, roster);
+  const unmarkedIds = roster.map(({ id }) => id).filter((id) => !marksByStudentId.has(id));
+  const hints = await getAbsenceHints(context, lesson, roster, unmarkedIds);
 
   return {
     lesson,

@@ -21,12 +21,21 @@ interface AbsenceHintQuery {
   periodNumber: number;
   studentIds: string[];
   classIds: string[];
+  unmarkedIds: string[];
 }
 
 const selectAbsenceHints = prepareQuery(
   (
     _db,
-    { schoolId, semesterId, date, periodNumber, studentIds, classIds }: AbsenceHintQuery,
+    {
+      schoolId,
+      semesterId,
+      date,
+      periodNumber,
+      studentIds,
+      classIds,
+      unmarkedIds,
+    }: AbsenceHintQuery,
   ) => sql<{
     json: string;
   }>`
@@ -42,7 +51,7 @@ const selectAbsenceHints = prepareQuery(
       select distinct on (student_id) student_id, period_number, period_label, status
       from sis.resolved_attendance
       where school_id = ${schoolId} and date = ${date} and period_number < ${periodNumber}
-        and student_id = any(array(
+        and student_id = any(${unmarkedIds}::uuid[] || array(
           select student_id from sis.attendance
           where school_id = ${schoolId} and ${isOneOfIds(sql`class_id`, classIds)}
             and semester_id = ${semesterId} and date = ${date} and status = 'absent'))
@@ -67,6 +76,7 @@ export async function getAbsenceHints(
   { db, actor }: Pick<ActorContext, 'db' | 'actor'>,
   { semesterId, date, period }: ResolvedLesson,
   roster: { id: string; classId: string }[],
+  unmarkedIds: string[],
 ): Promise<AbsenceHints> {
   const rows = await selectAbsenceHints(getSystemDatabase(db), {
     schoolId: actor.schoolId,
@@ -75,6 +85,7 @@ export async function getAbsenceHints(
     periodNumber: period.number,
     studentIds: roster.map(({ id }) => id),
     classIds: [...new Set(roster.map(({ classId }) => classId))],
+    unmarkedIds,
   });
   return parseJsonRow(rows);
 }
