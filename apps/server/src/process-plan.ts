@@ -2,6 +2,8 @@ import { availableParallelism } from 'node:os';
 import { OperatorError } from './operator-error.ts';
 import type { Settings } from './settings.ts';
 
+/** The rest is left to PostgreSQL. On four cores, three processes serve more than two or four. */
+const SERVER_SHARE_OF_CORES = 0.75;
 const MIN_CONNECTIONS_PER_PROCESS = 6;
 const MAX_POOL_SIZE = 10;
 /** The LISTEN connection for live events is outside the pool. */
@@ -12,11 +14,6 @@ interface ProcessPlan {
   poolSize: number;
 }
 
-/** Leaves half of the cores to PostgreSQL. Two processes stay, so that one serves if the other fails. */
-function countServerCores(coreCount: number): number {
-  return Math.max(Math.ceil(coreCount / 2), Math.min(coreCount, 2));
-}
-
 /** Divides `DATABASE_MAX_CONNECTIONS` among the server processes of this machine. */
 export function planProcesses(
   settings: Pick<Settings, 'PROCESS_COUNT' | 'DATABASE_MAX_CONNECTIONS'>,
@@ -24,8 +21,9 @@ export function planProcesses(
 ): ProcessPlan {
   const maxConnections = settings.DATABASE_MAX_CONNECTIONS;
   const maxProcessCount = Math.floor(maxConnections / MIN_CONNECTIONS_PER_PROCESS);
+  const serverCoreCount = Math.ceil(coreCount * SERVER_SHARE_OF_CORES);
   const processCount =
-    settings.PROCESS_COUNT ?? Math.max(1, Math.min(countServerCores(coreCount), maxProcessCount));
+    settings.PROCESS_COUNT ?? Math.max(1, Math.min(serverCoreCount, maxProcessCount));
   if (processCount > maxProcessCount) {
     throw new OperatorError(
       `DATABASE_MAX_CONNECTIONS is ${maxConnections}, but PROCESS_COUNT=${processCount} needs at least ${processCount * MIN_CONNECTIONS_PER_PROCESS}.`,

@@ -48,8 +48,8 @@ test('an empty variable takes its default', () => {
 test.each([
   [1, 1],
   [2, 2],
-  [4, 2],
-  [8, 4],
+  [4, 3],
+  [8, 6],
 ])('%i cores get %i processes by default', (coreCount, expectedCount) => {
   expect(planProcesses(readSettings(environment), coreCount).processCount).toBe(expectedCount);
 });
