@@ -23,7 +23,7 @@ interface RosterRowProps extends Mark {
   isAbsent: boolean;
   isPointsMode: boolean;
   /** The points inputs of all rows, by `index`. */
-  pointsInputs: RefObject<(InputHandle | null)[]>;
+  pointsInputsRef: RefObject<(InputHandle | null)[]>;
   onChange: (student: CourseStudent, mark: Mark) => void;
   onOpen: (student: CourseStudent) => void;
 }
@@ -35,7 +35,7 @@ export const RosterRow = memo(function RosterRow({
   error,
   isAbsent,
   isPointsMode,
-  pointsInputs,
+  pointsInputsRef,
   onChange,
   onOpen,
   ...mark
@@ -73,13 +73,13 @@ export const RosterRow = memo(function RosterRow({
           <Row>
             <PointsInput
               ref={(input) => {
-                pointsInputs.current[index] = input;
+                pointsInputsRef.current[index] = input;
               }}
               label={`${gradeTexts('points')}: ${name}`}
               value={mark.points}
               error={error}
               onChange={(points) => onChange(student, setMarkPoints(mark, points))}
-              onSubmit={() => pointsInputs.current[index + 1]?.focus()}
+              onSubmit={() => pointsInputsRef.current[index + 1]?.focus()}
             />
             <ValueButton
               role="button"

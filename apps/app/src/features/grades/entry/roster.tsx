@@ -29,7 +29,7 @@ export function Roster({ entry, students, isPointsMode }: RosterProps): ReactNod
   const { school } = useProfile();
   const absentStudentIds = useAbsentStudentIds();
   const [openStudent, setOpenStudent] = useState<CourseStudent | null>(null);
-  const pointsInputs = useRef<(InputHandle | null)[]>([]);
+  const pointsInputsRef = useRef<(InputHandle | null)[]>([]);
   const setMark = useStableCallback(entry.setMark);
 
   function clearMark(student: CourseStudent): void {
@@ -54,7 +54,7 @@ export function Roster({ entry, students, isPointsMode }: RosterProps): ReactNod
             error={entry.getMarkError(student.id)}
             isAbsent={absentStudentIds.has(student.id)}
             isPointsMode={isPointsMode}
-            pointsInputs={pointsInputs}
+            pointsInputsRef={pointsInputsRef}
             onChange={setMark}
             onOpen={setOpenStudent}
           />
