@@ -75,6 +75,8 @@ const excuseSchema = object({
   className: stringField.nullable(),
   fromDate: dateField,
   toDate: dateField,
+  fromPeriod: periodNumberField,
+  toPeriod: periodNumberField,
   fromPeriodLabel: stringField.nullable(),
   toPeriodLabel: stringField.nullable(),
   reason: stringField,
